@@ -1,0 +1,66 @@
+import { toMs } from './plantTime.js';
+import { distanceM } from './position.js';
+import { Refusal } from './refusal.js';
+import { inWords } from './text.js';
+
+export const CONFLICT_LEVELS = ['warn', 'block'];
+
+/** Work that has started and is not yet handed back runs on, whatever its planned end. */
+const spanOf = ({ plannedStart, plannedEnd, startedAt }) =>
+  startedAt
+    ? [Math.min(toMs(plannedStart), toMs(startedAt)), Infinity]
+    : [toMs(plannedStart), toMs(plannedEnd)];
+
+export function timesOverlap(a, b) {
+  const [aStart, aEnd] = spanOf(a);
+  const [bStart, bEnd] = spanOf(b);
+  return aStart < bEnd && bStart < aEnd;
+}
+
+/** How `other` lies from `place`, in words, or null if work at one cannot affect the other. */
+export function nearness(place, other, settings) {
+  const contains = (outer, inner) => inner.ancestors.some(({ id }) => id === outer.id);
+  if (place.id === other.id) return 'at the same location';
+  if (contains(place, other)) return 'inside this location';
+  if (contains(other, place)) return 'around this location';
+  if (place.connectedIds.includes(other.id) || other.connectedIds.includes(place.id)) {
+    return 'at a connected location';
+  }
+  const apartM = distanceM(place, other);
+  return apartM <= settings.conflictDistanceM ? `${Math.round(apartM)} m away` : null;
+}
+
+export const conflictLevel = (conflictRules, typeId, otherTypeId) =>
+  conflictRules.find(
+    ({ typeIds: [a, b] }) => (a === typeId && b === otherTypeId) || (a === otherTypeId && b === typeId),
+  )?.level ?? null;
+
+const numbersOf = (conflicts) => inWords(conflicts.map(({ number }) => number));
+const idsOf = (conflicts) => conflicts.map(({ permitId }) => permitId);
+
+export const isBlocking = ({ level, state, override }) =>
+  level === 'block' && state === 'active' && !override;
+
+export function blockRefusal({ permit }) {
+  const blocking = permit.conflicts.filter(isBlocking);
+  return blocking.length === 0
+    ? null
+    : new Refusal(
+        'conflict',
+        `This work cannot run alongside ${numbersOf(blocking)}. Wait until that work stops, or ask a safety officer for an override.`,
+        { permitIds: idsOf(blocking) },
+      );
+}
+
+export function acknowledgementRefusal(permit, acknowledgedIds = []) {
+  const unseen = permit.conflicts.filter(({ permitId }) => !acknowledgedIds.includes(permitId));
+  return unseen.length === 0
+    ? null
+    : new Refusal(
+        'conflict',
+        `Confirm that you have considered the conflicting work under ${numbersOf(unseen)}.`,
+        {
+          permitIds: idsOf(unseen),
+        },
+      );
+}
