@@ -1,0 +1,5 @@
+import { get } from './client';
+
+export default {
+  get: (since) => get('/board', { since }),
+};

@@ -1,0 +1,52 @@
+import { create } from 'axios';
+import { NoAnswer, ServerRefusal } from './errors';
+
+const PLANT_HEADER = 'x-work-permit';
+
+const http = create({ timeout: 10_000, validateStatus: null });
+
+let link = { hangUp: new AbortController() };
+
+/**
+ * Points every later call at a server, as one person or as nobody. Calls still under way are dropped, so
+ * one person's answer never reaches the next.
+ */
+export function connect({ server, token, plantId, onSilence, onSessionEnd }) {
+  link.hangUp.abort();
+  link = { server, token, plantId, onSilence, onSessionEnd, hangUp: new AbortController() };
+}
+
+async function request(config) {
+  const { server, token, plantId, onSilence, onSessionEnd, hangUp } = link;
+  const response = await http
+    .request({
+      baseURL: server,
+      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      signal: hangUp.signal,
+      ...config,
+    })
+    .catch(() => null);
+  if (hangUp.signal.aborted) throw new NoAnswer();
+
+  // A Wi-Fi login page or a proxy can answer 200 too. Only the plant's server sets this header.
+  const answeredBy = response?.headers[PLANT_HEADER];
+  if (!answeredBy) {
+    onSilence?.();
+    throw new NoAnswer();
+  }
+  if (token && answeredBy !== plantId) {
+    onSessionEnd('plant_replaced');
+    throw new NoAnswer();
+  }
+  if (token && response.status === 401) onSessionEnd('expired');
+  if (response.status >= 500) throw new NoAnswer('The plant’s server had a fault. Try again in a moment.');
+  if (response.status >= 400) throw new ServerRefusal(response.status, response.data);
+  return response.data;
+}
+
+const withoutBlanks = (params) =>
+  Object.fromEntries(Object.entries(params).filter(([, value]) => value != null && value !== ''));
+
+export const get = (url, params = {}) => request({ method: 'get', url, params: withoutBlanks(params) });
+export const post = (url, data = {}) => request({ method: 'post', url, data });
+export const patch = (url, data) => request({ method: 'patch', url, data });

@@ -1,0 +1,5 @@
+import { post } from './client';
+
+export default {
+  register: (registration) => post('/devices', registration),
+};

@@ -1,0 +1,5 @@
+import * as Device from 'expo-device';
+
+export default function deviceLabel() {
+  return Device.modelName ?? 'Phone';
+}

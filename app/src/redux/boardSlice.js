@@ -1,0 +1,28 @@
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { boardPolled, sessionClosed, sessionOpened } from './sessionSlice';
+
+const EMPTY = { rows: {}, cursor: null, loaded: false };
+
+const byId = (rows) => Object.fromEntries(rows.map((row) => [row.id, row]));
+
+const slice = createSlice({
+  name: 'board',
+  initialState: EMPTY,
+  reducers: {},
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionOpened, (_, { payload: { rows } }) =>
+        rows ? { rows: byId(rows), cursor: null, loaded: true } : EMPTY,
+      )
+      .addCase(sessionClosed, () => EMPTY)
+      .addCase(boardPolled, (state, { payload: { cursor, full, locations, removed } }) => {
+        if (full) return { rows: byId(locations), cursor, loaded: true };
+        for (const row of locations) state.rows[row.id] = row;
+        for (const id of removed) delete state.rows[id];
+        state.cursor = cursor;
+      }),
+});
+
+export const selectRows = createSelector([(state) => state.board.rows], (rows) => Object.values(rows));
+
+export default slice.reducer;

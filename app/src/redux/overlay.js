@@ -1,0 +1,73 @@
+// How a signature, check-in or check-out changes a permit, for the time before the server's own copy shows it.
+
+function checkOutWhere(permit, leaves, outAt, queued) {
+  const ends = (checkIn) => !checkIn.outAt && leaves(checkIn);
+  if (!permit.checkIns.some(ends)) return permit;
+  const checkIns = permit.checkIns.map((checkIn) =>
+    ends(checkIn) ? { ...checkIn, outAt, outQueued: queued } : checkIn,
+  );
+  return { ...permit, checkIns };
+}
+
+function withSignature(permit, { id, permitId, version, user, body }, queued) {
+  if (permit.id !== permitId || permit.version !== version) return permit;
+  if (permit.signatures.some((signature) => signature.id === id)) return permit;
+  const { step, signedAt, declared } = body;
+  const signature = { id, step, userId: user.id, name: user.name, at: signedAt, signedAt, declared, queued };
+  const leaving = step === 'close' ? [user.id] : (declared.confirmedOut ?? []);
+  return checkOutWhere(
+    {
+      ...permit,
+      signatures: [...permit.signatures, signature],
+      ...(step === 'close' && { expectedState: 'handback' }),
+    },
+    ({ userId }) => leaving.includes(userId),
+    signedAt,
+    queued,
+  );
+}
+
+function withCheckIn(permit, { id, permitId, version, user, body, refusal }, queued) {
+  if (permit.id !== permitId)
+    return checkOutWhere(permit, ({ userId }) => userId === user.id, body.at, queued);
+  const isKnown = (checkIn) => checkIn.id === id || (checkIn.userId === user.id && !checkIn.outAt);
+  const checkIn = {
+    id,
+    userId: user.id,
+    name: user.name,
+    version,
+    inAt: body.at,
+    outAt: null,
+    unauthorised: Boolean(refusal),
+    queued,
+  };
+  const others = permit.checkIns.filter((each) => !isKnown(each));
+  const known = permit.checkIns.find(isKnown);
+  if (known && (known.id === id || (known.version === version && !known.unauthorised))) return permit;
+  return {
+    ...permit,
+    checkIns: [...others, checkIn],
+    ...(permit.state === 'approved' && !refusal && { expectedState: 'active' }),
+  };
+}
+
+const withCheckOut = (permit, { body }, queued) =>
+  checkOutWhere(permit, ({ id }) => id === body.checkInId, body.at, queued);
+
+const EFFECTS = {
+  signature: withSignature,
+  check_in: withCheckIn,
+  check_out: withCheckOut,
+  attempt: (permit) => permit,
+};
+
+export const withItem = (permit, item, { queued }) => EFFECTS[item.kind](permit, item, queued);
+
+export const withQueue = (permit, items) =>
+  items.reduce((laidOver, item) => withItem(laidOver, item, { queued: true }), permit);
+
+/**
+ * Queued is not authorised, so a screen shows the state that the server last gave. The rules, though, must
+ * judge the next action as the server will: after everything queued before it.
+ */
+export const asExpected = (permit) => ({ ...permit, state: permit.expectedState ?? permit.state });

@@ -1,0 +1,117 @@
+import { clockReading } from '../libs/clock';
+import DeviceFault from '../libs/DeviceFault';
+import storage from '../libs/storage';
+import { selectRows } from './boardSlice';
+import { selectOwner } from './sessionSlice';
+import { takingTurns } from './turns';
+
+// On the device, where `owner` is `<plant id>/<user id>`:
+//   cache/<owner>/...     what the server last said; removed at sign-out
+//   queue/<owner>/<id>    one queued item; kept until the server has answered it
+//   signing/<owner>       this device's keys, and whether the first run is done
+
+// Android holds 6 MB in all and 2 MB a row. These leave the queue more than half.
+const BOARD_CHARACTERS = 900_000;
+const PERMIT_CHARACTERS = 1_200_000;
+
+const inTurn = takingTurns();
+
+function fitting(values, characters) {
+  let left = characters;
+  return values.filter((value) => {
+    const size = JSON.stringify(value).length;
+    if (size > left) return false;
+    left -= size;
+    return true;
+  });
+}
+
+const firstWhere = (values, test) => [...values.filter(test), ...values.filter((value) => !test(value))];
+
+function boardToKeep(state) {
+  const isBusy = (row) => row.status !== 'idle' || row.permits.length > 0;
+  return state.board.loaded ? fitting(firstWhere(selectRows(state), isBusy), BOARD_CHARACTERS) : null;
+}
+
+function permitsToKeep({ permits, session }) {
+  const isMyWork = ({ permit }) => session.inbox.work.some(({ id }) => id === permit.id);
+  const newestFirst = Object.values(permits).sort((a, b) => b.fetchedAt - a.fetchedAt);
+  return fitting(firstWhere(newestFirst, isMyWork), PERMIT_CHARACTERS);
+}
+
+const PARTS = [
+  {
+    key: (owner) => `signing/${owner}`,
+    watch: ({ session }) => [session.keys, session.firstRunDone],
+    value: ({ session: { keys, firstRunDone } }) => ({ keys, firstRunDone }),
+  },
+  {
+    key: (owner) => `cache/${owner}/session`,
+    watch: ({ session }) => [session.user, session.plant, session.inbox, session.mustSetPassword],
+    value: ({ session: { user, plant, inbox, mustSetPassword } }) => ({
+      user,
+      plant,
+      inbox,
+      mustSetPassword,
+    }),
+  },
+  { key: (owner) => `cache/${owner}/clock`, watch: ({ session }) => [session.syncedAt], value: clockReading },
+  { key: (owner) => `cache/${owner}/permits`, watch: ({ permits }) => [permits], value: permitsToKeep },
+  { key: (owner) => `cache/${owner}/board`, watch: ({ board }) => [board.rows], value: boardToKeep },
+];
+
+/** Writes each part of the state to the device when it changes. */
+export function persist(store) {
+  const written = new Map();
+  let scheduled = false;
+
+  async function writeChanges() {
+    scheduled = false;
+    const state = store.getState();
+    const owner = selectOwner(state);
+    if (!owner) return written.clear();
+    for (const part of PARTS) {
+      const key = part.key(owner);
+      const watched = part.watch(state);
+      if (written.get(key)?.every((value, index) => value === watched[index])) continue;
+      // A full disk must not stop the app. The part is tried again at the next change.
+      await storage.write(key, part.value(state)).then(
+        () => written.set(key, watched),
+        () => written.delete(key),
+      );
+    }
+  }
+
+  return store.subscribe(() => {
+    if (!scheduled) inTurn(writeChanges);
+    scheduled = true;
+  });
+}
+
+export const loadOwner = (owner) =>
+  inTurn(async () => {
+    const [signing, session, clock, permits, rows] = await Promise.all(
+      PARTS.map((part) => storage.read(part.key(owner))),
+    );
+    const queue = (await storage.readUnder(`queue/${owner}/`)).sort((a, b) => a.position - b.position);
+    return { session: { ...session, ...signing }, clock, permits: permits ?? [], rows, queue };
+  });
+
+export const forgetCache = (owner) => inTurn(() => storage.removeUnder(`cache/${owner}/`));
+
+export const forgetOtherPlants = (plantId) =>
+  inTurn(() => storage.removeUnder('cache/', (key) => key.startsWith(`cache/${plantId}/`)));
+
+export async function saveItem(owner, item) {
+  const write = () => storage.write(`queue/${owner}/${item.id}`, item);
+  await write()
+    .catch(() => storage.removeUnder('cache/', (key) => !key.endsWith('/board')).then(write))
+    .catch(() => {
+      throw new DeviceFault(
+        'storage_full',
+        'This device has no room to store that. Free some space and try again.',
+      );
+    });
+}
+
+export const removeItem = (owner, id) => storage.remove(`queue/${owner}/${id}`);

@@ -1,0 +1,98 @@
+import { createAction, createSlice } from '@reduxjs/toolkit';
+
+export const sessionOpened = createAction('session/opened');
+export const sessionClosed = createAction('session/closed');
+export const boardPolled = createAction('session/polled');
+
+const NOBODY = {
+  user: null,
+  inbox: { waiting: 0, work: [], alerts: [], notices: [] },
+  keys: {},
+  firstRunDone: false,
+  mustSetPassword: false,
+  online: true,
+  syncedAt: null,
+};
+
+const slice = createSlice({
+  name: 'session',
+  initialState: {
+    ...NOBODY,
+    restored: false,
+    server: null,
+    plant: null,
+    ended: null,
+    simulation: { position: 'near', biometrics: true },
+  },
+  reducers: {
+    deviceRestored: (state, { payload }) => ({ ...state, ...payload }),
+    restoreFinished: (state) => ({ ...state, restored: true }),
+    plantFound: (state, { payload: { server, plant } }) => ({ ...state, server, plant }),
+    connectionLost: (state) => ({ ...state, online: false }),
+    userChanged: (state, { payload: user }) => ({ ...state, user }),
+    firstRunFinished: (state) => ({ ...state, firstRunDone: true }),
+    passwordSet(state) {
+      state.mustSetPassword = false;
+      state.user.hasPassword = true;
+    },
+    keyEnrolled(state, { payload: { method, key } }) {
+      state.keys[method] = key;
+    },
+    keyDropped(state, { payload: method }) {
+      delete state.keys[method];
+    },
+    simulationChanged(state, { payload: changes }) {
+      Object.assign(state.simulation, changes);
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionOpened, (state, { payload }) => ({
+        ...state,
+        ...NOBODY,
+        ...payload.session,
+        ended: null,
+      }))
+      .addCase(sessionClosed, (state, { payload: ended = null }) => ({ ...state, ...NOBODY, ended }))
+      .addCase(boardPolled, (state, { payload: { serverTime, inbox } }) => {
+        state.online = true;
+        state.syncedAt = Date.parse(serverTime);
+        if (!inbox) return;
+        const { user, plant, ...news } = inbox;
+        Object.assign(state, { user, plant, inbox: news });
+      }),
+});
+
+export const {
+  connectionLost,
+  deviceRestored,
+  firstRunFinished,
+  keyDropped,
+  keyEnrolled,
+  passwordSet,
+  plantFound,
+  restoreFinished,
+  simulationChanged,
+  userChanged,
+} = slice.actions;
+
+export const selectUser = (state) => state.session.user;
+export const selectPlant = (state) => state.session.plant;
+export const selectOnline = (state) => state.session.online;
+
+/** Whose data this is. Everything kept on the device for a person lies under this path. */
+export const selectOwner = ({ session: { plant, user } }) => (user ? `${plant.id}/${user.id}` : null);
+
+const NOTHING_SIMULATED = { position: 'real', biometrics: false };
+
+export const selectSimulation = ({ session }) =>
+  session.plant?.standIn ? session.simulation : NOTHING_SIMULATED;
+
+export function selectStage({ session }) {
+  if (!session.restored) return 'loading';
+  if (!session.user) return 'signed_out';
+  if (session.mustSetPassword) return 'set_password';
+  return session.firstRunDone ? 'ready' : 'first_run';
+}
+
+export default slice.reducer;

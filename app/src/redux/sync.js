@@ -1,0 +1,43 @@
+import board from '../api/board';
+import { setClock } from '../libs/clock';
+import PushChannel from '../libs/PushChannel';
+import { sendQueue } from './outbox';
+import { keepWorkOnDevice } from './permitCache';
+import { boardPolled, connectionLost, selectOwner } from './sessionSlice';
+import { sharingTurns } from './turns';
+
+const inSharedTurn = sharingTurns();
+
+function deliverNews(before, { alerts, notices }) {
+  const wasDelivered = (alert) =>
+    before.alerts.some(({ id, deliveredAt }) => id === alert.id && deliveredAt === alert.deliveredAt);
+  const isKnown = (notice) => before.notices.some(({ id }) => id === notice.id);
+  [
+    ...alerts.filter((alert) => alert.state === 'open' && !wasDelivered(alert)),
+    ...notices.filter((notice) => notice.urgent && !isKnown(notice)),
+  ].forEach(PushChannel.deliver);
+}
+
+/** The one poll: board changes, the person's inbox and the server's time. Resolves to whether it got through. */
+export const poll = () => (dispatch, getState) =>
+  inSharedTurn(async () => {
+    const before = getState();
+    const owner = selectOwner(before);
+    if (!owner) return false;
+    const answer = await board.get(before.board.cursor).catch(() => null);
+    if (selectOwner(getState()) !== owner) return false;
+    if (!answer) {
+      dispatch(connectionLost());
+      return false;
+    }
+    setClock(Date.parse(answer.serverTime));
+    dispatch(boardPolled(answer));
+    if (answer.inbox) deliverNews(before.session.inbox, answer.inbox);
+    return true;
+  });
+
+export const sync = () => async (dispatch) => {
+  if (!(await dispatch(poll()))) return;
+  await dispatch(sendQueue());
+  await dispatch(keepWorkOnDevice());
+};
