@@ -1,0 +1,24 @@
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import ThemeProvider from './src/assets/theme/ThemeProvider';
+import DialogProvider from './src/components/dialogs/DialogProvider';
+import Toasts from './src/components/Toasts';
+import AppNavigation from './src/navigators/AppNavigation';
+import DataProvider from './src/redux/DataProvider';
+
+export default function App() {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ThemeProvider>
+          <DataProvider>
+            <DialogProvider>
+              <AppNavigation />
+              <Toasts />
+            </DialogProvider>
+          </DataProvider>
+        </ThemeProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

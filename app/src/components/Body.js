@@ -1,0 +1,33 @@
+import { ScrollView, StyleSheet } from 'react-native';
+import { layout, space } from '../assets/theme/metrics';
+import useBottomInset from '../hooks/ui/useBottomInset';
+import usePullToRefresh from '../hooks/ui/usePullToRefresh';
+import StickyFooter from './StickyFooter';
+
+export default function Body({ footer, onRefresh, narrow, centred, children, ...props }) {
+  const inset = useBottomInset();
+  return (
+    <>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        refreshControl={usePullToRefresh(onRefresh)}
+        contentContainerStyle={[
+          layout.column,
+          styles.content,
+          narrow && layout.narrow,
+          centred && styles.centred,
+          { paddingBottom: space.xl + (footer ? 0 : inset) },
+        ]}
+        {...props}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <StickyFooter narrow={narrow}>{footer}</StickyFooter> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: space.md, gap: space.md },
+  centred: { justifyContent: 'center' },
+});

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+import { radius, space } from '../assets/theme/metrics';
+import useTheme from '../assets/theme/useTheme';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+export default function Card({ title, subtitle, right, onPress, label, flush, style, children, ...props }) {
+  const { colours } = useTheme();
+  const Frame = onPress ? Touchable : View;
+  const paint = {
+    backgroundColor: colours.card,
+    borderColor: colours.border,
+    boxShadow: `0 1px 3px ${colours.shadow}`,
+  };
+  return (
+    <Frame
+      aria-label={label}
+      style={[styles.card, flush ? styles.flush : styles.padded, paint, style]}
+      {...(onPress && { onPress })}
+      {...props}
+    >
+      {title ? (
+        <View style={styles.head}>
+          <View style={styles.titles}>
+            <AppText variant="heading">{title}</AppText>
+            {subtitle ? (
+              <AppText variant="small" tone="muted">
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {right}
+        </View>
+      ) : null}
+      {children}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: radius.lg, borderWidth: 1 },
+  padded: { padding: space.lg - 2, gap: space.sm },
+  flush: { overflow: 'hidden' },
+  head: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    columnGap: space.sm,
+    rowGap: space.xs,
+  },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+});

@@ -1,0 +1,47 @@
+import { fromPlantTime, toPlantTime } from '@work-permit/rules';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../assets/theme/metrics';
+import usePlant from '../hooks/session/usePlant';
+import WallClockInput from './dates/WallClockInput';
+import Field from './Field';
+
+const SKIPPED_TIME = 'That time does not exist at the plant, because the clocks go forward. Choose another.';
+
+/** An instant, entered in plant time. It reports null while the entry is incomplete or impossible. */
+export default function DateTimeField({ label, value = null, onChange, error, hint }) {
+  const { utcOffsets } = usePlant();
+  const [entered, setEntered] = useState({ instant: null });
+  const shown = value && value !== entered.instant ? toPlantTime(value, utcOffsets) : entered;
+  const problem = shown.date && shown.time && !value ? SKIPPED_TIME : error;
+
+  const change = (part) => (text) => {
+    const parts = { date: shown.date, time: shown.time, [part]: text };
+    const instant = parts.date && parts.time ? fromPlantTime(parts, utcOffsets) : null;
+    setEntered({ ...parts, instant });
+    onChange(instant);
+  };
+  return (
+    <Field label={label} error={problem} hint={hint}>
+      <View style={styles.row}>
+        {['date', 'time'].map((part) => (
+          <View key={part} style={styles[part]}>
+            <WallClockInput
+              mode={part}
+              label={`${label} ${part}`}
+              value={shown[part]}
+              onChange={change(part)}
+              error={problem}
+            />
+          </View>
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  date: { flexGrow: 3, flexBasis: 150 },
+  time: { flexGrow: 2, flexBasis: 128 },
+});

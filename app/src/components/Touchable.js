@@ -1,0 +1,22 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+export default function Touchable({ role = 'button', style, onPress, disabled, ...props }) {
+  // react-native-web answers the space bar on buttons only, but checkboxes, radios and tabs expect it too.
+  const pressOnSpace = (event) => {
+    if (event.key !== ' ' || role === 'button' || disabled) return;
+    event.preventDefault();
+    onPress();
+  };
+  return (
+    <Pressable
+      role={role}
+      disabled={disabled}
+      onPress={onPress}
+      onKeyDown={pressOnSpace}
+      style={({ pressed, hovered }) => [style, hovered && styles.hovered, pressed && styles.pressed]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ hovered: { opacity: 0.88 }, pressed: { opacity: 0.65 } });

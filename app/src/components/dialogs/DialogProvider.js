@@ -1,0 +1,25 @@
+import { createContext, useMemo, useState } from 'react';
+import Dialog from './Dialog';
+import ReasonDialog from './ReasonDialog';
+
+export const DialogContext = createContext(null);
+
+/** Offers `confirm` and `askReason`, which resolve to whether the user went ahead. */
+export default function DialogProvider({ children }) {
+  const [question, setQuestion] = useState(null);
+  const dialogs = useMemo(() => {
+    const ask = (Kind) => (props) => new Promise((resolve) => setQuestion({ Kind, props, resolve }));
+    return { confirm: ask(Dialog), askReason: ask(ReasonDialog) };
+  }, []);
+
+  const answer = (wentAhead) => () => {
+    setQuestion(null);
+    question.resolve(wentAhead);
+  };
+  return (
+    <DialogContext value={dialogs}>
+      {children}
+      {question && <question.Kind {...question.props} onConfirm={answer(true)} onCancel={answer(false)} />}
+    </DialogContext>
+  );
+}

@@ -1,0 +1,45 @@
+/** For each step: the sheet's title, what the signature is called in the queue, and the toast once it counts. */
+export const SIGNING_STEPS = {
+  issue: { title: 'Sign as issuer', record: 'Issuer’s signature', done: 'Signed as issuer' },
+  area: {
+    title: 'Sign as area authority',
+    record: 'Area authority’s signature',
+    done: 'Signed as area authority',
+  },
+  safety: {
+    title: 'Sign as safety officer',
+    record: 'Safety officer’s signature',
+    done: 'Signed as safety officer',
+  },
+  accept: { title: 'Accept the permit', record: 'Acceptance', done: 'Permit accepted' },
+  close: { title: 'Sign off the work', record: 'Sign-off', done: 'Work signed off' },
+  handback: { title: 'Sign the handback', record: 'Handback signature', done: 'Handback signed' },
+};
+
+export const SIGNING_METHODS = {
+  device_biometrics: {
+    name: 'Biometrics',
+    icon: 'finger-print',
+    confirm: 'Confirm with biometrics',
+    enrol: 'Set up biometrics',
+    explanation:
+      'This phone makes a signing key that only your fingerprint or face can unlock. Neither of those ever leaves the phone.',
+  },
+  passkey: {
+    name: 'Passkey',
+    icon: 'key',
+    confirm: 'Confirm with passkey',
+    enrol: 'Create a passkey',
+    explanation:
+      'In a browser you sign with a passkey, which your fingerprint, face, PIN or security key unlocks. None of those reaches the server.',
+  },
+  simulated: {
+    name: 'Simulated biometrics',
+    icon: 'finger-print',
+    confirm: 'Confirm (simulated)',
+    enrol: 'Set up simulated biometrics',
+    explanation: 'The demo signs with a real key and skips the fingerprint. A real plant never accepts this.',
+  },
+};
+
+export const QUEUED = 'Queued, not confirmed';

@@ -1,0 +1,24 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import useCurrentUser from '../hooks/session/useCurrentUser';
+import AppFrame from './AppFrame';
+import openTo from './openTo';
+import routes from './routes';
+
+const Stack = createNativeStackNavigator();
+
+export default function RootStack({ stage }) {
+  const user = useCurrentUser();
+  const screens = routes.filter((route) => (route.stage ?? 'ready') === stage).filter(openTo(user));
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={(props) => <AppFrame {...props} />}
+      // Keeps a link that was opened while signed out, and follows it after sign-in.
+      UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+    >
+      {screens.map(({ name, component }) => (
+        <Stack.Screen key={name} name={name} component={component} getId={({ params }) => params?.id} />
+      ))}
+    </Stack.Navigator>
+  );
+}
