@@ -1,6 +1,7 @@
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import ThemeProvider from './src/assets/theme/ThemeProvider';
+import PushProvider from './src/components/alerts/PushProvider';
 import DialogProvider from './src/components/dialogs/DialogProvider';
 import Toasts from './src/components/Toasts';
 import AppNavigation from './src/navigators/AppNavigation';
@@ -13,7 +14,9 @@ export default function App() {
         <ThemeProvider>
           <DataProvider>
             <DialogProvider>
-              <AppNavigation />
+              <PushProvider>
+                <AppNavigation />
+              </PushProvider>
               <Toasts />
             </DialogProvider>
           </DataProvider>

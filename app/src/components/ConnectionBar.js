@@ -37,14 +37,13 @@ export default function ConnectionBar() {
   const openQueue = route.name === 'Queue' ? undefined : () => navigation.navigate('Queue');
   const queued = waiting.length > 0;
 
-  const since = (instant) => (time.day(instant) === 'Today' ? time.clock(instant) : time.moment(instant));
   return (
     <View role="status">
       {offlineSince && time ? (
         <Strip
           icon="cloud-offline"
           ground={colours.bar}
-          text={joinParts(`Offline since ${since(offlineSince)}`, queued && `${waiting.length} queued`)}
+          text={joinParts(`Offline since ${time.recent(offlineSince)}`, queued && `${waiting.length} queued`)}
           onPress={queued ? openQueue : undefined}
         />
       ) : null}

@@ -7,6 +7,7 @@ import useTheme from '../assets/theme/useTheme';
 import useSessionStage from '../hooks/session/useSessionStage';
 import useInTabs from '../hooks/ui/useInTabs';
 import useWide from '../hooks/ui/useWide';
+import AlertBanner from './alerts/AlertBanner';
 import ConnectionBar from './ConnectionBar';
 import TitleBar from './TitleBar';
 
@@ -17,7 +18,12 @@ export default function Screen({ title, back, actions, bare, fluid, children }) 
   const insets = useSafeAreaInsets();
   const wide = useWide();
   const inTabs = useInTabs();
-  const connection = useSessionStage() === 'ready' && <ConnectionBar />;
+  const bars = useSessionStage() === 'ready' && (
+    <>
+      <ConnectionBar />
+      <AlertBanner />
+    </>
+  );
   const canLeave = back ?? (!inTabs && navigation.canGoBack());
 
   useLayoutEffect(() => {
@@ -33,7 +39,7 @@ export default function Screen({ title, back, actions, bare, fluid, children }) 
         bare && { paddingTop: insets.top },
       ]}
     >
-      {wide && connection}
+      {wide && bars}
       {!bare && (
         <TitleBar
           title={title}
@@ -42,7 +48,7 @@ export default function Screen({ title, back, actions, bare, fluid, children }) 
           onBack={canLeave ? () => navigation.goBack() : undefined}
         />
       )}
-      {!wide && connection}
+      {!wide && bars}
       <View role="main" style={layout.fill}>
         {children}
       </View>

@@ -4,3 +4,9 @@ export const BOARD_STATUS_LOOK = {
   work_active: { label: 'Work active', icon: 'construct', tone: 'success' },
   idle: { label: 'Idle', icon: 'ellipse-outline', tone: 'neutral' },
 };
+
+export const BOARD_FILTERS = [
+  { key: 'area', label: 'Area', any: 'All areas' },
+  { key: 'type', label: 'Permit type', any: 'All permit types' },
+  { key: 'company', label: 'Company', any: 'All companies' },
+];

@@ -32,7 +32,8 @@ export function plantTimeFormats(utcOffsets, now) {
     return near ?? date.format(date.isSame(today, 'year') ? 'ddd D MMM' : 'D MMM YYYY');
   };
   const moment = (instant) => `${day(instant)} ${clock(instant)}`;
+  const recent = (instant) => (day(instant) === 'Today' ? clock(instant) : moment(instant));
   const span = (from, to) => `${moment(from)} – ${day(from) === day(to) ? clock(to) : moment(to)}`;
 
-  return { clock, day, moment, span };
+  return { clock, day, moment, recent, span };
 }

@@ -1,10 +1,10 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
-import { hide as hideSplash } from 'expo-splash-screen';
 import fonts from '../assets/fonts';
 import useTheme from '../assets/theme/useTheme';
 import useSessionStage from '../hooks/session/useSessionStage';
+import finishLaunch from './finishLaunch';
 import linking from './linking';
 import RootStack from './RootStack';
 
@@ -21,7 +21,12 @@ export default function AppNavigation() {
   const base = dark ? DarkTheme : DefaultTheme;
   const theme = { ...base, colors: { ...base.colors, background: colours.ground, card: colours.card } };
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={DOCUMENT_TITLE} onReady={hideSplash}>
+    <NavigationContainer
+      linking={linking}
+      theme={theme}
+      documentTitle={DOCUMENT_TITLE}
+      onReady={finishLaunch}
+    >
       <BottomSheetModalProvider>
         <RootStack stage={stage} />
       </BottomSheetModalProvider>

@@ -1,3 +1,5 @@
+import NoticesScreen from '../screens/alerts/NoticesScreen';
+import LocationScreen from '../screens/board/LocationScreen';
 import MainTabs from './MainTabs';
 
 /**
@@ -8,4 +10,8 @@ import MainTabs from './MainTabs';
  * - `roles` limits it to people who hold one of them.
  * - `tab` is the tab that the rail marks when the screen is opened straight from a link.
  */
-export default [{ name: 'Tabs', component: MainTabs }];
+export default [
+  { name: 'Tabs', component: MainTabs },
+  { name: 'Location', path: 'locations/:id', component: LocationScreen },
+  { name: 'Notices', path: 'notices', component: NoticesScreen },
+];

@@ -1,2 +1,17 @@
+import AlertsScreen from '../screens/alerts/AlertsScreen';
+import BoardScreen from '../screens/board/BoardScreen';
+import MoreScreen from '../screens/more/MoreScreen';
+
 /** The tabs, in order. `roles` limits who sees one, and `count` reads its badge from the inbox. */
-export default [];
+export default [
+  { name: 'Board', path: 'board', label: 'Board', icon: 'grid', component: BoardScreen },
+  {
+    name: 'Alerts',
+    path: 'alerts',
+    label: 'Alerts',
+    icon: 'warning',
+    component: AlertsScreen,
+    count: (inbox) => inbox.alerts.length,
+  },
+  { name: 'More', path: 'more', label: 'More', icon: 'apps', component: MoreScreen },
+];

@@ -1,3 +1,4 @@
+import { LIMITS } from '@work-permit/rules';
 import { useState } from 'react';
 import useServerAction from '../../hooks/server/useServerAction';
 import TextField from '../TextField';
@@ -18,6 +19,7 @@ export default function ReasonDialog({ label = 'Reason', placeholder, onSubmit, 
       <TextField
         multiline
         autoFocus
+        maxLength={LIMITS.note}
         label={label}
         placeholder={placeholder}
         value={text}

@@ -1,0 +1,31 @@
+import { createContext, useEffect, useMemo, useState } from 'react';
+import useCurrentUser from '../../hooks/session/useCurrentUser';
+import useInbox from '../../hooks/sync/useInbox';
+import PushChannel from '../../libs/PushChannel';
+
+export const PushContext = createContext({ pushes: [] });
+
+/** Holds what the push channel delivered, newest first, until it is dismissed or dealt with. */
+export default function PushProvider({ children }) {
+  const [ids, setIds] = useState([]);
+  const { alerts, notices } = useInbox();
+  const userId = useCurrentUser()?.id;
+
+  useEffect(
+    () => PushChannel.onAlert(({ id }) => setIds((known) => [id, ...known.filter((other) => other !== id)])),
+    [],
+  );
+
+  const value = useMemo(() => {
+    const pending = [
+      ...alerts.filter((alert) => alert.state === 'open' || alert.acknowledgedBy !== userId),
+      ...notices,
+    ];
+    return {
+      pushes: ids.map((id) => pending.find((item) => item.id === id)).filter(Boolean),
+      dismiss: (pushes) => setIds((known) => known.filter((id) => !pushes.some((push) => push.id === id))),
+    };
+  }, [ids, alerts, notices, userId]);
+
+  return <PushContext value={value}>{children}</PushContext>;
+}

@@ -1,0 +1,82 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { layout, space } from '../../assets/theme/metrics';
+import useTheme from '../../assets/theme/useTheme';
+import { ALERT_KIND_LOOK, SEVERITY_LOOK } from '../../constants/alerts';
+import { BOARD_STATUS_LOOK } from '../../constants/board';
+import { joinParts, plural } from '../../helpers/text';
+import AppText from '../AppText';
+import Card from '../Card';
+import Icon from '../Icon';
+import StatusPill from '../StatusPill';
+import WorkSummary, { crewOf } from './WorkSummary';
+
+const PERMITS_SHOWN = 3;
+
+/** One line for each kind of alert, at its worst severity. The whole sentences are on the location's screen. */
+function alertLines(alerts) {
+  return [...new Set(alerts.map(({ kind }) => kind))].map((kind) => {
+    const ofKind = alerts.filter((alert) => alert.kind === kind);
+    const severity =
+      SEVERITY_LOOK[ofKind.some((alert) => alert.severity === 'critical') ? 'critical' : 'warning'];
+    const { label } = ALERT_KIND_LOOK[kind];
+    return {
+      ...severity,
+      kind,
+      text: joinParts(ofKind.length > 1 ? `${label} (${ofKind.length})` : label, severity.label),
+    };
+  });
+}
+
+function LocationCard({ row, onOpen }) {
+  const { colours, tones } = useTheme();
+  const status = BOARD_STATUS_LOOK[row.status];
+  const alerts = alertLines(row.alerts);
+  const shown = row.permits.slice(0, PERMITS_SHOWN);
+  // A label of its own keeps screen readers from announcing every tick of the timers.
+  const label = [
+    row.name,
+    row.tag,
+    row.area,
+    status.label,
+    ...alerts.map(({ text }) => text),
+    ...shown.flatMap((permit) => [permit.typeName, crewOf(permit)]),
+  ];
+
+  return (
+    <Card
+      title={row.name}
+      subtitle={joinParts(row.tag, row.area, row.stopped && 'Area stopped')}
+      right={<StatusPill {...status} />}
+      label={label.filter(Boolean).join(', ')}
+      onPress={() => onOpen(row.id)}
+      style={[styles.card, row.status === 'alert' && { borderColor: tones.danger.fg }]}
+    >
+      {alerts.map(({ kind, icon, tone, text }) => (
+        <View key={kind} style={layout.row}>
+          <Icon name={icon} tone={tone} size={18} />
+          <AppText variant="strong" tone={tone} style={layout.fill}>
+            {text}
+          </AppText>
+        </View>
+      ))}
+      {shown.map((permit, index) => (
+        <View key={permit.id} style={index > 0 && [styles.divided, { borderColor: colours.border }]}>
+          <WorkSummary permit={permit} />
+        </View>
+      ))}
+      {row.permits.length > shown.length && (
+        <AppText variant="strong" tone="brand">
+          {plural(row.permits.length - shown.length, 'more permit')}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+export default memo(LocationCard);
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1 },
+  divided: { borderTopWidth: 1, paddingTop: space.md, marginTop: space.xs },
+});

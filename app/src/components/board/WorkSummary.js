@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../assets/theme/metrics';
+import { BOARD_STATUS_LOOK } from '../../constants/board';
+import { PERMIT_STATE_LOOK, typeIcon } from '../../constants/permits';
+import { joinParts, plural } from '../../helpers/text';
+import AppText from '../AppText';
+import IconRow from '../IconRow';
+import WorkProgress from '../WorkProgress';
+
+const NAMES_SHOWN = 4;
+
+export function crewOf({ people, headcount }) {
+  if (headcount === 0) return 'Nobody checked in';
+  if (people.length === 0) return `${plural(headcount, 'person', 'people')} checked in`;
+  const names = people
+    .slice(0, NAMES_SHOWN)
+    .map(({ name, unauthorised }) => (unauthorised ? `${name} (not authorised)` : name));
+  return names.join(', ') + (people.length > NAMES_SHOWN ? ` and ${people.length - NAMES_SHOWN} more` : '');
+}
+
+/** One permit of a board row: what the work is, who is doing it and for how long. */
+export default function WorkSummary({ permit }) {
+  const state = permit.state !== 'active' && PERMIT_STATE_LOOK[permit.state].label;
+  const intruded = permit.people.some((person) => person.unauthorised);
+  return (
+    <View style={styles.work}>
+      <IconRow icon={typeIcon(permit.typeIcon)}>
+        <AppText>{joinParts(permit.typeName, permit.companyName)}</AppText>
+        <AppText variant="small" tone="muted">
+          {joinParts(permit.number, state)}
+        </AppText>
+      </IconRow>
+      <IconRow icon="people" tone={intruded ? 'danger' : 'info'}>
+        {crewOf(permit)}
+      </IconRow>
+      {permit.startedAt && (
+        <WorkProgress
+          startedAt={permit.startedAt}
+          plannedEnd={permit.plannedEnd}
+          tone={BOARD_STATUS_LOOK[permit.status].tone}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ work: { gap: space.sm } });

@@ -1,0 +1,72 @@
+/** The More tab. A row shows only to people whose navigator holds its route. */
+export default [
+  {
+    title: 'Account',
+    rows: [
+      { route: 'Profile', icon: 'person', label: 'Profile', description: 'Your contact details and roles' },
+      { route: 'Password', icon: 'lock-closed', label: 'Password', description: 'Set or change it' },
+      {
+        route: 'Devices',
+        icon: 'finger-print',
+        label: 'Devices',
+        description: 'Where you are signed in and can sign',
+      },
+      { route: 'Queue', icon: 'cloud-upload', label: 'Queue', description: 'What is waiting to be sent' },
+    ],
+  },
+  {
+    title: 'Administration',
+    tone: 'info',
+    rows: [
+      {
+        route: 'AdminLocations',
+        icon: 'location',
+        label: 'Locations',
+        description: 'Places, hazards and rules',
+      },
+      {
+        route: 'AdminCompanies',
+        icon: 'business',
+        label: 'Companies',
+        description: 'The plant and its contractors',
+      },
+      {
+        route: 'AdminUsers',
+        icon: 'people',
+        label: 'People',
+        description: 'Accounts, roles and invitations',
+      },
+      {
+        route: 'AdminQualifications',
+        icon: 'ribbon',
+        label: 'Qualifications',
+        description: 'Who holds what, and until when',
+      },
+      {
+        route: 'AdminPermitTypes',
+        icon: 'documents',
+        label: 'Permit types',
+        description: 'Signers, qualifications and time limits',
+      },
+      {
+        route: 'AdminSettings',
+        icon: 'settings',
+        label: 'Plant settings',
+        description: 'Signing, gas limits and emergencies',
+      },
+    ],
+  },
+  {
+    title: 'Demo',
+    tone: 'warning',
+    standInOnly: true,
+    rows: [
+      {
+        route: 'Demo',
+        icon: 'flask',
+        label: 'Demo controls',
+        description: 'Simulated position and biometrics',
+      },
+    ],
+  },
+];

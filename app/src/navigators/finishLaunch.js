@@ -1,0 +1,1 @@
+export { hide as default } from 'expo-splash-screen';

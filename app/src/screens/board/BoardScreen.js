@@ -1,0 +1,74 @@
+import { hasRole } from '@work-permit/rules';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import BoardChips from '../../components/board/BoardChips';
+import BoardFigures from '../../components/board/BoardFigures';
+import BoardGrid from '../../components/board/BoardGrid';
+import BoardSearch from '../../components/board/BoardSearch';
+import LiveMark from '../../components/board/LiveMark';
+import NextSteps from '../../components/board/NextSteps';
+import NoLocations from '../../components/board/NoLocations';
+import NotLoaded from '../../components/board/NotLoaded';
+import EmptyState from '../../components/EmptyState';
+import Screen from '../../components/Screen';
+import { isIdle } from '../../helpers/board';
+import useBoardView from '../../hooks/board/useBoardView';
+import useCurrentUser from '../../hooks/session/useCurrentUser';
+import useBoard from '../../hooks/sync/useBoard';
+import useWide from '../../hooks/ui/useWide';
+
+const TITLE = 'Plant board';
+
+export default function BoardScreen() {
+  const { rows, loaded, refresh } = useBoard();
+  const view = useBoardView(rows);
+  const wide = useWide();
+  const administrator = hasRole(useCurrentUser(), 'administrator');
+  const busyRows = useMemo(() => rows.filter((row) => !isIdle(row)), [rows]);
+
+  if (rows.length === 0) {
+    return (
+      <Screen title={TITLE}>
+        {loaded ? <NoLocations canAdd={administrator} onRefresh={refresh} /> : <NotLoaded />}
+      </Screen>
+    );
+  }
+
+  const deskActions = (
+    <>
+      <LiveMark />
+      <BoardSearch rows={rows} view={view} style={styles.search} />
+    </>
+  );
+  const header = (
+    <>
+      <BoardFigures
+        busyRows={busyRows}
+        focus={view.filters.focus}
+        onFocus={(focus) => view.narrow({ focus })}
+      />
+      {!wide && <BoardSearch rows={rows} view={view} />}
+      <BoardChips busyRows={busyRows} filters={view.filters} onNarrow={view.narrow} />
+    </>
+  );
+  const footer =
+    view.busy.length + view.idleCount === 0 ? (
+      <EmptyState
+        icon="search"
+        tone="neutral"
+        title="No location matches"
+        message="Try other words, or fewer filters."
+        action={{ label: 'Show all locations', kind: 'outlined', onPress: view.clear }}
+      />
+    ) : (
+      administrator && <NextSteps />
+    );
+
+  return (
+    <Screen fluid title={TITLE} actions={wide && deskActions}>
+      <BoardGrid view={view} header={header} footer={footer} onRefresh={refresh} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { width: 330 } });

@@ -1,0 +1,92 @@
+import { hasRole } from '@work-permit/rules';
+import alerts from '../../api/alerts';
+import locations from '../../api/locations';
+import permits from '../../api/permits';
+import AlertCard from '../../components/alerts/AlertCard';
+import Button from '../../components/Button';
+import Callout from '../../components/Callout';
+import ErrorState from '../../components/ErrorState';
+import LoadingState from '../../components/LoadingState';
+import HistoryCard from '../../components/location/HistoryCard';
+import LocationSummary from '../../components/location/LocationSummary';
+import PlaceRules from '../../components/location/PlaceRules';
+import WorkNow from '../../components/location/WorkNow';
+import PagedList from '../../components/PagedList';
+import Screen from '../../components/Screen';
+import SectionHeading from '../../components/SectionHeading';
+import usePagedList from '../../hooks/server/usePagedList';
+import useServerQuery from '../../hooks/server/useServerQuery';
+import useCurrentUser from '../../hooks/session/useCurrentUser';
+import useBoardRow from '../../hooks/sync/useBoardRow';
+
+const NO_HISTORY = {
+  icon: 'document-text',
+  tone: 'neutral',
+  title: 'No permits yet',
+  message: 'Permits for this location will be listed here.',
+};
+
+export default function LocationScreen({ navigation, route }) {
+  const { id } = route.params;
+  const user = useCurrentUser();
+  const row = useBoardRow(id);
+  const location = useServerQuery(['location', id], () => locations.get(id), { live: true });
+  const unresolved = usePagedList(
+    'alerts',
+    alerts.list,
+    { state: 'unresolved', locationId: id },
+    { live: true },
+  );
+  const history = usePagedList('permits', permits.list, { locationId: id }, { live: true });
+  // The board row is kept on the device, so it stands in while the record loads and when offline.
+  const place = location.data?.place ?? row;
+
+  if (!place) {
+    return (
+      <Screen title="Location">
+        {location.error ? <ErrorState error={location.error} onRetry={location.refetch} /> : <LoadingState />}
+      </Screen>
+    );
+  }
+
+  const refresh = () => Promise.all([location.refetch(), unresolved.refresh(), history.refresh()]);
+  const header = (
+    <>
+      <LocationSummary place={place} status={row?.status} />
+      {unresolved.items.map((alert) => (
+        <AlertCard key={alert.id} alert={alert} />
+      ))}
+      {row && <WorkNow row={row} maxPersons={place.maxPersons} />}
+      {location.data && <PlaceRules place={place} authorities={location.data.authorities} />}
+      {!location.data && location.error && (
+        <Callout
+          tone="warning"
+          title="Hazards and rules could not be loaded"
+          action={{ label: 'Try again', onPress: refresh }}
+        >
+          {location.error.message}
+        </Callout>
+      )}
+      <SectionHeading>Permit history</SectionHeading>
+    </>
+  );
+  const newPermit = hasRole(user, 'issuer') && !place.archived && (
+    <Button
+      icon="add"
+      label="New permit"
+      onPress={() => navigation.navigate('PermitEditor', { locationId: id })}
+    />
+  );
+
+  return (
+    <Screen title="Location">
+      <PagedList
+        list={{ ...history, refresh }}
+        header={header}
+        renderItem={(permit) => <HistoryCard permit={permit} />}
+        empty={NO_HISTORY}
+        footer={newPermit}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import AppText from '../../components/AppText';
+import Body from '../../components/Body';
+import Button from '../../components/Button';
+import MenuGroup from '../../components/MenuGroup';
+import MenuRow from '../../components/MenuRow';
+import PersonCard from '../../components/more/PersonCard';
+import Screen from '../../components/Screen';
+import menu from '../../constants/menu';
+import { plural } from '../../helpers/text';
+import useQueue from '../../hooks/queue/useQueue';
+import useCurrentUser from '../../hooks/session/useCurrentUser';
+import usePlant from '../../hooks/session/usePlant';
+import useSignOut from '../../hooks/session/useSignOut';
+import useDialogs from '../../hooks/ui/useDialogs';
+
+export default function MoreScreen({ navigation }) {
+  const user = useCurrentUser();
+  const plant = usePlant();
+  const signOut = useSignOut();
+  const { confirm } = useDialogs();
+  const { waiting, refused } = useQueue();
+  const { routeNames } = navigation.getParent().getState();
+  const counts = { Queue: waiting.length + refused.length };
+
+  async function leave() {
+    const sure =
+      waiting.length === 0 ||
+      (await confirm({
+        title: `Sign out with ${plural(waiting.length, 'item')} not sent?`,
+        message:
+          'Queued signatures and check-ins stay on this device. They are sent only when you sign in here again.',
+        confirmLabel: 'Sign out',
+        danger: true,
+      }));
+    if (sure) signOut();
+  }
+
+  return (
+    <Screen title="More">
+      <Body>
+        <PersonCard user={user} />
+        {menu
+          .filter(({ standInOnly }) => !standInOnly || plant.standIn)
+          .map(({ title, tone, rows }) => (
+            <MenuGroup key={title} title={title}>
+              {rows
+                .filter(({ route }) => routeNames.includes(route))
+                .map(({ route, ...row }) => (
+                  <MenuRow
+                    key={route}
+                    {...row}
+                    tone={tone}
+                    count={counts[route]}
+                    onPress={() => navigation.navigate(route)}
+                  />
+                ))}
+            </MenuGroup>
+          ))}
+        <Button small kind="dangerOutlined" icon="log-out" label="Sign out" onPress={leave} />
+        <AppText variant="small" tone="muted" center>
+          {plant.name} · Times are shown in {plant.timeZone}
+        </AppText>
+      </Body>
+    </Screen>
+  );
+}
