@@ -38,7 +38,8 @@ async function request(config) {
     onSessionEnd('plant_replaced');
     throw new NoAnswer();
   }
-  if (token && response.status === 401) onSessionEnd('expired');
+  const wasTypedWrongly = response.data?.code === 'bad_credentials';
+  if (token && response.status === 401 && !wasTypedWrongly) onSessionEnd('expired');
   if (response.status >= 500) throw new NoAnswer('The plant’s server had a fault. Try again in a moment.');
   if (response.status >= 400) throw new ServerRefusal(response.status, response.data);
   return response.data;

@@ -1,4 +1,12 @@
+import DevicesScreen from '../screens/account/DevicesScreen';
+import PasswordScreen from '../screens/account/PasswordScreen';
+import ProfileScreen from '../screens/account/ProfileScreen';
+import QueueScreen from '../screens/account/QueueScreen';
 import NoticesScreen from '../screens/alerts/NoticesScreen';
+import FirstRunScreen from '../screens/auth/FirstRunScreen';
+import SetPasswordScreen from '../screens/auth/SetPasswordScreen';
+import SetupScreen from '../screens/auth/SetupScreen';
+import SignInScreen from '../screens/auth/SignInScreen';
 import LocationScreen from '../screens/board/LocationScreen';
 import MainTabs from './MainTabs';
 
@@ -11,7 +19,15 @@ import MainTabs from './MainTabs';
  * - `tab` is the tab that the rail marks when the screen is opened straight from a link.
  */
 export default [
+  { name: 'SignIn', path: 'sign-in', stage: 'signed_out', component: SignInScreen },
+  { name: 'Setup', path: 'setup', stage: 'signed_out', component: SetupScreen },
+  { name: 'SetPassword', path: 'choose-password', stage: 'set_password', component: SetPasswordScreen },
+  { name: 'FirstRun', path: 'welcome', stage: 'first_run', component: FirstRunScreen },
   { name: 'Tabs', component: MainTabs },
   { name: 'Location', path: 'locations/:id', component: LocationScreen },
   { name: 'Notices', path: 'notices', component: NoticesScreen },
+  { name: 'Profile', path: 'profile', tab: 'More', component: ProfileScreen },
+  { name: 'Password', path: 'password', tab: 'More', component: PasswordScreen },
+  { name: 'Devices', path: 'devices', tab: 'More', component: DevicesScreen },
+  { name: 'Queue', path: 'queue', tab: 'More', component: QueueScreen },
 ];

@@ -1,10 +1,19 @@
 import AlertsScreen from '../screens/alerts/AlertsScreen';
 import BoardScreen from '../screens/board/BoardScreen';
 import MoreScreen from '../screens/more/MoreScreen';
+import MyWorkScreen from '../screens/work/MyWorkScreen';
 
 /** The tabs, in order. `roles` limits who sees one, and `count` reads its badge from the inbox. */
 export default [
   { name: 'Board', path: 'board', label: 'Board', icon: 'grid', component: BoardScreen },
+  {
+    name: 'MyWork',
+    path: 'my-work',
+    label: 'My work',
+    icon: 'hammer',
+    roles: ['performer'],
+    component: MyWorkScreen,
+  },
   {
     name: 'Alerts',
     path: 'alerts',

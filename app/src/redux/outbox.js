@@ -1,11 +1,12 @@
 import { isWorthRetrying } from '../api/errors';
 import permits from '../api/permits';
 import presence from '../api/presence';
+import refusalText from '../helpers/refusalText';
 import PushChannel from '../libs/PushChannel';
 import { freshenPermit } from './permitCache';
-import { removeItem, saveItem } from './persistence';
+import { nextPosition, removeItem, saveItem } from './persistence';
 import { itemConfirmed, itemDismissed, itemQueued, itemRefused, selectUnsent } from './queueSlice';
-import { keyDropped, selectOnline, selectOwner, selectUser } from './sessionSlice';
+import { keyDropped, ownerPath, selectOnline, selectOwner, selectPlant } from './sessionSlice';
 import { sharingTurns, takingTurns } from './turns';
 
 const CALLS = {
@@ -17,10 +18,6 @@ const CALLS = {
 
 const inTurn = takingTurns();
 const inSharedTurn = sharingTurns();
-
-/** What a refused item means for its owner, beyond the server's reason. */
-export const refusalAdvice = ({ kind }) =>
-  kind === 'check_in' ? 'You are not authorised to work there. Leave the location and check out.' : '';
 
 const send = (item, body) => async (dispatch) => {
   try {
@@ -45,13 +42,12 @@ const refuse = (owner, item, error) => async (dispatch, getState) => {
   if (selectOwner(getState()) !== owner) return;
   dispatch(itemRefused(refused));
   dispatch(freshenPermit(item.permitId));
+  const { title, explanation } = refusalText(refused);
   PushChannel.deliver({
     id: item.id,
     permitId: item.permitId,
     urgent: true,
-    local: true,
-    message:
-      `${item.title} on ${item.permitNumber} was refused. ${error.message} ${refusalAdvice(item)}`.trim(),
+    message: `${title}. ${explanation}`,
   });
 };
 
@@ -80,10 +76,10 @@ export const sendQueue = () => (dispatch, getState) =>
  * word it stands, and what is left in the queue is only a report of the attempt.
  */
 export const submit =
-  ({ permit, offlineRefusal, ...details }) =>
+  ({ permit, user, offlineRefusal, ...details }) =>
   (dispatch, getState) => {
-    const owner = selectOwner(getState());
-    const { id, name } = selectUser(getState());
+    // Named by the caller, since the session may have ended during a prompt or the wait for a position.
+    const owner = ownerPath(selectPlant(getState()), user);
     const isSameOwner = () => selectOwner(getState()) === owner;
 
     return inTurn(async () => {
@@ -91,11 +87,11 @@ export const submit =
       const item = {
         ...details,
         id: details.body.id,
-        position: (getState().queue.at(-1)?.position ?? 0) + 1,
+        position: await nextPosition(owner),
         permitId: permit.id,
         permitNumber: permit.number,
         version: permit.version,
-        user: { id, name },
+        user: { id: user.id, name: user.name },
       };
       const fallback = offlineRefusal ? { ...item, kind: 'attempt' } : item;
       await saveItem(owner, fallback);

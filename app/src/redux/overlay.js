@@ -13,7 +13,8 @@ function withSignature(permit, { id, permitId, version, user, body }, queued) {
   if (permit.id !== permitId || permit.version !== version) return permit;
   if (permit.signatures.some((signature) => signature.id === id)) return permit;
   const { step, signedAt, declared } = body;
-  const signature = { id, step, userId: user.id, name: user.name, at: signedAt, signedAt, declared, queued };
+  const signer = { userId: user.id, name: user.name, forUserId: user.id, forName: user.name };
+  const signature = { id, step, ...signer, at: signedAt, signedAt, declared, queued };
   const leaving = step === 'close' ? [user.id] : (declared.confirmedOut ?? []);
   return checkOutWhere(
     {

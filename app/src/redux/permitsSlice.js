@@ -42,6 +42,7 @@ const slice = createSlice({
 
 export const { permitReceived, permitWithdrawn } = slice.actions;
 
-export const selectPermitWithQueue = (state, id) => withQueue(state.permits[id].permit, selectWaiting(state));
+export const selectPermitWithQueue = (state, id) =>
+  state.permits[id] && withQueue(state.permits[id].permit, selectWaiting(state));
 
 export default slice.reducer;

@@ -88,12 +88,18 @@ export function persist(store) {
   });
 }
 
+const readQueue = async (owner) =>
+  (await storage.readUnder(`queue/${owner}/`)).sort((a, b) => a.position - b.position);
+
+/** A place at the end of the queue. No clock can be trusted to give the order. */
+export const nextPosition = async (owner) => ((await readQueue(owner)).at(-1)?.position ?? 0) + 1;
+
 export const loadOwner = (owner) =>
   inTurn(async () => {
     const [signing, session, clock, permits, rows] = await Promise.all(
       PARTS.map((part) => storage.read(part.key(owner))),
     );
-    const queue = (await storage.readUnder(`queue/${owner}/`)).sort((a, b) => a.position - b.position);
+    const queue = await readQueue(owner);
     return { session: { ...session, ...signing }, clock, permits: permits ?? [], rows, queue };
   });
 

@@ -81,7 +81,8 @@ export const selectPlant = (state) => state.session.plant;
 export const selectOnline = (state) => state.session.online;
 
 /** Whose data this is. Everything kept on the device for a person lies under this path. */
-export const selectOwner = ({ session: { plant, user } }) => (user ? `${plant.id}/${user.id}` : null);
+export const ownerPath = (plant, user) => `${plant.id}/${user.id}`;
+export const selectOwner = ({ session: { plant, user } }) => (user ? ownerPath(plant, user) : null);
 
 const NOTHING_SIMULATED = { position: 'real', biometrics: false };
 

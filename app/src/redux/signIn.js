@@ -11,6 +11,7 @@ import { selectWaiting } from './queueSlice';
 import {
   connectionLost,
   deviceRestored,
+  ownerPath,
   plantFound,
   restoreFinished,
   selectOwner,
@@ -87,7 +88,7 @@ const enter =
     const plant = await dispatch(findPlant(server));
     const stored = { server, token, plantId: plant.id, userId: user.id };
     await forgetOtherPlants(plant.id);
-    const kept = await loadOwner(`${plant.id}/${user.id}`);
+    const kept = await loadOwner(ownerPath(plant, user));
     await secureStorage.write(SESSION_KEY, stored, { thisTabOnly: plant.standIn });
     const session = { ...kept.session, ...start, user, plant, syncedAt: Date.parse(plant.serverTime) };
     dispatch(openSession(stored, { ...kept, session }));

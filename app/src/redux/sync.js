@@ -4,6 +4,7 @@ import PushChannel from '../libs/PushChannel';
 import { sendQueue } from './outbox';
 import { keepWorkOnDevice } from './permitCache';
 import { boardPolled, connectionLost, selectOwner } from './sessionSlice';
+import { keepSimulatedKey } from './signing';
 import { sharingTurns } from './turns';
 
 const inSharedTurn = sharingTurns();
@@ -39,5 +40,5 @@ export const poll = () => (dispatch, getState) =>
 export const sync = () => async (dispatch) => {
   if (!(await dispatch(poll()))) return;
   await dispatch(sendQueue());
-  await dispatch(keepWorkOnDevice());
+  await Promise.all([dispatch(keepWorkOnDevice()), dispatch(keepSimulatedKey())]);
 };

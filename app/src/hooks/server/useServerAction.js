@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
-import Toast from 'react-native-toast-message';
 import { useDispatch } from 'react-redux';
+import { toastError, toastSuccess } from '../../helpers/toast';
 import { storePermit } from '../../redux/permitCache';
 import { poll } from '../../redux/sync';
 
@@ -27,7 +27,7 @@ export default function useServerAction(call, { onSuccess, success, quiet = fals
     try {
       answer = await mutateAsync(args);
     } catch (failure) {
-      if (!quiet) Toast.show({ type: 'error', text1: failure.message });
+      if (!quiet) toastError(failure);
       return undefined;
     } finally {
       running.current = false;
@@ -35,7 +35,7 @@ export default function useServerAction(call, { onSuccess, success, quiet = fals
     }
     if (isPermit(answer)) dispatch(storePermit(answer));
     queryClient.invalidateQueries();
-    if (success) Toast.show({ type: 'success', text1: success });
+    if (success) toastSuccess(success);
     onSuccess?.(answer, ...args);
     return answer || {};
   }

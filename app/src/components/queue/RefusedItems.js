@@ -1,0 +1,23 @@
+import refusalText from '../../helpers/refusalText';
+import useQueue from '../../hooks/queue/useQueue';
+import Callout from '../Callout';
+
+/** Queued items that the server refused, on one permit or on all. Each stays until it is dismissed. */
+export default function RefusedItems({ permitId }) {
+  const { refused, dismiss } = useQueue();
+  return refused
+    .filter((item) => !permitId || item.permitId === permitId)
+    .map((item) => {
+      const { title, explanation } = refusalText(item);
+      return (
+        <Callout
+          key={item.id}
+          tone="danger"
+          title={title}
+          action={{ label: 'Dismiss', onPress: () => dismiss(item.id) }}
+        >
+          {explanation}
+        </Callout>
+      );
+    });
+}

@@ -1,0 +1,48 @@
+import useSigningKey from '../../hooks/signing/useSigningKey';
+import AppText from '../AppText';
+import Button from '../Button';
+import Callout from '../Callout';
+import PhoneOnlyNotice from './PhoneOnlyNotice';
+
+/** The foot of the sheet: what went wrong, if anything, and the one thing to do next. */
+export default function SignatureActions({ signature }) {
+  const { allowed, key, wording, enrol, enrolling, error: enrolmentError } = useSigningKey();
+  if (!allowed) return <PhoneOnlyNotice />;
+
+  const error = enrolmentError ?? signature.error;
+  const wayRound =
+    error?.code === 'position_timeout'
+      ? { label: 'Sign without a position', onPress: signature.confirmWithoutPosition }
+      : undefined;
+
+  function setUp() {
+    signature.forgetError();
+    enrol();
+  }
+
+  return (
+    <>
+      {error ? (
+        <Callout tone="danger" action={wayRound}>
+          {error.message}
+        </Callout>
+      ) : (
+        <AppText variant="small" tone="muted" center>
+          {key
+            ? 'Your position and the time are recorded.'
+            : 'Set up signing once on this device, then confirm.'}
+        </AppText>
+      )}
+      {key ? (
+        <Button
+          icon={wording.icon}
+          label={wording.confirm}
+          busy={signature.busy}
+          onPress={signature.confirm}
+        />
+      ) : (
+        <Button icon={wording.icon} label={wording.enrol} busy={enrolling} onPress={setUp} />
+      )}
+    </>
+  );
+}

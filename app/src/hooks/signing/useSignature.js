@@ -1,0 +1,51 @@
+import { openCheckIns } from '@work-permit/rules';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { QUEUED, SIGNING_STEPS } from '../../constants/signing';
+import { toastInfo, toastSuccess } from '../../helpers/toast';
+import { signStep } from '../../redux/signing';
+import useServerAction from '../server/useServerAction';
+import useStrokes from './useStrokes';
+
+function declaredFor(step, permit, { note, confirmedOut, conflicts }) {
+  if (step === 'close') return { note: note.trim() };
+  if (step === 'handback' && openCheckIns(permit).length > 0) return { confirmedOut };
+  return step === 'area' && permit.conflicts.length > 0 ? { conflicts } : {};
+}
+
+/** The state of one signature sheet. What was drawn and typed outlasts every failure. */
+export default function useSignature({ permit, step, onSigned }) {
+  const dispatch = useDispatch();
+  const { drawing, isEmpty } = useStrokes();
+  const [entries, setEntries] = useState({ note: '', confirmedOut: [], conflicts: [] });
+  const [seen, setSeen] = useState(permit);
+
+  async function sign(options) {
+    const declared = declaredFor(step, permit, entries);
+    const outcome = await dispatch(
+      signStep({ permit, seen, step, strokes: drawing.strokes(), declared, ...options }),
+    ).catch((error) => {
+      // The signer is now told of the change, and the sheet shows the permit as it has become.
+      if (error.code === 'permit_changed') setSeen(permit);
+      throw error;
+    });
+    if (outcome === 'queued') toastInfo(`${SIGNING_STEPS[step].record}: ${QUEUED.toLowerCase()}`);
+    else toastSuccess(SIGNING_STEPS[step].done);
+    return outcome;
+  }
+
+  const signing = useServerAction(sign, { quiet: true, onSuccess: onSigned });
+
+  return {
+    drawing,
+    entries,
+    enter: (changes) => setEntries((current) => ({ ...current, ...changes })),
+    hasInput: !isEmpty || entries.note.trim() !== '',
+    confirm: () => signing.run(),
+    confirmWithoutPosition: () => signing.run({ withoutPosition: true }),
+    busy: signing.busy,
+    error: signing.error,
+    noteError: entries.note.trim() ? undefined : signing.fieldErrors.note,
+    forgetError: () => signing.error && signing.reset(),
+  };
+}

@@ -1,0 +1,32 @@
+import PasswordField from '../../components/auth/PasswordField';
+import Body from '../../components/Body';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import Screen from '../../components/Screen';
+import useCurrentUser from '../../hooks/session/useCurrentUser';
+import usePasswordForm from '../../hooks/session/usePasswordForm';
+import useLeaveGuard from '../../hooks/ui/useLeaveGuard';
+
+export default function PasswordScreen({ navigation }) {
+  const { hasPassword } = useCurrentUser();
+  const form = usePasswordForm();
+  const leave = useLeaveGuard(form.dirty);
+  const save = form.saveThen(() => leave(() => navigation.goBack()));
+
+  return (
+    <Screen title="Password">
+      <Body footer={<Button label="Save password" busy={form.busy} onPress={save} />}>
+        <Card>
+          {hasPassword && (
+            <PasswordField
+              label="Current password"
+              hint="Not needed if you signed in with a code."
+              {...form.field('currentPassword')}
+            />
+          )}
+          <PasswordField isNew label="New password" onSubmitEditing={save} {...form.field('password')} />
+        </Card>
+      </Body>
+    </Screen>
+  );
+}
