@@ -1,4 +1,3 @@
-/* global caches */
 // Keeps the app's own files, so that a reload without a connection still opens it. It never touches the API.
 const CACHE = 'app-files';
 const PAGE = self.registration.scope;

@@ -6,9 +6,12 @@ import { asOption, chosenValues, toggled } from '../helpers/choices';
 import { joinParts } from '../helpers/text';
 import Button from './Button';
 import ChoiceList from './choices/ChoiceList';
+import ChoiceRow from './choices/ChoiceRow';
 import ServerChoices from './choices/ServerChoices';
 import SearchBox from './SearchBox';
 import Sheet from './Sheet';
+
+const SEARCH_FROM = 8;
 
 function matching(options, search) {
   const key = searchKey(search);
@@ -47,14 +50,26 @@ export default function ChoiceSheet({
   };
 
   const choices = { chosen, multiple, onPick: pick };
+  const sheet = {
+    visible,
+    onClose: close,
+    title,
+    footer: multiple && <Button label="Done" onPress={close} />,
+  };
+
+  if (!onCreate && options?.length > 0 && options.length < SEARCH_FROM) {
+    return (
+      <Sheet {...sheet}>
+        <View>
+          {options.map(asOption).map((option) => (
+            <ChoiceRow key={option.value} option={option} {...choices} />
+          ))}
+        </View>
+      </Sheet>
+    );
+  }
   return (
-    <Sheet
-      list
-      visible={visible}
-      onClose={close}
-      title={title}
-      footer={multiple && <Button label="Done" onPress={close} />}
-    >
+    <Sheet list {...sheet}>
       <View style={styles.search}>
         <SearchBox value={typed} onChange={setTyped} placeholder={onCreate ? 'Search or add' : 'Search'} />
         {onCreate && search ? (

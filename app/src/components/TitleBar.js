@@ -30,7 +30,13 @@ export default function TitleBar({ title, onBack, actions, fluid }) {
 
   if (useWide()) {
     return (
-      <View style={[layout.row, fluid ? styles.fluid : layout.column, { paddingTop: top + space.lg }]}>
+      <View
+        style={[
+          layout.row,
+          fluid ? styles.fluid : layout.column,
+          { paddingTop: top + space.lg, paddingBottom: space.xs },
+        ]}
+      >
         {back && <View style={styles.outdented}>{back}</View>}
         <AppText role="heading" variant="title" numberOfLines={1} style={layout.fill}>
           {title}

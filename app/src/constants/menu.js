@@ -9,7 +9,7 @@ export default [
         route: 'Devices',
         icon: 'finger-print',
         label: 'Devices',
-        description: 'Where you are signed in and can sign',
+        description: 'Sessions and signing keys',
       },
       { route: 'Queue', icon: 'cloud-upload', label: 'Queue', description: 'What is waiting to be sent' },
     ],

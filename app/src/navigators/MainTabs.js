@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import useWide from '../hooks/ui/useWide';
+import covering from './covering';
 import TabBar from './TabBar';
 import useTabs from './useTabs';
 
@@ -12,6 +13,7 @@ export default function MainTabs() {
     <Tabs.Navigator
       backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
+      screenLayout={covering.screenLayout}
       tabBar={({ state, navigation }) =>
         wide ? null : (
           <TabBar

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import useCurrentUser from '../hooks/session/useCurrentUser';
 import AppFrame from './AppFrame';
+import covering from './covering';
 import openTo from './openTo';
 import routes from './routes';
 
@@ -11,7 +12,8 @@ export default function RootStack({ stage }) {
   const screens = routes.filter((route) => (route.stage ?? 'ready') === stage).filter(openTo(user));
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, ...covering.stackOptions }}
+      screenLayout={covering.screenLayout}
       layout={(props) => <AppFrame {...props} />}
       // Keeps a link that was opened while signed out, and follows it after sign-in.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"

@@ -11,9 +11,9 @@ import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Callout from '../Callout';
 import Card from '../Card';
-import Chip from '../Chip';
 import IconRow from '../IconRow';
 import StatusPill from '../StatusPill';
+import TextLink from '../TextLink';
 
 export default function AlertCard({ alert, showPlace }) {
   const navigation = useNavigation();
@@ -40,16 +40,14 @@ export default function AlertCard({ alert, showPlace }) {
       <AppText>{alert.message}</AppText>
       {showPlace && (
         <View style={styles.links}>
-          <Chip
+          <TextLink
             icon="location"
-            tone="brand"
             label={alert.locationName}
             onPress={() => navigation.navigate('Location', { id: alert.locationId })}
           />
           {alert.permitNumber && (
-            <Chip
+            <TextLink
               icon="document-text"
-              tone="brand"
               label={alert.permitNumber}
               onPress={() => navigation.navigate('Permit', { id: alert.permitId })}
             />
@@ -74,7 +72,7 @@ export default function AlertCard({ alert, showPlace }) {
         </IconRow>
       )}
       {alert.blocked?.resolve && (
-        <Callout tone="neutral" icon="lock-closed" title="Can't be resolved yet">
+        <Callout tone="neutral" icon="lock-closed" title="Can’t be resolved yet">
           {alert.blocked.resolve.message}
         </Callout>
       )}
@@ -98,6 +96,6 @@ export default function AlertCard({ alert, showPlace }) {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, marginVertical: -space.sm },
   trailing: { alignSelf: 'flex-end' },
 });

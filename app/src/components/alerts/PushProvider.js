@@ -1,4 +1,7 @@
 import { createContext, useEffect, useMemo, useState } from 'react';
+import { Platform, Vibration } from 'react-native';
+import refusalNotice from '../../helpers/refusalNotice';
+import useQueue from '../../hooks/queue/useQueue';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 import useInbox from '../../hooks/sync/useInbox';
 import PushChannel from '../../libs/PushChannel';
@@ -9,10 +12,15 @@ export const PushContext = createContext({ pushes: [] });
 export default function PushProvider({ children }) {
   const [ids, setIds] = useState([]);
   const { alerts, notices } = useInbox();
+  const { refused } = useQueue();
   const userId = useCurrentUser()?.id;
 
   useEffect(
-    () => PushChannel.onAlert(({ id }) => setIds((known) => [id, ...known.filter((other) => other !== id)])),
+    () =>
+      PushChannel.onAlert(({ id }) => {
+        if (Platform.OS !== 'web') Vibration.vibrate();
+        setIds((known) => [id, ...known.filter((other) => other !== id)]);
+      }),
     [],
   );
 
@@ -20,12 +28,13 @@ export default function PushProvider({ children }) {
     const pending = [
       ...alerts.filter((alert) => alert.state === 'open' || alert.acknowledgedBy !== userId),
       ...notices,
+      ...refused.map(refusalNotice),
     ];
     return {
       pushes: ids.map((id) => pending.find((item) => item.id === id)).filter(Boolean),
       dismiss: (pushes) => setIds((known) => known.filter((id) => !pushes.some((push) => push.id === id))),
     };
-  }, [ids, alerts, notices, userId]);
+  }, [ids, alerts, notices, refused, userId]);
 
   return <PushContext value={value}>{children}</PushContext>;
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RAIL_WIDTH, space } from '../../assets/theme/metrics';
 import { plural } from '../../helpers/text';
@@ -28,6 +28,11 @@ export default function BoardGrid({ view, header, footer, onRefresh }) {
   const open = useCallback((id) => navigation.navigate('Location', { id }), [navigation]);
   const fold = view.foldable && { label: view.unfolded ? 'Hide' : 'Show', onPress: view.toggleIdle };
 
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToTop();
+  }, [view.filters]);
+
   const renderItem = ({ item }) => (
     <View style={styles.cell}>
       {item === IDLE_HEADING ? (
@@ -40,6 +45,7 @@ export default function BoardGrid({ view, header, footer, onRefresh }) {
   return (
     <FlashList
       key={columns}
+      ref={list}
       data={data}
       numColumns={columns}
       renderItem={renderItem}

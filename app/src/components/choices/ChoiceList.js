@@ -1,27 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../assets/theme/metrics';
-import CheckRow from '../CheckRow';
 import EmptyState from '../EmptyState';
-import IconBadge from '../IconBadge';
+import ChoiceRow from './ChoiceRow';
 
 const FROM_THE_TOP = { disabled: true };
 
-export default function ChoiceList({ options, chosen, multiple, onPick, onEndReached, placeholder }) {
+export default function ChoiceList({ options, onEndReached, placeholder, ...choice }) {
   return (
     <FlashList
       data={options}
       keyExtractor={(option) => String(option.value)}
       renderItem={({ item }) => (
         <View style={styles.row}>
-          <CheckRow
-            role={multiple ? 'checkbox' : 'radio'}
-            label={item.label}
-            description={item.description}
-            value={chosen.includes(item.value)}
-            onChange={() => onPick(item)}
-            right={item.icon && <IconBadge name={item.icon} tone={item.tone} />}
-          />
+          <ChoiceRow option={item} {...choice} />
         </View>
       )}
       ListEmptyComponent={

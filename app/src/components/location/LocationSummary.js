@@ -1,9 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { hasRole } from '@work-permit/rules';
 import { BOARD_STATUS_LOOK } from '../../constants/board';
 import { joinParts } from '../../helpers/text';
-import useCurrentUser from '../../hooks/session/useCurrentUser';
-import Button from '../Button';
 import Callout from '../Callout';
 import Card from '../Card';
 import StatusPill from '../StatusPill';
@@ -11,8 +7,6 @@ import StatusPill from '../StatusPill';
 const ARCHIVED_LOOK = { label: 'Archived', icon: 'archive', tone: 'neutral' };
 
 export default function LocationSummary({ place, status = 'idle' }) {
-  const navigation = useNavigation();
-  const user = useCurrentUser();
   return (
     <Card
       title={place.name}
@@ -26,15 +20,6 @@ export default function LocationSummary({ place, status = 'idle' }) {
       )}
       {place.archived && (
         <Callout tone="neutral">This location keeps its history, but takes no new permits.</Callout>
-      )}
-      {hasRole(user, 'administrator') && (
-        <Button
-          small
-          kind="outlined"
-          icon="pencil"
-          label="Edit location"
-          onPress={() => navigation.navigate('AdminLocation', { id: place.id })}
-        />
       )}
     </Card>
   );

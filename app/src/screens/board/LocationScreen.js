@@ -6,6 +6,7 @@ import AlertCard from '../../components/alerts/AlertCard';
 import Button from '../../components/Button';
 import Callout from '../../components/Callout';
 import ErrorState from '../../components/ErrorState';
+import IconButton from '../../components/IconButton';
 import LoadingState from '../../components/LoadingState';
 import HistoryCard from '../../components/location/HistoryCard';
 import LocationSummary from '../../components/location/LocationSummary';
@@ -77,9 +78,16 @@ export default function LocationScreen({ navigation, route }) {
       onPress={() => navigation.navigate('PermitEditor', { locationId: id })}
     />
   );
+  const edit = hasRole(user, 'administrator') && (
+    <IconButton
+      icon="create-outline"
+      label="Edit location"
+      onPress={() => navigation.navigate('AdminLocation', { id })}
+    />
+  );
 
   return (
-    <Screen title="Location">
+    <Screen title="Location" actions={edit}>
       <PagedList
         list={{ ...history, refresh }}
         header={header}
