@@ -7,13 +7,14 @@ import MenuRow from '../MenuRow';
 const FORMS = {
   location: 'AdminLocation',
   permit_type: 'AdminPermitType',
+  location_authority: 'AdminLocations',
   qualification: 'AdminQualification',
 };
 
 /** What an administrator must still add before the plant can issue its first permit. */
 export default function NextSteps() {
   const navigation = useNavigation();
-  const steps = useServerQuery('readiness', plant.readiness, { live: true }).data?.steps ?? [];
+  const steps = useServerQuery('readiness', plant.readiness).data?.steps ?? [];
   const left = steps.filter((step) => !step.done);
   // The steps without a form of their own are named after the role that someone must be given.
   const open = (key) =>

@@ -1,0 +1,69 @@
+import { busyAreas, exceptionsFirst, filterChoices, matchingRows, tally } from '../src/helpers/board';
+
+const work = (typeName, companyName, names, status = 'work_active') => ({
+  number: 'PTW-2027-0001',
+  status,
+  typeName,
+  companyName,
+  headcount: names.length,
+  people: names.map((name) => ({ name })),
+});
+const row = (name, area, status, { permits = [], severity } = {}) => ({
+  id: name,
+  name,
+  area,
+  status,
+  permits,
+  alerts: severity ? [{ severity }] : [],
+});
+
+const ROWS = [
+  row('Pump 10', 'Utilities', 'idle'),
+  row('Pump 2', 'Utilities', 'idle'),
+  row('Pipe rack', 'Synthesis', 'work_active', {
+    permits: [
+      work('Hot work', 'Example Welding', ['Łukasz Żółć']),
+      work('Electrical', 'Maintenance', ['Олена']),
+    ],
+  }),
+  row('Ramp', 'Logistics', 'suspended', { permits: [work('Hot work', 'Maintenance', [], 'suspended')] }),
+  row('Cooler', 'Synthesis', 'alert', { severity: 'warning' }),
+  row('Tank', 'Tank farm', 'alert', { severity: 'critical' }),
+];
+
+const names = (rows) => rows.map(({ name }) => name);
+const found = (filters) => names(matchingRows(ROWS, { search: '', ...filters }));
+
+test('critical alerts come first and idle locations last, with numbers in counting order', () => {
+  expect(names(exceptionsFirst(ROWS))).toEqual(['Tank', 'Cooler', 'Ramp', 'Pipe rack', 'Pump 2', 'Pump 10']);
+});
+
+test('search ignores case, accents and the order of words', () => {
+  expect(found({ search: ' zolc LUKASZ ' })).toEqual(['Pipe rack']);
+  expect(found({ search: 'олена' })).toEqual(['Pipe rack']);
+  expect(found({ search: 'utilities 10' })).toEqual(['Pump 10']);
+});
+
+test('a permit type and a company must meet on one permit', () => {
+  expect(found({ type: 'Hot work' })).toEqual(['Pipe rack', 'Ramp']);
+  expect(found({ type: 'Hot work', company: 'Maintenance' })).toEqual(['Ramp']);
+});
+
+test('each figure narrows the board to what it counts', () => {
+  expect(tally(ROWS)).toEqual({ active: 2, people: 2, stopped: 1, alerts: 2 });
+  expect(found({ focus: 'stopped' })).toEqual(['Ramp']);
+  expect(found({ focus: 'alerts', area: 'Synthesis' })).toEqual(['Cooler']);
+});
+
+test('an area takes the worst status of its locations', () => {
+  expect(busyAreas(ROWS.slice(2))).toMatchObject([
+    { name: 'Tank farm', status: 'alert' },
+    { name: 'Synthesis', status: 'alert', active: 2 },
+    { name: 'Logistics', status: 'suspended', stopped: 1 },
+  ]);
+});
+
+test('work whose company is hidden offers no company to filter by', () => {
+  const hidden = row('Flare', 'Utilities', 'work_active', { permits: [work('General', undefined, [])] });
+  expect(filterChoices([hidden])).toEqual({ area: ['Utilities'], type: ['General'], company: [] });
+});
