@@ -4,7 +4,7 @@ export const ALERT_KIND_LOOK = {
   over_capacity: { label: 'Over capacity', icon: 'people' },
   outside_hours: { label: 'Outside allowed hours', icon: 'moon' },
   no_permit: { label: 'No valid permit', icon: 'hand-left' },
-  geofence: { label: 'Away from the location', icon: 'navigate' },
+  geofence: { label: 'Geofence', icon: 'navigate' },
   gas_test: { label: 'Gas test', icon: 'speedometer' },
 };
 

@@ -32,7 +32,7 @@ export default function AlertCard({ alert, showPlace }) {
       title={label}
       subtitle={joinParts(
         !resolved && state.label,
-        time.moment(alert.createdAt),
+        time.recent(alert.createdAt),
         alert.count > 1 && `${alert.count} times`,
       )}
       right={<StatusPill {...(resolved ? state : SEVERITY_LOOK[alert.severity])} />}
@@ -58,7 +58,7 @@ export default function AlertCard({ alert, showPlace }) {
         <IconRow
           icon="chatbubble-ellipses"
           tone="info"
-          label={joinParts(alert.acknowledgedByName, time.moment(alert.acknowledgedAt))}
+          label={joinParts(alert.acknowledgedByName, time.recent(alert.acknowledgedAt))}
         >
           {alert.note}
         </IconRow>
@@ -67,7 +67,7 @@ export default function AlertCard({ alert, showPlace }) {
         <IconRow icon="checkmark-circle" tone="success">
           {joinParts(
             alert.resolvedByName ? `Resolved by ${alert.resolvedByName}` : 'Resolved by itself',
-            time.moment(alert.resolvedAt),
+            time.recent(alert.resolvedAt),
           )}
         </IconRow>
       )}
@@ -77,7 +77,7 @@ export default function AlertCard({ alert, showPlace }) {
         </Callout>
       )}
       {alert.actions.length > 0 && (
-        <ButtonRow style={wide && styles.trailing}>
+        <ButtonRow style={[styles.buttons, wide && styles.trailing]}>
           {can('acknowledge') && <Button small icon="eye" label="Acknowledge" onPress={acknowledge} />}
           {can('resolve') && (
             <Button
@@ -97,5 +97,6 @@ export default function AlertCard({ alert, showPlace }) {
 
 const styles = StyleSheet.create({
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, marginVertical: -space.sm },
+  buttons: { marginTop: space.xs },
   trailing: { alignSelf: 'flex-end' },
 });

@@ -42,7 +42,7 @@ export default function BoardSearch({ rows, view, style }) {
   return (
     <View style={[layout.row, style]}>
       <SearchBox
-        placeholder="Location, permit or person"
+        placeholder="Location or permit"
         value={view.filters.search}
         onChange={(search) => view.narrow({ search })}
         style={layout.fill}

@@ -12,7 +12,7 @@ export default function NoLocations({ canAdd, onRefresh }) {
         title="No locations yet"
         message={
           canAdd
-            ? 'Add the places where work is done. Each one shows here with its permits and people.'
+            ? 'Add the places where work is done.'
             : 'They will show here once an administrator has added them.'
         }
         action={
