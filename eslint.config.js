@@ -14,7 +14,10 @@ export default defineConfig([
     settings: { 'import/resolver': { node: { extensions: ['.js', '.web.js'] } } },
     rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
-  { files: ['app/test/**', 'app/*.config.js'], languageOptions: { globals: { ...globals.jest, ...globals.node } } },
+  {
+    files: ['app/test/**', 'app/*.config.js'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
   {
     rules: {
       eqeqeq: ['error', 'always', { null: 'ignore' }],

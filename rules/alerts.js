@@ -7,6 +7,7 @@ import overtime from './conditions/overtime.js';
 import { hasRole, isAuthorityAt, onlyFor, roleRefusal, supervises } from './people.js';
 import { Refusal } from './refusal.js';
 
+export { unauthorisedFinding } from './conditions/noPermit.js';
 export { default as refusedCheckInFindings } from './conditions/refusedCheckIn.js';
 
 export const ALERT_STATES = ['open', 'acknowledged', 'resolved'];
@@ -21,9 +22,9 @@ export const findingsAt = (site, context) => [
   ...site.permits.flatMap((permit) => PERMIT_CONDITIONS.flatMap((condition) => condition(permit, context))),
 ];
 
-/** What a finding changes on the unresolved alert for its condition, or null if it is old news. */
+/** What a finding changes on the unresolved alert for its condition, or null if it is old news. An event never is. */
 export function alertUpdate(alert, found) {
-  const repeated = found.since > alert.since;
+  const repeated = Boolean(found.isEvent) || found.since > alert.since;
   const escalated = found.severity === 'critical' && alert.severity === 'warning';
   if (!repeated && !escalated) return null;
   const deliverAgain = found.severity === 'critical';
@@ -56,14 +57,12 @@ export function acknowledgeRefusal(user, alert, scene) {
     : alreadyResolved(alert);
 }
 
-/** `findings` are those that hold now at the alert's location. */
-export function resolveRefusal(user, alert, findings) {
-  const holding = findings.find(({ key }) => key === alert.key);
-  return (
-    roleRefusal(user, 'safety_officer') ??
-    alreadyResolved(alert) ??
-    (holding
-      ? new Refusal('condition_holds', `The cause of this alert is still there. ${holding.remedy}`)
-      : null)
-  );
+/** `findingsNow` gives the findings that hold now at the alert's location. */
+export function resolveRefusal(user, alert, findingsNow) {
+  const refusal = roleRefusal(user, 'safety_officer') ?? alreadyResolved(alert);
+  if (refusal) return refusal;
+  const holding = findingsNow().find(({ key }) => key === alert.key);
+  return holding
+    ? new Refusal('condition_holds', `The cause of this alert is still there. ${holding.remedy}`)
+    : null;
 }

@@ -1,5 +1,6 @@
 export * from './actions.js';
 export * from './alerts.js';
+export * from './areaStop.js';
 export * from './board.js';
 export * from './checkIn.js';
 export * from './conflicts.js';

@@ -8,7 +8,7 @@ import { toIso } from '../plantTime.js';
 export function finding(kind, severity, { permit, person, variant, since, message, remedy }) {
   const namesAStranger = person && person.companyId !== permit.companyId;
   return {
-    key: [kind, permit.id, person?.id, variant].filter(Boolean).join(':'),
+    key: [kind, permit.locationId, permit.id, person?.id, variant].filter(Boolean).join(':'),
     kind,
     severity,
     locationId: permit.locationId,

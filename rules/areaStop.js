@@ -1,0 +1,24 @@
+import { hasRole, isAuthorityAt, onlyFor } from './people.js';
+import { Refusal } from './refusal.js';
+
+const overseerRefusal = (user, area) =>
+  hasRole(user, 'safety_officer') || isAuthorityAt(area, user)
+    ? null
+    : onlyFor("a safety officer or the area's authority");
+
+export const stopRefusal = (user, area) =>
+  overseerRefusal(user, area) ??
+  (area.stop ? new Refusal('wrong_state', `${area.name} is stopped already.`) : null);
+
+export function allClearRefusal(user, area) {
+  if (area.stop?.bySafety && !hasRole(user, 'safety_officer')) {
+    return new Refusal(
+      'forbidden',
+      `A safety officer stopped ${area.name}, so only a safety officer can give the all-clear.`,
+    );
+  }
+  return (
+    overseerRefusal(user, area) ??
+    (area.stop ? null : new Refusal('wrong_state', `${area.name} is not stopped.`))
+  );
+}

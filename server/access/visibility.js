@@ -1,0 +1,116 @@
+import { hasRole, Refusal, REGISTRAR_ROLES, supervises } from '#rules';
+
+// The one place that decides what a user may read. Plant staff see the whole plant. A contractor's people see
+// their own company in full, and of other work only where it is, what kind, its hazards, times and headcount.
+
+export const notFound = (what) => new Refusal('not_found', `There is no such ${what}.`);
+
+export const seesCompany = (user, companyId) => !user.external || user.companyId === companyId;
+
+/** Users with the same view get the same board. */
+export const viewOf = (user) => (user.external ? user.companyId : 'plant');
+
+/** Narrows a query to the rows that the user may read, by the column that names their company. */
+export function visibleRows(query, user, companyColumn) {
+  if (user.external) query.where(companyColumn, user.companyId);
+}
+
+export function found(record, what) {
+  if (!record) throw notFound(what);
+  return record;
+}
+
+/** Another company's record is answered exactly like one that doesn't exist. */
+export const visible = (user, record, what, companyField = 'companyId') =>
+  found(record && seesCompany(user, record[companyField]) ? record : null, what);
+
+const isRegistrar = (user) => hasRole(user, ...REGISTRAR_ROLES);
+
+/** Timed strokes are biometric data. */
+export function signatureFor(user, signature) {
+  const { strokes, ...shapeOnly } = signature;
+  return signature.userId === user.id || isRegistrar(user) ? signature : shapeOnly;
+}
+
+export function personFor(user, person) {
+  const { barredReason, ...withoutReason } = person;
+  return isRegistrar(user) || supervises(user, person.companyId) || user.id === person.id
+    ? person
+    : withoutReason;
+}
+
+/** A permit's attachment goes with the permit. A scan of a certificate is for its holder and its keepers. */
+export function seesFile(user, file) {
+  if (file.uploadedById === user.id) return true;
+  if (file.permitId) return seesCompany(user, file.companyId);
+  return (
+    Boolean(file.companyId) &&
+    (isRegistrar(user) || supervises(user, file.companyId) || file.holderId === user.id)
+  );
+}
+
+const stopFor = (user, stop) => (stop && user.external ? { at: stop.at } : stop);
+
+export const areaFor = (user, area) => ({ ...area, stop: stopFor(user, area.stop) });
+
+export const placeFor = areaFor;
+
+export const contactsFor = (user, people) => (user.external ? [] : people);
+
+export function conflictFor(user, conflict) {
+  if (!user.external) return { ...conflict, own: true };
+  const { companyId, companyName, override, ...work } = conflict;
+  const own = seesCompany(user, companyId);
+  return { ...work, ...(own && { companyId, companyName }), override: override && { at: override.at }, own };
+}
+
+export const checkInFor = (user, checkIn) =>
+  seesCompany(user, checkIn.companyId) || checkIn.userId === user.id
+    ? checkIn
+    : {
+        id: checkIn.id,
+        name: 'Someone from another company',
+        inAt: checkIn.inAt,
+        outAt: checkIn.outAt,
+        unauthorised: checkIn.unauthorised,
+      };
+
+/** An earlier version may have been written for another company. */
+export function permitFor(user, permit) {
+  const versions = permit.versions.filter(({ content }) => seesCompany(user, content.company.id));
+  const seesVersion = (number) =>
+    number === permit.version || versions.some(({ version }) => version === number);
+  const signaturesFor = (signatures) => signatures.map((signature) => signatureFor(user, signature));
+  const seesEarlier = versions.length === permit.versions.length;
+  return {
+    ...permit,
+    place: placeFor(user, permit.place),
+    signatures: signaturesFor(permit.signatures),
+    checkIns: permit.checkIns.map((checkIn) => checkInFor(user, checkIn)),
+    alerts: permit.alerts.filter((alert) => seesCompany(user, alert.companyId)),
+    conflicts: permit.conflicts.map((conflict) => conflictFor(user, conflict)),
+    versions: versions.map((version) => ({ ...version, signatures: signaturesFor(version.signatures) })),
+    history: permit.history.filter(
+      ({ version, companyId }) => seesVersion(version) && seesCompany(user, companyId),
+    ),
+    ...(!seesEarlier && { changes: [], approvedContent: null, stateReason: null }),
+  };
+}
+
+export const boardRowFor = (user, row) => ({
+  ...row,
+  alerts: row.alerts.map(({ companyId, message, ...alert }) =>
+    seesCompany(user, companyId) ? { ...alert, message } : alert,
+  ),
+  permits: row.permits.map(({ companyId, companyName, people, ...work }) =>
+    seesCompany(user, companyId)
+      ? {
+          ...work,
+          companyId,
+          companyName,
+          people: people.filter((person) => seesCompany(user, person.companyId)),
+          own: true,
+        }
+      : { ...work, people: [], own: false },
+  ),
+});

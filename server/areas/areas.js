@@ -1,0 +1,57 @@
+import { allowedHoursRefusal, enforce, hasRole, nameKey, Refusal } from '#rules';
+import { differences } from '../core/audit.js';
+import { referenced, requireUnique } from '../core/references.js';
+import { searchTextOf } from '../db/paging.js';
+import { insertRecord, updateRecord } from '../db/rows.js';
+import { reshapeLocations } from '../locations/reshape.js';
+
+const keysOf = (name) => ({ nameKey: nameKey(name), searchText: searchTextOf(name) });
+
+export const locationIdsIn = (db, areaId) => db('locations').where({ areaId }).pluck('id');
+
+/** An area comes into being when a location names it. */
+export async function areaNamed(tx, name) {
+  const known = await tx
+    .db('areas')
+    .where({ nameKey: nameKey(name) })
+    .first();
+  if (known) return known;
+  const area = await insertRecord(tx.db, 'areas', {
+    name,
+    ...keysOf(name),
+    hazards: [],
+    areaAuthorityIds: [],
+  });
+  tx.audit('area.created', { subjectId: area.id, name });
+  return area;
+}
+
+/** Only newly named people are checked, so that one who has since lost the role doesn't block other edits. */
+export async function checkAuthorities(db, { areaAuthorityIds }, before) {
+  const addedIds = areaAuthorityIds.filter((id) => !before?.areaAuthorityIds.includes(id));
+  const added = await referenced(db('users'), addedIds, 'areaAuthorityIds', 'person');
+  const unfit = added.find((person) => !hasRole(person, 'area_authority'));
+  if (unfit)
+    throw Refusal.ofField(
+      'bad_reference',
+      'areaAuthorityIds',
+      `${unfit.name} does not have the area authority role.`,
+    );
+}
+
+export async function updateArea(tx, before, changes) {
+  const { db } = tx;
+  const after = { ...before, ...changes };
+  enforce(allowedHoursRefusal(after));
+  await checkAuthorities(db, after, before);
+  await requireUnique(db('areas'), {
+    where: { nameKey: nameKey(after.name) },
+    ownId: before.id,
+    fieldName: 'name',
+    message: 'Another area already has this name.',
+  });
+  await reshapeLocations(tx, await locationIdsIn(db, before.id), () =>
+    updateRecord(db, 'areas', before.id, { ...changes, ...keysOf(after.name) }),
+  );
+  tx.audit('area.changed', { subjectId: before.id, changes: differences(before, changes) });
+}

@@ -1,0 +1,60 @@
+import { allClearRefusal, areaSchema, enforce, reasonSchema, stopRefusal } from '#rules';
+import { areaFor, contactsFor, found } from '../access/visibility.js';
+import { matching } from '../db/paging.js';
+import { registryRoutes } from '../http/registry.js';
+import { contactsOf } from '../people/load.js';
+import { updateArea } from './areas.js';
+import { giveAllClear, stopArea } from './stop.js';
+
+const find = async ({ db }, id) => found(await db('areas').where({ id }).first(), 'area');
+
+const present = ({ user }, rows) => rows.map(({ nameKey, searchText, ...area }) => areaFor(user, area));
+
+export default function areaRoutes(route, core) {
+  registryRoutes(route, core, {
+    path: '/areas',
+    noun: 'an area',
+    schema: areaSchema,
+    keepers: ['administrator'],
+    order: { table: 'areas', by: 'searchText' },
+    list: ({ db }, { q }) => db('areas').modify(matching, 'searchText', q),
+    find,
+    present,
+    detail: async ({ db, user }, area) => ({
+      authorities: contactsFor(user, await contactsOf(db, area.areaAuthorityIds)),
+    }),
+    update: updateArea,
+  });
+
+  const actOnArea =
+    (refusalOf, command) =>
+    ({ user, params, body }) =>
+      core.write(user, async (tx) => {
+        const area = await find(tx, params.id);
+        enforce(refusalOf(user, area));
+        await command(tx, area, body.reason);
+        return present(tx, [await find(tx, area.id)])[0];
+      });
+
+  route.post(
+    '/areas/:id/stop',
+    { summary: 'Stop all work in an area', body: reasonSchema },
+    actOnArea(stopRefusal, stopArea),
+  );
+
+  route.post(
+    '/areas/:id/all-clear',
+    { summary: "Lift an area's stop. It resumes nothing", body: reasonSchema },
+    actOnArea(allClearRefusal, giveAllClear),
+  );
+
+  route.post(
+    '/plant/stop',
+    { summary: 'Stop all work in every area', roles: ['safety_officer'], body: reasonSchema },
+    ({ user, body }) =>
+      core.write(user, async (tx) => {
+        for (const area of await tx.db('areas')) await stopArea(tx, area, body.reason);
+        return { items: present(tx, await tx.db('areas').orderBy('searchText')), next: null };
+      }),
+  );
+}

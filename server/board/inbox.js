@@ -1,0 +1,53 @@
+import { awaitedAction, hearsOf, openCheckInOf } from '#rules';
+import { seesCompany } from '../access/visibility.js';
+import { sceneOf } from '../alerts/load.js';
+import { alertOf } from '../alerts/present.js';
+import { noticesOf } from '../notices/routes.js';
+import { publicPlant } from '../plant/describe.js';
+
+const NOTICES_IN_INBOX = 50;
+
+const permitsVisibleTo = (mirror, user) =>
+  [...mirror.busySites()].flatMap(({ permits }) =>
+    permits.filter(({ companyId }) => seesCompany(user, companyId)),
+  );
+
+/** For each permit that waits for this user, the action that it waits for. */
+export function awaitedActions(mirror, user, now) {
+  const { plant } = mirror;
+  const awaited = new Map();
+  for (const permit of permitsVisibleTo(mirror, user)) {
+    const action = awaitedAction({ permit, user, plant, now });
+    if (action) awaited.set(permit.id, action);
+  }
+  return awaited;
+}
+
+/** Everything that concerns one user now. It rides on the board's poll whenever it may have changed. */
+export async function inboxOf(core, user) {
+  const { mirror } = core;
+  const { plant } = mirror;
+  const now = core.clock.now();
+  const isMine = (permit) => permit.performerIds.includes(user.id) || openCheckInOf(permit, user.id);
+
+  return {
+    user,
+    plant: { ...publicPlant(core, plant), settings: plant.settings },
+    waiting: awaitedActions(mirror, user, now).size,
+    work: permitsVisibleTo(mirror, user)
+      .filter(isMine)
+      .map(({ id, place }) => ({ id, revision: place.revision })),
+    alerts: [...mirror.busySites()]
+      .flatMap((site) =>
+        site.alerts
+          .filter(
+            (alert) => seesCompany(user, alert.companyId) && hearsOf(user, alert, sceneOf(alert, site.place)),
+          )
+          .map((alert) => alertOf({ user, plant, now }, alert, site)),
+      )
+      .sort((a, b) => b.deliveredAt.localeCompare(a.deliveredAt)),
+    notices: await core.read(user, ({ db }) =>
+      noticesOf(db, user).whereNull('readAt').orderBy('createdAt', 'desc').limit(NOTICES_IN_INBOX),
+    ),
+  };
+}

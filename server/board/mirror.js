@@ -1,0 +1,110 @@
+import { columnOf } from '../db/rows.js';
+import { audienceOf, EVERYONE } from './audience.js';
+import { loadSites } from './sites.js';
+
+const isBusy = (site) => site.permits.length + site.alerts.length > 0;
+
+/**
+ * The live part of the plant, held in memory so that a poll needs no query. It follows the database by
+ * revision, and never holds finished work, so its cost doesn't grow with the plant's history.
+ */
+export function createMirror({ read, hasOtherWriters }) {
+  const sites = new Map();
+  const busy = new Map();
+  /** Every site once, in the order of its last change. */
+  let byRevision = [];
+  const newsAt = new Map();
+  /** Sites that our own writes have loaded already. */
+  const committed = new Map();
+  const userListeners = [];
+  let plant;
+  let revision = -1;
+  let startedAt;
+
+  let wanted = 1;
+  let reached = 0;
+  let refreshing = null;
+
+  async function readChanges(scope) {
+    const since = (table) => scope.db(table).where('revision', '>', revision);
+    const changed = await since('locations').select('id', 'revision');
+    const atHand = (location) => committed.get(location.id)?.revision === location.revision;
+    const ready = changed.filter(atHand).map(({ id }) => committed.get(id));
+    const loaded = await loadSites(
+      scope,
+      columnOf(
+        changed.filter((location) => !atHand(location)),
+        'id',
+      ),
+    );
+    const isFirst = revision < 0;
+    return {
+      changedSites: [...ready, ...loaded].sort((a, b) => a.revision - b.revision),
+      changedUserIds: isFirst ? [] : await since('users').pluck('id'),
+      notifiedIds: isFirst ? [] : await since('notices').pluck('userId'),
+    };
+  }
+
+  function apply(scope, { changedSites, changedUserIds, notifiedIds }) {
+    const tell = (keys) => keys.forEach((key) => newsAt.set(key, scope.revision));
+    for (const site of changedSites) {
+      if (sites.has(site.id)) tell(audienceOf(sites.get(site.id)));
+      tell(audienceOf(site));
+      sites.set(site.id, site);
+      if (isBusy(site)) busy.set(site.id, site);
+      else busy.delete(site.id);
+      if (committed.get(site.id)?.revision <= site.revision) committed.delete(site.id);
+    }
+    if (changedSites.length > 0)
+      byRevision = [...byRevision.filter((site) => sites.get(site.id) === site), ...changedSites];
+
+    tell([...changedUserIds, ...notifiedIds]);
+    if (scope.plant.settingsRevision > revision) tell([EVERYONE]);
+    if (changedUserIds.length > 0) userListeners.forEach((listener) => listener(new Set(changedUserIds)));
+    startedAt ??= scope.revision;
+    revision = scope.revision;
+  }
+
+  async function refresh() {
+    const target = wanted;
+    await read(null, async (scope) => {
+      if (scope.revision !== revision) apply(scope, await readChanges(scope));
+      plant = scope.plant;
+    });
+    reached = target;
+  }
+
+  async function reach(target) {
+    while (reached < target) await (refreshing ??= refresh().finally(() => (refreshing = null)));
+  }
+
+  return {
+    get plant() {
+      return plant;
+    },
+    get revision() {
+      return revision;
+    },
+
+    noteCommit(touchedSites) {
+      for (const site of touchedSites) committed.set(site.id, site);
+      wanted += 1;
+    },
+
+    /** Waits until the mirror shows every write that finished before this call. Callers share one refresh. */
+    catchUp({ recheck = hasOtherWriters } = {}) {
+      if (recheck) wanted += 1;
+      return reached < wanted ? reach(wanted) : undefined;
+    },
+
+    onUsersChanged: (listener) => userListeners.push(listener),
+
+    site: (id) => sites.get(id),
+    busySites: () => busy.values(),
+    sitesChangedAfter: (since) =>
+      byRevision.slice(byRevision.findLastIndex((site) => site.revision <= since) + 1),
+
+    /** What happened before the mirror started is unknown, and so counts as news. */
+    hasNews: (keys, since) => since < startedAt || keys.some((key) => newsAt.get(key) > since),
+  };
+}

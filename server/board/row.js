@@ -1,0 +1,52 @@
+import { contentInForce, isOnBoard, locationStatus, openCheckIns, workStatus } from '#rules';
+
+function workOf(permit) {
+  const { type, company, hazards, plannedStart, plannedEnd } = contentInForce(permit);
+  const people = openCheckIns(permit).map(({ userId, name, companyId, inAt, unauthorised }) => ({
+    userId,
+    name,
+    companyId,
+    inAt,
+    unauthorised,
+  }));
+  return {
+    id: permit.id,
+    number: permit.number,
+    state: permit.state,
+    status: workStatus(permit),
+    typeId: type.id,
+    typeName: type.name,
+    typeIcon: type.icon,
+    hazards,
+    companyId: company.id,
+    companyName: company.name,
+    plannedStart,
+    plannedEnd,
+    startedAt: permit.startedAt,
+    headcount: people.length,
+    people,
+  };
+}
+
+const mostUrgentFirst = (a, b) =>
+  a.severity.localeCompare(b.severity) || b.createdAt.localeCompare(a.createdAt);
+
+/** A site as the board shows it, before anything is hidden from the viewer. */
+export const boardRowOf = ({ place, permits, alerts, revision }) => ({
+  id: place.id,
+  name: place.name,
+  tag: place.tag,
+  area: place.area,
+  areaId: place.areaId,
+  parentId: place.ancestors.at(-1)?.id ?? null,
+  lat: place.lat,
+  lng: place.lng,
+  areaAuthorityIds: place.areaAuthorityIds,
+  revision,
+  status: locationStatus(permits, alerts),
+  stopped: Boolean(place.stop),
+  alerts: alerts
+    .toSorted(mostUrgentFirst)
+    .map(({ id, kind, severity, message, companyId }) => ({ id, kind, severity, message, companyId })),
+  permits: permits.filter(isOnBoard).map(workOf),
+});

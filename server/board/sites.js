@@ -1,0 +1,75 @@
+import { FINISHED_STATES } from '#rules';
+import { alertsQuery, unresolved } from '../alerts/load.js';
+import { chunksOf, columnOf, groupBy, rowsWhereIn } from '../db/rows.js';
+import { loadPlaces, subtreesOf } from '../locations/places.js';
+import { completePermits, unfinishedPermits } from '../permits/load.js';
+
+const SITES_PER_BATCH = 1000;
+
+const peopleInside = (db) =>
+  db('checkIns').join('permits', 'permits.id', 'checkIns.permitId').whereNull('checkIns.outAt');
+
+/** A check-in that was refused from a queue can put someone inside under a permit that has already ended. */
+async function livePermitRows(db, locationIds) {
+  const unfinished = await unfinishedPermits(db).whereIn('locationId', locationIds);
+  const stillOccupied = await db('permits')
+    .whereIn('id', db('checkIns').whereNull('outAt').where({ unauthorised: true }).select('permitId'))
+    .select('id', 'state', 'locationId');
+  const ended = stillOccupied.filter(
+    ({ state, locationId }) => FINISHED_STATES.includes(state) && locationIds.includes(locationId),
+  );
+  const rows = [...unfinished, ...(await rowsWhereIn(db('permits'), 'id', columnOf(ended, 'id')))];
+  return rows.sort((a, b) => a.number.localeCompare(b.number));
+}
+
+/** For each of these places that has a limit, the people at it and below it. */
+async function occupantsOf(db, places) {
+  const limitedIds = columnOf(
+    places.filter(({ maxPersons }) => maxPersons != null),
+    'id',
+  );
+  if (limitedIds.length === 0) return () => [];
+  const subtrees = await subtreesOf(db, limitedIds);
+  const inside = await rowsWhereIn(
+    peopleInside(db)
+      .join('users', 'users.id', 'checkIns.userId')
+      .select('checkIns.*', 'users.name', 'permits.locationId', 'permits.companyId as permitCompanyId'),
+    'permits.locationId',
+    columnOf(subtrees, 'id'),
+  );
+  const [below, at] = [groupBy(subtrees, 'rootId'), groupBy(inside, 'locationId')];
+  return (rootId) =>
+    below(rootId)
+      .flatMap(({ id }) => at(id))
+      .sort((a, b) => a.receivedAt.localeCompare(b.receivedAt));
+}
+
+async function loadBatch(scope, locationIds) {
+  const { db } = scope;
+  const places = await loadPlaces(db, locationIds);
+  const permitsAt = groupBy(
+    await completePermits(scope, await livePermitRows(db, locationIds), places),
+    'locationId',
+  );
+  const alertsAt = groupBy(
+    await alertsQuery(db).modify(unresolved).whereIn('alerts.locationId', locationIds),
+    'locationId',
+  );
+  const occupantsAt = await occupantsOf(db, [...places.values()]);
+  return [...places.values()].map((place) => ({
+    id: place.id,
+    revision: place.revision,
+    place,
+    permits: permitsAt(place.id),
+    alerts: alertsAt(place.id),
+    occupants: occupantsAt(place.id),
+  }));
+}
+
+/** A site is a location with everything that is live there: unfinished permits, people and unresolved alerts. */
+export async function loadSites(scope, locationIds) {
+  const batches = [];
+  for (const ids of chunksOf([...new Set(locationIds)], SITES_PER_BATCH))
+    batches.push(await loadBatch(scope, ids));
+  return batches.flat();
+}

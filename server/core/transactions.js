@@ -1,0 +1,65 @@
+import { raiseAlertsAt } from '../alerts/raise.js';
+import { isPostgres } from '../db/connect.js';
+import { chunksOf } from '../db/rows.js';
+import { describePlant } from '../plant/describe.js';
+import { appendEvents } from './audit.js';
+
+const LOCATIONS_PER_UPDATE = 5000;
+
+/**
+ * The only two doors to the database. Both hand their work a scope, { db, plant, user, now }, which is also
+ * the context that the rules take.
+ */
+export function createTransactions({ db: database, clock, onCommit }) {
+  const snapshot = isPostgres(database) ? { isolationLevel: 'repeatable read', readOnly: true } : undefined;
+
+  function scopeOf(db, plantRow, user) {
+    const now = clock.now();
+    return { db, plant: describePlant(plantRow, now), user, now, revision: plantRow.revision };
+  }
+
+  const read = (user, work) =>
+    database.transaction(async (db) => work(scopeOf(db, await db('plant').first(), user)), snapshot);
+
+  /**
+   * A write's scope adds `audit(type, details)`, and `touch(...locationIds)` for the locations that it affects.
+   * Those get their alerts raised before the commit, and go out with the next poll. `present`, if given, makes
+   * the answer from the command's result once that has happened.
+   */
+  async function write(user, command, present = (_tx, result) => result) {
+    let sites;
+    const answer = await database.transaction(async (db) => {
+      // This puts writers in single file on either engine, so revisions commit in order and can be a cursor.
+      const [plantRow] = await db('plant').increment('revision', 1).returning('*');
+      const events = [];
+      const touched = new Set();
+      const tx = {
+        ...scopeOf(db, plantRow, user),
+        audit: (type, details) => void events.push({ type, ...details }),
+        touch: (...locationIds) => locationIds.forEach((id) => touched.add(id)),
+        /** Runs `work`, and undoes all of it if it throws, without ending the transaction. */
+        async attempt(work) {
+          const eventCount = events.length;
+          try {
+            return await db.transaction((savepoint) => work({ ...tx, db: savepoint }));
+          } catch (error) {
+            events.length = eventCount;
+            throw error;
+          }
+        },
+      };
+
+      const result = await command(tx);
+      for (const ids of chunksOf([...touched], LOCATIONS_PER_UPDATE)) {
+        await db('locations').whereIn('id', ids).update({ revision: tx.revision });
+      }
+      sites = await raiseAlertsAt(tx, [...touched]);
+      await appendEvents(tx, events);
+      return present(tx, result);
+    });
+    onCommit(sites);
+    return answer;
+  }
+
+  return { read, write };
+}

@@ -1,0 +1,66 @@
+// Both engines store lists and objects as JSON text, and SQLite stores flags as numbers. A column's name means
+// the same in every table, so rows are converted by name as they come and go.
+
+const JSON_COLUMNS = new Set([
+  'answer',
+  'areaAuthorityIds',
+  'areaIds',
+  'attachmentIds',
+  'connectedIds',
+  'content',
+  'data',
+  'declared',
+  'faults',
+  'hazards',
+  'passkey',
+  'performerIds',
+  'permitTypeIds',
+  'picture',
+  'precautions',
+  'requiredQualIds',
+  'requiredSignerRoles',
+  'roles',
+  'settings',
+  'signed',
+  'stop',
+  'typeIds',
+  'usualHazards',
+  'usualPrecautions',
+]);
+
+const FLAG_COLUMNS = new Set([
+  'active',
+  'archived',
+  'barred',
+  'gasTestRequired',
+  'openedByCode',
+  'passed',
+  'queued',
+  'refused',
+  'safetyHold',
+  'standIn',
+  'unauthorised',
+  'urgent',
+]);
+
+function decodeRow(row) {
+  if (row === null || typeof row !== 'object') return row;
+  for (const column in row) {
+    if (row[column] === null) continue;
+    if (JSON_COLUMNS.has(column)) row[column] = JSON.parse(row[column]);
+    else if (FLAG_COLUMNS.has(column)) row[column] = Boolean(row[column]);
+  }
+  return row;
+}
+
+export const decodeResult = (result) => (Array.isArray(result) ? result.map(decodeRow) : decodeRow(result));
+
+export const encodeRow = (row) =>
+  Object.fromEntries(
+    Object.entries(row)
+      .filter(([, value]) => value !== undefined)
+      .map(([column, value]) => [
+        column,
+        value !== null && JSON_COLUMNS.has(column) ? JSON.stringify(value) : value,
+      ]),
+  );

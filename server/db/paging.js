@@ -1,0 +1,71 @@
+import { z } from 'zod';
+import { field, LIMITS, Refusal, searchKey } from '#rules';
+
+const LIMIT_RANGE = `Limit must be a whole number from 1 to ${LIMITS.page}.`;
+
+/** The query string of a list, with its own filters. */
+export const listQuery = (filters = {}) =>
+  z.object({
+    limit: z.coerce
+      .number(LIMIT_RANGE)
+      .int(LIMIT_RANGE)
+      .min(1, LIMIT_RANGE)
+      .max(LIMITS.page, LIMIT_RANGE)
+      .default(50),
+    after: field.optional(field.text('after', 4000)),
+    ...filters,
+  });
+
+export const filter = {
+  id: (label) => field.optional(field.id(label)),
+  search: field.optional(field.text('search')),
+  flag: (label) => z.stringbool(`${label} must be true or false.`).optional(),
+  /** One value or several, with commas between them. */
+  anyOf: (label, values) =>
+    field.optional(
+      field
+        .text(label)
+        .transform((text) => text.split(','))
+        .pipe(z.array(field.choice(label, values))),
+    ),
+};
+
+const cursorSchema = z.tuple([field.verbatim('cursor', 2000), field.id('cursor')]);
+
+function readCursor(after) {
+  try {
+    return cursorSchema.parse(JSON.parse(Buffer.from(after, 'base64url').toString()));
+  } catch {
+    throw Refusal.ofField('malformed', 'after', 'After must be the "next" value of an earlier page.');
+  }
+}
+
+/** One page in the order of a text column. It seeks rather than skips, so late pages cost no more than the first. */
+export async function pageOf(query, { limit, after }, { table, by, direction = 'asc' }) {
+  const columns = [`${table}.${by}`, `${table}.id`];
+  if (after) {
+    query.whereRaw(`(??, ??) ${direction === 'asc' ? '>' : '<'} (?, ?)`, [...columns, ...readCursor(after)]);
+  }
+  const rows = await query.orderBy(columns.map((column) => ({ column, order: direction }))).limit(limit + 1);
+  const items = rows.slice(0, limit);
+  const last = items.at(-1);
+  const next =
+    rows.length > limit ? Buffer.from(JSON.stringify([last[by], last.id])).toString('base64url') : null;
+  return { items, next };
+}
+
+export const presentPage = async (page, present) => ({ ...page, items: await present(page.items) });
+
+export const searchTextOf = (...parts) => searchKey(parts.filter(Boolean).join(' '));
+
+/** Keeps the rows whose search text holds every word of `words`. */
+export function matching(query, column, words) {
+  for (const word of searchKey(words ?? '').match(/\S+/g) ?? []) {
+    query.whereRaw("?? like ? escape '!'", [column, `%${word.replace(/[!%_]/g, '!$&')}%`]);
+  }
+}
+
+/** Applies those of the filters that were given. */
+export function whereGiven(query, filters) {
+  for (const [column, value] of Object.entries(filters)) if (value != null) query.where(column, value);
+}

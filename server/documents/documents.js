@@ -1,0 +1,116 @@
+import { enforce, hasRole, Refusal, REGISTRAR_ROLES, toIso } from '#rules';
+import { visibleRows } from '../access/visibility.js';
+import { companyFamily } from '../companies/standing.js';
+import { differences } from '../core/audit.js';
+import { referenced } from '../core/references.js';
+import { insertRecord, updateRecord } from '../db/rows.js';
+import { attachFiles } from '../files/files.js';
+import { notify } from '../notices/notify.js';
+import { touchPermits, touchPermitsOfPeople } from '../permits/load.js';
+import { kindsNamed } from './kinds.js';
+
+// A document is a person's qualification or a company's paper. The two are recorded and reviewed alike.
+
+export const QUALIFICATIONS = {
+  table: 'qualifications',
+  noun: 'qualification',
+  query: (db) => db('qualifications').join('users as holder', 'holder.id', 'qualifications.userId'),
+  touch: (tx, { userId }) => touchPermitsOfPeople(tx, [userId]),
+};
+
+export const PAPERS = {
+  table: 'papers',
+  noun: 'paper',
+  query: (db) => db('papers').join('companies as holder', 'holder.id', 'papers.companyId'),
+  async touch(tx, { companyId }) {
+    const family = await companyFamily(tx.db, companyId);
+    await touchPermits(tx, (permits) => permits.whereIn('companyId', family));
+  },
+};
+
+const isRegistrar = (user) => hasRole(user, ...REGISTRAR_ROLES);
+
+/** A supervisor may submit their own, as nothing that they submit counts until the plant has verified it. */
+export const ownQualificationRefusal = (user, { userId }) =>
+  userId === user.id && isRegistrar(user)
+    ? new Refusal(
+        'forbidden',
+        'Nobody records or verifies their own qualification. Ask another safety officer or administrator.',
+      )
+    : null;
+
+/** What plant staff enter is verified at once. What a contractor enters waits for review. */
+export const reviewOf = ({ user, now }) =>
+  isRegistrar(user)
+    ? { status: 'verified', reviewedById: user.id, reviewedAt: toIso(now), returnReason: null }
+    : { status: 'pending', reviewedById: null, reviewedAt: null, returnReason: null };
+
+async function settle(tx, type, document, event, details) {
+  tx.audit(`${type.noun}.${event}`, { subjectId: document.id, ...details });
+  await type.touch(tx, document);
+  return document.id;
+}
+
+const attachScan = (tx, fileId, { companyId, userId }) =>
+  attachFiles(tx, fileId ? [fileId] : [], { companyId, holderId: userId }, 'fileId');
+
+async function addDocument(tx, type, fields) {
+  const { kind, validUntil, userId, companyId } = fields;
+  await attachScan(tx, fields.fileId, fields);
+  const document = await insertRecord(tx.db, type.table, {
+    ...fields,
+    ...reviewOf(tx),
+    recordedById: tx.user.id,
+    createdAt: toIso(tx.now),
+  });
+  return settle(tx, type, document, 'recorded', {
+    kind,
+    validUntil,
+    userId,
+    companyId,
+    status: document.status,
+  });
+}
+
+export async function addQualification(tx, fields) {
+  const people = tx.db('users').modify(visibleRows, tx.user, 'companyId');
+  const [{ companyId }] = await referenced(people, fields.userId, 'userId', 'person');
+  enforce(ownQualificationRefusal(tx.user, fields));
+  const [kind] = await kindsNamed(tx, [fields.kind]);
+  return addDocument(tx, QUALIFICATIONS, { ...fields, kind, companyId });
+}
+
+export const addPaper = (tx, company, fields) =>
+  addDocument(tx, PAPERS, { ...fields, companyId: company.id });
+
+/** Any change but a withdrawal is a new claim, so a contractor's goes back to review. */
+export async function changeDocument(tx, type, before, { userId, ...changes }) {
+  const changed = differences(before, changes);
+  const isWithdrawal =
+    Object.keys(changed).every((name) => name === 'archived') && changed.archived?.to !== false;
+  if (!isWithdrawal) enforce(ownQualificationRefusal(tx.user, before));
+  if (changes.kind && type === QUALIFICATIONS) [changes.kind] = await kindsNamed(tx, [changes.kind]);
+  if (changed.fileId) await attachScan(tx, changes.fileId, before);
+
+  const document = await updateRecord(tx.db, type.table, before.id, {
+    ...changes,
+    ...(!isWithdrawal && reviewOf(tx)),
+  });
+  return settle(tx, type, document, 'changed', { changes: changed, status: document.status });
+}
+
+/** Verifies a submitted document, or with a `returnReason` sends it back. */
+export async function reviewDocument(tx, type, document, returnReason = null) {
+  enforce(ownQualificationRefusal(tx.user, document));
+  const status = returnReason ? 'returned' : 'verified';
+  if (document.status === status) return document.id;
+  if (document.status !== 'pending')
+    throw new Refusal('wrong_state', `This ${type.noun} has been ${document.status} already.`);
+
+  await updateRecord(tx.db, type.table, document.id, { ...reviewOf(tx), status, returnReason });
+  const outcome = returnReason ? `was sent back. Reason: ${returnReason}` : 'is verified.';
+  await notify(tx, [document.recordedById], {
+    message: `${document.holderName}'s "${document.kind}" ${outcome}`,
+  });
+  return settle(tx, type, document, status, { reason: returnReason });
+}

@@ -1,0 +1,124 @@
+import { field, paperSchema, qualificationSchema, reasonSchema, REGISTRAR_ROLES } from '#rules';
+import { visible, visibleRows } from '../access/visibility.js';
+import { filter, listQuery, matching, pageOf, whereGiven } from '../db/paging.js';
+import { archivedFilter, registryRoutes } from '../http/registry.js';
+import {
+  addPaper,
+  addQualification,
+  changeDocument,
+  PAPERS,
+  QUALIFICATIONS,
+  reviewDocument,
+} from './documents.js';
+
+const KEEPERS = [...REGISTRAR_ROLES, 'contractor_supervisor'];
+
+const documentFilters = {
+  ...archivedFilter,
+  companyId: filter.id('company'),
+  status: filter.anyOf('status', ['pending', 'verified', 'returned']),
+  validUntilBefore: field.optional(field.date('valid until before')),
+};
+
+const documentsQuery = (db, { table, query }) =>
+  query(db)
+    .join('companies', 'companies.id', `${table}.companyId`)
+    .leftJoin('files', 'files.id', `${table}.fileId`)
+    .leftJoin('users as reviewer', 'reviewer.id', `${table}.reviewedById`)
+    .select(
+      `${table}.*`,
+      'holder.name as holderName',
+      'companies.name as companyName',
+      'files.name as fileName',
+      'files.mediaType as fileType',
+      'reviewer.name as reviewedByName',
+    );
+
+const findDocument = async ({ db, user }, type, id) =>
+  visible(user, await documentsQuery(db, type).where(`${type.table}.id`, id).first(), type.noun);
+
+function listDocuments(
+  { db, user },
+  type,
+  { q, companyId, userId, status, validUntilBefore, archived = false },
+) {
+  const column = (name) => `${type.table}.${name}`;
+  const query = documentsQuery(db, type)
+    .modify(visibleRows, user, column('companyId'))
+    .modify(matching, db.raw("holder.?? || ' ' || lower(??)", ['searchText', column('kind')]), q)
+    .modify(whereGiven, {
+      [column('companyId')]: companyId,
+      [column('userId')]: userId,
+      [column('archived')]: archived,
+    });
+  if (status) query.whereIn(column('status'), status);
+  if (validUntilBefore) query.where(column('validUntil'), '<', validUntilBefore);
+  return query;
+}
+
+function routesFor(route, core, type, { schema, filters, create }) {
+  const path = `/${type.table}`;
+  const find = (scope, id) => findDocument(scope, type, id);
+  const review = ({ user, params }, reason) =>
+    core.write(user, async (tx) => reviewDocument(tx, type, await find(tx, params.id), reason), find);
+
+  registryRoutes(route, core, {
+    path,
+    noun: `a ${type.noun}`,
+    schema,
+    keepers: KEEPERS,
+    filters: { ...documentFilters, ...filters },
+    order: { table: type.table, by: 'validUntil' },
+    list: (scope, query) => listDocuments(scope, type, query),
+    find,
+    present: (_scope, rows) => rows,
+    create,
+    update: (tx, before, changes) => changeDocument(tx, type, before, changes),
+  });
+
+  route.post(
+    `${path}/:id/verify`,
+    { summary: `Verify a submitted ${type.noun}`, roles: REGISTRAR_ROLES },
+    (request) => review(request),
+  );
+
+  route.post(
+    `${path}/:id/send-back`,
+    { summary: `Send a submitted ${type.noun} back`, roles: REGISTRAR_ROLES, body: reasonSchema },
+    (request) => review(request, request.body.reason),
+  );
+}
+
+export default function documentRoutes(route, core) {
+  routesFor(route, core, QUALIFICATIONS, {
+    schema: qualificationSchema,
+    filters: { userId: filter.id('person') },
+    create: addQualification,
+  });
+  routesFor(route, core, PAPERS, { schema: paperSchema });
+
+  route.post(
+    '/companies/:id/papers',
+    { summary: "Add one of a company's papers", roles: KEEPERS, body: paperSchema, status: 201 },
+    ({ user, params, body }) =>
+      core.write(
+        user,
+        async (tx) =>
+          addPaper(
+            tx,
+            visible(user, await tx.db('companies').where({ id: params.id }).first(), 'company', 'id'),
+            body,
+          ),
+        (tx, id) => findDocument(tx, PAPERS, id),
+      ),
+  );
+
+  route.get(
+    '/qualification-kinds',
+    { summary: "The plant's kinds of qualification", query: listQuery() },
+    ({ user, query }) =>
+      core.read(user, ({ db }) =>
+        pageOf(db('qualificationKinds'), query, { table: 'qualificationKinds', by: 'id' }),
+      ),
+  );
+}

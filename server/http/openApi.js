@@ -1,0 +1,42 @@
+import swagger from '@fastify/swagger';
+import { z } from 'zod';
+import { REFUSAL_STATUS } from '#rules';
+import { VERSION } from '../version.js';
+
+const refusalSchema = {
+  description: 'A refusal. Its message is a sentence fit to show.',
+  type: 'object',
+  required: ['code', 'message'],
+  properties: {
+    code: { type: 'string', enum: Object.keys(REFUSAL_STATUS) },
+    message: { type: 'string' },
+    details: { type: 'object' },
+  },
+};
+
+const jsonSchemaOf = (schema) =>
+  z.toJSONSchema(schema, { io: 'input', target: 'openapi-3.0', unrepresentable: 'any' });
+
+function transform({ schema, url, route }) {
+  if (!schema?.summary) return { url, schema: { hide: true } };
+  const { status, upload } = route.config;
+  const parts = ['params', 'querystring', 'body'].filter((part) => schema[part]);
+  return {
+    url,
+    schema: {
+      ...schema,
+      ...Object.fromEntries(parts.map((part) => [part, jsonSchemaOf(schema[part])])),
+      ...(upload && { consumes: upload, body: { type: 'string', format: 'binary' } }),
+      response: { [status]: { description: 'Done.', type: 'object' }, '4xx': refusalSchema },
+    },
+  };
+}
+
+export const describeApi = (app) =>
+  app.register(swagger, {
+    openapi: {
+      info: { title: 'Industrial Work Permit', version: VERSION },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform,
+  });

@@ -1,0 +1,56 @@
+import { changesTo } from '#rules';
+import { filter, listQuery, pageOf, presentPage } from '../db/paging.js';
+
+/**
+ * The four routes of a kind of record that the plant keeps: list, show, create and change.
+ *
+ * A registry has `list(scope, filters)` for a query of the rows that the user may see, ordered by `order`;
+ * `find(scope, id)` for one such row; `present(scope, rows)`; and `create(tx, fields)` and
+ * `update(tx, row, changes)`. `detail(scope, record)` may add to a record that is shown alone.
+ */
+export function registryRoutes(route, core, registry) {
+  const { path, noun, schema, keepers, filters, order, list, find, present, create, update } = registry;
+
+  async function show(scope, id) {
+    const [record] = await present(scope, [await find(scope, id)]);
+    return { ...record, ...(await registry.detail?.(scope, record)) };
+  }
+
+  route.get(
+    path,
+    {
+      summary: `List ${path.slice(1).replace('-', ' ')}`,
+      query: listQuery({ q: filter.search, ...filters }),
+    },
+    ({ user, query }) =>
+      core.read(user, async (scope) =>
+        presentPage(await pageOf(list(scope, query), query, order), (rows) => present(scope, rows)),
+      ),
+  );
+
+  route.get(`${path}/:id`, { summary: `Show ${noun}` }, ({ user, params }) =>
+    core.read(user, (scope) => show(scope, params.id)),
+  );
+
+  if (create) {
+    route.post(
+      path,
+      { summary: `Add ${noun}`, roles: registry.creators ?? keepers, body: schema, status: 201 },
+      ({ user, body }) => core.write(user, (tx) => create(tx, body), show),
+    );
+  }
+
+  route.patch(
+    `${path}/:id`,
+    { summary: `Change ${noun}`, roles: keepers, body: changesTo(schema) },
+    ({ user, params, body }) =>
+      core.write(
+        user,
+        async (tx) => update(tx, await find(tx, params.id), body),
+        (tx) => show(tx, params.id),
+      ),
+  );
+}
+
+/** Lists leave out archived records, unless they are asked for. */
+export const archivedFilter = { archived: filter.flag('Archived') };

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { enforce, hasRole, inWords, onlyFor, Refusal, rolesOpenTo, supervises } from '#rules';
+import { visibleRows } from '../access/visibility.js';
+import { endSessions } from '../auth/sessions.js';
+import { differences } from '../core/audit.js';
+import { referenced, requireUnique } from '../core/references.js';
+import { searchTextOf } from '../db/paging.js';
+import { insertRecord, updateRecord } from '../db/rows.js';
+import { touchPermitsOfPeople } from '../permits/load.js';
+import { keysInUse, revokeKeys } from '../signatures/keys.js';
+import { activeHoldersOf } from './load.js';
+
+export const userSearchText = ({ name, email, badge }) => searchTextOf(name, email, badge);
+
+/** An administrator keeps everybody, and a supervisor their own company's roster. */
+export const rosterRefusal = (user, companyId) =>
+  hasRole(user, 'administrator') || supervises(user, companyId)
+    ? null
+    : onlyFor("an administrator or the company's supervisor");
+
+export function rolesRefusal({ roles }, company) {
+  const open = rolesOpenTo(company);
+  if (roles.every((role) => open.includes(role))) return null;
+  const message =
+    company.type === 'external'
+      ? `People of an external company can hold only these roles: ${inWords(open).replaceAll('_', ' ')}.`
+      : 'Only people of an external company can be contractor supervisors.';
+  return Refusal.ofField('not_eligible', 'roles', message);
+}
+
+async function checkPerson({ db, user }, person) {
+  const { id: ownId, email, badge, companyId } = person;
+  const [company] = await referenced(
+    db('companies').modify(visibleRows, user, 'id'),
+    companyId,
+    'companyId',
+    'company',
+  );
+  enforce(rosterRefusal(user, companyId) ?? rolesRefusal(person, company));
+  if (email) {
+    await requireUnique(db('users'), {
+      where: { email },
+      ownId,
+      fieldName: 'email',
+      message: 'Someone already has this e-mail address.',
+    });
+  }
+  if (badge) {
+    const message = `Someone at ${company.name} already has this badge.`;
+    await requireUnique(db('users'), { where: { companyId, badge }, ownId, fieldName: 'badge', message });
+  }
+}
+
+export async function insertUser(tx, { passwordHash, ...person }) {
+  const { id } = await insertRecord(tx.db, 'users', {
+    ...person,
+    passwordHash,
+    authId: randomUUID(),
+    searchText: userSearchText(person),
+  });
+  tx.audit('user.created', {
+    subjectId: id,
+    name: person.name,
+    companyId: person.companyId,
+    roles: person.roles,
+  });
+  return id;
+}
+
+export async function createUser(tx, person) {
+  await checkPerson(tx, person);
+  return insertUser(tx, person);
+}
+
+export async function storeUserChanges(tx, before, changes) {
+  const searchText = userSearchText({ ...before, ...changes });
+  await updateRecord(tx.db, 'users', before.id, { ...changes, searchText, revision: tx.revision });
+  tx.audit('user.changed', { subjectId: before.id, changes: differences(before, changes) });
+  await touchPermitsOfPeople(tx, [before.id]);
+}
+
+export async function updateUser(tx, before, changes) {
+  const after = { ...before, ...changes };
+  await checkPerson(tx, after);
+  await storeUserChanges(tx, before, changes);
+
+  if (!(await activeHoldersOf(tx.db, 'administrator').first())) {
+    throw new Refusal(
+      'last_administrator',
+      'This is the last administrator. Give someone else that role first.',
+    );
+  }
+  if (after.companyId !== before.companyId) {
+    await tx.db('qualifications').where({ userId: before.id }).update({ companyId: after.companyId });
+  }
+  if (!after.active) await endSessions(tx, before.id);
+  if (!after.active || after.email !== before.email)
+    await tx.db('signInCodes').where({ userId: before.id }).delete();
+}
+
+/** For a lost phone: nothing that the person was signed in on can read or sign any more. */
+export async function cutOffDevices(tx, userId) {
+  await revokeKeys(tx, keysInUse(tx.db, userId));
+  await endSessions(tx, userId);
+}

@@ -1,0 +1,78 @@
+import { field, reasonSchema, REGISTRAR_ROLES, ROLES, userSchema } from '#rules';
+import { personFor, visible, visibleRows } from '../access/visibility.js';
+import { invite } from '../auth/codes.js';
+import { filter, matching, whereGiven } from '../db/paging.js';
+import { columnOf } from '../db/rows.js';
+import { archivedFilter, registryRoutes } from '../http/registry.js';
+import { qualificationsOf, userOf, usersQuery, withRole } from './load.js';
+import { createUser, cutOffDevices, storeUserChanges, updateUser } from './people.js';
+
+const KEEPERS = ['administrator', 'contractor_supervisor'];
+
+const find = async ({ db, user }, id) =>
+  visible(user, await usersQuery(db).where('users.id', id).first(), 'person');
+
+async function present({ db, user }, rows) {
+  const held = await qualificationsOf(db, columnOf(rows, 'id'));
+  return rows.map((row) => personFor(user, { ...userOf(row), qualifications: held(row.id) }));
+}
+
+function list({ db, user }, { q, role, companyId, archived = false }) {
+  const query = usersQuery(db)
+    .modify(visibleRows, user, 'users.companyId')
+    .modify(matching, 'users.searchText', q)
+    .modify(whereGiven, { 'users.companyId': companyId, 'users.active': !archived });
+  return role ? withRole(query, role) : query;
+}
+
+export default function peopleRoutes(route, core) {
+  registryRoutes(route, core, {
+    path: '/users',
+    noun: 'a person',
+    schema: userSchema,
+    keepers: KEEPERS,
+    filters: {
+      ...archivedFilter,
+      role: field.choice('role', ROLES).optional(),
+      companyId: filter.id('company'),
+    },
+    order: { table: 'users', by: 'searchText' },
+    list,
+    find,
+    present,
+    create: createUser,
+    update: updateUser,
+  });
+
+  const actOnPerson = ({ user, params }, command) =>
+    core.write(
+      user,
+      async (tx) => command(tx, await find(tx, params.id)),
+      async (tx) => (await present(tx, [await find(tx, params.id)]))[0],
+    );
+
+  route.post(
+    '/users/:id/bar',
+    { summary: 'Bar a person from working', roles: REGISTRAR_ROLES, body: reasonSchema },
+    (request) =>
+      actOnPerson(request, (tx, person) =>
+        storeUserChanges(tx, person, { barred: true, barredReason: request.body.reason }),
+      ),
+  );
+
+  route.post('/users/:id/unbar', { summary: 'Lift a bar', roles: REGISTRAR_ROLES }, (request) =>
+    actOnPerson(request, (tx, person) => storeUserChanges(tx, person, { barred: false, barredReason: null })),
+  );
+
+  route.post(
+    '/users/:id/cut-off',
+    { summary: "End a person's sessions and revoke their keys", roles: ['administrator'] },
+    (request) => actOnPerson(request, (tx, person) => cutOffDevices(tx, person.id)),
+  );
+
+  route.post(
+    '/users/:id/invitation',
+    { summary: 'Make a one-time invitation code', roles: ['administrator'], status: 201 },
+    ({ user, params }) => invite(core, user, (tx) => find(tx, params.id)),
+  );
+}

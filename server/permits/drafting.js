@@ -1,0 +1,143 @@
+import {
+  actionRefusal,
+  durationRefusal,
+  enforce,
+  hasRole,
+  onlyFor,
+  Refusal,
+  supervises,
+  toIso,
+  toPlantTime,
+} from '#rules';
+import { visibleRows } from '../access/visibility.js';
+import { differences } from '../core/audit.js';
+import { referenced } from '../core/references.js';
+import { searchTextOf } from '../db/paging.js';
+import { columnOf, insertRecord, insertRows, updateRecord } from '../db/rows.js';
+import { attachFiles } from '../files/files.js';
+import { loadPermit } from './load.js';
+import { auditPermit } from './transition.js';
+
+/** The records that a draft names. It throws if one is unknown or not the user's to see. */
+export async function loadReferences({ db, user }, draft) {
+  const companies = db('companies').modify(visibleRows, user, 'id');
+  const people = db('users').modify(visibleRows, user, 'companyId').select('id', 'name', 'companyId');
+  const [type] = await referenced(db('permitTypes'), draft.typeId, 'typeId', 'permit type');
+  const [location] = await referenced(db('locations'), draft.locationId, 'locationId', 'location');
+  const [company] = await referenced(companies, draft.companyId, 'companyId', 'company');
+  const performers = await referenced(people, draft.performerIds, 'performerIds', 'performer');
+  return { type, location, company, performers };
+}
+
+/** What makes a draft unfit to be saved at all. */
+export function draftRefusals(draft, { type, location, company, performers }, before) {
+  const isNewly = (name) => draft[name] !== before?.[name];
+  const fixedOnceStarted = (name, what) =>
+    before?.startedAt &&
+    isNewly(name) &&
+    Refusal.ofField(
+      'work_started',
+      name,
+      `Work has started, so the ${what} cannot change. Close this permit and issue another.`,
+    );
+  const strangers = performers.filter(({ companyId }) => companyId !== company.id);
+
+  return [
+    fixedOnceStarted('locationId', 'location'),
+    fixedOnceStarted('companyId', 'company'),
+    isNewly('locationId') &&
+      location.archived &&
+      Refusal.ofField('archived', 'locationId', `${location.name} is archived and takes no new permits.`),
+    isNewly('typeId') &&
+      type.archived &&
+      Refusal.ofField('archived', 'typeId', `The permit type ${type.name} is archived.`),
+    durationRefusal(draft, type),
+    strangers.length > 0 &&
+      Refusal.ofField(
+        'not_eligible',
+        'performerIds',
+        `Performers must belong to ${company.name}, and these do not: ${columnOf(strangers, 'name').join(', ')}.`,
+      ),
+    draft.crewLeadId &&
+      !draft.performerIds.includes(draft.crewLeadId) &&
+      Refusal.ofField('bad_reference', 'crewLeadId', 'The crew lead must be one of the performers.'),
+  ].filter(Boolean);
+}
+
+const searchTextFor = (permit, { type, location, company, performers }) =>
+  searchTextOf(
+    permit.number,
+    type.name,
+    location.name,
+    location.tag,
+    company.name,
+    ...columnOf(performers, 'name'),
+    permit.description,
+  );
+
+/** Rewrites a permit's editable fields, and what is derived from them. */
+export async function storeFields(tx, permit, references) {
+  const { id, typeId, locationId, companyId, issuerId, description, plannedStart, plannedEnd } = permit;
+  const { performerIds, crewLeadId, hazards, precautions, gasTestRequired, attachmentIds } = permit;
+  await updateRecord(tx.db, 'permits', id, {
+    ...{ typeId, locationId, companyId, issuerId, description, plannedStart, plannedEnd },
+    ...{ performerIds, crewLeadId, hazards, precautions, gasTestRequired, attachmentIds },
+    searchText: searchTextFor(permit, references),
+  });
+  await tx.db('permitPerformers').where({ permitId: id }).delete();
+  await insertRows(
+    tx.db,
+    'permitPerformers',
+    performerIds.map((userId) => ({ permitId: id, userId })),
+  );
+  await attachFiles(tx, attachmentIds, { permitId: id, companyId }, 'attachmentIds');
+  tx.touch(locationId);
+}
+
+async function nextNumber({ db, now, plant }) {
+  const year = toPlantTime(now, plant.utcOffsets).date.slice(0, 4);
+  const [{ issued }] = await db('permitCounters')
+    .insert({ year, issued: 1 })
+    .onConflict('year')
+    .merge({ issued: db.raw('?? + 1', ['permitCounters.issued']) })
+    .returning('issued');
+  return `PTW-${year}-${String(issued).padStart(4, '0')}`;
+}
+
+/** An issuer's draft, or a contractor's request, which is a draft without an issuer. */
+export async function createPermit(tx, draft) {
+  const { user } = tx;
+  const isIssuer = hasRole(user, 'issuer');
+  const references = await loadReferences(tx, draft);
+  if (!isIssuer && !supervises(user, draft.companyId))
+    throw onlyFor("an issuer or the contractor's supervisor");
+  enforce(draftRefusals(draft, references)[0]);
+
+  const permit = await insertRecord(tx.db, 'permits', {
+    ...draft,
+    number: await nextNumber(tx),
+    state: 'draft',
+    version: 1,
+    epoch: 1,
+    [isIssuer ? 'issuerId' : 'requestedById']: user.id,
+    createdAt: toIso(tx.now),
+    searchText: '',
+  });
+  await storeFields(tx, permit, references);
+  auditPermit(tx, isIssuer ? 'permit.drafted' : 'permit.requested', permit, { number: permit.number });
+  return permit.id;
+}
+
+export async function editPermit(tx, id, changes) {
+  enforce(actionRefusal('edit', { ...tx, permit: await loadPermit(tx, id) }));
+  const before = await tx.db('permits').where({ id }).first();
+  const draft = { ...before, ...changes, issuerId: hasRole(tx.user, 'issuer') ? tx.user.id : null };
+  if (changes.crewLeadId === undefined && !draft.performerIds.includes(draft.crewLeadId))
+    draft.crewLeadId = null;
+
+  const references = await loadReferences(tx, draft);
+  enforce(draftRefusals(draft, references, before)[0]);
+  await storeFields(tx, draft, references);
+  tx.touch(before.locationId);
+  auditPermit(tx, 'permit.edited', draft, { changes: differences(before, changes) });
+}

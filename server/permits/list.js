@@ -1,0 +1,81 @@
+import { isLapsed, UNFINISHED_STATES } from '#rules';
+import { visibleRows } from '../access/visibility.js';
+import { matching, pageOf, whereGiven } from '../db/paging.js';
+
+const summariesQuery = (db) =>
+  db('permits')
+    .join('permitTypes', 'permitTypes.id', 'permits.typeId')
+    .join('locations', 'locations.id', 'permits.locationId')
+    .join('areas', 'areas.id', 'locations.areaId')
+    .join('companies', 'companies.id', 'permits.companyId')
+    .select(
+      'permits.*',
+      'permitTypes.name as typeName',
+      'permitTypes.icon as typeIcon',
+      'locations.name as locationName',
+      'locations.tag as locationTag',
+      'areas.name as areaName',
+      'companies.name as companyName',
+    );
+
+const summaryOf = ({
+  searchText,
+  typeName,
+  typeIcon,
+  locationName,
+  locationTag,
+  areaName,
+  companyName,
+  ...permit
+}) => ({
+  ...permit,
+  type: { id: permit.typeId, name: typeName, icon: typeIcon },
+  location: { id: permit.locationId, name: locationName, tag: locationTag, area: areaName },
+  company: { id: permit.companyId, name: companyName },
+});
+
+/** `awaited` maps the id of each permit that waits for this user to the action that it waits for. */
+export async function listPermits({ db, user, now }, filters, awaited) {
+  const query = summariesQuery(db)
+    .modify(visibleRows, user, 'permits.companyId')
+    .modify(matching, 'permits.searchText', filters.q)
+    .modify(whereGiven, {
+      'permits.locationId': filters.locationId,
+      'permits.companyId': filters.companyId,
+      'permits.typeId': filters.typeId,
+    });
+  if (filters.state) query.whereIn('permits.state', filters.state);
+  if (filters.view === 'waiting') query.whereIn('permits.id', [...awaited.keys()]);
+  if (filters.view === 'mine') {
+    const performed = db('permitPerformers').where({ userId: user.id }).select('permitId');
+    query.where((mine) => mine.whereIn('permits.id', performed).orWhere('permits.issuerId', user.id));
+  }
+
+  const { items, next } = await pageOf(query, filters, {
+    table: 'permits',
+    by: 'createdAt',
+    direction: 'desc',
+  });
+  return {
+    items: items.map((row) => ({
+      ...summaryOf(row),
+      lapsed: isLapsed(row, now),
+      waitingFor: awaited.get(row.id) ?? null,
+    })),
+    next,
+  };
+}
+
+export async function countPermits({ db, user }, awaited) {
+  const rows = await db('permits')
+    .modify(visibleRows, user, 'companyId')
+    .whereIn('state', UNFINISHED_STATES)
+    .groupBy('state')
+    .select('state')
+    .count({ count: '*' });
+  const countOf = (state) => Number(rows.find((row) => row.state === state)?.count ?? 0);
+  return {
+    waiting: awaited.size,
+    ...Object.fromEntries(UNFINISHED_STATES.map((state) => [state, countOf(state)])),
+  };
+}

@@ -1,0 +1,117 @@
+import { permitContent, permitShortfalls, statementsFor, UNFINISHED_STATES } from '#rules';
+import { visible } from '../access/visibility.js';
+import { loadStandings } from '../companies/standing.js';
+import { loadConflicts } from '../conflicts/load.js';
+import { hashOf } from '../core/hashes.js';
+import { columnOf, groupBy, recordsById, rowsWhereIn } from '../db/rows.js';
+import { loadPlaces } from '../locations/places.js';
+import { loadWorkers } from '../people/load.js';
+import { openCheckInsQuery } from '../presence/load.js';
+
+export const unfinishedPermits = (db) => db('permits').whereIn('permits.state', UNFINISHED_STATES);
+
+/** For each location, its latest gas test if that one failed. */
+async function failedGasTestsAt(db, locationIds) {
+  const latest = db('gasTests as later').max('revision').where('later.locationId', db.ref('locations.id'));
+  const failures = db('locations')
+    .join('gasTests', (on) => on.on('gasTests.locationId', 'locations.id').on('gasTests.revision', latest))
+    .where({ passed: false })
+    .select('locationId', 'permitId', 'testedAt', 'faults');
+  return groupBy(await rowsWhereIn(failures, 'locations.id', locationIds), 'locationId');
+}
+
+/**
+ * Permit rows with all that the rules need to judge them, in a fixed number of queries. A row need not be
+ * stored yet. Of signatures they get who signed what, and of check-ins the open ones.
+ */
+export async function completePermits(scope, rows, knownPlaces) {
+  if (rows.length === 0) return [];
+  const { db, plant } = scope;
+  const ids = columnOf(rows, 'id');
+  const drafts = rows.filter(({ state }) => state === 'draft');
+  const ofPermits = async (query, column = 'permitId') =>
+    groupBy(await rowsWhereIn(query, column, ids), 'permitId');
+
+  const places = knownPlaces ?? (await loadPlaces(db, columnOf(rows, 'locationId')));
+  const standings = await loadStandings(db, columnOf(rows, 'companyId'));
+  const people = await loadWorkers(db, [
+    ...rows.flatMap((row) => row.performerIds),
+    ...columnOf(drafts, 'issuerId'),
+  ]);
+  const types = await recordsById(db, 'permitTypes', columnOf(drafts, 'typeId'));
+  const files = await rowsWhereIn(
+    db('files').select('id', 'name', 'mediaType', 'sha256'),
+    'id',
+    drafts.flatMap((row) => row.attachmentIds),
+  );
+  const versionsOf = await ofPermits(db('permitVersions').orderBy('version'));
+  const signaturesOf = await ofPermits(
+    db('signatures').select('permitId', 'version', 'step', 'userId', 'forUserId'),
+  );
+  const checkInsOf = await ofPermits(openCheckInsQuery(db), 'checkIns.permitId');
+  const gasTestsOf = await ofPermits(db('gasTests').orderBy('revision', 'desc'));
+  const failuresAt = await failedGasTestsAt(db, columnOf(rows, 'locationId'));
+
+  return rows.map(({ searchText, ...row }) => {
+    const place = places.get(row.locationId);
+    const crew = {
+      ...standings.get(row.companyId),
+      performers: row.performerIds.map((id) => people.get(id)),
+    };
+    const versions = versionsOf(row.id);
+    const numbered = (number) => versions.find(({ version }) => version === number);
+    const frozen = numbered(row.version);
+    const approved = numbered(row.approvedVersion);
+    const content =
+      frozen?.content ??
+      permitContent({
+        ...crew,
+        permit: row,
+        place,
+        type: types.get(row.typeId),
+        issuer: people.get(row.issuerId),
+        attachments: row.attachmentIds.map((id) => files.find((file) => file.id === id)),
+        settings: plant.settings,
+      });
+
+    return {
+      ...row,
+      gasTestRequired: content.gasTestRequired,
+      content,
+      contentHash: frozen?.contentHash ?? hashOf(content),
+      approvedContent: approved?.content ?? null,
+      approvedContentHash: approved?.contentHash ?? null,
+      statements: statementsFor(content),
+      versions,
+      place,
+      crew,
+      shortfalls: UNFINISHED_STATES.includes(row.state)
+        ? permitShortfalls({ content, place, crew }, scope)
+        : [],
+      signatures: signaturesOf(row.id).filter(({ version }) => version === row.version),
+      checkIns: checkInsOf(row.id),
+      gasTests: gasTestsOf(row.id).filter(({ locationId }) => locationId === row.locationId),
+      failedGasTest: failuresAt(row.locationId)[0] ?? null,
+    };
+  });
+}
+
+/** One permit with its conflicts, whoever it belongs to. */
+export async function findPermit(scope, id) {
+  const [permit] = await completePermits(scope, await scope.db('permits').where({ id }));
+  return permit && { ...permit, conflicts: await loadConflicts(scope, permit) };
+}
+
+export const loadPermit = async (scope, id) => visible(scope.user, await findPermit(scope, id), 'permit');
+
+/** Marks a change to something that the unfinished permits matching `where` rely on. */
+export async function touchPermits(tx, where) {
+  tx.touch(...(await unfinishedPermits(tx.db).modify(where).distinct().pluck('locationId')));
+}
+
+export const touchPermitsOfPeople = (tx, userIds) =>
+  touchPermits(tx, (query) =>
+    query.whereExists(
+      tx.db('permitPerformers').whereIn('userId', userIds).where('permitId', tx.db.ref('permits.id')),
+    ),
+  );

@@ -1,0 +1,77 @@
+import { openCheckIns, raisesEpoch, STATE_PHRASES, toIso } from '#rules';
+import { announceConflicts } from '../conflicts/announce.js';
+import { columnOf, insertRows, updateRecord } from '../db/rows.js';
+import { notify } from '../notices/notify.js';
+
+export const auditPermit = (tx, type, permit, details) =>
+  tx.audit(type, {
+    subjectId: permit.id,
+    permitId: permit.id,
+    version: permit.version,
+    companyId: permit.companyId,
+    ...details,
+  });
+
+/** Fixes what the current version says, for good. */
+export async function freezeVersion(tx, permit, details) {
+  if (permit.versions.some(({ version }) => version === permit.version)) return;
+  const { id: permitId, version, content, contentHash } = permit;
+  await insertRows(tx.db, 'permitVersions', [{ permitId, version, content, contentHash, ...details }]);
+}
+
+/** What the issuer and the crew hear after each move. */
+const NEWS = {
+  approved: 'is approved. Accept it and check in when you are at the location.',
+  suspended: 'is suspended.',
+  resumed: 'is resumed. Work may go on.',
+  rejected: 'was rejected, and is a draft again.',
+  new_version: 'is being changed. It must be approved and accepted again.',
+  cancelled: 'is cancelled.',
+  declined: 'was declined.',
+  closed: 'is closed.',
+};
+
+async function tellThoseConcerned(tx, permit, { event, state, reason }) {
+  const why = reason ? ` Reason: ${reason}` : '';
+  const stopsWork = permit.state === 'active';
+  const inside = stopsWork
+    ? columnOf(
+        openCheckIns(permit).filter(({ companyId }) => companyId === permit.companyId),
+        'userId',
+      )
+    : [];
+  const toldToLeave = event === 'handed_back' ? inside.filter((id) => id !== tx.user.id) : inside;
+  await notify(tx, toldToLeave, {
+    permitId: permit.id,
+    urgent: true,
+    message: `Stop work, leave ${permit.place.name} and check out: ${permit.number} is now ${STATE_PHRASES[state]}.${why}`,
+  });
+
+  if (!NEWS[event]) return;
+  const crew = permit.approvedVersion || event === 'approved' ? permit.performerIds : [];
+  const told = [permit.issuerId, permit.requestedById, ...crew].filter((id) => !inside.includes(id));
+  await notify(tx, told, {
+    permitId: permit.id,
+    message: `${permit.number} at ${permit.place.name} ${NEWS[event]}${why}`,
+  });
+}
+
+/** The one way in which a permit changes state. The caller has checked that it may. */
+export async function movePermit(tx, permit, { event, state, reason = null, changes }) {
+  const row = await updateRecord(tx.db, 'permits', permit.id, {
+    state,
+    stateReason: reason,
+    epoch: permit.epoch + Number(raisesEpoch(permit.state, state)),
+    ...(permit.state === 'active' && { stoppedAt: toIso(tx.now) }),
+    ...changes,
+  });
+  auditPermit(tx, `permit.${event}`, permit, {
+    from: permit.state,
+    to: state,
+    reason,
+    contentHash: permit.contentHash,
+  });
+  tx.touch(permit.locationId, ...columnOf(permit.conflicts, 'locationId'));
+  await tellThoseConcerned(tx, permit, { event, state, reason });
+  await announceConflicts(tx, { ...row, place: permit.place });
+}

@@ -1,0 +1,71 @@
+import { changesTo, settingsSchema, setUpSchema } from '#rules';
+import { reviewConflicts } from '../conflicts/announce.js';
+import { differences } from '../core/audit.js';
+import { updateRecord } from '../db/rows.js';
+import { kindsNamed } from '../documents/kinds.js';
+import { demoPeople } from '../standIn/demoPeople.js';
+import { VERSION } from '../version.js';
+import { publicPlant } from './describe.js';
+import { readinessOf } from './readiness.js';
+import { setUpPlant } from './setUp.js';
+
+const settingsOf = ({ name, timeZone, settings }) => ({ name, timeZone, ...settings });
+
+async function changeSettings(tx, changes) {
+  const { db, plant } = tx;
+  const { name = plant.name, ...changed } = changes;
+  const settings = { ...plant.settings, ...changed };
+  await kindsNamed(tx, settings.externalQualificationKinds);
+  await updateRecord(db, 'plant', plant.id, { name, settings, settingsRevision: tx.revision });
+  tx.audit('plant.changed', { subjectId: plant.id, changes: differences(settingsOf(plant), changes) });
+
+  // The rest of this write judges every open permit anew, and must do so by the new settings.
+  Object.assign(plant, { name, settings });
+  await reviewConflicts(tx, () => {});
+  return settingsOf(plant);
+}
+
+export default function plantRoutes(route, core) {
+  route.get('/health', { summary: 'Whether the server and its database answer', isPublic: true }, () =>
+    core.read(null, () => ({ status: 'ok', version: VERSION })),
+  );
+
+  route.get('/plant', { summary: 'What an app needs before sign-in', isPublic: true }, () =>
+    core.read(null, async ({ db, plant }) => ({
+      ...publicPlant(core, plant),
+      ...(core.standIn && { demoPeople: await demoPeople(db) }),
+    })),
+  );
+
+  route.get('/time-zones', { summary: 'The names of time zones', isPublic: true }, () => ({
+    items: [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])],
+    next: null,
+  }));
+
+  route.post(
+    '/setup',
+    {
+      summary: 'Set up a new plant with the token from its set-up link',
+      isPublic: true,
+      body: setUpSchema,
+      status: 201,
+    },
+    ({ body }) => setUpPlant(core, body),
+  );
+
+  route.get(
+    '/readiness',
+    { summary: 'What the plant still lacks for a first permit', roles: ['administrator'] },
+    ({ user }) => core.read(user, readinessOf),
+  );
+
+  route.get('/settings', { summary: "The plant's settings" }, ({ user }) =>
+    core.read(user, ({ plant }) => settingsOf(plant)),
+  );
+
+  route.patch(
+    '/settings',
+    { summary: "Change the plant's settings", roles: ['administrator'], body: changesTo(settingsSchema) },
+    ({ user, body }) => core.write(user, (tx) => changeSettings(tx, body)),
+  );
+}
