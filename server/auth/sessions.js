@@ -29,8 +29,9 @@ export async function openSession(tx, userId, { label, openedByCode = false } = 
 
 /** Ends a user's sessions: all of them, or those that `narrow` leaves in the query. */
 export async function endSessions(tx, userId, narrow = () => {}) {
-  const ended = await tx.db('sessions').where({ userId }).modify(narrow).delete().returning('id');
-  for (const { id } of ended) tx.audit('session.ended', { subjectId: id, userId });
+  const ended = await tx.db('sessions').where({ userId }).modify(narrow).pluck('id');
+  await tx.db('sessions').whereIn('id', ended).delete();
+  for (const id of ended) tx.audit('session.ended', { subjectId: id, userId });
   await touchUsers(tx, { id: userId });
   return { ended: ended.length };
 }
