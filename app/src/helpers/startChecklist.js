@@ -32,7 +32,7 @@ function acceptance({ permit, user, time }) {
     ({ step, forUserId }) => step === 'accept' && forUserId === user.id,
   );
   if (!signature) return pending('acceptance', 'Your acceptance is not signed yet');
-  return signature.queued
+  return signature.unconfirmed
     ? pending('acceptance', `Your acceptance: ${QUEUED.toLowerCase()}`)
     : done('acceptance', `You accepted at ${time.clock(signature.at)}`);
 }

@@ -1,7 +1,7 @@
 import { isWorthRetrying } from '../api/errors';
 import permits from '../api/permits';
 import presence from '../api/presence';
-import refusalText from '../helpers/refusalText';
+import refusalNotice from '../helpers/refusalNotice';
 import PushChannel from '../libs/PushChannel';
 import { freshenPermit } from './permitCache';
 import { nextPosition, removeItem, saveItem } from './persistence';
@@ -42,13 +42,7 @@ const refuse = (owner, item, error) => async (dispatch, getState) => {
   if (selectOwner(getState()) !== owner) return;
   dispatch(itemRefused(refused));
   dispatch(freshenPermit(item.permitId));
-  const { title, explanation } = refusalText(refused);
-  PushChannel.deliver({
-    id: item.id,
-    permitId: item.permitId,
-    urgent: true,
-    message: `${title}. ${explanation}`,
-  });
+  PushChannel.deliver(refusalNotice(refused));
 };
 
 const drain = (owner) => async (dispatch, getState) => {

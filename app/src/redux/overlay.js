@@ -1,20 +1,20 @@
 // How a signature, check-in or check-out changes a permit, for the time before the server's own copy shows it.
 
-function checkOutWhere(permit, leaves, outAt, queued) {
+function checkOutWhere(permit, leaves, outAt, unconfirmed) {
   const ends = (checkIn) => !checkIn.outAt && leaves(checkIn);
   if (!permit.checkIns.some(ends)) return permit;
   const checkIns = permit.checkIns.map((checkIn) =>
-    ends(checkIn) ? { ...checkIn, outAt, outQueued: queued } : checkIn,
+    ends(checkIn) ? { ...checkIn, outAt, outUnconfirmed: unconfirmed } : checkIn,
   );
   return { ...permit, checkIns };
 }
 
-function withSignature(permit, { id, permitId, version, user, body }, queued) {
+function withSignature(permit, { id, permitId, version, user, body }, unconfirmed) {
   if (permit.id !== permitId || permit.version !== version) return permit;
   if (permit.signatures.some((signature) => signature.id === id)) return permit;
   const { step, signedAt, declared } = body;
   const signer = { userId: user.id, name: user.name, forUserId: user.id, forName: user.name };
-  const signature = { id, step, ...signer, at: signedAt, signedAt, declared, queued };
+  const signature = { id, step, ...signer, at: signedAt, signedAt, declared, unconfirmed };
   const leaving = step === 'close' ? [user.id] : (declared.confirmedOut ?? []);
   return checkOutWhere(
     {
@@ -24,13 +24,13 @@ function withSignature(permit, { id, permitId, version, user, body }, queued) {
     },
     ({ userId }) => leaving.includes(userId),
     signedAt,
-    queued,
+    unconfirmed,
   );
 }
 
-function withCheckIn(permit, { id, permitId, version, user, body, refusal }, queued) {
+function withCheckIn(permit, { id, permitId, version, user, body, refusal }, unconfirmed) {
   if (permit.id !== permitId)
-    return checkOutWhere(permit, ({ userId }) => userId === user.id, body.at, queued);
+    return checkOutWhere(permit, ({ userId }) => userId === user.id, body.at, unconfirmed);
   const isKnown = (checkIn) => checkIn.id === id || (checkIn.userId === user.id && !checkIn.outAt);
   const checkIn = {
     id,
@@ -40,7 +40,7 @@ function withCheckIn(permit, { id, permitId, version, user, body, refusal }, que
     inAt: body.at,
     outAt: null,
     unauthorised: Boolean(refusal),
-    queued,
+    unconfirmed,
   };
   const others = permit.checkIns.filter((each) => !isKnown(each));
   const known = permit.checkIns.find(isKnown);
@@ -52,8 +52,8 @@ function withCheckIn(permit, { id, permitId, version, user, body, refusal }, que
   };
 }
 
-const withCheckOut = (permit, { body }, queued) =>
-  checkOutWhere(permit, ({ id }) => id === body.checkInId, body.at, queued);
+const withCheckOut = (permit, { body }, unconfirmed) =>
+  checkOutWhere(permit, ({ id }) => id === body.checkInId, body.at, unconfirmed);
 
 const EFFECTS = {
   signature: withSignature,
@@ -62,10 +62,10 @@ const EFFECTS = {
   attempt: (permit) => permit,
 };
 
-export const withItem = (permit, item, { queued }) => EFFECTS[item.kind](permit, item, queued);
+export const withItem = (permit, item, { unconfirmed }) => EFFECTS[item.kind](permit, item, unconfirmed);
 
 export const withQueue = (permit, items) =>
-  items.reduce((laidOver, item) => withItem(laidOver, item, { queued: true }), permit);
+  items.reduce((laidOver, item) => withItem(laidOver, item, { unconfirmed: true }), permit);
 
 /**
  * Queued is not authorised, so a screen shows the state that the server last gave. The rules, though, must

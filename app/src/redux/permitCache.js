@@ -9,19 +9,18 @@ const MAX_AGE_MS = 5 * 60_000;
 const latestFetch = new Map();
 const inSharedTurn = sharingTurns();
 
-export const storePermit = (permit, rowRevision) => (dispatch, getState) => {
+export const storePermit = (permit) => (dispatch, getState) => {
   latestFetch.delete(permit.id);
   const workIds = getState().session.inbox.work.map(({ id }) => id);
-  dispatch(permitReceived({ entry: { permit, rowRevision, fetchedAt: serverNow() }, workIds }));
+  dispatch(permitReceived({ entry: { permit, fetchedAt: serverNow() }, workIds }));
 };
 
-export const fetchPermit = (id) => async (dispatch, getState) => {
-  const { rows } = getState().board;
+export const fetchPermit = (id) => async (dispatch) => {
   const answer = permits.get(id);
   latestFetch.set(id, answer);
   try {
     const permit = await answer;
-    if (latestFetch.get(id) === answer) dispatch(storePermit(permit, rows[permit.locationId]?.revision));
+    if (latestFetch.get(id) === answer) dispatch(storePermit(permit));
   } catch (error) {
     if (error.status === 404) dispatch(permitWithdrawn(id));
     throw error;
@@ -33,12 +32,9 @@ export const freshenPermit = (id) => (dispatch) => dispatch(fetchPermit(id)).cat
 
 function isStale(state, { id, revision }) {
   const entry = state.permits[id];
-  return (
-    !entry ||
-    entry.permit.revision < revision ||
-    entry.rowRevision !== state.board.rows[entry.permit.locationId]?.revision ||
-    Math.abs(serverNow() - entry.fetchedAt) > MAX_AGE_MS
-  );
+  if (!entry) return true;
+  const latest = state.board.rows[entry.permit.locationId]?.revision ?? revision;
+  return entry.permit.revision !== latest || Math.abs(serverNow() - entry.fetchedAt) > MAX_AGE_MS;
 }
 
 /** Keeps a performer's permits on the device before they are opened, for where there is no signal. */

@@ -8,7 +8,7 @@ const MAX_BROWSED = 40;
 // The signal may drop again before the permit is refetched, and the person must still be able to check out.
 function settle(entries, item) {
   for (const [id, { permit }] of Object.entries(original(entries))) {
-    entries[id].permit = withItem(permit, item, { queued: false });
+    entries[id].permit = withItem(permit, item, { unconfirmed: false });
   }
 }
 

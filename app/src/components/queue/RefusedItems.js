@@ -1,4 +1,4 @@
-import refusalText from '../../helpers/refusalText';
+import refusalNotice from '../../helpers/refusalNotice';
 import useQueue from '../../hooks/queue/useQueue';
 import Callout from '../Callout';
 
@@ -8,12 +8,12 @@ export default function RefusedItems({ permitId }) {
   return refused
     .filter((item) => !permitId || item.permitId === permitId)
     .map((item) => {
-      const { title, explanation } = refusalText(item);
+      const { heading, explanation } = refusalNotice(item);
       return (
         <Callout
           key={item.id}
           tone="danger"
-          title={title}
+          title={heading}
           action={{ label: 'Dismiss', onPress: () => dismiss(item.id) }}
         >
           {explanation}

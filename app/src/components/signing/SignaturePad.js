@@ -77,7 +77,7 @@ export default function SignaturePad({ drawing, disabled, onTouch }) {
         </View>
       </GestureDetector>
       {strokes.length === 0 ? (
-        <AppText center variant="small" tone="muted" style={styles.hint}>
+        <AppText variant="small" tone="muted" style={styles.hint}>
           Draw your signature here
         </AppText>
       ) : (
@@ -107,7 +107,7 @@ const styles = StyleSheet.create({
   },
   paper: { aspectRatio: GRID.width / GRID.height, cursor: 'crosshair' },
   ink: { position: 'absolute', pointerEvents: 'none' },
-  hint: { position: 'absolute', left: 0, right: 0, bottom: space.sm, pointerEvents: 'none' },
+  hint: { position: 'absolute', left: space.lg, top: space.md, pointerEvents: 'none' },
   clear: {
     position: 'absolute',
     top: 0,

@@ -1,5 +1,5 @@
 import { closesEarlierVersion, contentToSign } from '@work-permit/rules';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../assets/theme/metrics';
 import useTheme from '../../assets/theme/useTheme';
@@ -36,6 +36,14 @@ function OpenSheet({ permit, step, onClose, onSigned }) {
     },
   });
   const { content } = contentToSign(permit, step);
+
+  // Once the pen has lifted, so that the pad doesn't move under it as the message goes.
+  const answered = useEffectEvent(
+    () => signature.error?.code === 'empty_signature' && signature.forgetError(),
+  );
+  useEffect(() => {
+    if (!penDown) answered();
+  }, [penDown]);
 
   async function askToClose() {
     if (signature.busy) return;

@@ -44,7 +44,7 @@ export default function SignedContent({ content }) {
       <AppText>{content.description}</AppText>
       <View style={styles.facts}>
         {factsOf(content).map(([label, value]) => (
-          <AppText key={label} variant="small" tone="muted">
+          <AppText key={label} variant="small">
             <AppText variant="strong" style={styles.label}>
               {label}:
             </AppText>{' '}
@@ -58,6 +58,6 @@ export default function SignedContent({ content }) {
 
 const styles = StyleSheet.create({
   summary: { gap: space.sm },
-  facts: { gap: 2 },
+  facts: { gap: space.xs },
   label: { fontSize: 14, lineHeight: 19 },
 });

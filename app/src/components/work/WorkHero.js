@@ -18,7 +18,7 @@ const QUEUED_LOOK = { label: QUEUED, icon: 'hourglass', tone: 'warning' };
 const UNAUTHORISED_LOOK = { label: 'Not authorised', icon: 'warning', tone: 'danger' };
 
 function standing(permit, checkIn) {
-  if (checkIn?.queued) return QUEUED_LOOK;
+  if (checkIn?.unconfirmed) return QUEUED_LOOK;
   return checkIn?.unauthorised ? UNAUTHORISED_LOOK : permitLook(permit);
 }
 
@@ -33,7 +33,7 @@ export default function WorkHero({ permit, checkIn, onPress }) {
   const time = usePlantTime();
   const now = useNow();
   const { type, location, company } = permit.content;
-  const isTimed = checkIn && !checkIn.queued && !checkIn.unauthorised;
+  const isTimed = checkIn && !checkIn.unconfirmed && !checkIn.unauthorised;
   const ink = { colour: colours.onHero };
 
   return (

@@ -1,0 +1,8 @@
+const LEAVE = 'You are not authorised to work there. Leave the location and check out.';
+
+/** What a person is told when the server refuses something that they had queued, shaped as an urgent notice. */
+export default function refusalNotice({ id, kind, title, permitId, permitNumber, refusal }) {
+  const heading = `${title} on ${permitNumber} was refused`;
+  const explanation = kind === 'check_in' ? `${refusal.message} ${LEAVE}` : refusal.message;
+  return { id, permitId, urgent: true, heading, explanation, message: `${heading}. ${explanation}` };
+}

@@ -1,0 +1,48 @@
+import arrangeWork from '../src/helpers/myWork';
+
+const user = { id: 'worker' };
+const utcOffsets = [{ from: 0, minutes: 60 }];
+const ONE_IN_THE_MORNING = Date.parse('2027-01-07T01:00+01:00');
+
+const permit = (id, from, to, details) => ({
+  id,
+  state: 'approved',
+  plannedStart: `2027-01-${from}+01:00`,
+  plannedEnd: `2027-01-${to}+01:00`,
+  checkIns: [],
+  ...details,
+});
+
+function arranged(permits) {
+  const { current, today, upcoming } = arrangeWork(permits, { user, now: ONE_IN_THE_MORNING, utcOffsets });
+  return { current: current?.id, today: today.map(({ id }) => id), upcoming: upcoming.map(({ id }) => id) };
+}
+
+test('a night shift is still the work at hand after midnight', () => {
+  expect(
+    arranged([
+      permit('tomorrow', '08T06:00', '08T12:00'),
+      permit('morning', '07T08:00', '07T12:00'),
+      permit('night', '06T22:00', '07T06:00'),
+    ]),
+  ).toEqual({ current: 'night', today: ['morning'], upcoming: ['tomorrow'] });
+});
+
+test('the permit that one is checked in on comes first, whatever has become of it', () => {
+  const stopped = { state: 'suspended', checkIns: [{ userId: user.id, outAt: null }] };
+  const permits = [
+    permit('night', '06T22:00', '07T06:00'),
+    permit('inside', '06T08:00', '06T12:00', stopped),
+  ];
+  expect(arranged(permits).current).toBe('inside');
+});
+
+test('a lapsed permit gives way to one that can be worked, and a draft is left out', () => {
+  expect(
+    arranged([
+      permit('lapsed', '06T08:00', '06T12:00'),
+      permit('draft', '07T02:00', '07T04:00', { state: 'draft' }),
+      permit('morning', '07T08:00', '07T12:00'),
+    ]),
+  ).toEqual({ current: 'morning', today: ['lapsed'], upcoming: [] });
+});
