@@ -1,3 +1,4 @@
+import { isFinished } from './permit.js';
 import { toMs } from './plantTime.js';
 import { distanceM } from './position.js';
 import { Refusal } from './refusal.js';
@@ -11,7 +12,7 @@ const spanOf = ({ plannedStart, plannedEnd, startedAt }) =>
     ? [Math.min(toMs(plannedStart), toMs(startedAt)), Infinity]
     : [toMs(plannedStart), toMs(plannedEnd)];
 
-export function timesOverlap(a, b) {
+function timesOverlap(a, b) {
   const [aStart, aEnd] = spanOf(a);
   const [bStart, bEnd] = spanOf(b);
   return aStart < bEnd && bStart < aEnd;
@@ -30,10 +31,20 @@ export function nearness(place, other, settings) {
   return apartM <= settings.conflictDistanceM ? `${Math.round(apartM)} m away` : null;
 }
 
-export const conflictLevel = (conflictRules, typeId, otherTypeId) =>
+const ruleLevel = (conflictRules, typeId, otherTypeId) =>
   conflictRules.find(
     ({ typeIds: [a, b] }) => (a === typeId && b === otherTypeId) || (a === otherTypeId && b === typeId),
   )?.level ?? null;
+
+/** A draft is only an idea, unless work under an earlier version has yet to be handed back. */
+export const isPlannedWork = (permit) =>
+  !isFinished(permit) && (permit.state !== 'draft' || Boolean(permit.startedAt));
+
+/** The level at which `other` conflicts with a permit if their places are near, or null if it can't. */
+export const conflictLevel = (permit, other, conflictRules) =>
+  other.id !== permit.id && isPlannedWork(other) && timesOverlap(permit, other)
+    ? ruleLevel(conflictRules, permit.typeId, other.typeId)
+    : null;
 
 const numbersOf = (conflicts) => inWords(conflicts.map(({ number }) => number));
 const idsOf = (conflicts) => conflicts.map(({ permitId }) => permitId);

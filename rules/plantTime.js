@@ -46,3 +46,9 @@ export function lastTimeOfDay(time, instant, utcOffsets) {
   const today = Date.parse(`${toPlantTime(instant, utcOffsets).date}T${time}:00Z`) - offset;
   return today <= toMs(instant) ? today : today - DAY;
 }
+
+export const addDays = (date, days) => toIso(Date.parse(date) + days * DAY).slice(0, 10);
+
+/** In a few zones the clocks skip midnight itself. */
+export const startOfDay = (date, utcOffsets) =>
+  fromPlantTime({ date, time: '00:00' }, utcOffsets) ?? fromPlantTime({ date, time: '01:00' }, utcOffsets);

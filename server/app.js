@@ -22,6 +22,7 @@ import permitRoutes from './permits/routes.js';
 import permitTypeRoutes from './permitTypes/routes.js';
 import plantRoutes from './plant/routes.js';
 import presenceRoutes from './presence/routes.js';
+import rollCallRoutes from './rollCall/routes.js';
 import signatureRoutes from './signatures/routes.js';
 import { addStandIn } from './standIn/routes.js';
 
@@ -36,6 +37,7 @@ const ROUTES = [
   noticeRoutes,
   conflictRoutes,
   areaRoutes,
+  rollCallRoutes,
   locationRoutes,
   companyRoutes,
   peopleRoutes,

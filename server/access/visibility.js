@@ -97,20 +97,17 @@ export function permitFor(user, permit) {
   };
 }
 
+/** A permit in brief, as the board and the day plan show it. */
+export function workFor(user, { companyId, companyName, people, ...work }) {
+  if (!seesCompany(user, companyId)) return { ...work, people: [], own: false };
+  const known = people.filter((person) => seesCompany(user, person.companyId));
+  return { ...work, companyId, companyName, people: known, own: true };
+}
+
 export const boardRowFor = (user, row) => ({
   ...row,
   alerts: row.alerts.map(({ companyId, message, ...alert }) =>
     seesCompany(user, companyId) ? { ...alert, message } : alert,
   ),
-  permits: row.permits.map(({ companyId, companyName, people, ...work }) =>
-    seesCompany(user, companyId)
-      ? {
-          ...work,
-          companyId,
-          companyName,
-          people: people.filter((person) => seesCompany(user, person.companyId)),
-          own: true,
-        }
-      : { ...work, people: [], own: false },
-  ),
+  permits: row.permits.map((work) => workFor(user, work)),
 });

@@ -4,6 +4,7 @@ import { matching } from '../db/paging.js';
 import { registryRoutes } from '../http/registry.js';
 import { contactsOf } from '../people/load.js';
 import { updateArea } from './areas.js';
+import { dayPlanOf } from './dayPlan.js';
 import { giveAllClear, stopArea } from './stop.js';
 
 const find = async ({ db }, id) => found(await db('areas').where({ id }).first(), 'area');
@@ -25,6 +26,15 @@ export default function areaRoutes(route, core) {
     }),
     update: updateArea,
   });
+
+  route.get(
+    '/areas/:id/plan',
+    { summary: "Today's and tomorrow's permits in an area, with their conflicts" },
+    ({ user, params }) =>
+      core.read(user, async (scope) =>
+        dayPlanOf(scope, await find(scope, params.id), [...core.mirror.busySites()]),
+      ),
+  );
 
   const actOnArea =
     (refusalOf, command) =>

@@ -5,6 +5,7 @@ import { activeHoldersOf } from '../people/load.js';
 import { suspendAll } from '../permits/lifecycle.js';
 import { unfinishedPermits } from '../permits/load.js';
 import { auditPermit } from '../permits/transition.js';
+import { restartRollCall } from '../rollCall/count.js';
 import { locationIdsIn } from './areas.js';
 
 const inArea = (db, area) => (permits) =>
@@ -47,11 +48,7 @@ export async function stopArea(tx, area, reason) {
   for (const permit of waiting)
     auditPermit(tx, 'permit.held', permit, { reason: `All work in ${area.name} was stopped.` });
 
-  // A roll call starts afresh with each stop.
-  await db('checkIns')
-    .whereNull('outAt')
-    .whereIn('permitId', db('permits').modify(inArea(db, area)).select('id'))
-    .update({ countedAt: null, countedByName: null });
+  await restartRollCall(tx, area.id);
 
   const muster = area.musterPoint ? `the muster point: ${area.musterPoint}` : 'your muster point';
   await notify(tx, await peopleOf(db, area), {

@@ -2,6 +2,7 @@ import { awaitedAction, hearsOf, openCheckInOf } from '#rules';
 import { seesCompany } from '../access/visibility.js';
 import { sceneOf } from '../alerts/load.js';
 import { alertOf } from '../alerts/present.js';
+import { countToReview } from '../documents/documents.js';
 import { noticesOf } from '../notices/routes.js';
 import { publicPlant } from '../plant/describe.js';
 
@@ -46,8 +47,12 @@ export async function inboxOf(core, user) {
           .map((alert) => alertOf({ user, plant, now }, alert, site)),
       )
       .sort((a, b) => b.deliveredAt.localeCompare(a.deliveredAt)),
-    notices: await core.read(user, ({ db }) =>
-      noticesOf(db, user).whereNull('readAt').orderBy('createdAt', 'desc').limit(NOTICES_IN_INBOX),
-    ),
+    ...(await core.read(user, async (scope) => ({
+      notices: await noticesOf(scope.db, user)
+        .whereNull('readAt')
+        .orderBy('createdAt', 'desc')
+        .limit(NOTICES_IN_INBOX),
+      toReview: await countToReview(scope),
+    }))),
   };
 }

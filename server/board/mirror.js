@@ -1,8 +1,15 @@
+import { REGISTRAR_ROLES } from '#rules';
 import { columnOf } from '../db/rows.js';
 import { audienceOf, EVERYONE } from './audience.js';
 import { loadSites } from './sites.js';
 
 const isBusy = (site) => site.permits.length + site.alerts.length > 0;
+
+async function reviewersToTell(changedRowsOf) {
+  const changed =
+    (await changedRowsOf('qualifications').first('id')) ?? (await changedRowsOf('papers').first('id'));
+  return changed ? REGISTRAR_ROLES : [];
+}
 
 /**
  * The live part of the plant, held in memory so that a poll needs no query. It follows the database by
@@ -41,11 +48,13 @@ export function createMirror({ read, hasOtherWriters }) {
     return {
       changedSites: [...ready, ...loaded].sort((a, b) => a.revision - b.revision),
       changedUserIds: isFirst ? [] : await since('users').pluck('id'),
-      notifiedIds: isFirst ? [] : await since('notices').pluck('userId'),
+      otherAudience: isFirst
+        ? []
+        : [...(await since('notices').pluck('userId')), ...(await reviewersToTell(since))],
     };
   }
 
-  function apply(scope, { changedSites, changedUserIds, notifiedIds }) {
+  function apply(scope, { changedSites, changedUserIds, otherAudience }) {
     const tell = (keys) => keys.forEach((key) => newsAt.set(key, scope.revision));
     for (const site of changedSites) {
       if (sites.has(site.id)) tell(audienceOf(sites.get(site.id)));
@@ -58,7 +67,7 @@ export function createMirror({ read, hasOtherWriters }) {
     if (changedSites.length > 0)
       byRevision = [...byRevision.filter((site) => sites.get(site.id) === site), ...changedSites];
 
-    tell([...changedUserIds, ...notifiedIds]);
+    tell([...changedUserIds, ...otherAudience]);
     if (scope.plant.settingsRevision > revision) tell([EVERYONE]);
     if (changedUserIds.length > 0) userListeners.forEach((listener) => listener(new Set(changedUserIds)));
     startedAt ??= scope.revision;

@@ -1,14 +1,20 @@
 import { contentInForce, isOnBoard, locationStatus, openCheckIns, workStatus } from '#rules';
 
-function workOf(permit) {
+const personOf = ({ id, userId, name, phone, companyId, companyName, inAt, unauthorised, countedAt }) => ({
+  checkInId: id,
+  userId,
+  name,
+  phone,
+  companyId,
+  companyName,
+  inAt,
+  unauthorised,
+  countedAt,
+});
+
+export function workOf(permit) {
   const { type, company, hazards, plannedStart, plannedEnd } = contentInForce(permit);
-  const people = openCheckIns(permit).map(({ userId, name, companyId, inAt, unauthorised }) => ({
-    userId,
-    name,
-    companyId,
-    inAt,
-    unauthorised,
-  }));
+  const people = openCheckIns(permit).map(personOf);
   return {
     id: permit.id,
     number: permit.number,
@@ -49,4 +55,6 @@ export const boardRowOf = ({ place, permits, alerts, revision }) => ({
     .toSorted(mostUrgentFirst)
     .map(({ id, kind, severity, message, companyId }) => ({ id, kind, severity, message, companyId })),
   permits: permits.filter(isOnBoard).map(workOf),
+  // Only a roll call needs it, so idle rows are spared the bytes.
+  ...(permits.some(isOnBoard) && { musterPoint: place.musterPoint }),
 });

@@ -11,7 +11,9 @@ import { filter, matching, whereGiven } from '../db/paging.js';
 import { columnOf, indexById } from '../db/rows.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
 import { contactsOf } from '../people/load.js';
+import { rollCallFor } from '../rollCall/count.js';
 import { createCompany, updateCompany } from './companies.js';
+import { overviewOf } from './overview.js';
 import { loadStandings } from './standing.js';
 
 /** Companies with what keeps each from working today, if anything. */
@@ -32,6 +34,9 @@ async function present({ db, user, plant, now }, rows) {
   });
 }
 
+const find = async ({ db, user }, id) =>
+  visible(user, await db('companies').where({ id }).first(), 'company', 'id');
+
 export default function companyRoutes(route, core) {
   registryRoutes(route, core, {
     path: '/companies',
@@ -51,10 +56,18 @@ export default function companyRoutes(route, core) {
         .modify(visibleRows, user, 'id')
         .modify(matching, 'searchText', q)
         .modify(whereGiven, { type, status, parentId, active: !archived }),
-    find: async ({ db, user }, id) =>
-      visible(user, await db('companies').where({ id }).first(), 'company', 'id'),
+    find,
     present,
     create: createCompany,
     update: updateCompany,
   });
+
+  route.get(
+    '/companies/:id/overview',
+    { summary: 'What a company has expiring, who it has on site, and its hours and alerts by week' },
+    ({ user, params }) =>
+      core.read(user, async (scope) =>
+        overviewOf(scope, await find(scope, params.id), rollCallFor(core.mirror, user)),
+      ),
+  );
 }

@@ -1,8 +1,9 @@
+import { isPlannedWork } from '#rules';
 import { columnOf } from '../db/rows.js';
 import { loadPlace, loadPlaces } from '../locations/places.js';
 import { notify } from '../notices/notify.js';
 import { unfinishedPermits } from '../permits/load.js';
-import { isPlannedWork, loadConflicts } from './load.js';
+import { loadConflicts } from './load.js';
 
 export const pairKey = (...ids) => ids.sort().join(':');
 

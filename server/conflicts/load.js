@@ -1,13 +1,9 @@
-import { conflictLevel, isFinished, nearness, timesOverlap, UNFINISHED_STATES } from '#rules';
+import { conflictLevel, isFinished, nearness, UNFINISHED_STATES } from '#rules';
 import { columnOf, rowsWhereIn } from '../db/rows.js';
 import { loadPlaces, subtreesOf } from '../locations/places.js';
 
 // A little under the true figure, so that the box around a place is never too small.
 const METRES_PER_DEGREE = 111_000;
-
-/** A draft is only an idea, unless work under an earlier version has yet to be handed back. */
-export const isPlannedWork = (permit) =>
-  !isFinished(permit) && (permit.state !== 'draft' || Boolean(permit.startedAt));
 
 async function locationsNear({ db, plant }, place) {
   const latSpan = plant.settings.conflictDistanceM / METRES_PER_DEGREE;
@@ -49,7 +45,6 @@ export async function loadConflicts(scope, permit) {
       .join('permitTypes', 'permitTypes.id', 'permits.typeId')
       .join('companies', 'companies.id', 'permits.companyId')
       .whereIn('permits.state', UNFINISHED_STATES)
-      .whereNot('permits.id', permit.id)
       .select(
         'permits.*',
         'permitTypes.name as typeName',
@@ -59,12 +54,7 @@ export async function loadConflicts(scope, permit) {
     'permits.locationId',
     await locationsNear(scope, permit.place),
   );
-  const rivals = nearby.filter(
-    (other) =>
-      isPlannedWork(other) &&
-      conflictLevel(rules, permit.typeId, other.typeId) &&
-      timesOverlap(permit, other),
-  );
+  const rivals = nearby.filter((other) => conflictLevel(permit, other, rules));
   if (rivals.length === 0) return [];
 
   const places = await loadPlaces(db, columnOf(rivals, 'locationId'));
@@ -72,7 +62,7 @@ export async function loadConflicts(scope, permit) {
   return rivals
     .map((other) => ({
       permitId: other.id,
-      level: conflictLevel(rules, permit.typeId, other.typeId),
+      level: conflictLevel(permit, other, rules),
       number: other.number,
       version: other.version,
       state: other.state,

@@ -48,6 +48,7 @@ export const reviewOf = ({ user, now }) =>
 async function settle(tx, type, document, event, details) {
   tx.audit(`${type.noun}.${event}`, { subjectId: document.id, ...details });
   await type.touch(tx, document);
+  await tx.db(type.table).where({ id: document.id }).update({ revision: tx.revision });
   return document.id;
 }
 
@@ -113,4 +114,13 @@ export async function reviewDocument(tx, type, document, returnReason = null) {
     message: `${document.holderName}'s "${document.kind}" ${outcome}`,
   });
   return settle(tx, type, document, status, { reason: returnReason });
+}
+
+export async function countToReview({ db, user }) {
+  let total = 0;
+  for (const { table } of isRegistrar(user) ? [QUALIFICATIONS, PAPERS] : []) {
+    const [{ count }] = await db(table).where({ status: 'pending', archived: false }).count({ count: '*' });
+    total += Number(count);
+  }
+  return total;
 }

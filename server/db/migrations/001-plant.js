@@ -17,6 +17,7 @@ function document(table) {
   optionalLink(table, 'reviewedById', 'users');
   optionalLink(table, 'fileId', 'files');
   flag(table, 'archived');
+  revision(table);
   table.index(['validUntil', 'id']);
   table.index(['status', 'validUntil']);
   table.index(['companyId', 'validUntil']);

@@ -1,0 +1,23 @@
+/** Everyone who is checked in, from the board's rows, so that a device can call the roll without a connection. */
+export const rollCallOf = (boardRows) =>
+  boardRows
+    .flatMap((row) =>
+      row.permits.flatMap((work) =>
+        work.people.map((person) => ({
+          ...person,
+          permitId: work.id,
+          permitNumber: work.number,
+          locationId: row.id,
+          locationName: row.name,
+          areaId: row.areaId,
+          area: row.area,
+          musterPoint: row.musterPoint,
+        })),
+      ),
+    )
+    .sort(
+      (a, b) =>
+        a.area.localeCompare(b.area) ||
+        a.companyName.localeCompare(b.companyName) ||
+        a.name.localeCompare(b.name),
+    );

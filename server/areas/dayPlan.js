@@ -1,0 +1,53 @@
+import {
+  addDays,
+  conflictLevel,
+  isFinished,
+  isLapsed,
+  isPlannedWork,
+  nearness,
+  startOfDay,
+  toPlantTime,
+} from '#rules';
+import { seesCompany, workFor } from '../access/visibility.js';
+import { workOf } from '../board/row.js';
+
+/** `sites` are all those with unfinished permits, since a conflict can lie across an area's boundary. */
+export async function dayPlanOf({ db, user, plant, now }, area, sites) {
+  const today = toPlantTime(now, plant.utcOffsets).date;
+  const [from, midnight, to] = [0, 1, 2].map((days) => startOfDay(addDays(today, days), plant.utcOffsets));
+  const rules = await db('conflictRules');
+  const isOnPlan = (permit) =>
+    !isFinished(permit) &&
+    (isPlannedWork(permit) || seesCompany(user, permit.companyId)) &&
+    (permit.startedAt || (permit.plannedStart < to && permit.plannedEnd > from));
+
+  function entriesAt({ place, permits }) {
+    const planned = permits.filter(isOnPlan);
+    if (planned.length === 0) return [];
+    const nearby = sites
+      .filter((site) => nearness(place, site.place, plant.settings))
+      .flatMap((site) => site.permits);
+    return planned.map((permit) => ({
+      ...workFor(user, workOf(permit)),
+      plannedStart: permit.plannedStart,
+      plannedEnd: permit.plannedEnd,
+      lapsed: isLapsed(permit, now),
+      locationId: place.id,
+      locationName: place.name,
+      locationTag: place.tag,
+      conflicts: nearby
+        .map((other) => ({
+          permitId: other.id,
+          number: other.number,
+          level: conflictLevel(permit, other, rules),
+        }))
+        .filter(({ level }) => level),
+    }));
+  }
+
+  const permits = sites
+    .filter(({ place }) => place.areaId === area.id)
+    .flatMap(entriesAt)
+    .sort((a, b) => a.plannedStart.localeCompare(b.plannedStart) || a.number.localeCompare(b.number));
+  return { from, midnight, to, permits };
+}

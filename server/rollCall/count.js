@@ -1,0 +1,41 @@
+import { enforce, onlyFor, rollCallOf, toIso } from '#rules';
+import { boardRowFor, found } from '../access/visibility.js';
+import { boardRowOf } from '../board/row.js';
+import { whereGiven } from '../db/paging.js';
+import { updateRecord } from '../db/rows.js';
+
+export const rollCallFor = (mirror, user) =>
+  rollCallOf([...mirror.busySites()].map((site) => boardRowFor(user, boardRowOf(site))));
+
+const checkInsWithPlace = (db) =>
+  db('checkIns')
+    .join('permits', 'permits.id', 'checkIns.permitId')
+    .join('locations', 'locations.id', 'permits.locationId')
+    .select('checkIns.id', 'checkIns.userId', 'permits.locationId');
+
+/** Ticks a person off at the muster point, or takes the tick back. It doesn't check them out. */
+export async function countPerson(tx, { checkInId, counted }) {
+  const { db, user } = tx;
+  enforce(user.external && onlyFor('plant staff'));
+  const { id, userId, locationId } = found(
+    await checkInsWithPlace(db).where('checkIns.id', checkInId).first(),
+    'check-in',
+  );
+  const tick = counted
+    ? { countedAt: toIso(tx.now), countedByName: user.name }
+    : { countedAt: null, countedByName: null };
+  await updateRecord(db, 'checkIns', id, tick);
+  tx.audit(counted ? 'roll_call.counted' : 'roll_call.uncounted', { subjectId: id, userId });
+  tx.touch(locationId);
+  return { checkInId, ...tick };
+}
+
+/** Clears the ticks in one area or, without one, everywhere. */
+export async function restartRollCall(tx, areaId) {
+  const ticked = await checkInsWithPlace(tx.db)
+    .whereNull('checkIns.outAt')
+    .whereNotNull('checkIns.countedAt')
+    .modify(whereGiven, { 'locations.areaId': areaId });
+  for (const { id } of ticked) await countPerson(tx, { checkInId: id, counted: false });
+  return { cleared: ticked.length };
+}

@@ -1,0 +1,29 @@
+import { field, OVERSEER_ROLES, record, toIso } from '#rules';
+import { filter } from '../db/paging.js';
+import { countPerson, restartRollCall, rollCallFor } from './count.js';
+
+const inOneArea = record({ areaId: filter.id('area') });
+const countSchema = record({ checkInId: field.id('check-in'), counted: field.flag('counted').default(true) });
+
+export default function rollCallRoutes(route, core) {
+  route.get(
+    '/muster',
+    { summary: 'Everyone who is checked in, by area and company', query: inOneArea },
+    ({ user, query }) => ({
+      at: toIso(core.clock.now()),
+      people: rollCallFor(core.mirror, user).filter(({ areaId }) => !query.areaId || areaId === query.areaId),
+    }),
+  );
+
+  route.post(
+    '/muster/count',
+    { summary: 'Tick a person off at the muster point', body: countSchema },
+    ({ user, body }) => core.write(user, (tx) => countPerson(tx, body)),
+  );
+
+  route.post(
+    '/muster/restart',
+    { summary: 'Clear the ticks for a new roll call', roles: OVERSEER_ROLES, body: inOneArea },
+    ({ user, body }) => core.write(user, (tx) => restartRollCall(tx, body.areaId)),
+  );
+}
