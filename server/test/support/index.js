@@ -1,0 +1,3 @@
+export * from './measures.js';
+export * from './openPlant.js';
+export * from './refused.js';

@@ -1,0 +1,2 @@
+<!doctype html>
+<title>Work Permit</title>
