@@ -1,3 +1,7 @@
+import { get } from './client';
 import resource from './resource';
 
-export default resource('/companies');
+export default {
+  ...resource('/companies'),
+  overview: (id) => get(`/companies/${id}/overview`),
+};

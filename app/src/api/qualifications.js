@@ -1,3 +1,7 @@
-import resource from './resource';
+import { get } from './client';
+import reviewable from './reviewable';
 
-export default resource('/qualifications');
+export default {
+  ...reviewable('/qualifications'),
+  kinds: (params) => get('/qualification-kinds', params),
+};

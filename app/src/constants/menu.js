@@ -24,6 +24,7 @@ export default [
         label: 'Locations',
         description: 'Places, hazards and rules',
       },
+      { route: 'AdminAreas', icon: 'map', label: 'Areas', description: 'Rules that many locations share' },
       {
         route: 'AdminCompanies',
         icon: 'business',
@@ -47,6 +48,12 @@ export default [
         icon: 'documents',
         label: 'Permit types',
         description: 'Signers, qualifications and time limits',
+      },
+      {
+        route: 'AdminConflicts',
+        icon: 'git-compare',
+        label: 'Conflicting work',
+        description: 'Types that must not run side by side',
       },
       {
         route: 'AdminSettings',

@@ -9,6 +9,7 @@ import SetupScreen from '../screens/auth/SetupScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import LocationScreen from '../screens/board/LocationScreen';
 import MainTabs from './MainTabs';
+import registerRoutes from './registerRoutes';
 
 /**
  * Every screen outside the tab bar.
@@ -30,4 +31,5 @@ export default [
   { name: 'Password', path: 'password', tab: 'More', component: PasswordScreen },
   { name: 'Devices', path: 'devices', tab: 'More', component: DevicesScreen },
   { name: 'Queue', path: 'queue', tab: 'More', component: QueueScreen },
+  ...registerRoutes,
 ];

@@ -1,0 +1,3 @@
+import resource from './resource';
+
+export default resource('/areas');

@@ -1,0 +1,6 @@
+import { get, patch } from './client';
+
+export default {
+  get: () => get('/settings'),
+  update: (changes) => patch('/settings', changes),
+};

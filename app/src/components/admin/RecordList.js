@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import usePagedList from '../../hooks/server/usePagedList';
+import useDebounced from '../../hooks/ui/useDebounced';
+import Button from '../Button';
+import PagedList from '../PagedList';
+import Screen from '../Screen';
+import SearchBox from '../SearchBox';
+import UnderlinedTabs from '../UnderlinedTabs';
+
+const NO_MATCH = {
+  icon: 'search',
+  tone: 'neutral',
+  title: 'Nothing found',
+  message: 'Try fewer letters, or another tab.',
+};
+
+const retiredTab = ({ nouns, retire }) => ({
+  key: 'retired',
+  label: retire.state,
+  params: { archived: true },
+  empty: {
+    tone: 'neutral',
+    title: `No ${retire.state.toLowerCase()} ${nouns}`,
+    message: 'Whatever is put out of use is kept here, and can be restored.',
+  },
+});
+
+/**
+ * The searchable list of a register. `tabs` come between its current records and its retired ones, each as
+ * { key, label, params, empty }. `newRecord` holds the form's params, or is false for those who may not add.
+ */
+export default function RecordList({
+  register,
+  title,
+  searchLabel = `Search ${register.nouns}`,
+  params,
+  tabs = [],
+  emptyMessage,
+  newRecord = {},
+  actions,
+  renderItem,
+}) {
+  const { api, noun, nouns, icon, form, retire } = register;
+  const navigation = useNavigation();
+  const [typed, setTyped] = useState('');
+  const [tabKey, setTabKey] = useState('current');
+  const q = useDebounced(typed.trim());
+
+  const allTabs = [
+    { key: 'current', label: 'Current', empty: { title: `No ${nouns} yet`, message: emptyMessage } },
+    ...tabs,
+    ...(retire ? [retiredTab(register)] : []),
+  ];
+  const tab = allTabs.find(({ key }) => key === tabKey);
+  const list = usePagedList(nouns, api.list, { ...params, ...tab.params, q });
+
+  return (
+    <Screen title={title} actions={actions}>
+      <PagedList
+        list={list}
+        gap={8}
+        header={
+          <>
+            <SearchBox value={typed} onChange={setTyped} placeholder={searchLabel} />
+            {allTabs.length > 1 && <UnderlinedTabs tabs={allTabs} value={tabKey} onChange={setTabKey} />}
+          </>
+        }
+        renderItem={renderItem}
+        empty={q ? NO_MATCH : { icon, ...tab.empty }}
+        footer={
+          newRecord && (
+            <Button icon="add" label={`Add ${noun}`} onPress={() => navigation.navigate(form, newRecord)} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

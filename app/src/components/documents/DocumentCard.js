@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import { capitalised } from '@work-permit/rules';
+import { documentLook } from '../../helpers/documents';
+import { formatDate } from '../../helpers/time';
+import usePlantToday from '../../hooks/admin/usePlantToday';
+import RecordCard from '../admin/RecordCard';
+import AppText from '../AppText';
+
+/** A qualification or a company's paper in a list. It opens its form unless it is `readOnly`. */
+export default function DocumentCard({ register, document, showHolder, readOnly }) {
+  const navigation = useNavigation();
+  const pill = documentLook(document, usePlantToday());
+  const kind = capitalised(document.kind);
+  const until = formatDate(document.validUntil);
+  return (
+    <RecordCard
+      icon={register.icon}
+      tone={pill.tone}
+      title={showHolder ? document.holderName : kind}
+      subtitle={showHolder ? `${kind}, until ${until}` : `Until ${until}`}
+      pill={pill}
+      onPress={readOnly ? undefined : () => navigation.navigate(register.form, { id: document.id })}
+    >
+      {document.returnReason ? (
+        <AppText variant="small" tone="danger">
+          {document.reviewedByName}: {document.returnReason}
+        </AppText>
+      ) : null}
+    </RecordCard>
+  );
+}

@@ -1,0 +1,13 @@
+export const COMPANY_STATUS_LOOK = {
+  pending: { label: 'Pending', icon: 'time', tone: 'info' },
+  approved: { label: 'Approved', icon: 'checkmark-circle', tone: 'success' },
+  suspended: { label: 'Suspended', icon: 'pause-circle', tone: 'danger' },
+};
+
+const READY = { label: 'Ready to work', icon: 'checkmark-circle', tone: 'success' };
+const NOT_READY = { label: 'Not ready', icon: 'alert-circle', tone: 'warning' };
+
+export function readinessLook({ ready, status }) {
+  if (status !== 'approved') return COMPANY_STATUS_LOOK[status];
+  return ready ? READY : NOT_READY;
+}

@@ -1,0 +1,22 @@
+import dayjs from 'dayjs';
+import { plural } from './text';
+
+export const EXPIRY_NOTICE_DAYS = 30;
+
+export const daysAfter = (date, days) => dayjs(date).add(days, 'day').format('YYYY-MM-DD');
+
+export function expiryLook(validUntil, today) {
+  const daysLeft = Math.round(dayjs(validUntil).diff(today, 'day', true));
+  if (daysLeft < 0) return { label: 'Expired', icon: 'close-circle', tone: 'danger' };
+  if (daysLeft > EXPIRY_NOTICE_DAYS) return { label: 'Valid', icon: 'checkmark-circle', tone: 'success' };
+  const label = daysLeft === 0 ? 'Last day' : `${plural(daysLeft, 'day')} left`;
+  return { label, icon: 'hourglass', tone: 'warning' };
+}
+
+/** The pill of a qualification or a company's paper. */
+export function documentLook({ archived, status, validUntil }, today) {
+  if (archived) return { label: 'Withdrawn', icon: 'remove-circle', tone: 'neutral' };
+  if (status === 'pending') return { label: 'In review', icon: 'time', tone: 'info' };
+  if (status === 'returned') return { label: 'Sent back', icon: 'arrow-undo', tone: 'danger' };
+  return expiryLook(validUntil, today);
+}
