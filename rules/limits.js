@@ -5,6 +5,7 @@ export const DAY = 24 * HOUR;
 export const LIMITS = {
   bodyBytes: 1024 * 1024,
   fileBytes: 10 * 1024 * 1024,
+  importRows: 20_000,
   name: 200,
   note: 2000,
   description: 5000,

@@ -15,6 +15,8 @@ import { answerError, validatorCompiler } from './http/errors.js';
 import { describeApi } from './http/openApi.js';
 import { routeTable } from './http/routeTable.js';
 import webApp, { BUILT_WEB_APP } from './http/webApp.js';
+import importRoutes from './imports/routes.js';
+import labelRoutes from './labels/routes.js';
 import locationRoutes from './locations/routes.js';
 import noticeRoutes from './notices/routes.js';
 import peopleRoutes from './people/routes.js';
@@ -44,6 +46,8 @@ const ROUTES = [
   documentRoutes,
   permitTypeRoutes,
   fileRoutes,
+  importRoutes,
+  labelRoutes,
 ];
 
 /** The HTTP face of an open plant. Closing it closes the plant. */

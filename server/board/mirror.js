@@ -29,6 +29,8 @@ export function createMirror({ read, hasOtherWriters }) {
   let startedAt;
 
   let wanted = 1;
+  /** What a caller that doesn't ask for a recheck must wait for. A recheck may be held up by a long write. */
+  let needed = wanted;
   let reached = 0;
   let refreshing = null;
 
@@ -98,12 +100,14 @@ export function createMirror({ read, hasOtherWriters }) {
     noteCommit(touchedSites) {
       for (const site of touchedSites) committed.set(site.id, site);
       wanted += 1;
+      needed = wanted;
     },
 
     /** Waits until the mirror shows every write that finished before this call. Callers share one refresh. */
     catchUp({ recheck = hasOtherWriters } = {}) {
       if (recheck) wanted += 1;
-      return reached < wanted ? reach(wanted) : undefined;
+      const target = recheck ? wanted : needed;
+      return reached < target ? reach(target) : undefined;
     },
 
     onUsersChanged: (listener) => userListeners.push(listener),

@@ -1,5 +1,6 @@
 import { FINISHED_STATES } from '#rules';
 import { alertsQuery, unresolved } from '../alerts/load.js';
+import { eachInTurn } from '../core/turns.js';
 import { chunksOf, columnOf, groupBy, rowsWhereIn } from '../db/rows.js';
 import { loadPlaces, subtreesOf } from '../locations/places.js';
 import { completePermits, unfinishedPermits } from '../permits/load.js';
@@ -69,7 +70,8 @@ async function loadBatch(scope, locationIds) {
 /** A site is a location with everything that is live there: unfinished permits, people and unresolved alerts. */
 export async function loadSites(scope, locationIds) {
   const batches = [];
-  for (const ids of chunksOf([...new Set(locationIds)], SITES_PER_BATCH))
-    batches.push(await loadBatch(scope, ids));
+  await eachInTurn(chunksOf([...new Set(locationIds)], SITES_PER_BATCH), async (ids) =>
+    batches.push(await loadBatch(scope, ids)),
+  );
   return batches.flat();
 }

@@ -1,6 +1,7 @@
 import { toIso } from '#rules';
 import { insertRows } from '../db/rows.js';
 import { hashOf } from './hashes.js';
+import { eachInTurn } from './turns.js';
 
 const CHAIN_START = { seq: 0, hash: '0'.repeat(64) };
 
@@ -11,7 +12,9 @@ export const eventHash = ({ seq, at, type, actorId, subjectId, permitId, data, p
 export async function appendEvents({ db, now, user }, events) {
   if (events.length === 0) return;
   let previous = (await db('events').orderBy('seq', 'desc').first('seq', 'hash')) ?? CHAIN_START;
-  const rows = events.map(
+  const rows = [];
+  await eachInTurn(
+    events,
     ({ type, subjectId = null, permitId = null, actorId = user?.id ?? null, ...data }) => {
       const event = {
         seq: previous.seq + 1,
@@ -24,7 +27,7 @@ export async function appendEvents({ db, now, user }, events) {
         previousHash: previous.hash,
       };
       previous = { ...event, hash: eventHash(event) };
-      return previous;
+      rows.push(previous);
     },
   );
   await insertRows(db, 'events', rows);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { eachInTurn } from '../core/turns.js';
 import { encodeRow } from './columns.js';
 
 // SQLite takes at most 500 rows in one insert and 32,766 values in one statement.
@@ -19,7 +20,7 @@ export async function insertRecord(db, table, record) {
 }
 
 export async function insertRows(db, table, rows) {
-  for (const chunk of chunksOf(rows, ROWS_PER_INSERT)) await db(table).insert(chunk.map(encodeRow));
+  await eachInTurn(chunksOf(rows, ROWS_PER_INSERT), (chunk) => db(table).insert(chunk.map(encodeRow)));
 }
 
 export async function updateRecord(db, table, id, changes) {

@@ -1,9 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { enforce, hasRole, Refusal, REGISTRAR_ROLES, toIso } from '#rules';
 import { visibleRows } from '../access/visibility.js';
 import { companyFamily } from '../companies/standing.js';
 import { differences } from '../core/audit.js';
 import { referenced } from '../core/references.js';
-import { insertRecord, updateRecord } from '../db/rows.js';
+import { columnOf, insertRows, updateRecord } from '../db/rows.js';
 import { attachFiles } from '../files/files.js';
 import { notify } from '../notices/notify.js';
 import { touchPermits, touchPermitsOfPeople } from '../permits/load.js';
@@ -55,22 +56,26 @@ async function settle(tx, type, document, event, details) {
 const attachScan = (tx, fileId, { companyId, userId }) =>
   attachFiles(tx, fileId ? [fileId] : [], { companyId, holderId: userId }, 'fileId');
 
-async function addDocument(tx, type, fields) {
-  const { kind, validUntil, userId, companyId } = fields;
-  await attachScan(tx, fields.fileId, fields);
-  const document = await insertRecord(tx.db, type.table, {
-    ...fields,
+/** Stores documents that have been checked, and returns their ids. */
+export async function insertDocuments(tx, type, documents) {
+  const entry = {
     ...reviewOf(tx),
     recordedById: tx.user.id,
     createdAt: toIso(tx.now),
-  });
-  return settle(tx, type, document, 'recorded', {
-    kind,
-    validUntil,
-    userId,
-    companyId,
-    status: document.status,
-  });
+    revision: tx.revision,
+  };
+  const rows = documents.map((fields) => ({ id: randomUUID(), ...fields, ...entry }));
+  await insertRows(tx.db, type.table, rows);
+  for (const { id, kind, validUntil, userId, companyId, status } of rows)
+    tx.audit(`${type.noun}.recorded`, { subjectId: id, kind, validUntil, userId, companyId, status });
+  return columnOf(rows, 'id');
+}
+
+async function addDocument(tx, type, fields) {
+  await attachScan(tx, fields.fileId, fields);
+  const [id] = await insertDocuments(tx, type, [fields]);
+  await type.touch(tx, fields);
+  return id;
 }
 
 export async function addQualification(tx, fields) {

@@ -15,22 +15,35 @@ export const locationRowOf = ({ area, ...location }, areaId) => ({
   searchText: searchTextOf(location.name, location.tag),
 });
 
-/** `subtree` is the location and what lies below it, as rows of { id, depth }. */
-async function checkParent(db, { parentId, archived }, areaId, subtree) {
-  if (!parentId) return;
-  const refuse = (code, message) => enforce(Refusal.ofField(code, 'parentId', message));
-  await referenced(db('locations'), parentId, 'parentId', 'parent location');
-  if (subtree.some(({ id }) => id === parentId))
-    refuse('bad_reference', 'A location cannot lie inside itself.');
+/** `levels` is how deep the tree would be where the location, with what lies below it, is put. */
+export function nestingRefusal(location, parent, { isInsideItself, isInOtherArea, levels }) {
+  const refusal = (code, message) => Refusal.ofField(code, 'parentId', message);
+  if (isInsideItself) return refusal('bad_reference', 'A location cannot lie inside itself.');
+  if (isInOtherArea)
+    return refusal(
+      'bad_reference',
+      `${parent.name} is in ${parent.area}, so what lies inside it must be too.`,
+    );
+  if (parent.archived && !location.archived) return refusal('archived', `${parent.name} is archived.`);
+  return levels > LIMITS.treeDepth
+    ? refusal('bad_reference', `Locations can be nested at most ${LIMITS.treeDepth} deep.`)
+    : null;
+}
 
+/** `subtree` is the location and what lies below it, as rows of { id, depth }. */
+async function checkParent(db, location, areaId, subtree) {
+  const { parentId } = location;
+  if (!parentId) return;
+  await referenced(db('locations'), parentId, 'parentId', 'parent location');
   const parent = await loadPlace(db, parentId);
-  if (parent.areaId !== areaId)
-    refuse('bad_reference', `${parent.name} is in ${parent.area}, so what lies inside it must be too.`);
-  if (parent.archived && !archived) refuse('archived', `${parent.name} is archived.`);
   const height = subtree.reduce((deepest, { depth }) => Math.max(deepest, depth), 0) + 1;
-  if (parent.ancestors.length + 1 + height > LIMITS.treeDepth) {
-    refuse('bad_reference', `Locations can be nested at most ${LIMITS.treeDepth} deep.`);
-  }
+  enforce(
+    nestingRefusal(location, parent, {
+      isInsideItself: subtree.some(({ id }) => id === parentId),
+      isInOtherArea: parent.areaId !== areaId,
+      levels: parent.ancestors.length + 1 + height,
+    }),
+  );
 }
 
 async function checkLocation({ db }, location, before) {

@@ -5,12 +5,14 @@ import { endSessions } from '../auth/sessions.js';
 import { differences } from '../core/audit.js';
 import { referenced, requireUnique } from '../core/references.js';
 import { searchTextOf } from '../db/paging.js';
-import { insertRecord, updateRecord } from '../db/rows.js';
+import { insertRows, updateRecord } from '../db/rows.js';
 import { touchPermitsOfPeople } from '../permits/load.js';
 import { keysInUse, revokeKeys } from '../signatures/keys.js';
 import { activeHoldersOf } from './load.js';
 
 export const userSearchText = ({ name, email, badge }) => searchTextOf(name, email, badge);
+
+export const ROSTER_KEEPERS = ['administrator', 'contractor_supervisor'];
 
 /** An administrator keeps everybody, and a supervisor their own company's roster. */
 export const rosterRefusal = (user, companyId) =>
@@ -51,19 +53,21 @@ async function checkPerson({ db, user }, person) {
   }
 }
 
-export async function insertUser(tx, { passwordHash, ...person }) {
-  const { id } = await insertRecord(tx.db, 'users', {
+/** Stores people who have been checked, each with the `id` that they are to have. */
+export async function insertUsers(tx, people) {
+  const rows = people.map((person) => ({
     ...person,
-    passwordHash,
     authId: randomUUID(),
     searchText: userSearchText(person),
-  });
-  tx.audit('user.created', {
-    subjectId: id,
-    name: person.name,
-    companyId: person.companyId,
-    roles: person.roles,
-  });
+  }));
+  await insertRows(tx.db, 'users', rows);
+  for (const { id, name, companyId, roles } of people)
+    tx.audit('user.created', { subjectId: id, name, companyId, roles });
+}
+
+export async function insertUser(tx, person) {
+  const id = randomUUID();
+  await insertUsers(tx, [{ id, ...person }]);
   return id;
 }
 
@@ -73,8 +77,11 @@ export async function createUser(tx, person) {
 }
 
 export async function storeUserChanges(tx, before, changes) {
-  const searchText = userSearchText({ ...before, ...changes });
+  const after = { ...before, ...changes };
+  const searchText = userSearchText(after);
   await updateRecord(tx.db, 'users', before.id, { ...changes, searchText, revision: tx.revision });
+  if (!after.active || after.email !== before.email)
+    await tx.db('signInCodes').where({ userId: before.id }).delete();
   tx.audit('user.changed', { subjectId: before.id, changes: differences(before, changes) });
   await touchPermitsOfPeople(tx, [before.id]);
 }
@@ -94,8 +101,6 @@ export async function updateUser(tx, before, changes) {
     await tx.db('qualifications').where({ userId: before.id }).update({ companyId: after.companyId });
   }
   if (!after.active) await endSessions(tx, before.id);
-  if (!after.active || after.email !== before.email)
-    await tx.db('signInCodes').where({ userId: before.id }).delete();
 }
 
 /** For a lost phone: nothing that the person was signed in on can read or sign any more. */

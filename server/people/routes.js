@@ -5,9 +5,7 @@ import { filter, matching, whereGiven } from '../db/paging.js';
 import { columnOf } from '../db/rows.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
 import { qualificationsOf, userOf, usersQuery, withRole } from './load.js';
-import { createUser, cutOffDevices, storeUserChanges, updateUser } from './people.js';
-
-const KEEPERS = ['administrator', 'contractor_supervisor'];
+import { createUser, cutOffDevices, ROSTER_KEEPERS, storeUserChanges, updateUser } from './people.js';
 
 const find = async ({ db, user }, id) =>
   visible(user, await usersQuery(db).where('users.id', id).first(), 'person');
@@ -30,7 +28,7 @@ export default function peopleRoutes(route, core) {
     path: '/users',
     noun: 'a person',
     schema: userSchema,
-    keepers: KEEPERS,
+    keepers: ROSTER_KEEPERS,
     filters: {
       ...archivedFilter,
       role: field.choice('role', ROLES).optional(),

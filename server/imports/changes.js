@@ -1,0 +1,29 @@
+import { nameKey } from '#rules';
+import { tidy } from './sheets/cells.js';
+
+/** Fields that are recognised whatever their letter case, so that another spelling is not a change. */
+const CASELESS = ['tag', 'area', 'badge', 'hazards'];
+
+function comparable(name, value) {
+  if (Array.isArray(value)) return JSON.stringify(value.map((entry) => comparable(name, entry)).sort());
+  if (typeof value !== 'string') return value ?? null;
+  return CASELESS.includes(name) ? nameKey(tidy(value)) : tidy(value);
+}
+
+/** Those of `values` that would make a difference to `before`. */
+export const changesFrom = (before, values) =>
+  Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => value !== undefined && comparable(name, value) !== comparable(name, before[name]),
+    ),
+  );
+
+const shown = (value) => [value ?? []].flat().join(', ') || 'none';
+
+/** Changes as a preview lists them: "Max persons: 2 → 3". */
+export const describeChanges = (columns, before, changes) =>
+  columns
+    .filter(({ field }) => field in changes)
+    .map(({ field, headings }) => `${headings[0]}: ${shown(before[field])} → ${shown(changes[field])}`);
+
+export const isSound = ({ faults }) => faults.length === 0;

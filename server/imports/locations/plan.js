@@ -1,0 +1,58 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate as letOthersIn } from 'node:timers/promises';
+import { allowedHoursRefusal } from '#rules';
+import { changesFrom, describeChanges, isSound } from '../changes.js';
+import { LOCATION_COLUMNS } from './columns.js';
+import { loadKnownLocations } from './known.js';
+import { matchLocations } from './match.js';
+import { areaIn, findParents, settleTree } from './tree.js';
+
+/** An empty cell clears its field, except that a location never loses its tag. */
+function fieldsOf({ id, parentId, values: { parent, tag, ...values } }, tree) {
+  return {
+    ...values,
+    ...(tag && { tag }),
+    ...(values.hazards === null && { hazards: [] }),
+    area: areaIn(tree, tree.get(id)),
+    parentId,
+  };
+}
+
+function itemOf(entry, tree) {
+  const { id, row, before, values } = entry;
+  const fields = fieldsOf(entry, tree);
+  const changes = before ? changesFrom(before, fields) : fields;
+  const isChanged = Object.keys(changes).length > 0;
+  return {
+    id,
+    row,
+    before,
+    changes,
+    name: values.name,
+    outcome: before ? (isChanged ? 'updated' : 'unchanged') : 'created',
+    describe: () =>
+      before
+        ? describeChanges(LOCATION_COLUMNS, before, {
+            ...changes,
+            ...('parentId' in changes && { parent: values.parent }),
+          })
+        : [fields.tag, fields.area, values.parent && `inside ${values.parent}`, fields.hazards?.join(', ')],
+  };
+}
+
+/** What the rows would do to the plant's locations. Those that can't be taken get their faults. */
+export async function planLocations({ db }, rows) {
+  const known = await loadKnownLocations(db);
+  await letOthersIn();
+  matchLocations(rows, known);
+  for (const entry of rows) {
+    entry.id = entry.before?.id ?? randomUUID();
+    const refusal = isSound(entry) && allowedHoursRefusal({ ...entry.before, ...entry.values });
+    if (refusal) entry.faults.push(refusal.message);
+  }
+  await letOthersIn();
+  findParents(rows, known);
+  const tree = settleTree(rows, known);
+  await letOthersIn();
+  return { items: rows.filter(isSound).map((entry) => itemOf(entry, tree)), known, tree };
+}

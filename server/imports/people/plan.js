@@ -1,0 +1,132 @@
+import { enforce, hasRole, nameKey, Refusal, userSchema } from '#rules';
+import { found, visibleRows } from '../../access/visibility.js';
+import { eachInTurn } from '../../core/turns.js';
+import { ownQualificationRefusal } from '../../documents/documents.js';
+import { rolesRefusal, ROSTER_KEEPERS } from '../../people/people.js';
+import { changesFrom, describeChanges, isSound } from '../changes.js';
+import { RowFault } from '../sheets/faults.js';
+import { PEOPLE_COLUMNS } from './columns.js';
+import { companyOf, personOf } from './match.js';
+import { loadRoster } from './roster.js';
+
+const DEFAULT_ROLES = ['performer'];
+
+/** What a row says of its person. An empty cell says nothing, so it clears nothing. */
+function detailsIn({ name, surname, email, phone, badge, roles }) {
+  const isWhole = !surname || ` ${name} `.includes(` ${surname} `);
+  const { data: fullName, error } = userSchema.shape.name.safeParse(isWhole ? name : `${name} ${surname}`);
+  if (error) throw new RowFault(error.issues[0].message);
+  return Object.fromEntries(
+    Object.entries({ name: fullName, email, phone, badge, roles }).filter(([, value]) => value?.length),
+  );
+}
+
+function checkAgreement({ given, givenIn }, details) {
+  const isRespelt = (field) => field === 'name' && nameKey(given.name) === nameKey(details.name);
+  const field = Object.keys(changesFrom(given, details)).find((name) => name in given && !isRespelt(name));
+  if (!field) return;
+  const [heading] = PEOPLE_COLUMNS.find((column) => column.field === field).headings;
+  throw new RowFault(
+    `Row ${givenIn[field]} has the same e-mail address or badge, but differs under "${heading}".`,
+  );
+}
+
+function checkRoles(user, person, { roles }, company) {
+  if (!roles) return;
+  enforce(rolesRefusal({ roles }, company));
+  // This also keeps the plant from losing its last administrator.
+  if (person.id === user.id && !hasRole({ roles }, ...ROSTER_KEEPERS)) {
+    throw new RowFault(
+      'This row would take away the role that lets you import. Add it, or leave your roles empty.',
+    );
+  }
+}
+
+function newQualificationIn({ kind, validUntil }, person, user) {
+  if (!kind && !validUntil) return null;
+  if (!kind || !validUntil)
+    throw new RowFault('Give both the qualification and its "valid until" date, or neither.');
+  if (kind.includes('|'))
+    throw new RowFault('Give one qualification on a row, and repeat the person for the next.');
+  const isSame = (other) => other.validUntil === validUntil && nameKey(other.kind) === nameKey(kind);
+  if (person.held.some(isSame) || person.added.some(isSame)) return null;
+  enforce(ownQualificationRefusal(user, { userId: person.id }));
+  return { kind, validUntil };
+}
+
+function takeRow({ row, values }, context) {
+  const { user, roster } = context;
+  const details = detailsIn(values);
+  const company = companyOf(values, context);
+  const person = personOf(details, company, roster);
+  checkAgreement(person, details);
+  checkRoles(user, person, details, company);
+  const qualification = newQualificationIn(values, person, user);
+
+  for (const [field, value] of Object.entries(details)) {
+    person.given[field] ??= value;
+    person.givenIn[field] ??= row;
+  }
+  if (qualification) person.added.push(qualification);
+  person.companyName = company.name;
+  roster.enter(person, details);
+  return person;
+}
+
+const spelledOut = ({ roles, ...rest }) => ({
+  ...rest,
+  ...(roles && { roles: roles.map((role) => role.replaceAll('_', ' ')) }),
+});
+
+function itemOf({ id, companyId, companyName, before, given, givenIn, added }) {
+  const changes = before
+    ? changesFrom(before, given)
+    : { roles: DEFAULT_ROLES, ...given, companyId, active: true };
+  const isChanged = Object.keys(changes).length + added.length > 0;
+  return {
+    id,
+    row: givenIn.name,
+    companyId,
+    before,
+    changes,
+    added,
+    name: given.name,
+    outcome: before ? (isChanged ? 'updated' : 'unchanged') : 'created',
+    describe: () => [
+      ...(before
+        ? describeChanges(PEOPLE_COLUMNS, spelledOut(before), spelledOut(changes))
+        : [companyName, given.email ?? `badge ${given.badge}`, spelledOut(changes).roles.join(', ')]),
+      ...added.map(({ kind, validUntil }) => `${kind} until ${validUntil}`),
+      before?.active === false && 'stays deactivated',
+    ],
+  };
+}
+
+/** What the rows would do to the plant's people. Those that can't be taken get their faults. */
+export async function planPeople(scope, rows, { companyId }) {
+  const { db, user } = scope;
+  const companies = await db('companies').modify(visibleRows, user, 'id');
+  const onlyId = companyId ?? (hasRole(user, 'administrator') ? null : user.companyId);
+  const only =
+    onlyId &&
+    found(
+      companies.find(({ id }) => id === onlyId),
+      'company',
+    );
+  const roster = await loadRoster(
+    scope,
+    rows.map(({ values }) => values.email),
+  );
+
+  const people = new Set();
+  await eachInTurn(rows.filter(isSound), (entry) => {
+    try {
+      people.add(takeRow(entry, { user, companies, only, roster }));
+    } catch (fault) {
+      if (!(fault instanceof RowFault || fault instanceof Refusal)) throw fault;
+      entry.faults.push(fault.message);
+    }
+  });
+  const items = [...people].map(itemOf);
+  return { items, totals: { qualifications: items.reduce((sum, { added }) => sum + added.length, 0) } };
+}

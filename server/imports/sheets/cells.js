@@ -1,0 +1,107 @@
+import { MINUTE } from '#rules';
+import { quoted, RowFault } from './faults.js';
+
+// Each reader takes a cell that isn't blank, and the label of its column. A cell is tidied text or, from a
+// workbook, a number or a Date. What a reader doesn't recognise it passes on, for the field's own rule to refuse.
+
+/** Text without the differences that nobody can see. */
+export const tidy = (text) =>
+  text
+    .normalize('NFC')
+    .replace(/[^\P{Cc}\s]|[\u00ad\u200b\u200e\u200f\u2060\ufeff]/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+export const isBlank = (cell) =>
+  cell == null || cell === '' || (typeof cell === 'string' && tidy(cell) === '');
+
+/** A workbook holds moments as fractions of a day, which can fall a hair short of the minute. */
+export const wallClockOf = (date) => new Date(Math.round(date / MINUTE) * MINUTE).toJSON() ?? '';
+
+const FORMAT_AS_TEXT = 'Format the column as text, and type it again.';
+
+export function text(cell, label) {
+  if (cell instanceof Date)
+    throw new RowFault(`${label} was turned into a date by the spreadsheet. ${FORMAT_AS_TEXT}`);
+  if (String(cell).includes('\ufffd')) {
+    throw new RowFault(`${label} ${quoted(cell)} lost a letter when the file was saved. Type it again.`);
+  }
+  return String(cell);
+}
+
+/** A tag, a badge or a phone number: text that a spreadsheet likes to take for a number. */
+export function code(cell, label) {
+  if (/^\d([.,]\d+)?e\+\d+$/i.test(cell)) {
+    throw new RowFault(`${label} ${quoted(cell)} was shortened by the spreadsheet. ${FORMAT_AS_TEXT}`);
+  }
+  return text(cell, label);
+}
+
+export const withoutLeadingZeros = (value) => value.replace(/^0+(?=\d+$)/, '');
+
+export const lostZeros = (label, value, known) =>
+  `${label} ${quoted(value)} looks like ${quoted(known)} without its leading zeros. ${FORMAT_AS_TEXT}`;
+
+/** Entries have | between them, or commas or semicolons if the cell has no |. */
+export function list(cell, label) {
+  const whole = text(cell, label);
+  const entries = whole.includes('|')
+    ? (whole.match(/(?:\\[\\|]|[^|])+/g) ?? []).map((entry) => entry.replace(/\\([\\|])/g, '$1'))
+    : whole.split(/;|,(?!\d)/);
+  return entries.map((entry) => entry.trim()).filter(Boolean);
+}
+
+/** The cell that `list` reads back as these entries. */
+export function listCell(entries) {
+  if (entries.length === 1 && !/[,;|]/.test(entries[0])) return entries[0];
+  const escaped = entries.map((entry) => entry.replace(/[\\|]/g, '\\$&'));
+  return escaped.length === 1 ? `${escaped[0]}|` : escaped.join('|');
+}
+
+const decimal = (digits = '0') => Number(digits.replace(',', '.'));
+
+export function wholeNumber(cell, label) {
+  if (typeof cell !== 'string') return cell;
+  if (/^\d{1,3}[.,]\d{3}$/.test(cell)) {
+    throw new RowFault(`${label} ${quoted(cell)} could be thousands or a decimal. Write it in digits only.`);
+  }
+  const digits = cell.replace(/(?<=\d)[ '’](?=\d{3})/g, '');
+  return /^\+?\d+([.,]\d+)?$/.test(digits) ? decimal(digits) : cell;
+}
+
+const AMOUNT = String.raw`(\d*[.,]?\d+(?:e[+-]?\d+)?)`;
+const ANGLE = new RegExp(
+  String.raw`^([+\-−–NSEW])? ?${AMOUNT} ?(?:[°º] ?(?:${AMOUNT} ?['′’] ?(?:${AMOUNT} ?(?:["″”]|''))?)?)? ?([NSEW])?$`,
+  'i',
+);
+
+/** Reads 52.5862, 52,5862, 52.5862° N and 52°35'10.3"N. `hemispheres` is "NS" or "EW". */
+export const degrees = (hemispheres) => (cell, label) => {
+  const parts = typeof cell === 'string' && cell.length < 50 && ANGLE.exec(cell);
+  if (!parts) return cell;
+  const [, before, whole, minutes, seconds, after] = parts;
+  if ((before && after) || decimal(minutes) >= 60 || decimal(seconds) >= 60) return cell;
+  const side = (before ?? after ?? '+').toUpperCase();
+  if (/[NSEW]/.test(side) && !hemispheres.includes(side)) {
+    throw new RowFault(`${label} ${quoted(cell)} points the wrong way. Are latitude and longitude swapped?`);
+  }
+  const size = minutes
+    ? Number((decimal(whole) + decimal(minutes) / 60 + decimal(seconds) / 3600).toFixed(7))
+    : decimal(whole);
+  return /[+NE]/.test(side) ? size : 0 - size;
+};
+
+const CLOCK = /^(\d{1,2})(?:[:.h]?(\d\d)(?::00)?)? ?(?:([ap])\.?m\.?)?$/i;
+
+/** Reads 06:00, 6:00:00, 6.00, 0600, 6 am and a workbook's time cells. */
+export function timeOfDay(cell) {
+  if (cell instanceof Date) return wallClockOf(cell).slice(11, 16);
+  // 0.25 in a number cell may be a quarter of a day or 00:25.
+  const parts =
+    (typeof cell === 'string' ? !/^0\.\d/.test(cell) : Number.isInteger(cell)) && CLOCK.exec(cell);
+  if (!parts) return cell;
+  const [, hours, minutes = '00', half] = parts;
+  if (half && hours > 12) return cell;
+  const hour = half ? (hours % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
+  return `${String(hour).padStart(2, '0')}:${minutes}`.replace('24:00', '00:00');
+}

@@ -1,0 +1,65 @@
+import { inWords, searchKey } from '#rules';
+import { tidy } from './cells.js';
+import { quoted, unreadable } from './faults.js';
+
+/** How far down a sheet its headings may be, below a title and notes. */
+export const HEADING_ROWS = 50;
+
+/** "Max. persons", "max_persons" and "Max Persons (optional)" are one heading. */
+const headingKey = (cell) =>
+  searchKey(String(cell ?? '').slice(0, 100)).replace(/\(.*\)|\[.*\]|[^\p{L}\d]/gu, '');
+
+/** Where each column is among the cells. If it has several of its headings there, the one listed first wins. */
+function placesIn(cells, columns) {
+  const keys = cells.map(headingKey);
+  return columns.flatMap((column) => {
+    const key = column.headings.map(headingKey).find((heading) => keys.includes(heading));
+    return key
+      ? [{ column, index: keys.indexOf(key), isRepeated: keys.lastIndexOf(key) > keys.indexOf(key) }]
+      : [];
+  });
+}
+
+/** Of a sheet's first rows, the one that names the most columns: { row, cells, places }. */
+export const likeliestHeadings = (grid, columns) =>
+  grid
+    .slice(0, HEADING_ROWS)
+    .map((cells, index) => ({ row: index + 1, cells, places: placesIn(cells, columns) }))
+    .reduce((best, next) => (next.places.length > best.places.length ? next : best), { places: [] });
+
+const missingFrom = ({ places }, columns) =>
+  columns.filter((column) => column.required && !places.some((place) => place.column === column));
+
+export const areComplete = (headings, columns) =>
+  headings.places.length > 1 && missingFrom(headings, columns).length === 0;
+
+export function checkHeadings(headings, columns) {
+  const named = (some) => inWords(some.map((column) => quoted(column.headings[0])));
+  const missing = missingFrom(headings, columns);
+  if (headings.places.length === 0) {
+    throw unreadable(
+      `No row of headings was found. Put one above the data, as in the template, with at least ${named(missing)}.`,
+    );
+  }
+  if (missing.length > 0) {
+    throw unreadable(
+      `The headings in row ${headings.row} lack ${named(missing)}. Compare them with the template.`,
+    );
+  }
+  const repeated = headings.places.find(({ isRepeated }) => isRepeated);
+  if (repeated) {
+    throw unreadable(
+      `Two columns are headed ${quoted(headings.cells[repeated.index])}. Remove or rename one.`,
+    );
+  }
+}
+
+/** Pasted lists and printed reports repeat their headings further down. */
+export const repeatsHeadings = (cells, headings) =>
+  headings.places.every(({ index }) => headingKey(cells[index]) === headingKey(headings.cells[index]));
+
+export const ignoredHeadings = ({ cells, places }) =>
+  cells
+    .filter((_cell, index) => !places.some((place) => place.index === index))
+    .map((cell) => tidy(String(cell ?? '').slice(0, 100)))
+    .filter(Boolean);

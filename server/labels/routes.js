@@ -1,0 +1,53 @@
+import { Refusal } from '#rules';
+import { found } from '../access/visibility.js';
+import { sendDownload } from '../http/download.js';
+import { loadPlace, placesOf } from '../locations/places.js';
+import { labelSheet } from './sheet.js';
+
+const roles = ['administrator'];
+
+const inWalkingOrder = new Intl.Collator('en', { numeric: true }).compare;
+
+const pathOf = ({ ancestors, name }) => [...ancestors.map((above) => above.name), name].join('\t');
+
+async function placesInArea({ db }, id) {
+  const area = found(await db('areas').where({ id }).first(), 'area');
+  const places = await placesOf(db, await db('locations').where({ areaId: id, archived: false }));
+  if (places.size === 0) throw new Refusal('incomplete', `${area.name} has no locations to label.`);
+  return [...places.values()].sort((a, b) => inWalkingOrder(pathOf(a), pathOf(b)));
+}
+
+export default function labelRoutes(route, core) {
+  async function sendLabels({ protocol, host }, reply, places) {
+    const address = core.publicUrl ?? `${protocol}://${host}`;
+    // The link holds the id, so a label outlasts a new name or tag.
+    const labels = places.map(({ id, tag, name, area, ancestors }) => ({
+      link: new URL(`/app/locations/${id}`, address).href,
+      tag,
+      name,
+      where: [area, ancestors.at(-1)?.name].filter(Boolean).join(' › '),
+    }));
+    const bytes = await labelSheet(`Labels for ${places[0].area}`, labels);
+    return sendDownload(reply, { name: 'labels.pdf', mediaType: 'application/pdf', bytes });
+  }
+
+  route.get(
+    '/areas/:id/labels.pdf',
+    { summary: "A4 sheets of QR labels for an area's locations", roles },
+    async (request, reply) =>
+      sendLabels(
+        request,
+        reply,
+        await core.read(request.user, (scope) => placesInArea(scope, request.params.id)),
+      ),
+  );
+
+  route.get(
+    '/locations/:id/label.pdf',
+    { summary: 'The QR label of one location', roles },
+    async (request, reply) => {
+      const place = await core.read(request.user, ({ db }) => loadPlace(db, request.params.id));
+      return sendLabels(request, reply, [found(place, 'location')]);
+    },
+  );
+}

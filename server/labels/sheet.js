@@ -1,0 +1,93 @@
+import { createRequire } from 'node:module';
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+import QRCode from 'qrcode';
+import { eachInTurn } from '../core/turns.js';
+
+const fontFile = (name) => createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
+const REGULAR = fontFile('DejaVuSansCondensed');
+const BOLD = fontFile('DejaVuSansCondensed-Bold');
+
+const MM = 72 / 25.4;
+const A4 = { width: 210 * MM, height: 297 * MM };
+
+/** Ten to a page, the size of a common sheet of adhesive labels. */
+const LABEL = { width: 99.1 * MM, height: 57 * MM, gap: 2.5 * MM, across: 2, down: 5 };
+const PADDING = 5 * MM;
+const CODE_SIZE = 38 * MM;
+const TEXT_WIDTH = LABEL.width - CODE_SIZE - 3 * PADDING;
+const SMALLEST_TEXT = 6;
+
+/** Each run of dark squares is one rectangle, and all are filled at once, so that no seams show between them. */
+function drawCode(pdf, link) {
+  const { modules } = QRCode.create(link, { errorCorrectionLevel: 'Q' });
+  const { size, data } = modules;
+  const runs = Array.from({ length: size }, (_, y) =>
+    [
+      ...data
+        .subarray(y * size, (y + 1) * size)
+        .join('')
+        .matchAll(/1+/g),
+    ].map((run) => `${run.index} ${y} ${run[0].length} 1 re`),
+  );
+  pdf
+    .save()
+    .translate(PADDING, (LABEL.height - CODE_SIZE) / 2)
+    .scale(CODE_SIZE / size);
+  pdf.addContent(runs.flat().join('\n')).fill('black').restore();
+}
+
+/** Writes text at `top`, as large as fits into `height`, and returns where it ends. */
+function writeFitted(pdf, text, { font, size, top, height, colour = 'black' }) {
+  const words = text.replace(/\s+/g, ' ');
+  const box = { width: TEXT_WIDTH };
+  const fits = () =>
+    pdf.heightOfString(words, box) <= height &&
+    words.split(' ').every((word) => pdf.widthOfString(word) <= TEXT_WIDTH);
+  let fitted = size;
+  pdf.font(font).fillColor(colour).fontSize(fitted);
+  while (fitted > SMALLEST_TEXT && !fits()) pdf.fontSize(--fitted);
+  pdf.text(words, CODE_SIZE + 2 * PADDING, top, { ...box, height, ellipsis: true });
+  return pdf.y + MM;
+}
+
+function drawLabel(pdf, { link, tag, name, where }) {
+  pdf
+    .roundedRect(0, 0, LABEL.width, LABEL.height, 2 * MM)
+    .lineWidth(0.25)
+    .stroke('#999999');
+  drawCode(pdf, link);
+
+  const codeTop = (LABEL.height - CODE_SIZE) / 2;
+  let top = codeTop - MM;
+  if (tag) top = writeFitted(pdf, tag, { font: BOLD, size: 20, top, height: 8.5 * MM });
+  top = writeFitted(pdf, name, { font: BOLD, size: tag ? 12 : 16, top, height: (tag ? 16 : 25) * MM });
+  writeFitted(pdf, where, { font: REGULAR, size: 9, top, height: 8 * MM, colour: '#333333' });
+  writeFitted(pdf, 'Scan with your camera to check in', {
+    font: REGULAR,
+    size: 8,
+    top: codeTop + CODE_SIZE - 2.5 * MM,
+    height: 4 * MM,
+  });
+}
+
+/** An A4 PDF of labels, each { link, tag, name, where }. */
+export async function labelSheet(title, labels) {
+  const pdf = new PDFDocument({ size: 'A4', margin: 0, autoFirstPage: false, info: { Title: title } });
+  const left = (A4.width - LABEL.across * (LABEL.width + LABEL.gap) + LABEL.gap) / 2;
+  const top = (A4.height - LABEL.down * LABEL.height) / 2;
+
+  await eachInTurn(labels.entries(), ([index, label]) => {
+    const place = index % (LABEL.across * LABEL.down);
+    if (place === 0) pdf.addPage();
+    pdf.save();
+    pdf.translate(
+      left + (place % LABEL.across) * (LABEL.width + LABEL.gap),
+      top + Math.floor(place / LABEL.across) * LABEL.height,
+    );
+    drawLabel(pdf, label);
+    pdf.restore();
+  });
+  pdf.end();
+  return buffer(pdf);
+}
