@@ -2,6 +2,9 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+/** How long before a qualification or a paper runs out it is listed for renewal. */
+export const EXPIRY_NOTICE_DAYS = 30;
+
 export const LIMITS = {
   bodyBytes: 1024 * 1024,
   fileBytes: 10 * 1024 * 1024,

@@ -1,8 +1,7 @@
-import { addDays, HOUR, nameKey, startOfDay, toMs, toPlantTime } from '#rules';
+import { addDays, EXPIRY_NOTICE_DAYS, HOUR, nameKey, startOfDay, toMs, toPlantTime } from '#rules';
 import { PAPERS, QUALIFICATIONS } from '../documents/documents.js';
 import { companyFamily } from './standing.js';
 
-const WARNING_DAYS = 30;
 const WEEKS_SHOWN = 8;
 
 /** Of each holder's documents of one kind only the latest counts, so one that is renewed already isn't listed. */
@@ -60,7 +59,7 @@ export async function overviewOf(scope, company, rollCall) {
   const today = toPlantTime(now, plant.utcOffsets).date;
   const familyIds = await companyFamily(db, company.id);
   return {
-    expiring: await expiringBy(db, company.id, addDays(today, WARNING_DAYS)),
+    expiring: await expiringBy(db, company.id, addDays(today, EXPIRY_NOTICE_DAYS)),
     onSite: rollCall.filter(({ companyId }) => familyIds.includes(companyId)),
     weeks: await weeksOf(scope, company.id, today),
   };

@@ -15,11 +15,12 @@ async function present({ db, user }, rows) {
   return rows.map((row) => personFor(user, { ...userOf(row), qualifications: held(row.id) }));
 }
 
-function list({ db, user }, { q, role, companyId, archived = false }) {
+function list({ db, user }, { q, role, companyId, external, archived = false }) {
   const query = usersQuery(db)
     .modify(visibleRows, user, 'users.companyId')
     .modify(matching, 'users.searchText', q)
     .modify(whereGiven, { 'users.companyId': companyId, 'users.active': !archived });
+  if (external != null) query.where('companies.type', external ? 'external' : 'internal');
   return role ? withRole(query, role) : query;
 }
 
@@ -33,6 +34,7 @@ export default function peopleRoutes(route, core) {
       ...archivedFilter,
       role: field.choice('role', ROLES).optional(),
       companyId: filter.id('company'),
+      external: filter.flag('External'),
     },
     order: { table: 'users', by: 'searchText' },
     list,
