@@ -1,6 +1,25 @@
 /** The More tab. A row shows only to people whose navigator holds its route. */
 export default [
   {
+    title: 'Contractors',
+    tone: 'success',
+    rows: [
+      {
+        route: 'OwnCompany',
+        icon: 'briefcase',
+        label: 'My company',
+        description: 'Roster, papers and what runs out',
+      },
+      { route: 'Contractors', icon: 'briefcase', label: 'Contractors', description: 'Who is ready to work' },
+      {
+        route: 'Review',
+        icon: 'checkmark-done',
+        label: 'To review',
+        description: 'Submitted qualifications and papers',
+      },
+    ],
+  },
+  {
     title: 'Account',
     rows: [
       { route: 'Profile', icon: 'person', label: 'Profile', description: 'Your contact details and roles' },

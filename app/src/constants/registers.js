@@ -67,6 +67,7 @@ export default {
     nouns: 'qualifications',
     icon: 'ribbon',
     form: 'AdminQualification',
+    holder: 'userId',
     retire: { ...WITHDRAWN, effect: 'It does not count. Work under way that depends on it raises an alert.' },
   },
   papers: {
@@ -75,6 +76,7 @@ export default {
     nouns: 'papers',
     icon: 'document-attach',
     form: 'AdminPaper',
+    holder: 'companyId',
     retire: { ...WITHDRAWN, effect: 'It does not count. If the plant requires it, the company cannot work.' },
   },
 };

@@ -1,9 +1,6 @@
+import { EXPIRY_NOTICE_DAYS } from '@work-permit/rules';
 import dayjs from 'dayjs';
 import { plural } from './text';
-
-export const EXPIRY_NOTICE_DAYS = 30;
-
-export const daysAfter = (date, days) => dayjs(date).add(days, 'day').format('YYYY-MM-DD');
 
 export function expiryLook(validUntil, today) {
   const daysLeft = Math.round(dayjs(validUntil).diff(today, 'day', true));

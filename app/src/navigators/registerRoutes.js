@@ -1,4 +1,4 @@
-import { REGISTRAR_ROLES } from '@work-permit/rules';
+import { OVERSEER_ROLES, REGISTRAR_ROLES } from '@work-permit/rules';
 import AreaFormScreen from '../screens/admin/AreaFormScreen';
 import AreasScreen from '../screens/admin/AreasScreen';
 import CompaniesScreen from '../screens/admin/CompaniesScreen';
@@ -14,6 +14,11 @@ import PersonScreen from '../screens/admin/PersonScreen';
 import QualificationFormScreen from '../screens/admin/QualificationFormScreen';
 import QualificationsScreen from '../screens/admin/QualificationsScreen';
 import SettingsFormScreen from '../screens/admin/SettingsFormScreen';
+import CompanyScreen from '../screens/companies/CompanyScreen';
+import ContractorsScreen from '../screens/companies/ContractorsScreen';
+import PaperFormScreen from '../screens/companies/PaperFormScreen';
+import ReviewScreen from '../screens/companies/ReviewScreen';
+import RosterScreen from '../screens/companies/RosterScreen';
 
 const onlyFor = (roles, routes) => routes.map((route) => ({ ...route, roles, tab: 'More' }));
 
@@ -37,16 +42,30 @@ export default [
     { name: 'AdminCompany', path: 'admin/company/:id?', component: CompanyFormScreen },
     { name: 'AdminQualifications', path: 'admin/qualifications', component: QualificationsScreen },
     { name: 'AdminConflicts', path: 'admin/conflicts', component: ConflictRulesScreen },
+    { name: 'Review', path: 'review', component: ReviewScreen },
   ]),
   ...onlyFor(
     [...REGISTRAR_ROLES, 'contractor_supervisor'],
     [
       { name: 'Person', path: 'people/:id', component: PersonScreen },
       { name: 'AdminQualification', path: 'admin/qualification/:id?', component: QualificationFormScreen },
+      { name: 'AdminPaper', path: 'admin/paper/:id?', component: PaperFormScreen },
+      { name: 'Roster', path: 'contractors/:id/roster', component: RosterScreen },
     ],
   ),
   ...onlyFor(
     ['administrator', 'contractor_supervisor'],
     [{ name: 'AdminUser', path: 'admin/person/:id?', component: PersonFormScreen }],
+  ),
+  ...onlyFor(
+    [...OVERSEER_ROLES, 'administrator'],
+    [
+      { name: 'Contractors', path: 'contractors', component: ContractorsScreen },
+      { name: 'Company', path: 'contractors/:id', component: CompanyScreen },
+    ],
+  ),
+  ...onlyFor(
+    ['contractor_supervisor'],
+    [{ name: 'OwnCompany', path: 'my-company', component: CompanyScreen }],
   ),
 ];

@@ -22,5 +22,12 @@ export default [
     component: AlertsScreen,
     count: (inbox) => inbox.alerts.length,
   },
-  { name: 'More', path: 'more', label: 'More', icon: 'apps', component: MoreScreen },
+  {
+    name: 'More',
+    path: 'more',
+    label: 'More',
+    icon: 'apps',
+    component: MoreScreen,
+    count: (inbox) => inbox.toReview,
+  },
 ];

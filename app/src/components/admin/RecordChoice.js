@@ -1,6 +1,6 @@
-import { useQueries } from '@tanstack/react-query';
 import { useState } from 'react';
 import { chosenValues } from '../../helpers/choices';
+import useRecords from '../../hooks/admin/useRecords';
 import ChoiceField from '../ChoiceField';
 
 /** Picks records of a register, narrowed by the list's `filter` and by `where`. Each option has its `record`. */
@@ -13,9 +13,7 @@ export default function RecordChoice({ register, filter = {}, where = () => true
     record,
   });
   const [firstIds] = useState(chosenValues(field.value));
-  const first = useQueries({
-    queries: firstIds.map((id) => ({ queryKey: [noun, id], queryFn: () => api.get(id) })),
-  });
+  const first = useRecords(register, firstIds);
 
   async function fetchPage(params) {
     const { items, next } = await api.list({ ...params, ...filter });
@@ -25,7 +23,7 @@ export default function RecordChoice({ register, filter = {}, where = () => true
   return (
     <ChoiceField
       source={{ key: [noun, field.label, ...Object.values(filter)], fetchPage, toOption }}
-      known={first.filter(({ data }) => data).map(({ data }) => toOption(data))}
+      known={first.map(toOption)}
       {...field}
     />
   );

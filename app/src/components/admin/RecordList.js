@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { space } from '../../assets/theme/metrics';
 import usePagedList from '../../hooks/server/usePagedList';
 import useDebounced from '../../hooks/ui/useDebounced';
 import Button from '../Button';
@@ -53,13 +54,13 @@ export default function RecordList({
     ...(retire ? [retiredTab(register)] : []),
   ];
   const tab = allTabs.find(({ key }) => key === tabKey);
-  const list = usePagedList(nouns, api.list, { ...params, ...tab.params, q });
+  const list = usePagedList(nouns, api.list, { ...params, ...tab.params, q }, { live: true });
 
   return (
     <Screen title={title} actions={actions}>
       <PagedList
         list={list}
-        gap={8}
+        gap={space.sm}
         header={
           <>
             <SearchBox value={typed} onChange={setTyped} placeholder={searchLabel} />

@@ -6,12 +6,13 @@ import usePlantToday from '../../hooks/admin/usePlantToday';
 import RecordCard from '../admin/RecordCard';
 import AppText from '../AppText';
 
-/** A qualification or a company's paper in a list. It opens its form unless it is `readOnly`. */
-export default function DocumentCard({ register, document, showHolder, readOnly }) {
+/** A qualification or a company's paper in a list. It opens its form, unless `onPress` is given or null. */
+export default function DocumentCard({ register, document, showHolder, onPress }) {
   const navigation = useNavigation();
   const pill = documentLook(document, usePlantToday());
   const kind = capitalised(document.kind);
   const until = formatDate(document.validUntil);
+  const edit = () => navigation.navigate(register.form, { id: document.id });
   return (
     <RecordCard
       icon={register.icon}
@@ -19,7 +20,7 @@ export default function DocumentCard({ register, document, showHolder, readOnly 
       title={showHolder ? document.holderName : kind}
       subtitle={showHolder ? `${kind}, until ${until}` : `Until ${until}`}
       pill={pill}
-      onPress={readOnly ? undefined : () => navigation.navigate(register.form, { id: document.id })}
+      onPress={onPress === undefined ? edit : onPress}
     >
       {document.returnReason ? (
         <AppText variant="small" tone="danger">

@@ -16,7 +16,7 @@ export default function DocumentStanding({ register, document }) {
     );
   }
   if (document.archived) return null;
-  const { userId, companyId, kind, reviewedByName, reviewedAt } = document;
+  const { kind, reviewedByName, reviewedAt } = document;
 
   if (document.status === 'returned') {
     return (
@@ -36,7 +36,7 @@ export default function DocumentStanding({ register, document }) {
   }
   const renewal = {
     label: 'Submit a renewal',
-    onPress: () => navigation.replace(register.form, { ...(userId ? { userId } : { companyId }), kind }),
+    onPress: () => navigation.replace(register.form, { [register.holder]: document[register.holder], kind }),
   };
   return (
     <Callout

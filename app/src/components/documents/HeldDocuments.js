@@ -7,9 +7,10 @@ import QueryState from '../QueryState';
 import SectionHeading from '../SectionHeading';
 import DocumentCard from './DocumentCard';
 
-/** The qualifications of `holder` = { userId }, or the papers of `holder` = { companyId }. */
-export default function HeldDocuments({ register, holder, readOnly }) {
+/** A person's qualifications, or a company's papers. */
+export default function HeldDocuments({ register, holderId, readOnly }) {
   const { api, noun, nouns, form } = register;
+  const holder = { [register.holder]: holderId };
   const navigation = useNavigation();
   const held = useServerQuery([nouns, holder], () => everyPage((page) => api.list({ ...page, ...holder })), {
     live: true,
@@ -23,7 +24,12 @@ export default function HeldDocuments({ register, holder, readOnly }) {
             <AppText tone="muted">No {nouns} are recorded.</AppText>
           ) : (
             documents.map((document) => (
-              <DocumentCard key={document.id} register={register} document={document} readOnly={readOnly} />
+              <DocumentCard
+                key={document.id}
+                register={register}
+                document={document}
+                onPress={readOnly ? null : undefined}
+              />
             ))
           )
         }

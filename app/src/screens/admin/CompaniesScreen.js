@@ -17,7 +17,11 @@ export default function CompaniesScreen({ navigation }) {
           title={company.name}
           subtitle={companies.describe(company)}
           pill={company.type === 'external' && COMPANY_STATUS_LOOK[company.status]}
-          onPress={() => navigation.navigate(companies.form, { id: company.id })}
+          onPress={() =>
+            navigation.navigate(company.type === 'external' && company.active ? 'Company' : companies.form, {
+              id: company.id,
+            })
+          }
         />
       )}
     />

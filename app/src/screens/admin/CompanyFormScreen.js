@@ -72,7 +72,7 @@ function Particulars({ form, company }) {
   );
 }
 
-export default function CompanyFormScreen() {
+export default function CompanyFormScreen({ navigation }) {
   // A safety officer decides what a company may do. The rest of its record is the administrator's.
   const isAdministrator = hasRole(useCurrentUser(), 'administrator');
   return (
@@ -80,6 +80,9 @@ export default function CompanyFormScreen() {
       register={isAdministrator ? companies : { ...companies, retire: null }}
       schema={companySchema}
       blank={BLANK}
+      onCreated={({ id, type }) =>
+        type === 'external' ? navigation.replace('Company', { id }) : navigation.goBack()
+      }
     >
       {(form, company) => (
         <>

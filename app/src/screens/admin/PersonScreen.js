@@ -47,7 +47,7 @@ function PersonDetails({ person, user }) {
         </Card>
       )}
       {hasRole(user, 'administrator') && person.active && <SignInAccess person={person} />}
-      <HeldDocuments register={qualifications} holder={{ userId: person.id }} />
+      <HeldDocuments register={qualifications} holderId={person.id} />
       {hasRole(user, ...REGISTRAR_ROLES) && <BarButton person={person} />}
     </>
   );

@@ -1,7 +1,7 @@
+import { addDays, EXPIRY_NOTICE_DAYS } from '@work-permit/rules';
 import RecordList from '../../components/admin/RecordList';
 import DocumentCard from '../../components/documents/DocumentCard';
 import registers from '../../constants/registers';
-import { daysAfter, EXPIRY_NOTICE_DAYS } from '../../helpers/documents';
 import usePlantToday from '../../hooks/admin/usePlantToday';
 
 const { qualifications } = registers;
@@ -10,7 +10,7 @@ export default function QualificationsScreen() {
   const expiring = {
     key: 'expiring',
     label: 'Expiring',
-    params: { status: 'verified', validUntilBefore: daysAfter(usePlantToday(), EXPIRY_NOTICE_DAYS + 1) },
+    params: { status: 'verified', validUntilBefore: addDays(usePlantToday(), EXPIRY_NOTICE_DAYS + 1) },
     empty: {
       tone: 'success',
       title: 'Nothing to renew',

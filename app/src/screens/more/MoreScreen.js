@@ -11,6 +11,7 @@ import useQueue from '../../hooks/queue/useQueue';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 import usePlant from '../../hooks/session/usePlant';
 import useSignOut from '../../hooks/session/useSignOut';
+import useInbox from '../../hooks/sync/useInbox';
 import useDialogs from '../../hooks/ui/useDialogs';
 
 export default function MoreScreen({ navigation }) {
@@ -20,7 +21,7 @@ export default function MoreScreen({ navigation }) {
   const { confirm } = useDialogs();
   const { waiting, refused } = useQueue();
   const { routeNames } = navigation.getParent().getState();
-  const counts = { Queue: waiting.length + refused.length };
+  const counts = { Queue: waiting.length + refused.length, Review: useInbox().toReview };
 
   async function leave() {
     const sure =

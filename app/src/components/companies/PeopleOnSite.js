@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { joinParts } from '../../helpers/text';
+import usePlantTime from '../../hooks/ui/usePlantTime';
+import RecordCard from '../admin/RecordCard';
+import AppText from '../AppText';
+import ShortList from './ShortList';
+
+const MUST_LEAVE = { label: 'Must leave', icon: 'exit', tone: 'danger' };
+
+export default function PeopleOnSite({ company, people }) {
+  const navigation = useNavigation();
+  const time = usePlantTime();
+  const isSuspended = company.status === 'suspended';
+  return (
+    <ShortList
+      title={isSuspended ? 'Still on site' : 'On site now'}
+      items={people}
+      empty="Nobody is checked in."
+      renderItem={(person) => (
+        <RecordCard
+          key={`${person.permitId} ${person.userId}`}
+          icon="person"
+          tone={isSuspended ? 'danger' : 'info'}
+          title={person.name}
+          subtitle={joinParts(person.locationName, `In since ${time.recent(person.inAt)}`)}
+          pill={isSuspended && MUST_LEAVE}
+          onPress={() => navigation.navigate('Permit', { id: person.permitId })}
+        >
+          <AppText variant="small" tone="muted">
+            {joinParts(
+              person.permitNumber,
+              person.companyId !== company.id && person.companyName,
+              person.phone,
+            )}
+          </AppText>
+        </RecordCard>
+      )}
+    />
+  );
+}

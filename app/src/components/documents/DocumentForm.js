@@ -1,0 +1,45 @@
+import { useRoute } from '@react-navigation/native';
+import useCurrentUser from '../../hooks/session/useCurrentUser';
+import FormSection from '../admin/FormSection';
+import RecordForm from '../admin/RecordForm';
+import SuggestingField from '../admin/SuggestingField';
+import DateField from '../DateField';
+import DocumentStanding from './DocumentStanding';
+
+const SUBMITTING = { saveLabel: 'Submit for review', success: 'Sent for review' };
+
+/** The form of a qualification or a company's paper. The route's params may name its holder and its kind. */
+export default function DocumentForm({ register, schema, kinds, renderHolder }) {
+  const { holder } = register;
+  const { [holder]: holderId = null, kind = '' } = useRoute().params ?? {};
+  const { external } = useCurrentUser();
+  return (
+    <RecordForm
+      register={register}
+      schema={schema}
+      blank={{ [holder]: holderId, kind, validUntil: null, fileId: null }}
+      {...(external && SUBMITTING)}
+    >
+      {(form, document) => (
+        <>
+          <DocumentStanding register={register} document={document} />
+          <FormSection>
+            {renderHolder({ ...form.field(holder), disabled: Boolean(document ?? holderId) })}
+            <SuggestingField
+              label="Kind"
+              autoCapitalize="none"
+              hint={external ? 'Use the plant’s own name for it.' : 'Pick one, or type a new kind.'}
+              suggestions={kinds}
+              {...form.field('kind')}
+            />
+            <DateField
+              label="Valid until"
+              hint="It counts through the whole of that day."
+              {...form.field('validUntil')}
+            />
+          </FormSection>
+        </>
+      )}
+    </RecordForm>
+  );
+}

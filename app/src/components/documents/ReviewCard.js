@@ -1,0 +1,54 @@
+import { capitalised } from '@work-permit/rules';
+import { expiryLook } from '../../helpers/documents';
+import { formatDate } from '../../helpers/time';
+import { toastSuccess } from '../../helpers/toast';
+import usePlantToday from '../../hooks/admin/usePlantToday';
+import useServerAction from '../../hooks/server/useServerAction';
+import useDialogs from '../../hooks/ui/useDialogs';
+import usePlantTime from '../../hooks/ui/usePlantTime';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+import Card from '../Card';
+import IconRow from '../IconRow';
+import StatusPill from '../StatusPill';
+
+export default function ReviewCard({ register, document }) {
+  const { id, kind, holderName, companyName, validUntil } = document;
+  const { askReason } = useDialogs();
+  const time = usePlantTime();
+  const expiry = expiryLook(validUntil, usePlantToday());
+  const verify = useServerAction(() => register.api.verify(id), { success: `${capitalised(kind)} verified` });
+
+  async function sendBack() {
+    const sent = await askReason({
+      title: `Send back ${holderName}’s ${kind}?`,
+      message: 'Say what is wrong, so that the supervisor can put it right.',
+      confirmLabel: 'Send back',
+      onSubmit: (reason) => register.api.sendBack(id, reason),
+    });
+    if (sent) toastSuccess(`${capitalised(kind)} sent back`);
+  }
+
+  return (
+    <Card
+      role="group"
+      label={`${capitalised(kind)}, ${holderName}`}
+      title={capitalised(kind)}
+      subtitle={`Submitted ${time.moment(document.createdAt)}`}
+      right={expiry.tone !== 'success' && <StatusPill {...expiry} />}
+    >
+      {document.userId ? <IconRow icon="person">{holderName}</IconRow> : null}
+      <IconRow icon="business">{companyName}</IconRow>
+      <IconRow icon="calendar">Valid until {formatDate(validUntil)}</IconRow>
+      {!document.fileId && (
+        <IconRow icon="attach" tone="warning">
+          No file came with it. Check the original before you verify.
+        </IconRow>
+      )}
+      <ButtonRow>
+        <Button small kind="outlined" icon="arrow-undo" label="Send back" onPress={sendBack} />
+        <Button small icon="checkmark" label="Verify" busy={verify.busy} onPress={() => verify.run()} />
+      </ButtonRow>
+    </Card>
+  );
+}
