@@ -16,6 +16,7 @@ export * from './plantTime.js';
 export * from './position.js';
 export * from './queued.js';
 export * from './refusal.js';
+export * from './reminders.js';
 export * from './rollCall.js';
 export * from './schemas/account.js';
 export * from './schemas/queueable.js';

@@ -9,6 +9,7 @@ import boardRoutes from './board/routes.js';
 import companyRoutes from './companies/routes.js';
 import conflictRoutes from './conflicts/routes.js';
 import documentRoutes from './documents/routes.js';
+import evidenceRoutes from './evidence/routes.js';
 import fileRoutes from './files/routes.js';
 import { readBodies } from './http/bodies.js';
 import { answerError, validatorCompiler } from './http/errors.js';
@@ -24,6 +25,8 @@ import permitRoutes from './permits/routes.js';
 import permitTypeRoutes from './permitTypes/routes.js';
 import plantRoutes from './plant/routes.js';
 import presenceRoutes from './presence/routes.js';
+import printingRoutes from './printing/routes.js';
+import registerRoutes from './register/routes.js';
 import rollCallRoutes from './rollCall/routes.js';
 import signatureRoutes from './signatures/routes.js';
 import { addStandIn } from './standIn/routes.js';
@@ -46,6 +49,9 @@ const ROUTES = [
   documentRoutes,
   permitTypeRoutes,
   fileRoutes,
+  printingRoutes,
+  evidenceRoutes,
+  registerRoutes,
   importRoutes,
   labelRoutes,
 ];

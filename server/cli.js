@@ -1,9 +1,11 @@
 #!/usr/bin/env node
 import { resolve } from 'node:path';
 import { InvalidArgumentError, Option, program } from 'commander';
+import { backup, restore } from './commands/backup.js';
 import { demo } from './commands/demo.js';
 import { serve } from './commands/serve.js';
-import { StartUpError } from './core/open.js';
+import { verify } from './commands/verify.js';
+import { OperatorError } from './core/operatorError.js';
 import { VERSION } from './version.js';
 
 function portNumber(text) {
@@ -23,12 +25,15 @@ const serverCommand = (name, defaultPort) =>
         .hideHelp(),
     );
 
+const dataOption = () =>
+  new Option('--data <dir>', "the folder of the plant's database").default('plant-data');
+
 program.name('work-permit').description('Electronic permit-to-work for industrial plants').version(VERSION);
 
 serverCommand('serve', 8080)
   .summary('run a real plant')
   .description('Runs a real plant. Reads DATABASE_URL, SMTP_URL, MAIL_FROM and PUBLIC_URL.')
-  .option('--data <dir>', "the folder for the plant's database", 'plant-data')
+  .addOption(dataOption())
   .action(serve);
 
 serverCommand('demo', 8090)
@@ -41,7 +46,36 @@ serverCommand('demo', 8090)
   .option('--database <url>', 'keep the demo in this PostgreSQL database')
   .action(demo);
 
+program
+  .command('verify')
+  .summary('check every signature and the audit chain')
+  .description(
+    'Checks a whole plant, running or not, or one evidence file. Exits 1 and names the first bad record.',
+  )
+  .argument('[file]', "a permit's evidence file")
+  .addOption(dataOption())
+  .option(
+    '--head <hash>',
+    'a head that an earlier check printed, to prove that nothing before it was rewritten',
+  )
+  .action(verify);
+
+program
+  .command('backup')
+  .description('copy the embedded database while work goes on, and check the copy')
+  .argument('<file>', 'the new backup file')
+  .addOption(dataOption())
+  .action(backup);
+
+program
+  .command('restore')
+  .description('make a plant from a backup, in a folder that holds none')
+  .argument('<file>', 'the backup file')
+  .requiredOption('--data <dir>', 'the folder for the restored plant')
+  .option('--unverified', 'restore it even if it fails the check')
+  .action(restore);
+
 await program.parseAsync().catch((error) => {
-  if (!(error instanceof StartUpError)) throw error;
+  if (!(error instanceof OperatorError)) throw error;
   program.error(error.message);
 });

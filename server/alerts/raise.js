@@ -2,6 +2,7 @@ import { alertUpdate, findingsAt, toIso } from '#rules';
 import { loadSites } from '../board/sites.js';
 import { insertRecord, updateRecord } from '../db/rows.js';
 import { alertsQuery, unresolved } from './load.js';
+import { mailAlert } from './mail.js';
 
 export const auditAlert = (tx, type, alert, details) =>
   tx.audit(type, { subjectId: alert.id, permitId: alert.permitId, ...details });
@@ -34,6 +35,7 @@ export async function raise(tx, found) {
     message,
   });
   tx.touch(alert.locationId);
+  if (alert.deliveredAt === now) await mailAlert(tx, alert);
 }
 
 /** The findings at a site that its alerts don't show yet. */

@@ -1,28 +1,29 @@
+import { loadSites } from '../board/sites.js';
+import { repeat } from '../core/repeat.js';
+import { columnOf } from '../db/rows.js';
 import { newFindingsAt } from './raise.js';
+import { hasRemindersDue, sendReminders } from './reminders.js';
 
 const SWEEP_EVERY_MS = 1000;
 
-/** Raises the alerts that come due by the clock alone. It reads the mirror, and writes only when there is news. */
+/** Does what comes due by the clock alone. It reads the mirror, and writes only when there is something to do. */
 export function startSweep({ mirror, clock, write, log }) {
   async function sweep() {
     await mirror.catchUp({ recheck: true });
     const context = { plant: mirror.plant, now: clock.now() };
-    const due = [...mirror.busySites()].filter((site) => newFindingsAt(site, context).length > 0);
-    if (due.length > 0) await write(null, (tx) => tx.touch(...due.map(({ id }) => id)));
+    const due = [...mirror.busySites()].filter(
+      (site) => newFindingsAt(site, context).length > 0 || hasRemindersDue(site, context),
+    );
+    if (due.length === 0) return;
+
+    await write(null, async (tx) => {
+      // Another server process may have got here first, so the database decides what is still due.
+      for (const site of await loadSites(tx, columnOf(due, 'id'))) {
+        await sendReminders(tx, site);
+        tx.touch(site.id);
+      }
+    });
   }
 
-  let latest = Promise.resolve();
-  let timer;
-  const run = () => (latest = latest.then(sweep).catch((error) => log.error(error)));
-  const loop = () => run().then(() => timer !== null && (timer = setTimeout(loop, SWEEP_EVERY_MS).unref()));
-  loop();
-
-  return {
-    run,
-    stop() {
-      clearTimeout(timer);
-      timer = null;
-      return latest;
-    },
-  };
+  return repeat(sweep, { everyMs: SWEEP_EVERY_MS, log });
 }

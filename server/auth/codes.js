@@ -37,7 +37,7 @@ export async function mailCode(core, email) {
     return { user: account, plant: tx.plant };
   });
   if (!user) return;
-  core.mailer.send({
+  core.mailer.sendSecret({
     to: user,
     subject: `Your sign-in code for ${plant.name}`,
     text: `Your code is ${code}\n\nIt works once, for ${MAILED_MINUTES} minutes. If you did not ask for it, ignore this message.\n`,
@@ -63,7 +63,7 @@ export async function invite(core, inviter, findInvitee) {
     return { user: invitee, plant: tx.plant, expiresAt: stored.expiresAt };
   });
   const where = core.publicUrl ? ` at ${new URL('/app/', core.publicUrl)}` : '';
-  core.mailer?.send({
+  core.mailer?.sendSecret({
     to: user,
     subject: `Your invitation to ${plant.name}`,
     text: `Sign in to Work Permit${where} with this e-mail address and the invitation code ${code}\n\nIt works once, for ${INVITATION_DAYS} days.\n`,

@@ -1,12 +1,12 @@
 import { buildApp } from '../app.js';
-import { StartUpError } from '../core/open.js';
+import { OperatorError } from '../core/operatorError.js';
 
 /** Serves an open plant until the process is told to stop, and returns the port. */
 export async function listen(core, { port, host, web }) {
   const app = await buildApp(core, { webDir: web });
   await app.listen({ port, host }).catch(async (error) => {
     await app.close();
-    throw new StartUpError(
+    throw new OperatorError(
       error.code === 'EADDRINUSE'
         ? `Port ${port} is taken. Choose another with --port.`
         : `Cannot listen on ${host}: ${error.message}`,

@@ -1,29 +1,8 @@
-import { addDays, EXPIRY_NOTICE_DAYS, HOUR, nameKey, startOfDay, toMs, toPlantTime } from '#rules';
-import { PAPERS, QUALIFICATIONS } from '../documents/documents.js';
+import { addDays, HOUR, startOfDay, toMs, toPlantTime } from '#rules';
+import { expiringDocuments } from '../documents/expiring.js';
 import { companyFamily } from './standing.js';
 
 const WEEKS_SHOWN = 8;
-
-/** Of each holder's documents of one kind only the latest counts, so one that is renewed already isn't listed. */
-async function expiringBy(db, companyId, lastDay) {
-  const latest = new Map();
-  for (const { table, query } of [PAPERS, QUALIFICATIONS]) {
-    const documents = await query(db)
-      .where({
-        [`${table}.companyId`]: companyId,
-        [`${table}.status`]: 'verified',
-        [`${table}.archived`]: false,
-      })
-      .where('holder.active', true)
-      .orderBy('validUntil')
-      .select(`${table}.id`, 'kind', 'validUntil', 'holder.id as holderId', 'holder.name as holderName');
-    for (const document of documents)
-      latest.set(`${document.holderId} ${nameKey(document.kind)}`, { ...document, table });
-  }
-  return [...latest.values()]
-    .filter(({ validUntil }) => validUntil <= lastDay)
-    .sort((a, b) => a.validUntil.localeCompare(b.validUntil));
-}
 
 async function weeksOf({ db, now, plant }, companyId, today) {
   const daysSinceMonday = (new Date(today).getUTCDay() + 6) % 7;
@@ -59,7 +38,7 @@ export async function overviewOf(scope, company, rollCall) {
   const today = toPlantTime(now, plant.utcOffsets).date;
   const familyIds = await companyFamily(db, company.id);
   return {
-    expiring: await expiringBy(db, company.id, addDays(today, EXPIRY_NOTICE_DAYS)),
+    expiring: await expiringDocuments(db, today, company.id),
     onSite: rollCall.filter(({ companyId }) => familyIds.includes(companyId)),
     weeks: await weeksOf(scope, company.id, today),
   };

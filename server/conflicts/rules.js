@@ -17,8 +17,9 @@ export async function setConflictRule(tx, { typeIds, level }) {
 }
 
 export async function removeConflictRule(tx, id) {
-  const [rule] = await tx.db('conflictRules').where({ id }).delete().returning('*');
-  tx.audit('conflict_rule.removed', { subjectId: id, level: found(rule, 'conflict rule').level });
+  const rule = found(await tx.db('conflictRules').where({ id }).first(), 'conflict rule');
+  await tx.db('conflictRules').where({ id }).delete();
+  tx.audit('conflict_rule.removed', { subjectId: id, level: rule.level });
   await reviewPermitsOf(tx, rule.typeIds);
   return rule;
 }

@@ -1,21 +1,54 @@
 import { toIso } from '#rules';
-import { insertRows } from '../db/rows.js';
+import { columnOf, insertRows, rowsWhereIn } from '../db/rows.js';
+import { kindOf, SEALED_RECORDS, sealedRows, sealOf } from '../evidence/seals.js';
 import { hashOf } from './hashes.js';
-import { eachInTurn } from './turns.js';
 
-const CHAIN_START = { seq: 0, hash: '0'.repeat(64) };
+export const CHAIN_START = { seq: 0, hash: '0'.repeat(64) };
 
 export const eventHash = ({ seq, at, type, actorId, subjectId, permitId, data, previousHash }) =>
   hashOf({ seq, at, type, actorId, subjectId, permitId, data, previousHash });
 
-/** Adds a transaction's events to the chain, in which each holds the hash of the one before. */
-export async function appendEvents({ db, now, user }, events) {
+/** Gives the seal of an event's record as it is now, if it is of a sealed kind. */
+async function sealsFor(db, events) {
+  const seals = new Map();
+  for (const kind of Object.keys(SEALED_RECORDS)) {
+    const ids = columnOf(
+      events.filter((event) => kindOf(event) === kind),
+      'subjectId',
+    );
+    if (ids.length === 0) continue;
+    for (const row of await rowsWhereIn(sealedRows(db, kind), 'id', ids))
+      seals.set(`${kind} ${row.id}`, sealOf(kind, row));
+  }
+  return (event) => seals.get(`${kindOf(event)} ${event.subjectId}`);
+}
+
+async function lastHashesOfPermits(db, events) {
+  const hashes = new Map();
+  for (const permitId of new Set(columnOf(events, 'permitId').filter(Boolean))) {
+    const last = await db('events').where({ permitId }).orderBy('seq', 'desc').first('hash');
+    hashes.set(permitId, last?.hash ?? CHAIN_START.hash);
+  }
+  return hashes;
+}
+
+/**
+ * Adds a transaction's events to the chain, in which each holds the hash of the one before. A permit's events
+ * also form a chain of their own, so that its evidence file shows that none is missing.
+ */
+export async function appendEvents({ db, now, user }, head, events) {
   if (events.length === 0) return;
-  let previous = (await db('events').orderBy('seq', 'desc').first('seq', 'hash')) ?? CHAIN_START;
-  const rows = [];
-  await eachInTurn(
-    events,
-    ({ type, subjectId = null, permitId = null, actorId = user?.id ?? null, ...data }) => {
+  const sealFor = await sealsFor(db, events);
+  const lastOfPermit = await lastHashesOfPermits(db, events);
+  let previous = head;
+
+  const rows = events.map(
+    ({ type, subjectId = null, permitId = null, actorId = user?.id ?? null, ...details }) => {
+      const data = {
+        ...details,
+        seal: sealFor({ type, subjectId }),
+        previousOfPermit: lastOfPermit.get(permitId),
+      };
       const event = {
         seq: previous.seq + 1,
         at: toIso(now),
@@ -27,11 +60,15 @@ export async function appendEvents({ db, now, user }, events) {
         previousHash: previous.hash,
       };
       previous = { ...event, hash: eventHash(event) };
-      rows.push(previous);
+      if (permitId) lastOfPermit.set(permitId, previous.hash);
+      return previous;
     },
   );
   await insertRows(db, 'events', rows);
+  await db('plant').update({ headSeq: previous.seq, headHash: previous.hash });
 }
+
+export const headOf = ({ headSeq, headHash }) => (headSeq ? { seq: headSeq, hash: headHash } : CHAIN_START);
 
 /** The fields of `changes` that differ from `before`, as { field: { from, to } }. */
 export const differences = (before, changes) =>

@@ -1,8 +1,8 @@
 import { raiseAlertsAt } from '../alerts/raise.js';
-import { isPostgres } from '../db/connect.js';
+import { snapshotOf } from '../db/connect.js';
 import { chunksOf } from '../db/rows.js';
 import { describePlant } from '../plant/describe.js';
-import { appendEvents } from './audit.js';
+import { appendEvents, headOf } from './audit.js';
 
 const LOCATIONS_PER_UPDATE = 5000;
 
@@ -10,8 +10,8 @@ const LOCATIONS_PER_UPDATE = 5000;
  * The only two doors to the database. Both hand their work a scope, { db, plant, user, now }, which is also
  * the context that the rules take.
  */
-export function createTransactions({ db: database, clock, onCommit }) {
-  const snapshot = isPostgres(database) ? { isolationLevel: 'repeatable read', readOnly: true } : undefined;
+export function createTransactions({ db: database, clock, sendsMail, onCommit }) {
+  const snapshot = snapshotOf(database);
 
   function scopeOf(db, plantRow, user) {
     const now = clock.now();
@@ -35,6 +35,7 @@ export function createTransactions({ db: database, clock, onCommit }) {
       const touched = new Set();
       const tx = {
         ...scopeOf(db, plantRow, user),
+        sendsMail,
         audit: (type, details) => void events.push({ type, ...details }),
         touch: (...locationIds) => locationIds.forEach((id) => touched.add(id)),
         /** Runs `work`, and undoes all of it if it throws, without ending the transaction. */
@@ -54,7 +55,7 @@ export function createTransactions({ db: database, clock, onCommit }) {
         await db('locations').whereIn('id', ids).update({ revision: tx.revision });
       }
       sites = await raiseAlertsAt(tx, [...touched]);
-      await appendEvents(tx, events);
+      await appendEvents(tx, headOf(plantRow), events);
       return present(tx, result);
     });
     onCommit(sites);

@@ -10,14 +10,14 @@ const common = {
   migrations: { directory: fileURLToPath(new URL('migrations', import.meta.url)) },
 };
 
+const embedded = { ...common, client: 'better-sqlite3', useNullAsDefault: true };
+
 function connectEmbedded(filename) {
   // SQLite gives its side files the permissions of the main one.
   if (filename !== IN_MEMORY) closeSync(openSync(filename, 'a', 0o600));
   return knex({
-    ...common,
-    client: 'better-sqlite3',
+    ...embedded,
     connection: { filename },
-    useNullAsDefault: true,
     pool: {
       min: 1,
       max: 1,
@@ -37,3 +37,13 @@ export const connect = ({ url, file = IN_MEMORY }) =>
   url ? knex({ ...common, client: 'pg', connection: url, pool: { min: 0, max: 10 } }) : connectEmbedded(file);
 
 export const isPostgres = (db) => db.client.dialect === 'postgresql';
+
+/** A connection that cannot change the database. */
+export const connectToRead = ({ url, file }) =>
+  url
+    ? connect({ url })
+    : knex({ ...embedded, connection: { filename: file, options: { readonly: true } }, log: { warn() {} } });
+
+/** The options of a transaction that sees one instant throughout, as every SQLite transaction does. */
+export const snapshotOf = (db) =>
+  isPostgres(db) ? { isolationLevel: 'repeatable read', readOnly: true } : undefined;

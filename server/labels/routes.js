@@ -1,6 +1,7 @@
 import { Refusal } from '#rules';
 import { found } from '../access/visibility.js';
 import { sendDownload } from '../http/download.js';
+import { pageLink } from '../http/links.js';
 import { loadPlace, placesOf } from '../locations/places.js';
 import { labelSheet } from './sheet.js';
 
@@ -18,11 +19,10 @@ async function placesInArea({ db }, id) {
 }
 
 export default function labelRoutes(route, core) {
-  async function sendLabels({ protocol, host }, reply, places) {
-    const address = core.publicUrl ?? `${protocol}://${host}`;
+  async function sendLabels(request, reply, places) {
     // The link holds the id, so a label outlasts a new name or tag.
     const labels = places.map(({ id, tag, name, area, ancestors }) => ({
-      link: new URL(`/app/locations/${id}`, address).href,
+      link: pageLink(core, request, `locations/${id}`).href,
       tag,
       name,
       where: [area, ancestors.at(-1)?.name].filter(Boolean).join(' › '),

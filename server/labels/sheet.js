@@ -1,14 +1,8 @@
-import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import QRCode from 'qrcode';
 import { eachInTurn } from '../core/turns.js';
+import { BOLD, drawQrCode, MM, REGULAR } from '../printing/pdfParts.js';
 
-const fontFile = (name) => createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
-const REGULAR = fontFile('DejaVuSansCondensed');
-const BOLD = fontFile('DejaVuSansCondensed-Bold');
-
-const MM = 72 / 25.4;
 const A4 = { width: 210 * MM, height: 297 * MM };
 
 /** Ten to a page, the size of a common sheet of adhesive labels. */
@@ -17,25 +11,6 @@ const PADDING = 5 * MM;
 const CODE_SIZE = 38 * MM;
 const TEXT_WIDTH = LABEL.width - CODE_SIZE - 3 * PADDING;
 const SMALLEST_TEXT = 6;
-
-/** Each run of dark squares is one rectangle, and all are filled at once, so that no seams show between them. */
-function drawCode(pdf, link) {
-  const { modules } = QRCode.create(link, { errorCorrectionLevel: 'Q' });
-  const { size, data } = modules;
-  const runs = Array.from({ length: size }, (_, y) =>
-    [
-      ...data
-        .subarray(y * size, (y + 1) * size)
-        .join('')
-        .matchAll(/1+/g),
-    ].map((run) => `${run.index} ${y} ${run[0].length} 1 re`),
-  );
-  pdf
-    .save()
-    .translate(PADDING, (LABEL.height - CODE_SIZE) / 2)
-    .scale(CODE_SIZE / size);
-  pdf.addContent(runs.flat().join('\n')).fill('black').restore();
-}
 
 /** Writes text at `top`, as large as fits into `height`, and returns where it ends. */
 function writeFitted(pdf, text, { font, size, top, height, colour = 'black' }) {
@@ -56,9 +31,9 @@ function drawLabel(pdf, { link, tag, name, where }) {
     .roundedRect(0, 0, LABEL.width, LABEL.height, 2 * MM)
     .lineWidth(0.25)
     .stroke('#999999');
-  drawCode(pdf, link);
 
   const codeTop = (LABEL.height - CODE_SIZE) / 2;
+  drawQrCode(pdf, link, { left: PADDING, top: codeTop, width: CODE_SIZE });
   let top = codeTop - MM;
   if (tag) top = writeFitted(pdf, tag, { font: BOLD, size: 20, top, height: 8.5 * MM });
   top = writeFitted(pdf, name, { font: BOLD, size: tag ? 12 : 16, top, height: (tag ? 16 : 25) * MM });

@@ -1,11 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '#rules';
 import { insertRows } from '../db/rows.js';
+import { post } from '../mail/outbox.js';
 
-/** Tells people something that isn't an alert. Nobody is told what they did themselves, unless it is urgent. */
-export function notify(tx, userIds, { message, permitId = null, urgent = false }) {
+/** Tells people something that isn't an alert. Nobody is told what they did themselves, unless it is urgent, and what is urgent also goes by mail. */
+export async function notify(tx, userIds, { message, permitId = null, urgent = false }) {
   const recipients = [...new Set(userIds)].filter((id) => id && (urgent || id !== tx.user?.id));
-  return insertRows(
+  if (urgent)
+    await post(tx, recipients, {
+      subject: `Urgent: ${message.split(/(?<=\.)\s/)[0]}`,
+      text: message,
+      page: permitId ? `permits/${permitId}` : 'notices',
+      urgent,
+    });
+  await insertRows(
     tx.db,
     'notices',
     recipients.map((userId) => ({

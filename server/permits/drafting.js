@@ -16,6 +16,7 @@ import { searchTextOf } from '../db/paging.js';
 import { columnOf, insertRecord, insertRows, updateRecord } from '../db/rows.js';
 import { attachFiles } from '../files/files.js';
 import { loadPermit } from './load.js';
+import { mailThoseAwaited } from './mail.js';
 import { auditPermit } from './transition.js';
 
 /** The records that a draft names. It throws if one is unknown or not the user's to see. */
@@ -125,6 +126,7 @@ export async function createPermit(tx, draft) {
   });
   await storeFields(tx, permit, references);
   auditPermit(tx, isIssuer ? 'permit.drafted' : 'permit.requested', permit, { number: permit.number });
+  if (!isIssuer) await mailThoseAwaited(tx, permit);
   return permit.id;
 }
 

@@ -2,6 +2,7 @@ import { openCheckIns, raisesEpoch, STATE_PHRASES, toIso } from '#rules';
 import { announceConflicts } from '../conflicts/announce.js';
 import { columnOf, insertRows, updateRecord } from '../db/rows.js';
 import { notify } from '../notices/notify.js';
+import { mailThoseAwaited } from './mail.js';
 
 export const auditPermit = (tx, type, permit, details) =>
   tx.audit(type, {
@@ -73,5 +74,6 @@ export async function movePermit(tx, permit, { event, state, reason = null, chan
   });
   tx.touch(permit.locationId, ...columnOf(permit.conflicts, 'locationId'));
   await tellThoseConcerned(tx, permit, { event, state, reason });
+  if (state !== 'active') await mailThoseAwaited(tx, row);
   await announceConflicts(tx, { ...row, place: permit.place });
 }

@@ -13,6 +13,7 @@ export function describePlant(row, now) {
     utcOffsets: utcOffsetsOf(row.timeZone, Math.min(...years) - 1, Math.max(...years) + YEARS_AHEAD),
     settings: { ...DEFAULT_SETTINGS, ...row.settings },
     setUp: Boolean(row.setUpAt),
+    expiryNoteDate: row.expiryNoteDate,
     generation: row.generation,
     settingsRevision: row.settingsRevision,
   };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { enforce, roleRefusal, signatureSchema, signingKeySchema } from '#rules';
 import { filter, listQuery, pageOf } from '../db/paging.js';
+import { pageLink } from '../http/links.js';
 import { enrolDeviceKey, enrolPasskey, offerPasskey, revokeKey } from './keys.js';
 import { signPermit } from './sign.js';
 
@@ -9,10 +10,7 @@ const passkeySchema = signingKeySchema
   .extend({ response: z.looseObject({}, "Response must be the browser's answer to the passkey options.") });
 
 export default function signatureRoutes(route, core) {
-  const ceremony = ({ session, protocol, host }) => ({
-    session,
-    origin: new URL(core.publicUrl ?? `${protocol}://${host}`).origin,
-  });
+  const ceremony = (request) => ({ session: request.session, origin: pageLink(core, request, '').origin });
 
   route.post(
     '/permits/:id/signatures',

@@ -27,7 +27,8 @@ const TABLES = {
   plant(table) {
     key(table);
     text(table, 'generation', 'name', 'timeZone', 'settings', 'createdAt');
-    optionalText(table, 'setUpAt', 'setUpTokenHash');
+    optionalText(table, 'setUpAt', 'setUpTokenHash', 'headHash', 'expiryNoteDate');
+    table.integer('headSeq');
     flag(table, 'standIn');
     table.integer('revision').notNullable().defaultTo(0);
     table.integer('settingsRevision').notNullable().defaultTo(0);
@@ -171,6 +172,7 @@ const TABLES = {
     for (const person of ['issuerId', 'requestedById', 'crewLeadId']) optionalLink(table, person, 'users');
     table.integer('version').notNullable();
     table.integer('approvedVersion');
+    table.integer('endWarnedVersion');
     table.integer('epoch').notNullable();
     flag(table, 'gasTestRequired', 'safetyHold');
     table.unique('number');
@@ -266,6 +268,15 @@ const TABLES = {
     revision(table);
     table.index(['userId', 'createdAt', 'id']);
     table.index(['userId', 'readAt', 'createdAt']);
+  },
+  outbox(table) {
+    key(table);
+    text(table, 'subject', 'text', 'createdAt', 'dueAt');
+    optionalText(table, 'page');
+    link(table, 'userId', 'users').index();
+    flag(table, 'urgent');
+    table.integer('tries').notNullable();
+    table.index('dueAt');
   },
   receipts(table) {
     key(table);

@@ -1,0 +1,21 @@
+import { MINUTE } from './limits.js';
+import { toMs } from './plantTime.js';
+
+const END_WARNING_MINUTES = 15;
+const RESEND_MINUTES = 5;
+
+/** The crew is warned once for each version, shortly before its planned end. */
+export function needsEndWarning(permit, now) {
+  const leftMs = toMs(permit.plannedEnd) - now;
+  return (
+    permit.state === 'active' &&
+    permit.endWarnedVersion !== permit.version &&
+    leftMs > 0 &&
+    leftMs <= END_WARNING_MINUTES * MINUTE
+  );
+}
+
+export const needsResending = (alert, now) =>
+  alert.severity === 'critical' &&
+  alert.state === 'open' &&
+  now - toMs(alert.deliveredAt) >= RESEND_MINUTES * MINUTE;

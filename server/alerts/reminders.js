@@ -1,0 +1,26 @@
+import { needsEndWarning, needsResending, timeInWords, toIso } from '#rules';
+import { updateRecord } from '../db/rows.js';
+import { notify } from '../notices/notify.js';
+import { mailAlert } from './mail.js';
+import { auditAlert } from './raise.js';
+
+export const hasRemindersDue = ({ permits, alerts }, { now }) =>
+  permits.some((permit) => needsEndWarning(permit, now)) ||
+  alerts.some((alert) => needsResending(alert, now));
+
+export async function sendReminders(tx, { permits, alerts }) {
+  const { db, now } = tx;
+  for (const permit of permits.filter((live) => needsEndWarning(live, now))) {
+    await updateRecord(db, 'permits', permit.id, { endWarnedVersion: permit.version });
+    await notify(tx, permit.performerIds, {
+      permitId: permit.id,
+      urgent: true,
+      message: `${permit.number} at ${permit.place.name} ends at ${timeInWords(permit.plannedEnd, tx)}. Finish and sign off, or ask the issuer for more time.`,
+    });
+  }
+  for (const alert of alerts.filter((unresolved) => needsResending(unresolved, now))) {
+    await updateRecord(db, 'alerts', alert.id, { deliveredAt: toIso(now) });
+    auditAlert(tx, 'alert.resent', alert);
+    await mailAlert(tx, alert, 'Still not acknowledged');
+  }
+}

@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import { OperatorError } from '../core/operatorError.js';
+import { connectToRead, snapshotOf } from '../db/connect.js';
+import { migrationsOf } from '../db/prepare.js';
+import { BadRecord } from '../evidence/checks.js';
+import { verifyPlant } from '../evidence/verifyPlant.js';
+
+/** Opens a plant's database for reading alone, so that it is safe beside a running server. */
+export async function inspect({ url, file }, work) {
+  if (!url && !existsSync(file)) throw new OperatorError(`There is no plant at ${file}.`);
+  const db = connectToRead({ url, file });
+  try {
+    if ((await migrationsOf(db)).done.length === 0) throw new OperatorError('This database holds no plant.');
+    return await work(db);
+  } catch (error) {
+    if (error instanceof BadRecord) throw new OperatorError(`Not intact. ${error.message}`);
+    throw error.code
+      ? new OperatorError(`This could not be done (${error.code}): ${error.message.split(' - ').at(-1)}`)
+      : error;
+  } finally {
+    await db.destroy();
+  }
+}
+
+export async function checkDatabase(db, options) {
+  const { permits, signatures, head } = await db.transaction(
+    (snapshot) => verifyPlant(snapshot, options),
+    snapshotOf(db),
+  );
+  return `Intact: ${permits} permits, ${signatures} signatures and ${head.seq} events.\nHead of the chain: ${head.hash}`;
+}

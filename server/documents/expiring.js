@@ -1,0 +1,28 @@
+import { addDays, EXPIRY_NOTICE_DAYS, nameKey } from '#rules';
+import { whereGiven } from '../db/paging.js';
+import { PAPERS, QUALIFICATIONS } from './documents.js';
+
+/** What has run out or soon will, soonest first. A document that has been renewed already isn't listed. */
+export async function expiringDocuments(db, today, companyId) {
+  const latest = new Map();
+  for (const { table, query } of [PAPERS, QUALIFICATIONS]) {
+    const documents = await query(db)
+      .where({ [`${table}.status`]: 'verified', [`${table}.archived`]: false, 'holder.active': true })
+      .modify(whereGiven, { [`${table}.companyId`]: companyId })
+      .orderBy('validUntil')
+      .select(
+        `${table}.id`,
+        `${table}.companyId`,
+        'kind',
+        'validUntil',
+        'holder.id as holderId',
+        'holder.name as holderName',
+      );
+    for (const document of documents)
+      latest.set(`${document.holderId} ${nameKey(document.kind)}`, { ...document, table });
+  }
+  const lastDay = addDays(today, EXPIRY_NOTICE_DAYS);
+  return [...latest.values()]
+    .filter(({ validUntil }) => validUntil <= lastDay)
+    .sort((a, b) => a.validUntil.localeCompare(b.validUntil));
+}

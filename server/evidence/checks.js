@@ -1,0 +1,82 @@
+import { CHAIN_START, eventHash } from '../core/audit.js';
+import { hashOf } from '../core/hashes.js';
+import { proofHolds } from '../signatures/proof.js';
+import { sealOf } from './seals.js';
+
+// The checks that a whole plant and a single evidence file share. Each throws at the first record that fails.
+
+export class BadRecord extends Error {}
+
+export function expectThat(holds, complaint) {
+  if (!holds) throw new BadRecord(complaint);
+}
+
+export const eventName = ({ seq, type }) => `Event ${seq} (${type})`;
+
+export const recordName = (kind, record) =>
+  kind === 'permit' && record.number
+    ? `Permit ${record.number} (${record.id})`
+    : `The ${kind.replace('_', ' ')} ${record.id}`;
+
+export const checkEventHash = (event) =>
+  expectThat(
+    eventHash(event) === event.hash,
+    `${eventName(event)} was changed or moved: its hash does not fit.`,
+  );
+
+export function checkFollows(event, previous) {
+  expectThat(event.seq === previous.seq + 1, `Event ${previous.seq + 1} is missing.`);
+  checkEventHash(event);
+  expectThat(
+    event.previousHash === previous.hash,
+    `${eventName(event)} does not follow the event before it.`,
+  );
+}
+
+export const checkFollowsInPermit = (event, previous = CHAIN_START) =>
+  expectThat(
+    event.data.previousOfPermit === previous.hash,
+    `${eventName(event)} does not follow the permit's event before it: one is missing or out of order.`,
+  );
+
+/** `lastEvent` is the latest event about the record. */
+export function checkSeal(kind, record, lastEvent) {
+  expectThat(lastEvent, `${recordName(kind, record)} has no event in the audit trail.`);
+  expectThat(
+    lastEvent.data.seal === sealOf(kind, record),
+    `${recordName(kind, record)} was changed after event ${lastEvent.seq}, or a later event is missing.`,
+  );
+}
+
+/** `events` are those of one permit. Its frozen versions and its trail must name exactly the same contents. */
+export function checkVersions(permit, versions, events) {
+  const name = recordName('permit', permit);
+  const frozen = events.filter(({ data }) => data.contentHash);
+  for (const { version, content, contentHash, submittedAt, approvedAt } of versions) {
+    const ofVersion = frozen.filter(({ data }) => data.version === version);
+    const timeOf = (type) => ofVersion.find((event) => event.type === type)?.at ?? null;
+    const isIntact =
+      hashOf(content) === contentHash &&
+      ofVersion.length > 0 &&
+      ofVersion.every(({ data }) => data.contentHash === contentHash) &&
+      submittedAt === timeOf('permit.submitted') &&
+      approvedAt === timeOf('permit.approved');
+    expectThat(isIntact, `${name}: version ${version} was changed.`);
+  }
+  for (const { data } of frozen) {
+    expectThat(
+      versions.some(({ version }) => version === data.version),
+      `${name}: version ${data.version} is missing.`,
+    );
+  }
+}
+
+export async function checkSignature(signature, { key, permit, versions }) {
+  const name = `The ${signature.step} signature ${signature.id} by ${signature.name} on ${permit.number}`;
+  expectThat(key?.userId === signature.signed.userId, `${name} was not made with a key of its signer.`);
+  expectThat(await proofHolds(key, signature), `${name} was altered: its proof does not fit.`);
+  expectThat(
+    versions.some(({ contentHash }) => contentHash === signature.signed.contentHash),
+    `${name} is for content that the permit never had.`,
+  );
+}

@@ -1,0 +1,90 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { addDays, startOfDay, toPlantTime } from '#rules';
+import { visibleRows } from '../access/visibility.js';
+import { pageOf, whereGiven } from '../db/paging.js';
+import { columnOf, groupBy } from '../db/rows.js';
+import { completePermits } from '../permits/load.js';
+
+const PAGE = 200;
+
+const names = (people) => columnOf(people, 'name').join(', ');
+const signer = (step) => (entry) => names(entry.signatures.filter((signature) => signature.step === step));
+const time = (name) => (entry, plant) =>
+  entry[name] && Object.values(toPlantTime(entry[name], plant.utcOffsets)).join(' ');
+
+/** The register's columns: heading, width in characters, and value. Names read as they were signed. */
+export const COLUMNS = [
+  ['Number', 16, ({ number }) => number],
+  ['Version', 8, ({ version }) => version],
+  ['State', 18, ({ state }) => state],
+  ['Type', 18, ({ content }) => content.type.name],
+  ['Area', 18, ({ content }) => content.location.area],
+  ['Location', 26, ({ content }) => content.location.name],
+  ['Tag', 12, ({ content }) => content.location.tag],
+  ['Company', 24, ({ content }) => content.company.name],
+  ['Description', 60, ({ description }) => description],
+  ['Planned start', 17, time('plannedStart')],
+  ['Planned end', 17, time('plannedEnd')],
+  ['Approved', 17, time('approvedAt')],
+  ['Started', 17, time('startedAt')],
+  ['Closed', 17, time('closedAt')],
+  ['Issuer', 20, ({ content }) => content.issuer?.name],
+  ['Area authority', 20, signer('area')],
+  ['Safety officer', 20, signer('safety')],
+  ['Handed back to', 20, signer('handback')],
+  ['Performers', 40, ({ content }) => names(content.performers)],
+  ['Hazards', 40, ({ hazards }) => hazards.join('; ')],
+  ['Precautions', 40, ({ precautions }) => precautions.join('; ')],
+  ['Content hash', 66, ({ contentHash }) => contentHash],
+];
+
+function filtered({ db, user, plant }, { from, to, areaId, typeId, companyId, state }) {
+  const query = db('permits')
+    .modify(visibleRows, user, 'companyId')
+    .modify(whereGiven, { typeId, companyId });
+  // A permit belongs to a period if any of its planned time falls in it.
+  if (from) query.where('plannedEnd', '>', startOfDay(from, plant.utcOffsets));
+  if (to) query.where('plannedStart', '<', startOfDay(addDays(to, 1), plant.utcOffsets));
+  if (state) query.whereIn('state', state);
+  if (areaId) query.whereExists(db('locations').where({ areaId, id: db.ref('permits.locationId') }));
+  return query;
+}
+
+async function entriesOf(scope, permits) {
+  const ofPage = (table) => scope.db(table).whereIn('permitId', columnOf(permits, 'id'));
+  const frozenOf = groupBy(await ofPage('permitVersions'), 'permitId');
+  const signaturesOf = groupBy(
+    await ofPage('signatures').select('permitId', 'version', 'step', 'name'),
+    'permitId',
+  );
+  const drafts = await completePermits(
+    scope,
+    permits.filter(({ state }) => state === 'draft'),
+  );
+
+  return permits.map((permit) => {
+    const isCurrent = ({ version }) => version === permit.version;
+    const { content, contentHash } =
+      frozenOf(permit.id).find(isCurrent) ?? drafts.find(({ id }) => id === permit.id);
+    const entry = { ...permit, content, contentHash, signatures: signaturesOf(permit.id).filter(isCurrent) };
+    return COLUMNS.map(([, , valueOf]) => valueOf(entry, scope.plant) ?? null);
+  });
+}
+
+/** The register's rows, oldest first, a page at a time. Other requests get their turn between pages. */
+export async function* registerPages(core, user, filters) {
+  let after;
+  do {
+    const { rows, next } = await core.read(user, async (scope) => {
+      const page = await pageOf(
+        filtered(scope, filters),
+        { limit: PAGE, after },
+        { table: 'permits', by: 'createdAt' },
+      );
+      return { rows: await entriesOf(scope, page.items), next: page.next };
+    });
+    if (rows.length > 0) yield rows;
+    after = next;
+    await nextTurn();
+  } while (after);
+}
