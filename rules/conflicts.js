@@ -31,7 +31,7 @@ export function nearness(place, other, settings) {
   return apartM <= settings.conflictDistanceM ? `${Math.round(apartM)} m away` : null;
 }
 
-const ruleLevel = (conflictRules, typeId, otherTypeId) =>
+export const ruleLevel = (conflictRules, typeId, otherTypeId) =>
   conflictRules.find(
     ({ typeIds: [a, b] }) => (a === typeId && b === otherTypeId) || (a === otherTypeId && b === typeId),
   )?.level ?? null;

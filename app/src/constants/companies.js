@@ -11,3 +11,9 @@ export function readinessLook({ ready, status }) {
   if (status !== 'approved') return COMPANY_STATUS_LOOK[status];
   return ready ? READY : NOT_READY;
 }
+
+/** Why a company cannot work today, a sentence each. */
+export const obstaclesOf = ({ shortfalls, statusReason }) => [
+  ...shortfalls.map(({ message }) => message),
+  ...(statusReason ? [`Reason: ${statusReason}`] : []),
+];

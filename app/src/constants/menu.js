@@ -15,7 +15,7 @@ export default [
         route: 'Review',
         icon: 'checkmark-done',
         label: 'To review',
-        description: 'Submitted qualifications and papers',
+        description: 'What contractors submitted',
       },
     ],
   },
@@ -72,7 +72,7 @@ export default [
         route: 'AdminConflicts',
         icon: 'git-compare',
         label: 'Conflicting work',
-        description: 'Types that must not run side by side',
+        description: 'Types that clash when near',
       },
       {
         route: 'AdminSettings',

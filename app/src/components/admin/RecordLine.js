@@ -11,16 +11,16 @@ export default function RecordLine({ icon, tone, title, subtitle, pill, children
       <IconBadge name={icon} tone={tone} size={36} />
       <View style={styles.text}>
         <View style={styles.head}>
-          <View style={styles.names}>
-            <AppText variant="strong">{title}</AppText>
-            {subtitle ? (
-              <AppText variant="small" tone="muted">
-                {subtitle}
-              </AppText>
-            ) : null}
-          </View>
+          <AppText variant="strong" style={styles.title}>
+            {title}
+          </AppText>
           {pill ? <StatusPill {...pill} /> : null}
         </View>
+        {subtitle ? (
+          <AppText variant="small" tone="muted">
+            {subtitle}
+          </AppText>
+        ) : null}
         {children}
       </View>
     </View>
@@ -29,7 +29,7 @@ export default function RecordLine({ icon, tone, title, subtitle, pill, children
 
 const styles = StyleSheet.create({
   line: { flex: 1, flexDirection: 'row', gap: space.md },
-  text: { flex: 1, justifyContent: 'center', gap: space.xs },
+  text: { flex: 1, justifyContent: 'center', gap: 2 },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -36,9 +36,13 @@ export default function CompanyPage({ company, onRefresh }) {
   const isRegistrar = hasRole(user, ...REGISTRAR_ROLES);
   const isKeeper = isRegistrar || supervises(user, id);
 
+  const isSuspended = company.status === 'suspended';
+
+  const onSite = overview.data && <PeopleOnSite company={company} people={overview.data.onSite} />;
   const header = (
     <>
       <StandingCard company={company}>{isRegistrar && <StandingButtons company={company} />}</StandingCard>
+      {isSuspended && onSite}
       {isKeeper && (
         <RecordCard
           icon="people"
@@ -48,13 +52,9 @@ export default function CompanyPage({ company, onRefresh }) {
         />
       )}
       {user.external && <Submissions companyId={id} />}
+      {!isSuspended && onSite}
       <QueryState query={overview}>
-        {({ onSite, expiring }) => (
-          <>
-            <PeopleOnSite company={company} people={onSite} />
-            <ExpiringDocuments documents={expiring} canRenew={isKeeper} />
-          </>
-        )}
+        {({ expiring }) => <ExpiringDocuments documents={expiring} canRenew={isKeeper} />}
       </QueryState>
       <HeldDocuments register={papers} holderId={id} readOnly={!isKeeper} />
       {overview.data && <WeeksChart weeks={overview.data.weeks} />}

@@ -27,12 +27,9 @@ export default function PeopleOnSite({ company, people }) {
           onPress={() => navigation.navigate('Permit', { id: person.permitId })}
         >
           <AppText variant="small" tone="muted">
-            {joinParts(
-              person.permitNumber,
-              person.companyId !== company.id && person.companyName,
-              person.phone,
-            )}
+            {joinParts(person.permitNumber, person.companyId !== company.id && person.companyName)}
           </AppText>
+          {person.phone ? <AppText variant="small">{person.phone}</AppText> : null}
         </RecordCard>
       )}
     />

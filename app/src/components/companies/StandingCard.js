@@ -1,5 +1,5 @@
 import { inWords } from '@work-permit/rules';
-import { readinessLook } from '../../constants/companies';
+import { obstaclesOf, readinessLook } from '../../constants/companies';
 import registers from '../../constants/registers';
 import { joinParts } from '../../helpers/text';
 import { formatDate } from '../../helpers/time';
@@ -23,7 +23,11 @@ export default function StandingCard({ company, children }) {
   const facts = [
     { icon: 'calendar', label: 'Contract ends', text: contractUntil && formatDate(contractUntil) },
     { icon: 'shield-checkmark', label: 'Cleared for', text: joinParts(types, areas) },
-    { icon: 'call', label: 'Contact', text: joinParts(contactName, contactPhone, contactEmail) },
+    {
+      icon: 'call',
+      label: 'Contact',
+      text: [contactName, contactPhone, contactEmail].filter(Boolean).join('\n'),
+    },
     { icon: 'person', label: 'Sponsor at the plant', text: joinParts(sponsor?.name, sponsor?.phone) },
   ].filter(({ text }) => text);
 
@@ -35,12 +39,7 @@ export default function StandingCard({ company, children }) {
     >
       {!company.ready && (
         <Callout tone={look.tone} title="Cannot work today">
-          {[
-            ...company.shortfalls.map(({ message }) => message),
-            company.statusReason && `Reason: ${company.statusReason}`,
-          ]
-            .filter(Boolean)
-            .join('\n')}
+          {obstaclesOf(company).join('\n')}
         </Callout>
       )}
       {facts.map(({ text, ...row }) => (

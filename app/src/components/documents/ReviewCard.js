@@ -34,7 +34,7 @@ export default function ReviewCard({ register, document }) {
       role="group"
       label={`${capitalised(kind)}, ${holderName}`}
       title={capitalised(kind)}
-      subtitle={`Submitted ${time.moment(document.createdAt)}`}
+      subtitle={time.moment(document.createdAt)}
       right={expiry.tone !== 'success' && <StatusPill {...expiry} />}
     >
       {document.userId ? <IconRow icon="person">{holderName}</IconRow> : null}

@@ -1,4 +1,4 @@
-import { conflictLevel } from '@work-permit/rules';
+import { ruleLevel } from '@work-permit/rules';
 import { useState } from 'react';
 import conflictRules from '../../api/conflictRules';
 import everyPage from '../../api/everyPage';
@@ -27,11 +27,11 @@ async function loadTable() {
 }
 
 function Pairing({ type, other, rules }) {
-  const current = conflictLevel(rules, type.id, other.id) ?? 'allow';
+  const current = ruleLevel(rules, type.id, other.id) ?? 'allow';
   const change = useServerAction(
     (level) =>
       level === 'allow'
-        ? conflictRules.remove(rules.find((rule) => conflictLevel([rule], type.id, other.id)).id)
+        ? conflictRules.remove(rules.find((rule) => ruleLevel([rule], type.id, other.id)).id)
         : conflictRules.set([type.id, other.id], level),
     { success: 'Rule saved' },
   );

@@ -2,7 +2,7 @@ import { hasRole } from '@work-permit/rules';
 import RecordCard from '../../components/admin/RecordCard';
 import RecordList from '../../components/admin/RecordList';
 import AppText from '../../components/AppText';
-import { COMPANY_STATUS_LOOK, readinessLook } from '../../constants/companies';
+import { COMPANY_STATUS_LOOK, obstaclesOf, readinessLook } from '../../constants/companies';
 import registers from '../../constants/registers';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 
@@ -34,7 +34,7 @@ export default function ContractorsScreen({ navigation }) {
           pill={readinessLook(company)}
           onPress={() => navigation.navigate('Company', { id: company.id })}
         >
-          {company.shortfalls.map(({ message }) => (
+          {obstaclesOf(company).map((message) => (
             <AppText key={message} variant="small">
               {message}
             </AppText>
