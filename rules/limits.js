@@ -9,6 +9,7 @@ export const LIMITS = {
   bodyBytes: 1024 * 1024,
   fileBytes: 10 * 1024 * 1024,
   importRows: 20_000,
+  importColumns: 500,
   name: 200,
   note: 2000,
   description: 5000,

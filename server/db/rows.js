@@ -23,6 +23,13 @@ export async function insertRows(db, table, rows) {
   await eachInTurn(chunksOf(rows, ROWS_PER_INSERT), (chunk) => db(table).insert(chunk.map(encodeRow)));
 }
 
+/** Stores whole rows, each in place of the one with its id if there is one. */
+export async function replaceRows(db, table, rows) {
+  await eachInTurn(chunksOf(rows, ROWS_PER_INSERT), (chunk) =>
+    db(table).insert(chunk.map(encodeRow)).onConflict('id').merge(),
+  );
+}
+
 export async function updateRecord(db, table, id, changes) {
   const [row] = await db(table)
     .where({ id })

@@ -5,7 +5,10 @@ import { tidy } from './sheets/cells.js';
 const CASELESS = ['tag', 'area', 'badge', 'hazards'];
 
 function comparable(name, value) {
-  if (Array.isArray(value)) return JSON.stringify(value.map((entry) => comparable(name, entry)).sort());
+  if (Array.isArray(value)) {
+    const entries = value.map((entry) => comparable(name, entry));
+    return entries.sort().join('\n') || null;
+  }
   if (typeof value !== 'string') return value ?? null;
   return CASELESS.includes(name) ? nameKey(tidy(value)) : tidy(value);
 }

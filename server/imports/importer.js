@@ -16,14 +16,12 @@ function reportOf({ rows, ignoredColumns, needs }, { items, totals }) {
     ignoredColumns,
     needs,
     // What overwrites something deserves the closer look, so it comes first.
-    changes: [...updated, ...created]
-      .slice(0, CHANGES_LISTED)
-      .map(({ row, outcome, name, describe }) => ({
-        row,
-        outcome,
-        name,
-        details: describe().filter(Boolean),
-      })),
+    changes: [...updated, ...created].slice(0, CHANGES_LISTED).map(({ row, outcome, name, describe }) => ({
+      row,
+      outcome,
+      name,
+      details: describe().filter(Boolean),
+    })),
   };
 }
 

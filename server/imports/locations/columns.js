@@ -60,6 +60,7 @@ export const LOCATION_COLUMNS = [
     field: 'hazards',
     headings: ['Hazards', 'Hazard'],
     read: list,
+    isList: true,
     isText: true,
     width: 36,
     help: 'Its own hazards, with | between them. Those of its area and its parents are added by themselves.',

@@ -1,62 +1,36 @@
 import { areaNamed } from '../../areas/areas.js';
 import { differences } from '../../core/audit.js';
 import { eachInTurn } from '../../core/turns.js';
-import { columnOf, insertRows, updateRecord } from '../../db/rows.js';
+import { columnOf, indexById, replaceRows } from '../../db/rows.js';
 import { locationRowOf } from '../../locations/locations.js';
 import { reshapeLocations } from '../../locations/reshape.js';
 import { ancestorsIn, areaIn } from './tree.js';
 
 const BLANK_LOCATION = { hazards: [], areaAuthorityIds: [], connectedIds: [], archived: false };
 
-async function areaIdsByName(tx, names) {
-  const ids = new Map();
-  await eachInTurn(new Set(names), async (name) => ids.set(name, (await areaNamed(tx, name)).id));
-  return ids;
-}
-
-async function addLocations(tx, items, tree, areaIds) {
-  const depths = new Map(items.map(({ id }) => [id, ancestorsIn(tree, tree.get(id)).length]));
-  const rows = [];
-  await eachInTurn(
-    items.toSorted((a, b) => depths.get(a.id) - depths.get(b.id)),
-    ({ id, changes }) => {
-      rows.push(locationRowOf({ id, ...BLANK_LOCATION, ...changes }, areaIds.get(changes.area)));
-      tx.audit('location.created', { subjectId: id, ...changes });
-      tx.touch(id);
-    },
-  );
-  await insertRows(tx.db, 'locations', rows);
-}
-
 export async function storeLocations(tx, { items, known, tree }) {
-  const created = items.filter(({ outcome }) => outcome === 'created');
-  const updated = new Map(
-    items.filter(({ outcome }) => outcome === 'updated').map((item) => [item.id, item]),
-  );
-  // What lies below a changed location inherits from it, and moves with it.
-  const affected = [...known.keys()]
-    .map((id) => tree.get(id))
-    .filter((location) => [location, ...ancestorsIn(tree, location)].some(({ id }) => updated.has(id)));
-  const areaIds = await areaIdsByName(
-    tx,
-    [...created.map(({ id }) => tree.get(id)), ...affected].map((location) => areaIn(tree, location)),
-  );
+  const changed = indexById(items.filter(({ outcome }) => outcome !== 'unchanged'));
+  // What lies below a changed location inherits from it and moves with it. Parents must be stored first.
+  const affected = [...tree.values()]
+    .map((location) => ({ location, ancestors: ancestorsIn(tree, location) }))
+    .filter(({ location, ancestors }) => [location, ...ancestors].some(({ id }) => changed.has(id)))
+    .sort((a, b) => a.ancestors.length - b.ancestors.length);
 
-  await addLocations(tx, created, tree, areaIds);
-  await reshapeLocations(tx, columnOf(affected, 'id'), () =>
-    eachInTurn(affected, async (location) => {
-      const { id } = location;
-      const before = known.get(id);
-      const areaId = areaIds.get(areaIn(tree, location));
-      const changes = updated.get(id)?.changes;
-      if (!changes && areaId === before.areaId) return;
+  const areaIds = new Map();
+  const rows = [];
+  await eachInTurn(affected, async ({ location, ancestors }) => {
+    const { id } = location;
+    const area = areaIn(tree, location);
+    if (!areaIds.has(area)) areaIds.set(area, (await areaNamed(tx, area)).id);
+    const { parent, ...before } = known.get(id) ?? BLANK_LOCATION;
+    const changes = changed.get(id)?.changes;
+    rows.push(locationRowOf({ ...before, ...changes, id, revision: tx.revision }, areaIds.get(area)));
+    if (!changes) return;
 
-      const { name, tag } = before;
-      await updateRecord(tx.db, 'locations', id, locationRowOf({ name, tag, ...changes }, areaId));
-      if (changes) tx.audit('location.changed', { subjectId: id, changes: differences(before, changes) });
-      // Its people now count towards the limits of other locations.
-      if (location.parentId !== before.parentId)
-        tx.touch(...columnOf([...ancestorsIn(known, before), ...ancestorsIn(tree, location)], 'id'));
-    }),
-  );
+    if (!known.has(id)) return tx.audit('location.created', { subjectId: id, ...changes });
+    tx.audit('location.changed', { subjectId: id, changes: differences(before, changes) });
+    // Its people now count towards the limits of other locations.
+    if ('parentId' in changes) tx.touch(...columnOf([...ancestorsIn(known, before), ...ancestors], 'id'));
+  });
+  await reshapeLocations(tx, columnOf(rows, 'id'), () => replaceRows(tx.db, 'locations', rows));
 }

@@ -2,7 +2,8 @@ import { field, nameKey, qualificationSchema, userSchema } from '#rules';
 import { code, list, text } from '../sheets/cells.js';
 import { dates } from '../sheets/dates.js';
 
-const roles = (cell, label) => list(cell, label).map((role) => nameKey(role).replace(/[ -]/g, '_'));
+const roles = (cell, label) =>
+  list(cell, label).map((role) => nameKey(role).replace(/\.$/, '').replace(/[ -]/g, '_'));
 
 export const PEOPLE_COLUMNS = [
   {
@@ -61,6 +62,7 @@ export const PEOPLE_COLUMNS = [
     field: 'roles',
     headings: ['Roles', 'Role'],
     read: roles,
+    isList: true,
     width: 32,
     help: 'With | between them. If empty, a new person is a performer.',
     example: 'performer|contractor supervisor',

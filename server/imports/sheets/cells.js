@@ -4,10 +4,11 @@ import { quoted, RowFault } from './faults.js';
 // Each reader takes a cell that isn't blank, and the label of its column. A cell is tidied text or, from a
 // workbook, a number or a Date. What a reader doesn't recognise it passes on, for the field's own rule to refuse.
 
-/** Text without the differences that nobody can see. */
+/** Text without the differences that mean nothing: spacing, unseen characters and full-width forms. */
 export const tidy = (text) =>
   text
     .normalize('NFC')
+    .replace(/[\uff01-\uff5e]/g, (fullWidth) => fullWidth.normalize('NFKC'))
     .replace(/[^\P{Cc}\s]|[\u00ad\u200b\u200e\u200f\u2060\ufeff]/gu, '')
     .replace(/\s+/g, ' ')
     .trim();
@@ -18,6 +19,8 @@ export const isBlank = (cell) =>
 /** A workbook holds moments as fractions of a day, which can fall a hair short of the minute. */
 export const wallClockOf = (date) => new Date(Math.round(date / MINUTE) * MINUTE).toJSON() ?? '';
 
+const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
+
 const FORMAT_AS_TEXT = 'Format the column as text, and type it again.';
 
 export function text(cell, label) {
@@ -26,6 +29,7 @@ export function text(cell, label) {
   if (String(cell).includes('\ufffd')) {
     throw new RowFault(`${label} ${quoted(cell)} lost a letter when the file was saved. Type it again.`);
   }
+  if (SPREADSHEET_ERROR.test(cell)) throw new RowFault(`${label} holds the spreadsheet error ${cell}.`);
   return String(cell);
 }
 
@@ -52,7 +56,8 @@ export function list(cell, label) {
 }
 
 /** The cell that `list` reads back as these entries. */
-export function listCell(entries) {
+export function listCell(untidyEntries) {
+  const entries = untidyEntries.map(tidy);
   if (entries.length === 1 && !/[,;|]/.test(entries[0])) return entries[0];
   const escaped = entries.map((entry) => entry.replace(/[\\|]/g, '\\$&'));
   return escaped.length === 1 ? `${escaped[0]}|` : escaped.join('|');

@@ -4,6 +4,9 @@ import { isBlank } from './cells.js';
 import { tooManyRows, unreadable } from './faults.js';
 import { HEADING_ROWS, likeliestHeadings } from './headings.js';
 
+/** Empty rows don't count towards the limit, and Excel can save a whole sheet of them. */
+const ROWS_IN_A_SPREADSHEET = 2 ** 20 + 1;
+
 const SEPARATORS = [',', ';', '\t', '|'];
 
 /** Excel reads this line and doesn't show it, so it is not counted as a row. */
@@ -32,7 +35,8 @@ function decode(bytes, encoding) {
   } catch {
     throw wrongEncoding;
   }
-  if (text.includes('\0')) throw wrongEncoding;
+  // UTF-16 without its mark is valid UTF-8, with a NUL beside every letter.
+  if (/\0\w\0\w\0/.test(text)) throw wrongEncoding;
   return text;
 }
 
@@ -64,6 +68,7 @@ export function readCsv(bytes, columns, encoding) {
     newline: '\n',
     step({ data: cells, errors }) {
       row += 1;
+      if (row > ROWS_IN_A_SPREADSHEET) throw tooManyRows();
       if (!(row > headings.row) || cells.every(isBlank)) return;
       if (errors.length > 0) {
         throw unreadable(

@@ -10,6 +10,12 @@ export const tooLarge = (cause) => new Refusal('too_large', `${cause} Split it i
 export const tooManyRows = () =>
   tooLarge(`The file has more than ${LIMITS.importRows.toLocaleString('en')} rows.`);
 
+export const tooManyColumns = () =>
+  new Refusal(
+    'too_large',
+    `The file has more than ${LIMITS.importColumns} columns. Remove those that are not needed.`,
+  );
+
 const LONGEST_QUOTE = 60;
 
 export function quoted(value) {

@@ -1,6 +1,6 @@
-import { inWords, searchKey } from '#rules';
+import { inWords, LIMITS, searchKey } from '#rules';
 import { tidy } from './cells.js';
-import { quoted, unreadable } from './faults.js';
+import { quoted, tooManyColumns, unreadable } from './faults.js';
 
 /** How far down a sheet its headings may be, below a title and notes. */
 export const HEADING_ROWS = 50;
@@ -11,7 +11,7 @@ const headingKey = (cell) =>
 
 /** Where each column is among the cells. If it has several of its headings there, the one listed first wins. */
 function placesIn(cells, columns) {
-  const keys = cells.map(headingKey);
+  const keys = cells.slice(0, LIMITS.importColumns).map(headingKey);
   return columns.flatMap((column) => {
     const key = column.headings.map(headingKey).find((heading) => keys.includes(heading));
     return key
@@ -46,6 +46,7 @@ export function checkHeadings(headings, columns) {
       `The headings in row ${headings.row} lack ${named(missing)}. Compare them with the template.`,
     );
   }
+  if (headings.cells.slice(LIMITS.importColumns).some(Boolean)) throw tooManyColumns();
   const repeated = headings.places.find(({ isRepeated }) => isRepeated);
   if (repeated) {
     throw unreadable(
@@ -60,6 +61,7 @@ export const repeatsHeadings = (cells, headings) =>
 
 export const ignoredHeadings = ({ cells, places }) =>
   cells
+    .slice(0, LIMITS.importColumns)
     .filter((_cell, index) => !places.some((place) => place.index === index))
     .map((cell) => tidy(String(cell ?? '').slice(0, 100)))
     .filter(Boolean);

@@ -22,9 +22,10 @@ function readGrid(bytes, columns, encoding) {
   return start.equals(ZIP_START) ? readXlsx(bytes, columns) : readCsv(bytes, columns, encoding);
 }
 
-function tidyCell(cell) {
-  if (typeof cell === 'string') return tidy(cell.slice(0, LONGEST_CELL)) || null;
-  return cell ?? null;
+function tidyCell(cell, { isList }) {
+  if (typeof cell !== 'string') return cell ?? null;
+  const text = cell.slice(0, LONGEST_CELL).trim();
+  return tidy(isList ? text.replaceAll('\n', '|') : text) || null;
 }
 
 function readCell(cell, { headings: [label], required, rule }, read) {
@@ -48,7 +49,7 @@ const SPILLED =
   'The row has more cells than there are headings. Put quotation marks around any value that holds the separator.';
 
 /**
- * Reads a CSV or xlsx file by its `columns`, each { field, headings, required?, rule, read or readerFor }.
+ * Reads a CSV or xlsx file by its `columns`, each { field, headings, required?, isList?, rule, read or readerFor }.
  * Every row that holds anything comes back as { row, values, faults }. In `values`, an empty cell is null, and a
  * column that the file lacks or a cell with a fault is left out.
  */
@@ -62,7 +63,7 @@ export async function readSheet(bytes, columns, { encoding, dateOrder }) {
   let needs;
 
   for (const { column, index } of headings.places) {
-    const cells = body.map((line) => tidyCell(line.cells[index]));
+    const cells = body.map((line) => tidyCell(line.cells[index], column));
     const read = column.read ?? column.readerFor(cells, { dateOrder });
     rows.forEach(({ values, faults }, line) => {
       try {
