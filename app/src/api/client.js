@@ -16,12 +16,12 @@ export function connect({ server, token, plantId, onSilence, onSessionEnd }) {
   link = { server, token, plantId, onSilence, onSessionEnd, hangUp: new AbortController() };
 }
 
-async function request(config) {
+async function request({ headers, ...config }) {
   const { server, token, plantId, onSilence, onSessionEnd, hangUp } = link;
   const response = await http
     .request({
       baseURL: server,
-      headers: token ? { Authorization: `Bearer ${token}` } : {},
+      headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
       signal: hangUp.signal,
       ...config,
     })
@@ -51,3 +51,26 @@ const withoutBlanks = (params) =>
 export const get = (url, params = {}) => request({ method: 'get', url, params: withoutBlanks(params) });
 export const post = (url, data = {}) => request({ method: 'post', url, data });
 export const patch = (url, data) => request({ method: 'patch', url, data });
+
+const TRANSFER_TIMEOUT_MS = 120_000;
+
+export const postBytes = (url, params, { bytes, mediaType }) =>
+  request({
+    method: 'post',
+    url,
+    params,
+    data: bytes,
+    headers: { 'Content-Type': mediaType },
+    timeout: TRANSFER_TIMEOUT_MS,
+  });
+
+export const getBytes = (url) =>
+  request({
+    method: 'get',
+    url,
+    responseType: 'arraybuffer',
+    // A refusal is JSON, whatever was asked for.
+    transformResponse: (bytes, headers, status) =>
+      status >= 400 && headers[PLANT_HEADER] ? JSON.parse(new TextDecoder().decode(bytes)) : bytes,
+    timeout: TRANSFER_TIMEOUT_MS,
+  });

@@ -4,7 +4,7 @@ import useBottomInset from '../hooks/ui/useBottomInset';
 import usePullToRefresh from '../hooks/ui/usePullToRefresh';
 import StickyFooter from './StickyFooter';
 
-export default function Body({ footer, onRefresh, narrow, centred, children, ...props }) {
+export default function Body({ footer, onRefresh, narrow, fluid, centred, children, ...props }) {
   const inset = useBottomInset();
   return (
     <>
@@ -15,6 +15,7 @@ export default function Body({ footer, onRefresh, narrow, centred, children, ...
           layout.column,
           styles.content,
           narrow && layout.narrow,
+          fluid && layout.fluid,
           centred && styles.centred,
           { paddingBottom: space.xl + (footer ? 0 : inset) },
         ]}
@@ -22,7 +23,11 @@ export default function Body({ footer, onRefresh, narrow, centred, children, ...
       >
         {children}
       </ScrollView>
-      {footer ? <StickyFooter narrow={narrow}>{footer}</StickyFooter> : null}
+      {footer ? (
+        <StickyFooter narrow={narrow} fluid={fluid}>
+          {footer}
+        </StickyFooter>
+      ) : null}
     </>
   );
 }

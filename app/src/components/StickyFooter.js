@@ -3,14 +3,16 @@ import { layout, space } from '../assets/theme/metrics';
 import useTheme from '../assets/theme/useTheme';
 import useBottomInset from '../hooks/ui/useBottomInset';
 
-export default function StickyFooter({ narrow, children }) {
+export default function StickyFooter({ narrow, fluid, children }) {
   const { colours } = useTheme();
   const paddingBottom = Math.max(useBottomInset(), space.md);
   return (
     <View
       style={[styles.footer, { paddingBottom, backgroundColor: colours.card, borderColor: colours.border }]}
     >
-      <View style={[layout.column, narrow && layout.narrow, styles.content]}>{children}</View>
+      <View style={[layout.column, narrow && layout.narrow, fluid && layout.fluid, styles.content]}>
+        {children}
+      </View>
     </View>
   );
 }

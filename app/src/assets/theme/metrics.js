@@ -27,4 +27,5 @@ export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   column: { width: '100%', maxWidth: 800, alignSelf: 'center', paddingHorizontal: space.lg },
   narrow: { maxWidth: 460 },
+  fluid: { maxWidth: '100%', paddingHorizontal: space.xl },
 });
