@@ -4,11 +4,11 @@ import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-export default function TextLink({ icon, label, onPress }) {
+export default function TextLink({ icon, label, tone = 'brand', onPress }) {
   return (
     <Touchable onPress={onPress} style={styles.link}>
-      <Icon name={icon} tone="brand" size={16} />
-      <AppText variant="strong" tone="brand" style={styles.label}>
+      <Icon name={icon} tone={tone} size={16} />
+      <AppText variant="strong" tone={tone} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -1,3 +1,4 @@
+import { DRAFTER_ROLES } from '../constants/permitActions';
 import DevicesScreen from '../screens/account/DevicesScreen';
 import PasswordScreen from '../screens/account/PasswordScreen';
 import ProfileScreen from '../screens/account/ProfileScreen';
@@ -8,6 +9,8 @@ import SetPasswordScreen from '../screens/auth/SetPasswordScreen';
 import SetupScreen from '../screens/auth/SetupScreen';
 import SignInScreen from '../screens/auth/SignInScreen';
 import LocationScreen from '../screens/board/LocationScreen';
+import PermitEditorScreen from '../screens/permits/PermitEditorScreen';
+import PermitScreen from '../screens/permits/PermitScreen';
 import MainTabs from './MainTabs';
 import registerRoutes from './registerRoutes';
 
@@ -26,6 +29,14 @@ export default [
   { name: 'FirstRun', path: 'welcome', stage: 'first_run', component: FirstRunScreen },
   { name: 'Tabs', component: MainTabs },
   { name: 'Location', path: 'locations/:id', component: LocationScreen },
+  { name: 'Permit', path: 'permits/:id', tab: 'Permits', component: PermitScreen },
+  {
+    name: 'PermitEditor',
+    path: 'permit-editor/:id?',
+    tab: 'Permits',
+    roles: DRAFTER_ROLES,
+    component: PermitEditorScreen,
+  },
   { name: 'Notices', path: 'notices', component: NoticesScreen },
   { name: 'Profile', path: 'profile', tab: 'More', component: ProfileScreen },
   { name: 'Password', path: 'password', tab: 'More', component: PasswordScreen },

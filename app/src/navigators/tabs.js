@@ -1,6 +1,7 @@
 import AlertsScreen from '../screens/alerts/AlertsScreen';
 import BoardScreen from '../screens/board/BoardScreen';
 import MoreScreen from '../screens/more/MoreScreen';
+import PermitsScreen from '../screens/permits/PermitsScreen';
 import MyWorkScreen from '../screens/work/MyWorkScreen';
 
 /** The tabs, in order. `roles` limits who sees one, and `count` reads its badge from the inbox. */
@@ -13,6 +14,14 @@ export default [
     icon: 'hammer',
     roles: ['performer'],
     component: MyWorkScreen,
+  },
+  {
+    name: 'Permits',
+    path: 'permits',
+    label: 'Permits',
+    icon: 'document-text',
+    component: PermitsScreen,
+    count: (inbox) => inbox.waiting,
   },
   {
     name: 'Alerts',

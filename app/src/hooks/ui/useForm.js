@@ -6,9 +6,9 @@ import useServerAction from '../server/useServerAction';
 const unchanged = (values) => values;
 
 /** A form's values and errors. `toInput` turns what was typed into the request that `schema` describes. */
-export default function useForm(schema, initialValues, { toInput = unchanged } = {}) {
+export default function useForm(schema, initialValues, { toInput = unchanged, restored } = {}) {
   const [saved, setSaved] = useState(initialValues);
-  const [values, setValues] = useState(initialValues);
+  const [values, setValues] = useState(restored ?? initialValues);
   const [errors, setErrors] = useState({});
   const action = useServerAction((task) => task(), { quiet: true });
 

@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { hasRole } from '@work-permit/rules';
+import { StyleSheet, View } from 'react-native';
+import permits from '../../api/permits';
+import { space } from '../../assets/theme/metrics';
+import { PERMIT_STATE_LOOK } from '../../constants/permits';
+import { joinParts } from '../../helpers/text';
+import { toastSuccess } from '../../helpers/toast';
+import useCurrentUser from '../../hooks/session/useCurrentUser';
+import useDialogs from '../../hooks/ui/useDialogs';
+import usePlantTime from '../../hooks/ui/usePlantTime';
+import AppText from '../AppText';
+import Callout from '../Callout';
+import TextLink from '../TextLink';
+
+function consequenceOf({ level, override }, time) {
+  if (level === 'warn') return 'The area authority must consider both before signing.';
+  if (!override) return 'The two cannot be active together, unless a safety officer overrides this.';
+  const allowed = `Allowed together by ${override.byName ?? 'a safety officer'}`;
+  return joinParts(allowed, time.recent(override.at), override.reason);
+}
+
+function Conflict({ conflict, permitId }) {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const time = usePlantTime();
+  const { askReason } = useDialogs();
+  const { number, level, override } = conflict;
+  const blocks = level === 'block' && !override;
+  const tone = blocks ? 'danger' : 'warning';
+
+  async function askToOverride() {
+    const allowed = await askReason({
+      title: `Allow this work alongside ${number}?`,
+      message: 'The override is recorded in your name, and covers these versions of the two permits.',
+      label: 'Why it is safe',
+      confirmLabel: 'Record override',
+      danger: true,
+      onSubmit: (reason) => permits.overrideConflict(permitId, conflict.permitId, reason),
+    });
+    if (allowed) toastSuccess('Override recorded');
+  }
+
+  return (
+    <Callout tone={tone} icon="git-compare" title={`${conflict.typeName} ${conflict.nearness}`}>
+      <AppText variant="small" tone={tone}>
+        {joinParts(
+          number,
+          conflict.locationName,
+          PERMIT_STATE_LOOK[conflict.state].label,
+          time.span(conflict.plannedStart, conflict.plannedEnd),
+        )}
+      </AppText>
+      <AppText variant="small" tone={tone}>
+        {consequenceOf(conflict, time)}
+      </AppText>
+      {permitId && conflict.own && (
+        <View style={styles.links}>
+          <TextLink
+            tone={tone}
+            icon="document-text"
+            label={`Open ${number}`}
+            onPress={() => navigation.push('Permit', { id: conflict.permitId })}
+          />
+          {blocks && hasRole(user, 'safety_officer') && (
+            <TextLink tone={tone} icon="shield-checkmark" label="Override" onPress={askToOverride} />
+          )}
+        </View>
+      )}
+    </Callout>
+  );
+}
+
+/** Other work that is too close. With `permitId`, each can be opened, and overridden by a safety officer. */
+export default function Conflicts({ conflicts, permitId }) {
+  return conflicts.map((conflict) => (
+    <Conflict key={conflict.permitId} conflict={conflict} permitId={permitId} />
+  ));
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, marginBottom: -space.md },
+});

@@ -1,0 +1,104 @@
+import { gasFaults, gasTestSchema, inWords, LIMITS } from '@work-permit/rules';
+import { StyleSheet, View } from 'react-native';
+import permits from '../../api/permits';
+import { space } from '../../assets/theme/metrics';
+import { GAS_READINGS } from '../../constants/gas';
+import { toastError, toastSuccess } from '../../helpers/toast';
+import usePlant from '../../hooks/session/usePlant';
+import useDialogs from '../../hooks/ui/useDialogs';
+import useForm from '../../hooks/ui/useForm';
+import Button from '../Button';
+import Callout from '../Callout';
+import Sheet from '../Sheet';
+import TextField from '../TextField';
+
+const DISCARD = {
+  title: 'Discard these readings?',
+  message: 'They have not been recorded.',
+  confirmLabel: 'Discard',
+  cancelLabel: 'Keep editing',
+  danger: true,
+};
+
+const byReading = (valueOf) => Object.fromEntries(GAS_READINGS.map(({ name }) => [name, valueOf(name)]));
+
+// Many keypads offer only a comma. An empty box must not pass for a reading of zero.
+const asNumber = (text) => (text.trim() === '' ? undefined : Number(text.replace(',', '.')));
+
+const toInput = (values) => ({ ...values, ...byReading((name) => asNumber(values[name])) });
+
+const limitsOf = (settings, { maxLel }) => ({
+  oxygen: `${settings.minOxygen} to ${settings.maxOxygen}`,
+  lel: maxLel != null && maxLel < settings.lelBelow ? `At most ${maxLel}` : `Below ${settings.lelBelow}`,
+  h2s: `At most ${settings.maxH2s}`,
+  co: `At most ${settings.maxCo}`,
+});
+
+export default function GasTestSheet({ permit, onClose }) {
+  const { settings } = usePlant();
+  const { confirm } = useDialogs();
+  const { type } = permit.content;
+  const blank = { ...byReading(() => ''), instrument: permit.gasTests[0]?.instrument ?? '' };
+  const form = useForm(gasTestSchema, blank, { toInput });
+  const input = toInput(form.values);
+  const limits = limitsOf(settings, type);
+  // Half-typed oxygen would read as a failure, so nothing is judged until all four are in.
+  const isComplete = GAS_READINGS.every(({ name }) => Number.isFinite(input[name]));
+  const faults = isComplete ? gasFaults(input, settings, type) : [];
+  const fails = faults.length > 0;
+
+  const record = form.submit(async (readings) => {
+    const test = await permits.recordGasTest(permit.id, readings);
+    if (test.passed) toastSuccess('Gas test passed');
+    else toastError(`The gas test failed. All work at ${permit.place.name} is stopped.`);
+    onClose();
+  });
+  const askToClose = async () => (!form.dirty || (await confirm(DISCARD))) && onClose();
+
+  return (
+    <Sheet
+      visible
+      title="Record a gas test"
+      locked={form.dirty}
+      onClose={askToClose}
+      footer={
+        <Button
+          kind={fails ? 'danger' : 'filled'}
+          label={fails ? 'Record and stop work' : 'Record test'}
+          busy={form.busy}
+          onPress={record}
+        />
+      }
+    >
+      <View style={styles.grid}>
+        {GAS_READINGS.map(({ name, label, unit }) => (
+          <TextField
+            key={name}
+            label={`${label} (${unit})`}
+            hint={limits[name]}
+            inputMode="decimal"
+            maxLength={8}
+            style={styles.reading}
+            {...form.field(name)}
+          />
+        ))}
+      </View>
+      <TextField
+        label="Instrument"
+        placeholder="Model and serial number"
+        maxLength={LIMITS.name}
+        {...form.field('instrument')}
+      />
+      {fails && (
+        <Callout tone="danger" title="This test fails">
+          {`Out of bounds: ${inWords(faults)}. Recording it suspends every active permit at ${permit.place.name}.`}
+        </Callout>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  reading: { flexGrow: 1, flexBasis: '40%' },
+});

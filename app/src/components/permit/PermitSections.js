@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { isLapsed } from '@work-permit/rules';
+import { permitLook } from '../../constants/permits';
+import useAwaitedSteps from '../../hooks/permits/useAwaitedSteps';
+import Callout from '../Callout';
+import Columns from '../Columns';
+import PresenceFlow from '../presence/PresenceFlow';
+import RefusedItems from '../queue/RefusedItems';
+import StopNotice from '../work/StopNotice';
+import WorkProgress from '../WorkProgress';
+import Changes from './Changes';
+import CheckIns from './CheckIns';
+import Conflicts from './Conflicts';
+import Crew from './Crew';
+import EarlierVersions from './EarlierVersions';
+import GasTests from './GasTests';
+import History from './History';
+import PermitAlerts from './PermitAlerts';
+import Safeguards from './Safeguards';
+import Shortfalls from './Shortfalls';
+import Signatures from './Signatures';
+import StateNotice from './StateNotice';
+import Summary from './Summary';
+import UnsavedNotice from './UnsavedNotice';
+
+const isResolved = ({ state }) => state === 'resolved';
+
+/** Everything about a permit: what needs attention and what was agreed, then what has happened under it. */
+export default function PermitSections({ permit, presence, now, onRecordGasTest }) {
+  const navigation = useNavigation();
+  const awaited = useAwaitedSteps(permit);
+  const { content, state, alerts, placeChanges } = permit;
+  const lapsed = isLapsed(permit, now);
+
+  const agreed = (
+    <>
+      <RefusedItems permitId={permit.id} />
+      {permit.actions.includes('edit') && <UnsavedNotice permit={permit} />}
+      {presence.myCheckIn && <StopNotice presence={presence} />}
+      <PresenceFlow presence={presence} />
+      <Summary
+        content={content}
+        look={permitLook({ state, lapsed })}
+        onOpenLocation={() => navigation.navigate('Location', { id: permit.locationId })}
+      >
+        {state === 'active' && <WorkProgress startedAt={permit.startedAt} plannedEnd={permit.plannedEnd} />}
+      </Summary>
+      <StateNotice permit={permit} lapsed={lapsed} />
+      <Shortfalls shortfalls={permit.shortfalls} />
+      {placeChanges.length > 0 && (
+        <Callout tone="warning" icon="location" title="The location has changed since this was submitted">
+          {placeChanges.join('\n')}
+        </Callout>
+      )}
+      <Conflicts conflicts={permit.conflicts} permitId={permit.id} />
+      <PermitAlerts title="Alerts" alerts={alerts.filter((alert) => !isResolved(alert))} />
+      <Changes permit={permit} />
+      <Safeguards content={content} />
+    </>
+  );
+  const happened = (
+    <>
+      <Signatures signatures={permit.signatures} awaited={awaited} />
+      <Crew permit={permit} presence={presence} />
+      <GasTests permit={permit} now={now} onRecord={onRecordGasTest} />
+      <CheckIns permit={permit} />
+      <PermitAlerts title="Resolved alerts" alerts={alerts.filter(isResolved)} first={1} />
+      <EarlierVersions versions={permit.versions} />
+      <History permit={permit} />
+    </>
+  );
+  return <Columns left={agreed} right={happened} />;
+}

@@ -1,0 +1,38 @@
+import SwitchRow from '../SwitchRow';
+import FormSection from './FormSection';
+import TickList from './TickList';
+
+export default function SafetyFields({ form, facts: { type, place } }) {
+  const localHazards = place?.hazards ?? [];
+  const gasTest = form.field('gasTestRequired');
+  return (
+    <FormSection title="Hazards and precautions">
+      <TickList
+        label="Hazards"
+        noun="hazard"
+        suggestions={[...localHazards, ...(type?.usualHazards ?? [])]}
+        describe={(hazard) => localHazards.includes(hazard) && 'Known at this location'}
+        field={form.field('hazards')}
+        other={form.field('otherHazard')}
+      />
+      <TickList
+        label="Precautions"
+        noun="precaution"
+        suggestions={type?.usualPrecautions ?? []}
+        field={form.field('precautions')}
+        other={form.field('otherPrecaution')}
+      />
+      <SwitchRow
+        label="Gas test required"
+        description={
+          type?.gasTestRequired
+            ? `${type.name} always needs one`
+            : 'Nobody can check in until a test has passed'
+        }
+        value={gasTest.value || type?.gasTestRequired}
+        disabled={type?.gasTestRequired}
+        onChange={gasTest.onChange}
+      />
+    </FormSection>
+  );
+}

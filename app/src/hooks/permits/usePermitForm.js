@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { permitSchema } from '@work-permit/rules';
+import { useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import permits from '../../api/permits';
+import { toInput, valuesOf } from '../../helpers/permitDraft';
+import { toastError, toastSuccess } from '../../helpers/toast';
+import { storePermit } from '../../redux/permitCache';
+import useForm from '../ui/useForm';
+
+const NOT_KEPT = 'This device has no room to keep what you type. Save the draft soon.';
+
+/** The editor's form, which is written to the device at every change until the server has it. */
+export default function usePermitForm({ permit, saved, keptDraft: { kept, keep, forget } }) {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const form = useForm(permitSchema, saved, { toInput, restored: kept });
+  const [restored, setRestored] = useState(Boolean(kept));
+  const [sending, setSending] = useState(null);
+  const [openedOnPermit] = useState(Boolean(permit));
+  const { dirty, values } = form;
+
+  useEffect(() => {
+    (dirty ? keep(values) : forget()).catch(() => toastError(NOT_KEPT));
+  }, [dirty, forget, keep, values]);
+
+  async function store(input) {
+    const stored = await (permit ? permits.update(permit.id, input) : permits.create(input));
+    await forget();
+    dispatch(storePermit(stored));
+    form.reset(valuesOf(stored));
+    setRestored(false);
+    return stored;
+  }
+
+  const leaveFor = (params) =>
+    openedOnPermit ? navigation.popTo('Permit', params) : navigation.replace('Permit', params);
+
+  async function storeAndSubmit(input) {
+    const { id } = await store(input);
+    // Should the submit be refused, the next try must change this draft rather than make another.
+    navigation.setParams({ id });
+    return permits.submit(id);
+  }
+
+  async function save(announcement) {
+    setSending('save');
+    const stored = await form.submit(store)();
+    if (!stored) return;
+    toastSuccess(announcement);
+    leaveFor({ id: stored.id });
+  }
+
+  async function submit() {
+    setSending('submit');
+    const submitted = await form.submit(storeAndSubmit)();
+    if (submitted) leaveFor({ id: submitted.id, sign: 'issue' });
+  }
+
+  return {
+    ...form,
+    /** Sets fields to a chosen record, and remembers its name. */
+    pick: (changes, { value, label }) =>
+      form.patch({ ...changes, names: { ...values.names, [value]: label } }),
+    known: Object.entries(values.names).map(([value, label]) => ({ value, label })),
+    restored,
+    discard() {
+      form.reset();
+      setRestored(false);
+    },
+    sending: form.busy ? sending : null,
+    save,
+    submit,
+  };
+}
