@@ -10,6 +10,8 @@ import IconButton from '../../components/IconButton';
 import LoadingState from '../../components/LoadingState';
 import HistoryCard from '../../components/location/HistoryCard';
 import LocationSummary from '../../components/location/LocationSummary';
+import MyWorkHere from '../../components/location/MyWorkHere';
+import OpenInApp from '../../components/location/OpenInApp';
 import PlaceRules from '../../components/location/PlaceRules';
 import WorkNow from '../../components/location/WorkNow';
 import PagedList from '../../components/PagedList';
@@ -53,10 +55,12 @@ export default function LocationScreen({ navigation, route }) {
   const refresh = () => Promise.all([location.refetch(), unresolved.refresh(), history.refresh()]);
   const header = (
     <>
+      <OpenInApp />
       <LocationSummary place={place} status={row?.status} />
       {unresolved.items.map((alert) => (
         <AlertCard key={alert.id} alert={alert} />
       ))}
+      <MyWorkHere locationId={id} />
       {row && <WorkNow row={row} maxPersons={place.maxPersons} />}
       {location.data && <PlaceRules place={place} authorities={location.data.authorities} />}
       {!location.data && location.error && (

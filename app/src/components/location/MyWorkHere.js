@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import useMyWork from '../../hooks/work/useMyWork';
+import RefusedItems from '../queue/RefusedItems';
+import SectionHeading from '../SectionHeading';
+import CurrentWork from '../work/CurrentWork';
+import WorkCard from '../work/WorkCard';
+
+/** What someone who scans a location's label came for: their own permit there, ready for check-in. */
+export default function MyWorkHere({ locationId }) {
+  const navigation = useNavigation();
+  const { current, today, upcoming } = useMyWork();
+  const isHere = (permit) => permit?.locationId === locationId;
+  const [atHand, ...laterToday] = [current, ...today].filter(isHere);
+  const later = [...laterToday, ...upcoming.filter(isHere)];
+  if (!atHand && later.length === 0) return null;
+
+  const open = ({ id }) => navigation.navigate('Permit', { id });
+  return (
+    <>
+      <SectionHeading>Your work here</SectionHeading>
+      {atHand && (
+        <>
+          <RefusedItems permitId={atHand.id} />
+          <CurrentWork key={atHand.id} permitId={atHand.id} onOpen={() => open(atHand)} />
+        </>
+      )}
+      {later.map((permit) => (
+        <WorkCard key={permit.id} permit={permit} onPress={() => open(permit)} />
+      ))}
+    </>
+  );
+}
