@@ -58,9 +58,11 @@ export const presentPage = async (page, present) => ({ ...page, items: await pre
 
 export const searchTextOf = (...parts) => searchKey(parts.filter(Boolean).join(' '));
 
+export const searchWords = (text) => searchKey(text ?? '').match(/\S+/g) ?? [];
+
 /** Keeps the rows whose search text holds every word of `words`. */
 export function matching(query, column, words) {
-  for (const word of searchKey(words ?? '').match(/\S+/g) ?? []) {
+  for (const word of searchWords(words)) {
     query.whereRaw("?? like ? escape '!'", [column, `%${word.replace(/[!%_]/g, '!$&')}%`]);
   }
 }

@@ -65,7 +65,7 @@ export function draftRefusals(draft, { type, location, company, performers }, be
   ].filter(Boolean);
 }
 
-const searchTextFor = (permit, { type, location, company, performers }) =>
+export const searchTextFor = (permit, { type, location, company, performers }) =>
   searchTextOf(
     permit.number,
     type.name,
@@ -117,6 +117,7 @@ export async function createPermit(tx, draft) {
   const permit = await insertRecord(tx.db, 'permits', {
     ...draft,
     number: await nextNumber(tx),
+    serial: tx.revision,
     state: 'draft',
     version: 1,
     epoch: 1,

@@ -1,6 +1,7 @@
 import { isLapsed, UNFINISHED_STATES } from '#rules';
 import { visibleRows } from '../access/visibility.js';
-import { matching, pageOf, whereGiven } from '../db/paging.js';
+import { pageOf, whereGiven } from '../db/paging.js';
+import { narrowBySearch } from './search.js';
 
 const summariesQuery = (db) =>
   db('permits')
@@ -20,6 +21,7 @@ const summariesQuery = (db) =>
 
 const summaryOf = ({
   searchText,
+  serial,
   typeName,
   typeIcon,
   locationName,
@@ -36,14 +38,12 @@ const summaryOf = ({
 
 /** `awaited` maps the id of each permit that waits for this user to the action that it waits for. */
 export async function listPermits({ db, user, now }, filters, awaited) {
-  const query = summariesQuery(db)
-    .modify(visibleRows, user, 'permits.companyId')
-    .modify(matching, 'permits.searchText', filters.q)
-    .modify(whereGiven, {
-      'permits.locationId': filters.locationId,
-      'permits.companyId': filters.companyId,
-      'permits.typeId': filters.typeId,
-    });
+  const query = summariesQuery(db).modify(visibleRows, user, 'permits.companyId').modify(whereGiven, {
+    'permits.locationId': filters.locationId,
+    'permits.companyId': filters.companyId,
+    'permits.typeId': filters.typeId,
+  });
+  await narrowBySearch(db, query, filters.q);
   if (filters.state) query.whereIn('permits.state', filters.state);
   if (filters.view === 'waiting') query.whereIn('permits.id', [...awaited.keys()]);
   if (filters.view === 'mine') {

@@ -52,7 +52,7 @@ export async function completePermits(scope, rows, knownPlaces) {
   const gasTestsOf = await ofPermits(db('gasTests').orderBy('revision', 'desc'));
   const failuresAt = await failedGasTestsAt(db, columnOf(rows, 'locationId'));
 
-  return rows.map(({ searchText, ...row }) => {
+  return rows.map(({ searchText, serial, ...row }) => {
     const place = places.get(row.locationId);
     const crew = {
       ...standings.get(row.companyId),

@@ -171,6 +171,7 @@ const TABLES = {
     link(table, 'companyId', 'companies');
     for (const person of ['issuerId', 'requestedById', 'crewLeadId']) optionalLink(table, person, 'users');
     table.integer('version').notNullable();
+    table.integer('serial').notNullable().unique();
     table.integer('approvedVersion');
     table.integer('endWarnedVersion');
     table.integer('epoch').notNullable();
@@ -305,6 +306,24 @@ async function makeEventsAppendOnly(db) {
   }
 }
 
+/** Lets a search for any part of a word skip the permits that lack it. */
+async function indexPermitsForSearch(db) {
+  if (db.client.dialect === 'postgresql') {
+    await db.raw('create extension if not exists pg_trgm');
+    await db.raw('create index permits_search on permits using gin ("searchText" gin_trgm_ops)');
+    return;
+  }
+  await db.raw(
+    `create virtual table permitSearch using fts5(searchText, content='', contentless_delete=1, tokenize='trigram')`,
+  );
+  for (const change of ['insert', 'update of searchText']) {
+    await db.raw(
+      `create trigger permits_search_${change.split(' ')[0]} after ${change} on permits
+       begin insert or replace into permitSearch (rowid, searchText) values (new.serial, new.searchText); end`,
+    );
+  }
+}
+
 export async function up(db) {
   for (const [name, define] of Object.entries(TABLES)) await db.schema.createTable(name, define);
   await db.raw('create unique index one_open_check_in on ?? (??) where ?? is null', [
@@ -313,6 +332,7 @@ export async function up(db) {
     'outAt',
   ]);
   await makeEventsAppendOnly(db);
+  await indexPermitsForSearch(db);
 }
 
 export function down() {
