@@ -1,2 +1,2 @@
-/** This is the installed app, so there is no other to hand over to. */
-export default { isOffered: false };
+/** This is the installed app, so there is no other to hand a scanned label over to. */
+export default { scannedId: null };

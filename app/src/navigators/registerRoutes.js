@@ -19,6 +19,8 @@ import ContractorsScreen from '../screens/companies/ContractorsScreen';
 import PaperFormScreen from '../screens/companies/PaperFormScreen';
 import ReviewScreen from '../screens/companies/ReviewScreen';
 import RosterScreen from '../screens/companies/RosterScreen';
+import ImportLocationsScreen from '../screens/imports/ImportLocationsScreen';
+import ImportPeopleScreen from '../screens/imports/ImportPeopleScreen';
 
 const onlyFor = (roles, routes) => routes.map((route) => ({ ...route, roles, tab: 'More' }));
 
@@ -29,6 +31,7 @@ export default [
     [
       { name: 'AdminLocations', path: 'admin/locations', component: LocationsScreen },
       { name: 'AdminLocation', path: 'admin/location/:id?', component: LocationFormScreen },
+      { name: 'ImportLocations', path: 'import/locations', component: ImportLocationsScreen },
       { name: 'AdminAreas', path: 'admin/areas', component: AreasScreen },
       { name: 'AdminArea', path: 'admin/area/:id', component: AreaFormScreen },
       { name: 'AdminCompanies', path: 'admin/companies', component: CompaniesScreen },
@@ -55,7 +58,10 @@ export default [
   ),
   ...onlyFor(
     ['administrator', 'contractor_supervisor'],
-    [{ name: 'AdminUser', path: 'admin/person/:id?', component: PersonFormScreen }],
+    [
+      { name: 'AdminUser', path: 'admin/person/:id?', component: PersonFormScreen },
+      { name: 'ImportPeople', path: 'import/people/:id?', component: ImportPeopleScreen },
+    ],
   ),
   ...onlyFor(
     [...OVERSEER_ROLES, 'administrator'],

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Body from '../Body';
+import Button from '../Button';
 import EmptyState from '../EmptyState';
 import NextSteps from './NextSteps';
 
@@ -23,6 +24,15 @@ export default function NoLocations({ canAdd, onRefresh }) {
           }
         }
       />
+      {canAdd && (
+        <Button
+          small
+          kind="plain"
+          icon="cloud-upload-outline"
+          label="Import from a spreadsheet"
+          onPress={() => navigation.navigate('ImportLocations')}
+        />
+      )}
       {canAdd && <NextSteps />}
     </Body>
   );

@@ -2,13 +2,14 @@ import { areaSchema } from '@work-permit/rules';
 import FormSection from '../../components/admin/FormSection';
 import HandedDownFields, { NOTHING_HANDED_DOWN } from '../../components/admin/HandedDownFields';
 import RecordForm from '../../components/admin/RecordForm';
+import AreaDownloads from '../../components/imports/AreaDownloads';
 import TextField from '../../components/TextField';
 import registers from '../../constants/registers';
 
 export default function AreaFormScreen() {
   return (
     <RecordForm register={registers.areas} schema={areaSchema} blank={{ name: '', ...NOTHING_HANDED_DOWN }}>
-      {(form) => (
+      {(form, area) => (
         <>
           <FormSection>
             <TextField label="Name" {...form.field('name')} />
@@ -19,6 +20,7 @@ export default function AreaFormScreen() {
           >
             <HandedDownFields form={form} />
           </FormSection>
+          <AreaDownloads area={area} />
         </>
       )}
     </RecordForm>

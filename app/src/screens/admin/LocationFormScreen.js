@@ -8,6 +8,7 @@ import NumberField from '../../components/admin/NumberField';
 import RecordChoice from '../../components/admin/RecordChoice';
 import RecordForm from '../../components/admin/RecordForm';
 import SuggestingField from '../../components/admin/SuggestingField';
+import LocationLabel from '../../components/imports/LocationLabel';
 import TextField from '../../components/TextField';
 import registers from '../../constants/registers';
 import { withNumbers } from '../../helpers/records';
@@ -110,6 +111,7 @@ function LocationFields({ form, location }) {
           {...form.field('connectedIds')}
         />
       </FormSection>
+      {location && !location.archived && <LocationLabel location={location} />}
     </>
   );
 }

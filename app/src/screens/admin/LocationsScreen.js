@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import RecordCard from '../../components/admin/RecordCard';
 import RecordList from '../../components/admin/RecordList';
+import ImportButton from '../../components/imports/ImportButton';
 import registers from '../../constants/registers';
 import useBoardRow from '../../hooks/sync/useBoardRow';
 
@@ -29,6 +30,7 @@ export default function LocationsScreen() {
       title="Locations"
       searchLabel="Search by name or tag"
       emptyMessage="Add the places where work is done."
+      actions={<ImportButton label="Import or export" screen="ImportLocations" />}
       renderItem={(location) => <LocationRow location={location} />}
     />
   );

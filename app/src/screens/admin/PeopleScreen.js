@@ -1,5 +1,6 @@
 import { hasRole } from '@work-permit/rules';
 import RecordList from '../../components/admin/RecordList';
+import ImportButton from '../../components/imports/ImportButton';
 import PersonRow from '../../components/people/PersonRow';
 import registers from '../../constants/registers';
 import { ROLE_LOOK } from '../../constants/roles';
@@ -21,6 +22,7 @@ export default function PeopleScreen() {
       searchLabel="Search by name, e-mail or badge"
       tabs={ROLE_TABS}
       newRecord={hasRole(user, 'administrator') && {}}
+      actions={hasRole(user, 'administrator') && <ImportButton label="Import people" screen="ImportPeople" />}
       renderItem={(person) => <PersonRow showCompany person={person} />}
     />
   );

@@ -8,6 +8,7 @@ import DemoPeople from '../../components/demo/DemoPeople';
 import EmptyState from '../../components/EmptyState';
 import ErrorState from '../../components/ErrorState';
 import LoadingState from '../../components/LoadingState';
+import OpenInApp from '../../components/location/OpenInApp';
 import SectionHeading from '../../components/SectionHeading';
 import usePlantLookup from '../../hooks/session/usePlantLookup';
 import serverAddress from '../../libs/serverAddress';
@@ -37,6 +38,7 @@ function SignIn({ linkedServer }) {
   const hasDemoPeople = plant.demoPeople?.length > 0;
   return (
     <WelcomeFrame title="Sign in" subtitle={plant.setUp ? plant.name : undefined}>
+      <OpenInApp />
       {ended && <SessionEndedNotice ended={ended} plant={plant} />}
       {hasDemoPeople && <DemoPeople people={plant.demoPeople} />}
       {hasDemoPeople && <SectionHeading>Or with an e-mail address</SectionHeading>}

@@ -55,7 +55,7 @@ export default function LocationScreen({ navigation, route }) {
   const refresh = () => Promise.all([location.refetch(), unresolved.refresh(), history.refresh()]);
   const header = (
     <>
-      <OpenInApp />
+      <OpenInApp locationId={id} />
       <LocationSummary place={place} status={row?.status} />
       {unresolved.items.map((alert) => (
         <AlertCard key={alert.id} alert={alert} />

@@ -1,5 +1,6 @@
 import { hasRole, supervises } from '@work-permit/rules';
 import RecordList from '../../components/admin/RecordList';
+import ImportButton from '../../components/imports/ImportButton';
 import PersonRow from '../../components/people/PersonRow';
 import registers from '../../constants/registers';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
@@ -16,6 +17,9 @@ export default function RosterScreen({ route }) {
       params={{ companyId }}
       emptyMessage="The company’s supervisor and its workers go here."
       newRecord={keepsRoster && { companyId, role: 'performer' }}
+      actions={
+        keepsRoster && <ImportButton label="Import people" screen="ImportPeople" params={{ id: companyId }} />
+      }
       renderItem={(person) => <PersonRow person={person} />}
     />
   );

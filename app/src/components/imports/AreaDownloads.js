@@ -1,0 +1,25 @@
+import sheets from '../../api/sheets';
+import MenuGroup from '../MenuGroup';
+import DownloadRow from './DownloadRow';
+
+export default function AreaDownloads({ area }) {
+  return (
+    <MenuGroup>
+      <DownloadRow
+        icon="qr-code"
+        label="QR labels"
+        description="One for each location, ten to an A4 page. Scanning one opens its check-in."
+        fileName={`${area.name} labels`}
+        formats={['pdf']}
+        fetchBytes={() => sheets.areaLabels(area.id)}
+      />
+      <DownloadRow
+        icon="grid"
+        label="Locations"
+        description="Edit them in a spreadsheet, and import the file again."
+        fileName={`${area.name} locations`}
+        fetchBytes={(format) => sheets.locations(format, area.id)}
+      />
+    </MenuGroup>
+  );
+}

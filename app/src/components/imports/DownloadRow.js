@@ -1,0 +1,65 @@
+import { useMutation } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
+import { layout, space } from '../../assets/theme/metrics';
+import { MEDIA_TYPES } from '../../constants/imports';
+import { toastError } from '../../helpers/toast';
+import { openFile } from '../../libs/deviceFiles';
+import Button from '../Button';
+import IconBadge from '../IconBadge';
+import RowText from '../RowText';
+
+const FORMAT_NAMES = { xlsx: 'Excel', csv: 'CSV', pdf: 'PDF' };
+
+/** A row of a `MenuGroup`, with a button for each format in which `fetchBytes(format)` gives a file. */
+export default function DownloadRow({
+  icon,
+  label,
+  description,
+  fileName,
+  formats = ['xlsx', 'csv'],
+  fetchBytes,
+}) {
+  const download = useMutation({
+    mutationFn: async (format) =>
+      openFile({
+        name: `${fileName}.${format}`,
+        mediaType: MEDIA_TYPES[format],
+        bytes: await fetchBytes(format),
+      }),
+    onError: (error) => toastError(error),
+  });
+  return (
+    <View style={styles.row}>
+      <View style={[layout.row, styles.text]}>
+        <IconBadge name={icon} size={36} />
+        <RowText variant="strong" label={label} description={description} />
+      </View>
+      <View style={layout.row}>
+        {formats.map((format) => (
+          <Button
+            key={format}
+            small
+            kind="outlined"
+            icon="download-outline"
+            label={FORMAT_NAMES[format]}
+            accessibilityLabel={`${label} as ${FORMAT_NAMES[format]}`}
+            busy={download.isPending && download.variables === format}
+            onPress={() => download.mutate(format)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.md,
+    padding: space.lg - 2,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 240, gap: space.md },
+});
