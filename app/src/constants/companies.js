@@ -4,7 +4,7 @@ export const COMPANY_STATUS_LOOK = {
   suspended: { label: 'Suspended', icon: 'pause-circle', tone: 'danger' },
 };
 
-const READY = { label: 'Ready to work', icon: 'checkmark-circle', tone: 'success' };
+const READY = { label: 'Ready', icon: 'checkmark-circle', tone: 'success' };
 const NOT_READY = { label: 'Not ready', icon: 'alert-circle', tone: 'warning' };
 
 export function readinessLook({ ready, status }) {

@@ -17,3 +17,9 @@ export function documentLook({ archived, status, validUntil }, today) {
   if (status === 'returned') return { label: 'Sent back', icon: 'arrow-undo', tone: 'danger' };
   return expiryLook(validUntil, today);
 }
+
+export const scanOf = ({ fileId, fileName, fileType }) => ({
+  id: fileId,
+  name: fileName,
+  mediaType: fileType,
+});

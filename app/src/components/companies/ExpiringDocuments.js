@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { EXPIRY_NOTICE_DAYS } from '@work-permit/rules';
 import registers from '../../constants/registers';
 import DocumentCard from '../documents/DocumentCard';
-import ShortList from './ShortList';
+import CountedSection from './CountedSection';
 
 /** What runs out soon. For those who `canRenew`, a row opens the form of its renewal. */
 export default function ExpiringDocuments({ documents, canRenew }) {
@@ -10,7 +10,7 @@ export default function ExpiringDocuments({ documents, canRenew }) {
   const renew = ({ table, holderId, kind }) =>
     navigation.navigate(registers[table].form, { [registers[table].holder]: holderId, kind });
   return (
-    <ShortList
+    <CountedSection
       title="To renew"
       items={documents}
       empty={`Nothing runs out in the next ${EXPIRY_NOTICE_DAYS} days.`}

@@ -3,7 +3,7 @@ import { joinParts } from '../../helpers/text';
 import usePlantTime from '../../hooks/ui/usePlantTime';
 import RecordCard from '../admin/RecordCard';
 import AppText from '../AppText';
-import ShortList from './ShortList';
+import CountedSection from './CountedSection';
 
 const MUST_LEAVE = { label: 'Must leave', icon: 'exit', tone: 'danger' };
 
@@ -12,9 +12,10 @@ export default function PeopleOnSite({ company, people }) {
   const time = usePlantTime();
   const isSuspended = company.status === 'suspended';
   return (
-    <ShortList
+    <CountedSection
       title={isSuspended ? 'Still on site' : 'On site now'}
       items={people}
+      noun="people"
       empty="Nobody is checked in."
       renderItem={(person) => (
         <RecordCard

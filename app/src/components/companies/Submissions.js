@@ -2,7 +2,7 @@ import everyPage from '../../api/everyPage';
 import registers from '../../constants/registers';
 import useServerQuery from '../../hooks/server/useServerQuery';
 import DocumentCard from '../documents/DocumentCard';
-import ShortList from './ShortList';
+import CountedSection from './CountedSection';
 
 const SECTIONS = { returned: 'Sent back', pending: 'Waiting for the plant' };
 
@@ -23,7 +23,7 @@ export default function Submissions({ companyId }) {
     live: true,
   });
   return Object.entries(SECTIONS).map(([status, title]) => (
-    <ShortList
+    <CountedSection
       key={status}
       title={title}
       items={data.filter((document) => document.status === status)}

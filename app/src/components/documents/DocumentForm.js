@@ -5,6 +5,7 @@ import RecordForm from '../admin/RecordForm';
 import SuggestingField from '../admin/SuggestingField';
 import DateField from '../DateField';
 import DocumentStanding from './DocumentStanding';
+import ScanField from './ScanField';
 
 const SUBMITTING = { saveLabel: 'Submit for review', success: 'Sent for review' };
 
@@ -37,6 +38,7 @@ export default function DocumentForm({ register, schema, kinds, renderHolder }) 
               hint="It counts through the whole of that day."
               {...form.field('validUntil')}
             />
+            <ScanField document={document} {...form.field('fileId')} />
           </FormSection>
         </>
       )}

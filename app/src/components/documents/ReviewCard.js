@@ -1,5 +1,5 @@
 import { capitalised } from '@work-permit/rules';
-import { expiryLook } from '../../helpers/documents';
+import { expiryLook, scanOf } from '../../helpers/documents';
 import { formatDate } from '../../helpers/time';
 import { toastSuccess } from '../../helpers/toast';
 import usePlantToday from '../../hooks/admin/usePlantToday';
@@ -9,6 +9,7 @@ import usePlantTime from '../../hooks/ui/usePlantTime';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Card from '../Card';
+import FileLink from '../files/FileLink';
 import IconRow from '../IconRow';
 import StatusPill from '../StatusPill';
 
@@ -40,7 +41,9 @@ export default function ReviewCard({ register, document }) {
       {document.userId ? <IconRow icon="person">{holderName}</IconRow> : null}
       <IconRow icon="business">{companyName}</IconRow>
       <IconRow icon="calendar">Valid until {formatDate(validUntil)}</IconRow>
-      {!document.fileId && (
+      {document.fileId ? (
+        <FileLink file={scanOf(document)} />
+      ) : (
         <IconRow icon="attach" tone="warning">
           No file came with it. Check the original before you verify.
         </IconRow>
