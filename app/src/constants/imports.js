@@ -48,6 +48,6 @@ export const DATE_ORDERS = [
 
 export const OUTCOME_LOOK = {
   created: { label: 'New', icon: 'add-circle', tone: 'success' },
-  updated: { label: 'Changed', icon: 'create', tone: 'info' },
+  updated: { label: 'Edited', icon: 'create', tone: 'info' },
   unchanged: { label: 'Same', icon: 'checkmark-circle', tone: 'neutral' },
 };

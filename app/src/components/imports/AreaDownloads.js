@@ -8,7 +8,7 @@ export default function AreaDownloads({ area }) {
       <DownloadRow
         icon="qr-code"
         label="QR labels"
-        description="One for each location, ten to an A4 page. Scanning one opens its check-in."
+        description="One for each location, ten to an A4 page. Workers scan them to check in."
         fileName={`${area.name} labels`}
         formats={['pdf']}
         fetchBytes={() => sheets.areaLabels(area.id)}

@@ -12,7 +12,7 @@ export default function ChosenFile({ importing }) {
   return (
     <Card
       title={file.name}
-      subtitle={isOpen ? 'Nothing is stored yet' : 'Imported'}
+      subtitle={isOpen ? 'Not stored yet' : 'Imported'}
       right={
         <Button
           small

@@ -38,10 +38,9 @@ function Verdict({ report, nouns }) {
 
 function MainAction({ importing, nouns }) {
   const navigation = useNavigation();
-  const { report, checking } = importing;
+  const { report } = importing;
   if (report?.stored) return <Button icon="checkmark" label="Done" onPress={() => navigation.goBack()} />;
-  if (changesIn(report) === 0)
-    return <Button icon="folder-open" label="Choose a file" disabled={checking} onPress={importing.choose} />;
+  if (!report) return <Button icon="folder-open" label="Choose a file" onPress={importing.choose} />;
 
   const skipped = report.errors.length;
   return (
@@ -65,15 +64,16 @@ export default function ImportFlow({ subject, companyId }) {
   const { file, checking, failure, report } = importing;
   const { nouns } = SUBJECTS[subject];
   const isRefused = Boolean(failure) && !failure.details?.needs;
+  const hasNextStep = !file || report?.stored || changesIn(report) > 0;
 
   return (
-    <Body footer={<MainAction importing={importing} nouns={nouns} />}>
+    <Body footer={hasNextStep && <MainAction importing={importing} nouns={nouns} />}>
       {file && <ChosenFile importing={importing} />}
       {checking && <LoadingState />}
       {isRefused && (
         <Callout
           tone="danger"
-          title="The file could not be checked"
+          title="The file could not be read"
           action={isNoAnswer(failure) && { label: 'Try again', onPress: importing.retry }}
         >
           {failure.message}

@@ -8,12 +8,8 @@ import Callout from '../Callout';
 import FigureTile from '../FigureTile';
 import ReportRows from './ReportRows';
 
-const COLUMNS_NAMED = 12;
-
-function namesOf(columns) {
-  const rest = columns.length - COLUMNS_NAMED;
-  return inWords(rest > 1 ? [...columns.slice(0, COLUMNS_NAMED), `${rest} more`] : columns);
-}
+const detailsOf = ({ outcome, details }) =>
+  outcome === 'created' ? joinParts('New', ...details) : details.join('\n');
 
 export default function ImportReport({ report }) {
   const { errors, changes, ignoredColumns, stored } = report;
@@ -30,11 +26,6 @@ export default function ImportReport({ report }) {
           value={errors.length}
         />
       </View>
-      {!stored && ignoredColumns.length > 0 && (
-        <Callout tone="warning" title={`${plural(ignoredColumns.length, 'column')} will be ignored`}>
-          {namesOf(ignoredColumns)}
-        </Callout>
-      )}
       <ReportRows
         title={stored ? 'Skipped rows' : 'Rows to mend'}
         total={errors.length}
@@ -46,14 +37,19 @@ export default function ImportReport({ report }) {
           description: message,
         })}
       />
+      {!stored && ignoredColumns.length > 0 && (
+        <Callout tone="warning" title={`${plural(ignoredColumns.length, 'column')} will be ignored`}>
+          {inWords(ignoredColumns)}
+        </Callout>
+      )}
       <ReportRows
         title={stored ? 'Stored' : 'To be stored'}
         total={report.created + report.updated}
         rows={changes}
-        present={({ outcome, name, details }) => ({
-          ...OUTCOME_LOOK[outcome],
-          label: name,
-          description: joinParts(OUTCOME_LOOK[outcome].label, ...details),
+        present={(change) => ({
+          ...OUTCOME_LOOK[change.outcome],
+          label: change.name,
+          description: detailsOf(change),
         })}
       />
     </>
