@@ -16,6 +16,9 @@ export const SIGNING_STEPS = {
   handback: { title: 'Sign the handback', record: 'Handback signature', done: 'Handback signed' },
 };
 
+export const CHECK_IN = { record: 'Check-in', done: 'Checked in' };
+export const CHECK_OUT = { record: 'Check-out', done: 'Checked out' };
+
 export const SIGNING_METHODS = {
   device_biometrics: {
     name: 'Biometrics',

@@ -64,13 +64,13 @@ export const sendQueue = () => (dispatch, getState) =>
 
 /**
  * Stores a signature, check-in or check-out on the device, then sends it if the server can be reached.
- * Resolves to 'confirmed' or 'queued', and rejects with the refusal otherwise.
+ * Resolves to 'confirmed' or 'queued', and rejects with the refusal otherwise. `person` is whom it is about.
  *
  * `offlineRefusal` is what the rules said of the cached permit. The server's word outranks it, but with no
  * word it stands, and what is left in the queue is only a report of the attempt.
  */
 export const submit =
-  ({ permit, user, offlineRefusal, ...details }) =>
+  ({ permit, user, person = user, offlineRefusal, ...details }) =>
   (dispatch, getState) => {
     // Named by the caller, since the session may have ended during a prompt or the wait for a position.
     const owner = ownerPath(selectPlant(getState()), user);
@@ -80,12 +80,14 @@ export const submit =
       if (selectOnline(getState())) await dispatch(drain(owner));
       const item = {
         ...details,
+        title: person.id === user.id ? details.title : `${details.title} of ${person.name}`,
         id: details.body.id,
         position: await nextPosition(owner),
         permitId: permit.id,
         permitNumber: permit.number,
         version: permit.version,
         user: { id: user.id, name: user.name },
+        person: { id: person.id, name: person.name },
       };
       const fallback = offlineRefusal ? { ...item, kind: 'attempt' } : item;
       await saveItem(owner, fallback);

@@ -9,11 +9,11 @@ function checkOutWhere(permit, leaves, outAt, unconfirmed) {
   return { ...permit, checkIns };
 }
 
-function withSignature(permit, { id, permitId, version, user, body }, unconfirmed) {
+function withSignature(permit, { id, permitId, version, user, person, body }, unconfirmed) {
   if (permit.id !== permitId || permit.version !== version) return permit;
   if (permit.signatures.some((signature) => signature.id === id)) return permit;
   const { step, signedAt, declared } = body;
-  const signer = { userId: user.id, name: user.name, forUserId: user.id, forName: user.name };
+  const signer = { userId: user.id, name: user.name, forUserId: person.id, forName: person.name };
   const signature = { id, step, ...signer, at: signedAt, signedAt, declared, unconfirmed };
   const leaving = step === 'close' ? [user.id] : (declared.confirmedOut ?? []);
   return checkOutWhere(
@@ -28,14 +28,14 @@ function withSignature(permit, { id, permitId, version, user, body }, unconfirme
   );
 }
 
-function withCheckIn(permit, { id, permitId, version, user, body, refusal }, unconfirmed) {
+function withCheckIn(permit, { id, permitId, version, person, body, refusal }, unconfirmed) {
   if (permit.id !== permitId)
-    return checkOutWhere(permit, ({ userId }) => userId === user.id, body.at, unconfirmed);
-  const isKnown = (checkIn) => checkIn.id === id || (checkIn.userId === user.id && !checkIn.outAt);
+    return checkOutWhere(permit, ({ userId }) => userId === person.id, body.at, unconfirmed);
+  const isKnown = (checkIn) => checkIn.id === id || (checkIn.userId === person.id && !checkIn.outAt);
   const checkIn = {
     id,
-    userId: user.id,
-    name: user.name,
+    userId: person.id,
+    name: person.name,
     version,
     inAt: body.at,
     outAt: null,

@@ -26,17 +26,22 @@ function fitting(values, characters) {
   });
 }
 
-const firstWhere = (values, test) => [...values.filter(test), ...values.filter((value) => !test(value))];
-
 function boardToKeep(state) {
   const isBusy = (row) => row.status !== 'idle' || row.permits.length > 0;
-  return state.board.loaded ? fitting(firstWhere(selectRows(state), isBusy), BOARD_CHARACTERS) : null;
+  const busyFirst = selectRows(state)
+    .slice()
+    .sort((a, b) => isBusy(b) - isBusy(a));
+  return state.board.loaded ? fitting(busyFirst, BOARD_CHARACTERS) : null;
 }
 
 function permitsToKeep({ permits, session }) {
   const isMyWork = ({ permit }) => session.inbox.work.some(({ id }) => id === permit.id);
-  const newestFirst = Object.values(permits).sort((a, b) => b.fetchedAt - a.fetchedAt);
-  return fitting(firstWhere(newestFirst, isMyWork), PERMIT_CHARACTERS);
+  const entries = Object.values(permits);
+  const soonestWork = entries
+    .filter(isMyWork)
+    .sort((a, b) => a.permit.plannedStart.localeCompare(b.permit.plannedStart));
+  const lastBrowsed = entries.filter((entry) => !isMyWork(entry)).sort((a, b) => b.fetchedAt - a.fetchedAt);
+  return fitting([...soonestWork, ...lastBrowsed], PERMIT_CHARACTERS);
 }
 
 const PARTS = [

@@ -1,4 +1,5 @@
 import { checkInRefusal, checkOutRefusal, enforce, toIso } from '@work-permit/rules';
+import { CHECK_IN, CHECK_OUT } from '../constants/signing';
 import { serverNow } from '../libs/clock';
 import { newId } from '../libs/crypto';
 import { locate } from './locate';
@@ -6,26 +7,55 @@ import { submit } from './outbox';
 import { asExpected } from './overlay';
 import { selectPermitWithQueue } from './permitsSlice';
 
-/** Resolves to 'confirmed' or 'queued'. Online the attempt is always sent, so the server can raise its alert. */
-export const checkIn = (permitId) => async (dispatch, getState) => {
+/** Reads the position once, and gives a function that tries to check one person in with it. */
+const arriveAt = (permitId) => async (dispatch, getState) => {
   const { user, plant } = getState().session;
   const shown = selectPermitWithQueue(getState(), permitId);
   const fix = await dispatch(locate(shown.place));
 
-  // Finding a position takes time. The attempt is for the permit as it was shown, judged by the latest news.
-  const permit = asExpected(selectPermitWithQueue(getState(), permitId) ?? shown);
-  const now = serverNow();
-  const attempt = { id: newId(), permitId, epoch: shown.epoch, ...fix, at: toIso(now) };
-  const offlineRefusal = checkInRefusal({ permit, user, plant, now, attempt });
-  return dispatch(
-    submit({ kind: 'check_in', title: 'Check-in', permit, user, body: attempt, offlineRefusal }),
-  );
+  return (person = user) => {
+    // Finding a position takes time. The attempt is for the permit as it was shown, judged by the latest news.
+    const permit = asExpected(selectPermitWithQueue(getState(), permitId) ?? shown);
+    const now = serverNow();
+    const forUserId = person.id === user.id ? undefined : person.id;
+    const attempt = { id: newId(), permitId, forUserId, epoch: shown.epoch, ...fix, at: toIso(now) };
+    const offlineRefusal = checkInRefusal({ permit, user, plant, now, attempt });
+    return dispatch(
+      submit({
+        kind: 'check_in',
+        title: CHECK_IN.record,
+        permit,
+        user,
+        person,
+        body: attempt,
+        offlineRefusal,
+      }),
+    );
+  };
+};
+
+/** Resolves to 'confirmed' or 'queued'. Online the attempt is always sent, so the server can raise its alert. */
+export const checkIn = (permitId) => async (dispatch) => (await dispatch(arriveAt(permitId)))();
+
+/** Each person is judged alone. Resolves to a `{ person, outcome }` or a `{ person, refusal }` for each. */
+export const checkInCrew = (permitId, people) => async (dispatch) => {
+  const admit = await dispatch(arriveAt(permitId));
+  const results = [];
+  for (const person of people) {
+    results.push(
+      await admit(person).then(
+        (outcome) => ({ person, outcome }),
+        (refusal) => ({ person, refusal }),
+      ),
+    );
+  }
+  return results;
 };
 
 export const checkOut = (permit, open, reason) => async (dispatch, getState) => {
   const { user } = getState().session;
   enforce(checkOutRefusal({ permit, user, checkIn: open, reason }));
-  const title = open.userId === user.id ? 'Check-out' : `Check-out of ${open.name}`;
+  const person = { id: open.userId, name: open.name };
   const body = { id: newId(), checkInId: open.id, at: toIso(serverNow()), reason };
-  return dispatch(submit({ kind: 'check_out', title, permit, user, body }));
+  return dispatch(submit({ kind: 'check_out', title: CHECK_OUT.record, permit, user, person, body }));
 };

@@ -107,8 +107,9 @@ export const signStep =
       if (error.code === 'key_lost') dispatch(keyDropped(method));
       throw error;
     });
+    const person = permit.content.performers.find(({ id }) => id === declared.witnessFor);
     const body = { ...request, hash, ...proof };
     return dispatch(
-      submit({ kind: 'signature', title: SIGNING_STEPS[step].record, method, permit, user, body }),
+      submit({ kind: 'signature', title: SIGNING_STEPS[step].record, method, permit, user, person, body }),
     );
   };

@@ -1,3 +1,4 @@
+import { openCheckInOf } from '@work-permit/rules';
 import { SCRAWL } from './office';
 
 const settled = () => new Promise((resolve) => setImmediate(resolve));
@@ -49,9 +50,9 @@ export async function launchApp() {
     sign: (permit, step, details) =>
       dispatch(code.signStep({ permit: shown(permit), step, strokes: SCRAWL, ...details })),
     checkIn: (permit) => dispatch(code.checkIn(permit.id)),
-    checkOut(permit) {
-      const open = shown(permit).checkIns.find(({ outAt }) => !outAt);
-      return dispatch(code.checkOut(shown(permit), open));
+    checkInCrew: (permit, people) => dispatch(code.checkInCrew(permit.id, people)),
+    checkOut(permit, person = getState().session.user) {
+      return dispatch(code.checkOut(shown(permit), openCheckInOf(shown(permit), person.id)));
     },
   };
 }

@@ -71,13 +71,14 @@ export default async function openOffice(url) {
   const safety = await hire('Sam Safety', 'safety_officer');
   const type = await admin.post('/permit-types', { name: 'General work', maxDurationHours: 12 });
 
-  async function submittedPermit(performers, { startsIn = -10 * MINUTE } = {}) {
+  async function submittedPermit(performers, { startsIn = -10 * MINUTE, place, ...details } = {}) {
     const name = `Pump ${randomUUID().slice(0, 8)}`;
     const location = await admin.post('/locations', {
       name,
       area: 'Tank farm',
       ...SITE,
       areaAuthorityIds: [authority.id],
+      ...place,
     });
     const { id } = await issuer.post('/permits', {
       typeId: type.id,
@@ -87,6 +88,7 @@ export default async function openOffice(url) {
       performerIds: performers.map((performer) => performer.id),
       plannedStart: toIso(realNow() + startsIn),
       plannedEnd: toIso(realNow() + startsIn + 4 * HOUR),
+      ...details,
     });
     return issuer.post(`/permits/${id}/submit`);
   }
@@ -107,6 +109,7 @@ export default async function openOffice(url) {
     approve,
     approvedPermit: async (...details) => approve(await submittedPermit(...details)),
     read: ({ id }) => safety.get(`/permits/${id}`),
+    setClock: (now) => caller(url).post('/stand-in/clock', { now }),
     failNextCall: (status) => caller(url).post('/stand-in/faults', { status, times: 1 }),
   };
 }

@@ -30,7 +30,7 @@ export default function SessionRows() {
           icon="log-in"
           tone={current ? 'success' : 'info'}
           label={label ?? 'Unnamed device'}
-          description={joinParts(current && 'This device', `Since ${time.moment(createdAt)}`)}
+          description={joinParts(current && 'This device', time.moment(createdAt))}
           right={
             !current && (
               <Button

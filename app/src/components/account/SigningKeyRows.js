@@ -37,15 +37,15 @@ export default function SigningKeyRows() {
         const { name, icon } = SIGNING_METHODS[key.method];
         const label = key.label ?? 'Unnamed device';
         const history = key.revokedAt
-          ? `revoked ${time.moment(key.revokedAt)}`
-          : `added ${time.moment(key.createdAt)}`;
+          ? `Revoked: ${time.moment(key.revokedAt)}`
+          : `Added: ${time.moment(key.createdAt)}`;
         return (
           <MenuRow
             key={key.id}
             icon={icon}
             tone={key.revokedAt ? 'neutral' : 'brand'}
             label={label}
-            description={joinParts(name, isHere(key) && 'this device', history)}
+            description={`${joinParts(isHere(key) && 'This device', name)}\n${history}`}
             right={
               !key.revokedAt && (
                 <Button

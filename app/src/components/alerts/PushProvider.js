@@ -1,9 +1,9 @@
 import { createContext, useEffect, useMemo, useState } from 'react';
-import { Platform, Vibration } from 'react-native';
 import refusalNotice from '../../helpers/refusalNotice';
 import useQueue from '../../hooks/queue/useQueue';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 import useInbox from '../../hooks/sync/useInbox';
+import callAttention from '../../libs/callAttention';
 import PushChannel from '../../libs/PushChannel';
 
 export const PushContext = createContext({ pushes: [] });
@@ -18,7 +18,7 @@ export default function PushProvider({ children }) {
   useEffect(
     () =>
       PushChannel.onAlert(({ id }) => {
-        if (Platform.OS !== 'web') Vibration.vibrate();
+        callAttention();
         setIds((known) => [id, ...known.filter((other) => other !== id)]);
       }),
     [],

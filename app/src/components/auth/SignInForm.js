@@ -31,7 +31,8 @@ function Secret({ form, plant }) {
   const hint = plant.standIn
     ? 'The demo sends no mail. Its code is 000000.'
     : 'If that address has an account here, a code is on its way.';
-  return <CodeField key={form.codesSent} hint={hint} onFilled={form.submit} {...field} />;
+  // The boxes keep their own text, so a new key is what empties them.
+  return <CodeField key={form.codesSent + form.codesRefused} hint={hint} onFilled={form.submit} {...field} />;
 }
 
 export default function SignInForm({ plant, email }) {

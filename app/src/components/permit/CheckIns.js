@@ -28,7 +28,7 @@ function Visit({ checkIn }) {
 
 /** The check-ins that have ended, latest first. Those who are still inside show with the crew. */
 export default function CheckIns({ permit }) {
-  const visits = permit.checkIns.filter(({ outAt, outQueued }) => outAt && !outQueued).reverse();
+  const visits = permit.checkIns.filter(({ outAt, outUnconfirmed }) => outAt && !outUnconfirmed).reverse();
   if (visits.length === 0) return null;
   return (
     <>

@@ -24,8 +24,7 @@ function insideStatus(permit, checkIn, time) {
   const since = `Inside since ${time.recent(checkIn.inAt)}`;
   if (checkIn.unauthorised)
     return { icon: 'warning', tone: 'danger', text: joinParts('Not authorised', since) };
-  if (checkIn.queued && !checkIn.receivedAt)
-    return { icon: 'hourglass', tone: 'warning', text: joinParts('Check-in', QUEUED) };
+  if (checkIn.unconfirmed) return { icon: 'hourglass', tone: 'warning', text: joinParts('Check-in', QUEUED) };
   return isCheckedInProperly(permit, checkIn)
     ? { icon: 'log-in', tone: 'success', text: since }
     : { icon: 'warning', tone: 'warning', text: joinParts(since, `under version ${checkIn.version}`) };
@@ -33,7 +32,8 @@ function insideStatus(permit, checkIn, time) {
 
 function outsideStatus(permit, userId, time) {
   const last = permit.checkIns.findLast((checkIn) => checkIn.userId === userId);
-  if (last?.outQueued) return { icon: 'hourglass', tone: 'warning', text: joinParts('Check-out', QUEUED) };
+  if (last?.outUnconfirmed)
+    return { icon: 'hourglass', tone: 'warning', text: joinParts('Check-out', QUEUED) };
   if (permit.shortfalls.some((shortfall) => shortfall.userId === userId)) {
     return { icon: 'ribbon', tone: 'danger', text: 'Not cleared to check in' };
   }

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { isLapsed } from '@work-permit/rules';
 import { permitLook } from '../../constants/permits';
+import { isLeading } from '../../helpers/crew';
 import useAwaitedSteps from '../../hooks/permits/useAwaitedSteps';
+import useCurrentUser from '../../hooks/session/useCurrentUser';
 import Callout from '../Callout';
 import Columns from '../Columns';
+import CrewList from '../crew/CrewList';
 import PresenceFlow from '../presence/PresenceFlow';
 import RefusedItems from '../queue/RefusedItems';
 import StopNotice from '../work/StopNotice';
@@ -28,6 +31,7 @@ const isResolved = ({ state }) => state === 'resolved';
 /** Everything about a permit: what needs attention and what was agreed, then what has happened under it. */
 export default function PermitSections({ permit, presence, now, onRecordGasTest }) {
   const navigation = useNavigation();
+  const user = useCurrentUser();
   const awaited = useAwaitedSteps(permit);
   const { content, state, alerts, placeChanges } = permit;
   const lapsed = isLapsed(permit, now);
@@ -61,7 +65,7 @@ export default function PermitSections({ permit, presence, now, onRecordGasTest 
   const happened = (
     <>
       <Signatures signatures={permit.signatures} awaited={awaited} />
-      <Crew permit={permit} presence={presence} />
+      {isLeading(permit, user) ? <CrewList permit={permit} /> : <Crew permit={permit} presence={presence} />}
       <GasTests permit={permit} now={now} onRecord={onRecordGasTest} />
       <CheckIns permit={permit} />
       <PermitAlerts title="Resolved alerts" alerts={alerts.filter(isResolved)} first={1} />

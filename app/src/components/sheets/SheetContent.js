@@ -4,7 +4,15 @@ import { layout, space } from '../../assets/theme/metrics';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 
-export default function SheetContent({ title, onClose, footer, list, scrollEnabled = true, children }) {
+export default function SheetContent({
+  title,
+  onClose,
+  footer,
+  list,
+  scrollEnabled = true,
+  scrollRef,
+  children,
+}) {
   const { bottom } = useSafeAreaInsets();
   return (
     <>
@@ -18,6 +26,7 @@ export default function SheetContent({ title, onClose, footer, list, scrollEnabl
         <View style={layout.fill}>{children}</View>
       ) : (
         <ScrollView
+          ref={scrollRef}
           scrollEnabled={scrollEnabled}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.body}

@@ -54,10 +54,10 @@ export default function Declarations({ permit, step, entries, onEnter, noteError
     );
   }
   if (step === 'area') {
-    const rows = permit.conflicts.map(({ permitId, number, typeName, nearness }) => ({
-      id: permitId,
-      label: `I have considered ${number}`,
-      description: joinParts(typeName, nearness),
+    const rows = permit.conflicts.map((conflict) => ({
+      id: conflict.permitId,
+      label: `I have considered ${conflict.number}`,
+      description: joinParts(conflict.typeName, conflict.nearness),
     }));
     return (
       <Confirmations

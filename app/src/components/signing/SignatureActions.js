@@ -4,6 +4,11 @@ import Button from '../Button';
 import Callout from '../Callout';
 import PhoneOnlyNotice from './PhoneOnlyNotice';
 
+function nextStep(key, { isEmpty }) {
+  if (!key) return 'Set up signing once on this device, then confirm.';
+  return isEmpty ? 'Read to the end, then draw the signature.' : 'The position and the time are recorded.';
+}
+
 /** The foot of the sheet: what went wrong, if anything, and the one thing to do next. */
 export default function SignatureActions({ signature }) {
   const { allowed, key, wording, enrol, enrolling, error: enrolmentError } = useSigningKey();
@@ -28,9 +33,7 @@ export default function SignatureActions({ signature }) {
         </Callout>
       ) : (
         <AppText variant="small" tone="muted" center>
-          {key
-            ? 'Your position and the time are recorded.'
-            : 'Set up signing once on this device, then confirm.'}
+          {nextStep(key, signature)}
         </AppText>
       )}
       {key ? (

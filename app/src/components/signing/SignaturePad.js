@@ -16,7 +16,7 @@ const within = (value, limit) => Math.round(Math.max(0, Math.min(value, limit)))
 const pathOf = (strokes) =>
   strokes.map((stroke) => `M${[stroke[0], ...stroke].map(({ x, y }) => `${x} ${y}`).join('L')}`).join('');
 
-export default function SignaturePad({ drawing, disabled, onTouch }) {
+export default function SignaturePad({ drawing, hint, disabled, onTouch }) {
   const { colours } = useTheme();
   const strokes = useSyncExternalStore(drawing.subscribe, drawing.strokes);
   const [width, setWidth] = useState(GRID.width);
@@ -78,7 +78,7 @@ export default function SignaturePad({ drawing, disabled, onTouch }) {
       </GestureDetector>
       {strokes.length === 0 ? (
         <AppText variant="small" tone="muted" style={styles.hint}>
-          Draw your signature here
+          {hint}
         </AppText>
       ) : (
         <Touchable

@@ -1,5 +1,5 @@
-import { closesEarlierVersion, contentToSign } from '@work-permit/rules';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { contentToSign } from '@work-permit/rules';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../assets/theme/metrics';
 import useTheme from '../../assets/theme/useTheme';
@@ -14,6 +14,9 @@ import Declarations from './Declarations';
 import SignatureActions from './SignatureActions';
 import SignaturePad from './SignaturePad';
 import SignedContent from './SignedContent';
+import SignerWarnings from './SignerWarnings';
+
+const MISSING_INPUT = ['empty_signature', 'incomplete', 'people_present', 'conflict'];
 
 const DISCARD = {
   title: 'Leave without signing?',
@@ -23,13 +26,14 @@ const DISCARD = {
   danger: true,
 };
 
-function OpenSheet({ permit, step, onClose, onSigned }) {
+function OpenSheet({ permit, step, witnessFor, onClose, onSigned }) {
   const { tones } = useTheme();
   const { confirm } = useDialogs();
   const [penDown, setPenDown] = useState(false);
   const signature = useSignature({
     permit,
     step,
+    witnessFor,
     onSigned() {
       onClose();
       onSigned?.();
@@ -45,6 +49,12 @@ function OpenSheet({ permit, step, onClose, onSigned }) {
     if (!penDown) answered();
   }, [penDown]);
 
+  const scroll = useRef(null);
+  const statementY = useRef(0);
+  useEffect(() => {
+    if (MISSING_INPUT.includes(signature.error?.code)) scroll.current.scrollTo({ y: statementY.current });
+  }, [signature.error]);
+
   async function askToClose() {
     if (signature.busy) return;
     if (!signature.hasInput || (await confirm(DISCARD))) onClose();
@@ -53,19 +63,26 @@ function OpenSheet({ permit, step, onClose, onSigned }) {
   return (
     <Sheet
       visible
-      title={SIGNING_STEPS[step].title}
+      title={witnessFor ? `Acceptance of ${witnessFor.name}` : SIGNING_STEPS[step].title}
       onClose={askToClose}
       locked={signature.hasInput}
       scrollEnabled={!penDown}
+      scrollRef={scroll}
       footer={<SignatureActions signature={signature} />}
     >
-      {step === 'close' && closesEarlierVersion(permit) && (
-        <Callout tone="warning">
-          {`Version ${permit.version} was never approved and will be set aside. You are closing version ${content.version}.`}
+      {witnessFor && (
+        <Callout icon="people">
+          {`Hand this device to ${witnessFor.name} to read and draw. You then confirm it as their witness.`}
         </Callout>
       )}
-      <SignedContent content={content} />
-      <View style={[styles.statement, { backgroundColor: tones.brand.bg }]}>
+      <SignedContent content={content} briefing={step === 'accept'} />
+      <SignerWarnings permit={permit} step={step} />
+      <View
+        onLayout={({ nativeEvent }) => {
+          statementY.current = nativeEvent.layout.y;
+        }}
+        style={[styles.statement, { backgroundColor: tones.brand.bg }]}
+      >
         <AppText variant="strong">{permit.statements[step]}</AppText>
       </View>
       <Declarations
@@ -75,13 +92,18 @@ function OpenSheet({ permit, step, onClose, onSigned }) {
         onEnter={signature.enter}
         noteError={signature.noteError}
       />
-      <SignaturePad drawing={signature.drawing} disabled={signature.busy} onTouch={setPenDown} />
+      <SignaturePad
+        hint={witnessFor ? `${witnessFor.name} signs here` : 'Draw your signature here'}
+        drawing={signature.drawing}
+        disabled={signature.busy}
+        onTouch={setPenDown}
+      />
       <DemoControls biometrics />
     </Sheet>
   );
 }
 
-/** Open for as long as `step` is set. */
+/** Open for as long as `step` is set. With `witnessFor`, that crew member draws and their lead confirms. */
 export default function SignatureSheet({ permit, step, ...handlers }) {
   return step ? <OpenSheet key={`${permit.id}/${step}`} permit={permit} step={step} {...handlers} /> : null;
 }

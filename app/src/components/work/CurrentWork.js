@@ -1,13 +1,16 @@
 import { uniqueNames } from '@work-permit/rules';
 import { useState } from 'react';
 import { QUEUED } from '../../constants/signing';
+import { isLeading } from '../../helpers/crew';
 import usePermit from '../../hooks/permits/usePermit';
 import usePresence from '../../hooks/presence/usePresence';
 import useQueue from '../../hooks/queue/useQueue';
+import useCurrentUser from '../../hooks/session/useCurrentUser';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Callout from '../Callout';
 import Card from '../Card';
+import CrewList from '../crew/CrewList';
 import IconRow from '../IconRow';
 import PresenceFlow from '../presence/PresenceFlow';
 import SectionHeading from '../SectionHeading';
@@ -51,6 +54,7 @@ function Hazards({ content }) {
 }
 
 export default function CurrentWork({ permitId, onOpen }) {
+  const user = useCurrentUser();
   const { permit } = usePermit(permitId);
   const presence = usePresence(permit);
   const [step, setStep] = useState(null);
@@ -92,6 +96,7 @@ export default function CurrentWork({ permitId, onOpen }) {
       {!myCheckIn && permit.state !== 'handback' && (
         <BeforeYouStart permit={permit} onAccept={() => setStep('accept')} />
       )}
+      {isLeading(permit, user) && <CrewList permit={permit} />}
       <Hazards content={permit.content} />
       <SignatureSheet permit={permit} step={step} onClose={() => setStep(null)} />
     </>

@@ -1,14 +1,11 @@
 import { isCheckedInProperly, openCheckInOf } from '@work-permit/rules';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { QUEUED } from '../../constants/signing';
-import { toastInfo, toastSuccess } from '../../helpers/toast';
+import { CHECK_IN, CHECK_OUT } from '../../constants/signing';
+import toastOutcome from '../../helpers/toastOutcome';
 import { checkIn, checkOut } from '../../redux/presence';
 import useServerAction from '../server/useServerAction';
 import useCurrentUser from '../session/useCurrentUser';
-
-const announce = (outcome, record, done) =>
-  outcome === 'queued' ? toastInfo(`${record}: ${QUEUED.toLowerCase()}`) : toastSuccess(done);
 
 /** Checking in and out on one permit. Hand the result to `PresenceFlow`, which shows what comes of it. */
 export default function usePresence(permit) {
@@ -19,7 +16,7 @@ export default function usePresence(permit) {
 
   async function enter() {
     try {
-      announce(await dispatch(checkIn(permit.id)), 'Check-in', 'Checked in');
+      toastOutcome(await dispatch(checkIn(permit.id)), CHECK_IN);
     } catch (error) {
       // Acceptance is checked after the distance, so only someone at the location is asked to sign.
       if (error.code !== 'not_accepted') throw error;
@@ -29,11 +26,14 @@ export default function usePresence(permit) {
 
   const entering = useServerAction(enter, { quiet: true });
   const leaving = useServerAction(async () =>
-    announce(await dispatch(checkOut(permit, myCheckIn)), 'Check-out', 'Checked out'),
+    toastOutcome(await dispatch(checkOut(permit, myCheckIn)), CHECK_OUT),
   );
 
   async function checkOutOther(open, reason) {
-    announce(await dispatch(checkOut(permit, open, reason)), 'Check-out', `${open.name} is checked out`);
+    toastOutcome(await dispatch(checkOut(permit, open, reason)), {
+      ...CHECK_OUT,
+      done: `${open.name} is checked out`,
+    });
   }
 
   return {

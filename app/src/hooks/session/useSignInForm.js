@@ -9,6 +9,7 @@ import useServerAction from '../server/useServerAction';
 export default function useSignInForm({ firstMethod, firstEmail = '' }) {
   const dispatch = useDispatch();
   const [form, setForm] = useState({ method: firstMethod, email: firstEmail, secret: '', codesSent: 0 });
+  const [codesRefused, setCodesRefused] = useState(0);
   const [errors, setErrors] = useState({});
   const action = useServerAction((task) => task(), { quiet: true });
 
@@ -35,12 +36,19 @@ export default function useSignInForm({ firstMethod, firstEmail = '' }) {
     const { email, method } = form;
     const credentials = { email, [method === 'password' ? 'password' : 'code']: secret };
     runIfValid(signInSchema, credentials, () =>
-      dispatch(signIn(credentials, { invited: method === 'invitation' })),
+      dispatch(signIn(credentials, { invited: method === 'invitation' })).catch((error) => {
+        if (method === 'code' && error.code === 'bad_credentials') {
+          setForm((current) => ({ ...current, secret: '' }));
+          setCodesRefused((count) => count + 1);
+        }
+        throw error;
+      }),
     );
   }
 
   return {
     ...form,
+    codesRefused,
     emailError: errors.email,
     secretError: errors.password ?? errors.code,
     failure: action.error,

@@ -1,27 +1,28 @@
 import { openCheckIns } from '@work-permit/rules';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { QUEUED, SIGNING_STEPS } from '../../constants/signing';
-import { toastInfo, toastSuccess } from '../../helpers/toast';
+import { SIGNING_STEPS } from '../../constants/signing';
+import toastOutcome from '../../helpers/toastOutcome';
 import { signStep } from '../../redux/signing';
 import useServerAction from '../server/useServerAction';
 import useStrokes from './useStrokes';
 
-function declaredFor(step, permit, { note, confirmedOut, conflicts }) {
+function declaredFor(step, permit, { note, confirmedOut, conflicts, witnessFor }) {
+  if (witnessFor) return { witnessFor: witnessFor.id };
   if (step === 'close') return { note: note.trim() };
   if (step === 'handback' && openCheckIns(permit).length > 0) return { confirmedOut };
   return step === 'area' && permit.conflicts.length > 0 ? { conflicts } : {};
 }
 
 /** The state of one signature sheet. What was drawn and typed outlasts every failure. */
-export default function useSignature({ permit, step, onSigned }) {
+export default function useSignature({ permit, step, witnessFor, onSigned }) {
   const dispatch = useDispatch();
   const { drawing, isEmpty } = useStrokes();
   const [entries, setEntries] = useState({ note: '', confirmedOut: [], conflicts: [] });
   const [seen, setSeen] = useState(permit);
 
   async function sign(options) {
-    const declared = declaredFor(step, permit, entries);
+    const declared = declaredFor(step, permit, { ...entries, witnessFor });
     const outcome = await dispatch(
       signStep({ permit, seen, step, strokes: drawing.strokes(), declared, ...options }),
     ).catch((error) => {
@@ -29,8 +30,7 @@ export default function useSignature({ permit, step, onSigned }) {
       if (error.code === 'permit_changed') setSeen(permit);
       throw error;
     });
-    if (outcome === 'queued') toastInfo(`${SIGNING_STEPS[step].record}: ${QUEUED.toLowerCase()}`);
-    else toastSuccess(SIGNING_STEPS[step].done);
+    toastOutcome(outcome, SIGNING_STEPS[step]);
     return outcome;
   }
 
@@ -40,6 +40,7 @@ export default function useSignature({ permit, step, onSigned }) {
     drawing,
     entries,
     enter: (changes) => setEntries((current) => ({ ...current, ...changes })),
+    isEmpty,
     hasInput: !isEmpty || entries.note.trim() !== '',
     confirm: () => signing.run(),
     confirmWithoutPosition: () => signing.run({ withoutPosition: true }),

@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+import { layout, space } from '../../assets/theme/metrics';
+import { QUEUED } from '../../constants/signing';
+import usePlantTime from '../../hooks/ui/usePlantTime';
+import AppText from '../AppText';
+import Button from '../Button';
+import IconBadge from '../IconBadge';
+
+const queued = (what) => ({ icon: 'hourglass', tone: 'warning', text: `${what}: ${QUEUED.toLowerCase()}` });
+const stopped = (text) => ({ icon: 'warning', tone: 'danger', text });
+
+function standing({ checkIn, isAtWork, accepted, acceptanceUnconfirmed, refusal, bar }, time) {
+  if (checkIn && !isAtWork) return stopped('Inside, but not authorised');
+  if (checkIn?.unconfirmed) return queued('Check-in');
+  if (checkIn && bar) return stopped(`Inside. ${bar}`);
+  if (checkIn) return { icon: 'construct', tone: 'success', text: `In since ${time.recent(checkIn.inAt)}` };
+  if (refusal ?? bar) return stopped(refusal ?? bar);
+  if (acceptanceUnconfirmed) return queued('Signature');
+  return accepted
+    ? { icon: 'checkmark', tone: 'info', text: 'Accepted, not inside' }
+    : { icon: 'create', tone: 'neutral', text: 'Has not accepted' };
+}
+
+export default function CrewRow({ member, disabled, onAccept, onCheckIn, onCheckOut }) {
+  const { icon, tone, text } = standing(member, usePlantTime());
+  const { name, checkIn, accepted, mayStart } = member;
+  const actions = [
+    mayStart && !accepted && ['Accept', onAccept],
+    mayStart && accepted && ['Check in', onCheckIn],
+    checkIn && ['Check out', onCheckOut],
+  ].filter(Boolean);
+
+  return (
+    <View style={styles.row}>
+      <View style={[layout.row, styles.who]}>
+        <IconBadge name={icon} tone={tone} />
+        <View style={layout.fill}>
+          <AppText variant="strong">{name}</AppText>
+          <AppText variant="small" tone={tone}>
+            {text}
+          </AppText>
+        </View>
+      </View>
+      {actions.map(([label, onPress]) => (
+        <Button
+          key={label}
+          small
+          kind="outlined"
+          label={label}
+          accessibilityLabel={`${label}: ${name}`}
+          disabled={disabled}
+          onPress={onPress}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: space.sm,
+    paddingHorizontal: space.lg - 2,
+    paddingVertical: space.sm + 2,
+  },
+  who: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+});
