@@ -1,3 +1,5 @@
+const { compare } = new Intl.Collator();
+
 /** Everyone who is checked in, from the board's rows, so that a device can call the roll without a connection. */
 export const rollCallOf = (boardRows) =>
   boardRows
@@ -16,8 +18,5 @@ export const rollCallOf = (boardRows) =>
       ),
     )
     .sort(
-      (a, b) =>
-        a.area.localeCompare(b.area) ||
-        a.companyName.localeCompare(b.companyName) ||
-        a.name.localeCompare(b.name),
+      (a, b) => compare(a.area, b.area) || compare(a.companyName, b.companyName) || compare(a.name, b.name),
     );

@@ -1,9 +1,12 @@
 import { permitShortfalls } from '../eligibility.js';
+import { toMs } from '../plantTime.js';
 import { finding } from './finding.js';
 
 export default function expiredQualification(permit, context) {
   if (permit.state !== 'active') return [];
-  const shortfalls = permitShortfalls(permit, context);
+  // Until the planned end, time alone changes nothing: what was needed at the start covers it.
+  const shortfalls =
+    context.now < toMs(permit.plannedEnd) ? permit.shortfalls : permitShortfalls(permit, context);
   const holders = new Set(shortfalls.map(({ userId }) => userId));
   return [...holders].map((userId) =>
     finding('expired_qualification', 'critical', {

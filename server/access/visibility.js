@@ -104,6 +104,13 @@ export function workFor(user, { companyId, companyName, people, ...work }) {
   return { ...work, companyId, companyName, people: known, own: true };
 }
 
+/** Users with the same view of a row get the same row, as do all contractors who have no part in it. */
+export function rowViewOf(user, { permits, alerts }) {
+  if (!user.external || permits.length + alerts.length === 0) return 'plant';
+  const isTheirs = ({ companyId }) => companyId === user.companyId;
+  return permits.some(isTheirs) || alerts.some(isTheirs) ? user.companyId : 'outsider';
+}
+
 export const boardRowFor = (user, row) => ({
   ...row,
   alerts: row.alerts.map(({ companyId, message, ...alert }) =>

@@ -12,7 +12,7 @@ export const audienceKeysOf = (user) => [
   ...user.roles.map((role) => (role === 'contractor_supervisor' ? supervisorsOf(user.companyId) : role)),
 ];
 
-/** Whose inbox may differ when this site changes. */
+/** Whose inbox this site has a part in. */
 export const audienceOf = ({ place, permits, alerts }) =>
   permits.length + alerts.length === 0
     ? []
@@ -24,5 +24,10 @@ export const audienceOf = ({ place, permits, alerts }) =>
           ...permit.performerIds,
           ...columnOf(permit.checkIns, 'userId'),
         ]),
-        ...alerts.flatMap((alert) => ['safety_officer', alert.issuerId, supervisorsOf(alert.companyId)]),
+        ...alerts.flatMap((alert) => [
+          'safety_officer',
+          alert.issuerId,
+          supervisorsOf(alert.companyId),
+          ...(alert.performerIds ?? []),
+        ]),
       ].filter(Boolean);

@@ -1,31 +1,43 @@
-import { boardRowFor, viewOf } from '../access/visibility.js';
+import { LRUCache } from 'lru-cache';
+import { boardRowFor, rowViewOf, viewOf } from '../access/visibility.js';
+import { compressBeginning } from '../http/gzip.js';
 import { boardRowOf } from './row.js';
 
 const FULL = -1;
-const MOST_DELTAS_KEPT = 2000;
+const WORTH_COMPRESSING = 2000;
+const DELTA_CHARACTERS_KEPT = 64_000_000;
 
 /** An archived location leaves the board, unless something there still needs attention. */
 const isShown = (site) => !site.place.archived || site.permits.length + site.alerts.length > 0;
 
-/** The board's rows as JSON text. Each row is written once per change, and each delta once per revision and view. */
+/** The board as JSON text. Each row is written once per change, and each delta once per revision and view. */
 export function createFeed(mirror) {
-  const rowTexts = new WeakMap();
-  const deltas = new Map();
+  const rows = new WeakMap();
+  const deltas = new LRUCache({ maxSize: DELTA_CHARACTERS_KEPT, sizeCalculation: ({ length }) => length });
   let deltasRevision;
 
   function rowText(site, user) {
-    if (!rowTexts.has(site)) rowTexts.set(site, new Map());
-    const texts = rowTexts.get(site);
-    const view = site.permits.length + site.alerts.length > 0 ? viewOf(user) : 'anyone';
-    if (!texts.has(view)) texts.set(view, JSON.stringify(boardRowFor(user, boardRowOf(site))));
+    if (!rows.has(site)) rows.set(site, { row: boardRowOf(site), texts: new Map() });
+    const { row, texts } = rows.get(site);
+    const view = rowViewOf(user, row);
+    if (!texts.has(view)) texts.set(view, JSON.stringify(boardRowFor(user, row)));
     return texts.get(view);
   }
 
   function writeDelta(user, since) {
     const changed = mirror.sitesChangedAfter(since);
-    const rows = changed.filter(isShown).map((site) => rowText(site, user));
+    const shown = changed.filter(isShown).map((site) => rowText(site, user));
     const removed = since === FULL ? [] : changed.filter((site) => !isShown(site)).map(({ id }) => id);
-    return `"full":${since === FULL},"locations":[${rows.join(',')}],"removed":${JSON.stringify(removed)}`;
+    // It is an unclosed object, which each answer ends in its own way.
+    const text = () =>
+      `{"full":${since === FULL},"locations":[${shown.join(',')}],"removed":${JSON.stringify(removed)}`;
+    const length = shown.reduce((sum, row) => sum + row.length, 1);
+    let compressed;
+    return {
+      length,
+      text,
+      compressed: length > WORTH_COMPRESSING && (() => (compressed ??= compressBeginning(text()))),
+    };
   }
 
   // A cursor from before a restore, or from another company's view, must not be taken for ours.
@@ -41,12 +53,14 @@ export function createFeed(mirror) {
       return /^\d+$/.test(digits) && Number(digits) <= mirror.revision ? Number(digits) : FULL;
     },
 
-    deltaText(user, since) {
-      if (deltasRevision !== mirror.revision || deltas.size > MOST_DELTAS_KEPT) deltas.clear();
+    /** What changed for this user since a revision: its `text()` and, if it is long, `compressed()`. */
+    deltaFor(user, since) {
+      if (deltasRevision !== mirror.revision) deltas.clear();
       deltasRevision = mirror.revision;
-      const key = viewOf(user) + since;
-      if (!deltas.has(key)) deltas.set(key, writeDelta(user, since));
-      return deltas.get(key);
+      const key = `${viewOf(user)} ${since}`;
+      let delta = deltas.get(key);
+      if (!delta) deltas.set(key, (delta = writeDelta(user, since)));
+      return delta;
     },
   };
 }

@@ -5,19 +5,20 @@ import { alertOf } from '../alerts/present.js';
 import { countToReview } from '../documents/documents.js';
 import { noticesOf } from '../notices/routes.js';
 import { publicPlant } from '../plant/describe.js';
+import { audienceKeysOf } from './audience.js';
 
 const NOTICES_IN_INBOX = 50;
 
-const permitsVisibleTo = (mirror, user) =>
-  [...mirror.busySites()].flatMap(({ permits }) =>
-    permits.filter(({ companyId }) => seesCompany(user, companyId)),
-  );
+const permitsConcerning = (mirror, user) =>
+  mirror
+    .sitesConcerning(audienceKeysOf(user))
+    .flatMap(({ permits }) => permits.filter(({ companyId }) => seesCompany(user, companyId)));
 
 /** For each permit that waits for this user, the action that it waits for. */
 export function awaitedActions(mirror, user, now) {
   const { plant } = mirror;
   const awaited = new Map();
-  for (const permit of permitsVisibleTo(mirror, user)) {
+  for (const permit of permitsConcerning(mirror, user)) {
     const action = awaitedAction({ permit, user, plant, now });
     if (action) awaited.set(permit.id, action);
   }
@@ -35,10 +36,11 @@ export async function inboxOf(core, user) {
     user,
     plant: { ...publicPlant(core, plant), settings: plant.settings },
     waiting: awaitedActions(mirror, user, now).size,
-    work: permitsVisibleTo(mirror, user)
+    work: permitsConcerning(mirror, user)
       .filter(isMine)
       .map(({ id, place }) => ({ id, revision: place.revision })),
-    alerts: [...mirror.busySites()]
+    alerts: mirror
+      .sitesConcerning(audienceKeysOf(user))
       .flatMap((site) =>
         site.alerts
           .filter(

@@ -18,6 +18,8 @@ async function reviewersToTell(changedRowsOf) {
 export function createMirror({ read, hasOtherWriters }) {
   const sites = new Map();
   const busy = new Map();
+  /** For each audience key, the ids of the sites that concern it. */
+  const concerning = new Map();
   /** Every site once, in the order of its last change. */
   let byRevision = [];
   const newsAt = new Map();
@@ -59,8 +61,10 @@ export function createMirror({ read, hasOtherWriters }) {
   function apply(scope, { changedSites, changedUserIds, otherAudience }) {
     const tell = (keys) => keys.forEach((key) => newsAt.set(key, scope.revision));
     for (const site of changedSites) {
-      if (sites.has(site.id)) tell(audienceOf(sites.get(site.id)));
-      tell(audienceOf(site));
+      const [before, after] = [sites.has(site.id) ? audienceOf(sites.get(site.id)) : [], audienceOf(site)];
+      for (const key of before) concerning.get(key).delete(site.id);
+      for (const key of after) concerning.set(key, (concerning.get(key) ?? new Set()).add(site.id));
+      tell([...before, ...after]);
       sites.set(site.id, site);
       if (isBusy(site)) busy.set(site.id, site);
       else busy.delete(site.id);
@@ -112,8 +116,9 @@ export function createMirror({ read, hasOtherWriters }) {
 
     onUsersChanged: (listener) => userListeners.push(listener),
 
-    site: (id) => sites.get(id),
     busySites: () => busy.values(),
+    sitesConcerning: (keys) =>
+      [...new Set(keys.flatMap((key) => [...(concerning.get(key) ?? [])]))].map((id) => sites.get(id)),
     sitesChangedAfter: (since) =>
       byRevision.slice(byRevision.findLastIndex((site) => site.revision <= since) + 1),
 

@@ -1,9 +1,11 @@
 import { closeSync, openSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import knex from 'knex';
+import { LRUCache } from 'lru-cache';
 import { decodeResult } from './columns.js';
 
 export const IN_MEMORY = ':memory:';
+const STATEMENT_CHARACTERS_KEPT = 200_000;
 
 const common = {
   postProcessResponse: decodeResult,
@@ -11,6 +13,17 @@ const common = {
 };
 
 const embedded = { ...common, client: 'better-sqlite3', useNullAsDefault: true };
+
+/** Knex prepares each statement anew, which takes longer than running it. */
+function reuseStatements(connection) {
+  const prepare = connection.prepare.bind(connection);
+  const statements = new LRUCache({
+    maxSize: STATEMENT_CHARACTERS_KEPT,
+    sizeCalculation: (_statement, sql) => sql.length,
+    memoMethod: (sql) => prepare(sql),
+  });
+  connection.prepare = (sql) => statements.memo(sql);
+}
 
 function connectEmbedded(filename) {
   // SQLite gives its side files the permissions of the main one.
@@ -26,6 +39,7 @@ function connectEmbedded(filename) {
         // Without FULL, a commit that was acknowledged can vanish in a power cut.
         connection.pragma('synchronous = FULL');
         connection.pragma('foreign_keys = ON');
+        reuseStatements(connection);
         done(null, connection);
       },
     },

@@ -31,10 +31,10 @@ export async function replaceRows(db, table, rows) {
 }
 
 export async function updateRecord(db, table, id, changes) {
-  const [row] = await db(table)
-    .where({ id })
-    .update(encodeRow({ id, ...changes }))
-    .returning('*');
+  const [record, values] = [db(table).where({ id }), encodeRow(changes)];
+  // Setting a key, even to itself, makes SQLite search every table that refers to it.
+  delete values.id;
+  const [row] = await (Object.keys(values).length > 0 ? record.update(values).returning('*') : record);
   return row;
 }
 

@@ -9,11 +9,12 @@ const describe = ({ roles, isPublic }) =>
 /**
  * Gives route modules `route.get(path, description, handler)`, and `post` and `patch` alike. A route needs a
  * signed-in user unless it says `isPublic`. Its description may add `roles`, zod schemas for `query` and
- * `body`, `upload` (the media types of a file sent as the body) and the `status` of success.
+ * `body`, `upload` (the media types of a file sent as the body) and the `status` of success. One that compresses
+ * its own answers says `compress: false`.
  */
 export function routeTable(app, authenticate) {
   const add = (method) => (url, description, handler) => {
-    const { summary, isPublic, roles, query, body, upload, status = 200 } = description;
+    const { summary, isPublic, roles, query, body, upload, compress, status = 200 } = description;
 
     async function admit(request, reply) {
       if (!isPublic) Object.assign(request, await authenticate(request.headers.authorization));
@@ -35,6 +36,7 @@ export function routeTable(app, authenticate) {
         ...(body && { body }),
       },
       config: { status, upload },
+      compress,
       onRequest: admit,
       handler,
     });

@@ -1,6 +1,7 @@
 import { isLapsed, UNFINISHED_STATES } from '#rules';
 import { visibleRows } from '../access/visibility.js';
 import { pageOf, whereGiven } from '../db/paging.js';
+import { columnOf, indexById } from '../db/rows.js';
 import { narrowBySearch } from './search.js';
 
 const summariesQuery = (db) =>
@@ -38,11 +39,14 @@ const summaryOf = ({
 
 /** `awaited` maps the id of each permit that waits for this user to the action that it waits for. */
 export async function listPermits({ db, user, now }, filters, awaited) {
-  const query = summariesQuery(db).modify(visibleRows, user, 'permits.companyId').modify(whereGiven, {
-    'permits.locationId': filters.locationId,
-    'permits.companyId': filters.companyId,
-    'permits.typeId': filters.typeId,
-  });
+  const query = db('permits')
+    .select('id', 'createdAt')
+    .modify(visibleRows, user, 'permits.companyId')
+    .modify(whereGiven, {
+      'permits.locationId': filters.locationId,
+      'permits.companyId': filters.companyId,
+      'permits.typeId': filters.typeId,
+    });
   await narrowBySearch(db, query, filters.q);
   if (filters.state) query.whereIn('permits.state', filters.state);
   if (filters.view === 'waiting') query.whereIn('permits.id', [...awaited.keys()]);
@@ -56,12 +60,16 @@ export async function listPermits({ db, user, now }, filters, awaited) {
     by: 'createdAt',
     direction: 'desc',
   });
+  // The page is chosen from an index alone, and only its rows are read whole.
+  const rows = indexById(await summariesQuery(db).whereIn('permits.id', columnOf(items, 'id')));
   return {
-    items: items.map((row) => ({
-      ...summaryOf(row),
-      lapsed: isLapsed(row, now),
-      waitingFor: awaited.get(row.id) ?? null,
-    })),
+    items: items
+      .map(({ id }) => rows.get(id))
+      .map((row) => ({
+        ...summaryOf(row),
+        lapsed: isLapsed(row, now),
+        waitingFor: awaited.get(row.id) ?? null,
+      })),
     next,
   };
 }

@@ -18,5 +18,7 @@ export async function narrowBySearch(db, query, text) {
     .whereRaw('permitSearch match ?', [phrases])
     .limit(FEW_MATCHES)
     .pluck('rowid');
-  if (serials.length < FEW_MATCHES) query.whereIn('permits.serial', serials);
+  if (serials.length === 0) query.whereIn('serial', []);
+  else if (serials.length < FEW_MATCHES)
+    query.fromRaw('permits indexed by permits_serial_unique').whereIn('serial', serials);
 }

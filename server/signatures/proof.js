@@ -1,5 +1,6 @@
 import { createPublicKey, verify } from 'node:crypto';
 import { verifyAuthenticationResponse } from '@simplewebauthn/server';
+import { LRUCache } from 'lru-cache';
 import { canonicalJson } from '#rules';
 import { sha256 } from '../core/hashes.js';
 
@@ -13,11 +14,14 @@ export function readPublicKey(base64) {
   }
 }
 
+// Reading a key takes longer than checking a proof with it.
+const publicKeys = new LRUCache({ max: 20_000, memoMethod: (base64) => readPublicKey(base64) ?? undefined });
+
 const deviceProofHolds = (key, bytes, { proof }) =>
   verify(
     'sha256',
     Buffer.from(bytes),
-    { key: readPublicKey(key.publicKey), dsaEncoding: 'ieee-p1363' },
+    { key: publicKeys.memo(key.publicKey), dsaEncoding: 'ieee-p1363' },
     Buffer.from(proof, 'base64'),
   );
 

@@ -181,6 +181,7 @@ const TABLES = {
     for (const filter of ['state', 'locationId', 'companyId', 'issuerId'])
       table.index([filter, 'createdAt', 'id']);
     table.index(['state', 'locationId']);
+    table.index(['companyId', 'state', 'createdAt', 'id']);
   },
   permitPerformers(table) {
     link(table, 'userId', 'users');
