@@ -16,6 +16,7 @@ export default function EditForm({
   toInput = asTyped,
   save,
   saveLabel = 'Save',
+  needsEdit,
   success,
   onSaved,
   children,
@@ -32,7 +33,17 @@ export default function EditForm({
   });
 
   return (
-    <Body footer={<Button icon="checkmark" label={saveLabel} busy={form.busy} onPress={submit} />}>
+    <Body
+      footer={
+        <Button
+          icon="checkmark"
+          label={saveLabel}
+          busy={form.busy}
+          disabled={needsEdit && !form.dirty}
+          onPress={submit}
+        />
+      }
+    >
       {children(form)}
     </Body>
   );

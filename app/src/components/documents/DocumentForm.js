@@ -7,7 +7,8 @@ import DateField from '../DateField';
 import DocumentStanding from './DocumentStanding';
 import ScanField from './ScanField';
 
-const SUBMITTING = { saveLabel: 'Submit for review', success: 'Sent for review' };
+// Only a change sends a document to review again.
+const SUBMITTING = { needsEdit: true, saveLabel: 'Submit for review', success: 'Sent for review' };
 
 /** The form of a qualification or a company's paper. The route's params may name its holder and its kind. */
 export default function DocumentForm({ register, schema, kinds, renderHolder }) {

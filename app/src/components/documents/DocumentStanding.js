@@ -22,6 +22,7 @@ export default function DocumentStanding({ register, document }) {
     return (
       <Callout tone="danger" icon="arrow-undo" title={`Sent back by ${reviewedByName}`}>
         {document.returnReason}
+        {external && '\nPut it right below, and submit it again.'}
       </Callout>
     );
   }
