@@ -8,7 +8,7 @@ import useCurrentUser from '../../hooks/session/useCurrentUser';
 
 const CONTRACTORS = { ...registers.companies, noun: 'contractor', nouns: 'contractors', retire: null };
 
-const TABS = ['pending', 'suspended'].map((status) => ({
+const STANDING_TABS = ['pending', 'suspended'].map((status) => ({
   key: status,
   label: COMPANY_STATUS_LOOK[status].label,
   params: { status },
@@ -22,7 +22,7 @@ export default function ContractorsScreen({ navigation }) {
       register={CONTRACTORS}
       title="Contractors"
       params={{ type: 'external' }}
-      tabs={TABS}
+      tabs={STANDING_TABS}
       emptyMessage="An administrator adds the companies that work at the plant."
       newRecord={hasRole(user, 'administrator') && {}}
       renderItem={(company) => (
