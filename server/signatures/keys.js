@@ -4,7 +4,8 @@ import { found } from '../access/visibility.js';
 import { insertRecord, updateRecord } from '../db/rows.js';
 import { readPublicKey } from './proof.js';
 
-const ES256 = -7;
+// ES256 first. RS256 is for authenticators that offer nothing else, as Windows Hello does on many computers.
+const PASSKEY_ALGORITHMS = [-7, -257];
 
 export const keysInUse = (db, userId) => db('signingKeys').where({ userId, revokedAt: null });
 
@@ -75,7 +76,7 @@ export async function offerPasskey({ db, user, plant }, { session, origin }) {
     userName: user.email ?? user.name,
     userDisplayName: user.name,
     authenticatorSelection: { residentKey: 'discouraged', userVerification: 'required' },
-    supportedAlgorithmIDs: [ES256],
+    supportedAlgorithmIDs: PASSKEY_ALGORITHMS,
   });
   await updateRecord(db, 'sessions', session.id, { passkeyChallenge: options.challenge });
   return options;
@@ -90,7 +91,7 @@ export async function enrolPasskey(tx, { response, ...key }, { session, origin }
     expectedOrigin: origin,
     expectedRPID: new URL(origin).hostname,
     requireUserVerification: true,
-    supportedAlgorithmIDs: [ES256],
+    supportedAlgorithmIDs: PASSKEY_ALGORITHMS,
   }).catch(() => ({}));
   if (!registrationInfo) throw badProof('The passkey could not be confirmed. Try again.');
 
