@@ -1,0 +1,55 @@
+import { DESK } from './support/settings.js';
+import { expect, test } from './support/test.js';
+
+test.use({ command: { args: ['demo'] } });
+
+test('a newcomer far from the plant takes a permit from draft to closed in tabs of one browser', async ({
+  newDevice,
+}) => {
+  const laptop = await newDevice({ viewport: DESK, timezoneId: 'America/Los_Angeles' });
+  async function tabFor(role) {
+    const tab = await laptop.newTab();
+    await tab.enterDemoAs(role);
+    return tab;
+  }
+
+  const issuer = await tabFor('Issuer');
+  await issuer.openTab('Permits');
+  await issuer.press('New permit');
+  await issuer.describeWork({
+    type: 'General',
+    location: 'Workshop',
+    description: 'Replace the door closer.',
+    crew: ['Pavel Placeholder'],
+  });
+  await issuer.press('Submit');
+  await expect(issuer.button('Confirm (simulated)')).toBeVisible();
+  await issuer.sign();
+  const permit = { id: /permits\/([^?]+)/.exec(issuer.page.url())[1], number: /^PTW-/ };
+
+  const authority = await tabFor('Area authority');
+  await authority.openTab('Permits');
+  await authority.press(/Replace the door closer/);
+  await authority.signWith('Sign');
+  await authority.expectState('Approved');
+
+  const performer = await tabFor('Performer');
+  await performer.openPermit(permit);
+  await performer.select('400 m away');
+  laptop.expectRefusal(422, '/checkins');
+  await performer.press('Check in');
+  await expect(performer.text(/^You are 400 m/)).toBeVisible();
+
+  await performer.select('At the location');
+  await performer.signWith('Check in');
+  await performer.expectState('Active');
+  await performer.requestClose('Fitted and adjusted.');
+
+  await authority.page.bringToFront();
+  await authority.signWith('Sign handback');
+
+  await issuer.page.reload();
+  await issuer.expectState('Closed');
+  await expect(issuer.role('navigation')).toContainText('Ivan Example');
+  await expect(issuer.signatures.filter({ hasText: 'Simulated biometrics' })).toHaveCount(5);
+});
