@@ -46,3 +46,9 @@ test('a lapsed permit gives way to one that can be worked, and a draft is left o
     ]),
   ).toEqual({ current: 'morning', today: ['lapsed'], upcoming: [] });
 });
+
+test('a lead’s permit with crew still inside comes before other work, though it has lapsed', () => {
+  const led = { state: 'active', crewLeadId: user.id, checkIns: [{ userId: 'hand', outAt: null }] };
+  const permits = [permit('night', '06T22:00', '07T06:00'), permit('led', '06T08:00', '06T12:00', led)];
+  expect(arranged(permits).current).toBe('led');
+});

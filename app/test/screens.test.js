@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { PATIENTLY, press, see, type } from './support/screens';
 import App from '../App';
 import { POSITION_TIMEOUT_MS } from '../src/libs/positionFaults';
 import { startShift } from './support/app';
@@ -8,29 +9,7 @@ import { FAR_AWAY, SITE } from './support/office';
 import { phone } from './support/phone';
 import plantForTests from './support/plant';
 
-jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
-jest.mock('expo-font', () => ({ useFonts: () => [true], isLoaded: () => true }));
-jest.mock('expo-linking', () => ({ createURL: () => 'workpermit://' }));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
-jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
-
 const plant = plantForTests();
-const PATIENTLY = { timeout: 20_000 };
-
-// The real server answers when it likes, so updates cannot all be wrapped in `act`.
-beforeEach(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
-const see = (text) => screen.findAllByText(text, {}, PATIENTLY);
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }, PATIENTLY));
-const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENTLY), text);
 
 async function sizePad(width) {
   const pad = await screen.findByLabelText('Signature pad', {}, PATIENTLY);

@@ -1,3 +1,10 @@
+import { get, post } from './client';
 import resource from './resource';
 
-export default resource('/areas');
+export default {
+  ...resource('/areas'),
+  plan: (id) => get(`/areas/${id}/plan`),
+  stop: (id, reason) => post(`/areas/${id}/stop`, { reason }),
+  allClear: (id, reason) => post(`/areas/${id}/all-clear`, { reason }),
+  stopAll: (reason) => post('/plant/stop', { reason }),
+};

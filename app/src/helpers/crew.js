@@ -32,6 +32,8 @@ export default function crewOf(permit) {
       name,
       checkIn,
       isAtWork,
+      mustLeave: Boolean(checkIn) && !isWorkable,
+      checkOutUnconfirmed: permit.checkIns.some((visit) => visit.userId === id && visit.outUnconfirmed),
       accepted,
       mayStart,
       acceptanceUnconfirmed: permit.signatures.some(

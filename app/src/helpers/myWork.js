@@ -1,6 +1,7 @@
 import {
   isLapsed,
   openCheckInOf,
+  openCheckIns,
   toMs,
   toPlantTime,
   UNFINISHED_STATES,
@@ -10,6 +11,7 @@ import {
 /** Sorts a performer's permits into the one at hand, the rest of today's and those still to come. */
 export default function arrangeWork(permits, { user, now, utcOffsets }) {
   const isInside = (permit) => Boolean(openCheckInOf(permit, user.id));
+  const hasCrewInside = (permit) => permit.crewLeadId === user.id && openCheckIns(permit).length > 0;
   const isIssued = (permit) =>
     UNFINISHED_STATES.includes(permit.state) && (permit.state !== 'draft' || permit.startedAt);
   const dayOf = (instant) => toPlantTime(instant, utcOffsets).date;
@@ -18,8 +20,9 @@ export default function arrangeWork(permits, { user, now, utcOffsets }) {
 
   function urgency(permit) {
     if (isInside(permit)) return 0;
-    if (isLapsed(permit, now) || permit.state === 'handback') return 3;
-    return WORKABLE_STATES.includes(permit.state) ? 1 : 2;
+    if (hasCrewInside(permit)) return 1;
+    if (isLapsed(permit, now) || permit.state === 'handback') return 4;
+    return WORKABLE_STATES.includes(permit.state) ? 2 : 3;
   }
 
   const byStart = permits

@@ -1,4 +1,5 @@
-import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice, lruMemoize } from '@reduxjs/toolkit';
+import { isIdle } from '../helpers/board';
 import { boardPolled, sessionClosed, sessionOpened } from './sessionSlice';
 
 const EMPTY = { rows: {}, cursor: null, loaded: false };
@@ -24,5 +25,17 @@ const slice = createSlice({
 });
 
 export const selectRows = createSelector([(state) => state.board.rows], (rows) => Object.values(rows));
+
+const sameRows = (a, b) => a.length === b.length && a.every((row, index) => row === b[index]);
+
+const selectWhere = (test) =>
+  createSelector([selectRows], (rows) => rows.filter(test), {
+    memoize: lruMemoize,
+    memoizeOptions: { resultEqualityCheck: sameRows },
+  });
+
+// Each keeps its identity while only the other changes.
+export const selectIdleRows = selectWhere(isIdle);
+export const selectBusyRows = selectWhere((row) => !isIdle(row));
 
 export default slice.reducer;

@@ -9,13 +9,16 @@ import IconBadge from '../IconBadge';
 const queued = (what) => ({ icon: 'hourglass', tone: 'warning', text: `${what}: ${QUEUED.toLowerCase()}` });
 const stopped = (text) => ({ icon: 'warning', tone: 'danger', text });
 
-function standing({ checkIn, isAtWork, accepted, acceptanceUnconfirmed, refusal, bar }, time) {
+function standing(member, time) {
+  const { checkIn, isAtWork, accepted, refusal, bar } = member;
+  if (member.mustLeave) return stopped('Inside, and must leave');
   if (checkIn && !isAtWork) return stopped('Inside, but not authorised');
   if (checkIn?.unconfirmed) return queued('Check-in');
   if (checkIn && bar) return stopped(`Inside. ${bar}`);
   if (checkIn) return { icon: 'construct', tone: 'success', text: `In since ${time.recent(checkIn.inAt)}` };
   if (refusal ?? bar) return stopped(refusal ?? bar);
-  if (acceptanceUnconfirmed) return queued('Signature');
+  if (member.checkOutUnconfirmed) return queued('Check-out');
+  if (member.acceptanceUnconfirmed) return queued('Signature');
   return accepted
     ? { icon: 'checkmark', tone: 'info', text: 'Accepted, not inside' }
     : { icon: 'create', tone: 'neutral', text: 'Has not accepted' };

@@ -43,7 +43,7 @@ function OpenSheet({ permit, step, witnessFor, onClose, onSigned }) {
 
   // Once the pen has lifted, so that the pad doesn't move under it as the message goes.
   const answered = useEffectEvent(
-    () => signature.error?.code === 'empty_signature' && signature.forgetError(),
+    () => signature.failure?.code === 'empty_signature' && signature.forgetError(),
   );
   useEffect(() => {
     if (!penDown) answered();
@@ -52,8 +52,8 @@ function OpenSheet({ permit, step, witnessFor, onClose, onSigned }) {
   const scroll = useRef(null);
   const statementY = useRef(0);
   useEffect(() => {
-    if (MISSING_INPUT.includes(signature.error?.code)) scroll.current.scrollTo({ y: statementY.current });
-  }, [signature.error]);
+    if (MISSING_INPUT.includes(signature.failure?.code)) scroll.current.scrollTo({ y: statementY.current });
+  }, [signature.failure]);
 
   async function askToClose() {
     if (signature.busy) return;

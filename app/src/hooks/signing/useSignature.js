@@ -45,7 +45,8 @@ export default function useSignature({ permit, step, witnessFor, onSigned }) {
     confirm: () => signing.run(),
     confirmWithoutPosition: () => signing.run({ withoutPosition: true }),
     busy: signing.busy,
-    error: signing.error,
+    error: signing.fieldErrors.note ? null : signing.error,
+    failure: signing.error,
     noteError: entries.note.trim() ? undefined : signing.fieldErrors.note,
     forgetError: () => signing.error && signing.reset(),
   };
