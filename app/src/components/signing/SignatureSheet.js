@@ -75,7 +75,7 @@ function OpenSheet({ permit, step, witnessFor, onClose, onSigned }) {
           {`Hand this device to ${witnessFor.name} to read and draw. You then confirm it as their witness.`}
         </Callout>
       )}
-      <SignedContent content={content} briefing={step === 'accept'} />
+      <SignedContent content={content} step={step} />
       <SignerWarnings permit={permit} step={step} />
       <View
         onLayout={({ nativeEvent }) => {

@@ -1,88 +1,91 @@
+import { uniqueNames } from '@work-permit/rules';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../assets/theme/metrics';
+import { layout, space, TARGET } from '../../assets/theme/metrics';
 import { STEP_LOOK } from '../../constants/permits';
 import { joinParts } from '../../helpers/text';
 import usePlantTime from '../../hooks/ui/usePlantTime';
 import AppText from '../AppText';
-import Callout from '../Callout';
 import FileLink from '../files/FileLink';
+import Icon from '../Icon';
+import IconRow from '../IconRow';
+import Touchable from '../Touchable';
 
-function factsOf(content, briefing) {
+function factsOf(content, step) {
   const { location, performers, crewLeadId } = content;
+  const isBeforeWork = step !== 'close' && step !== 'handback';
+  const isVisitorGoingIn = step === 'accept' && content.company.type === 'external';
   const crew = performers.map(({ id, name }) => (id === crewLeadId ? `${name} (crew lead)` : name));
+  const hazards = uniqueNames([...content.hazards, ...location.hazards]).join(', ') || 'None listed';
+  const precautions = content.precautions.join(' · ') || 'None listed';
+  const approvers = content.requiredSteps.map((each) => STEP_LOOK[each].label).join(', ');
+  const emergency = { tone: 'danger', open: isVisitorGoingIn };
   return [
-    ['Crew', joinParts(content.company.name, crew.join(', '))],
-    ['Hazards of the work', content.hazards.join(', ') || 'None listed'],
-    ['Hazards of the location', !briefing && location.hazards.join(', ')],
-    ['Precautions', content.precautions.join('; ') || 'None listed'],
-    ['Gas test', content.gasTestRequired ? 'Required' : 'Not required'],
-    ['Qualifications', content.type.requiredQualIds.join(', ')],
-    ['Issued by', content.issuer?.name],
-    [
-      'Needs approval from',
-      content.requiredSteps.map((step) => STEP_LOOK[step].label.toLowerCase()).join(', '),
-    ],
-    ['Muster point', !briefing && location.musterPoint],
-    ['In an emergency', !briefing && content.emergencyInstructions],
-  ].filter(([, value]) => value);
+    { label: 'Hazards', text: hazards, icon: 'warning', tone: 'warning', open: isBeforeWork },
+    {
+      label: 'Precautions',
+      text: precautions,
+      icon: 'shield-checkmark',
+      tone: 'success',
+      open: isBeforeWork,
+    },
+    { label: 'In an emergency', text: content.emergencyInstructions, icon: 'megaphone', ...emergency },
+    { label: 'Muster point', text: location.musterPoint, icon: 'walk', ...emergency },
+    { label: 'Location', text: joinParts(location.name, location.tag, location.area), icon: 'location' },
+    { label: 'Crew', text: crew.join(', '), icon: 'people' },
+    { label: 'Gas test', text: content.gasTestRequired ? 'Required' : 'Not required', icon: 'speedometer' },
+    { label: 'Qualifications', text: content.type.requiredQualIds.join(', '), icon: 'ribbon' },
+    { label: 'Issuer', text: content.issuer?.name, icon: 'person' },
+    { label: 'Approvals needed', text: approvers, icon: 'create' },
+  ].filter(({ text }) => text);
 }
 
-function Briefing({ content: { location, emergencyInstructions } }) {
-  const emergency = [emergencyInstructions, location.musterPoint && `Muster point: ${location.musterPoint}`]
-    .filter(Boolean)
-    .join('\n');
-  return (
-    <>
-      {location.hazards.length > 0 && (
-        <Callout tone="warning" icon="warning" title={`Hazards at ${location.name}`}>
-          {location.hazards.join(', ')}
-        </Callout>
-      )}
-      {emergency !== '' && (
-        <Callout tone="success" icon="walk" title="In an emergency">
-          {emergency}
-        </Callout>
-      )}
-    </>
-  );
+function Facts({ facts }) {
+  return facts.map(({ label, text, icon, tone }) => (
+    <IconRow key={label} icon={icon} tone={tone} label={label}>
+      <AppText variant="small">{text}</AppText>
+    </IconRow>
+  ));
 }
 
-/** The content that a signature covers, as it was frozen. A `briefing` is for someone about to go in. */
-export default function SignedContent({ content, briefing }) {
+/** The content that a signature covers, as it was frozen. What this step turns on is open, and the rest folded. */
+export default function SignedContent({ content, step }) {
   const time = usePlantTime();
-  const { location } = content;
+  const [unfolded, setUnfolded] = useState(false);
+  const facts = factsOf(content, step);
+  const { number, version, type, location, company } = content;
+
   return (
     <View style={styles.summary}>
       <View>
-        <AppText variant="strong">{joinParts(content.type.name, location.name, location.tag)}</AppText>
         <AppText variant="small" tone="muted">
-          {joinParts(content.number, `version ${content.version}`, location.area)}
+          {joinParts(number, version > 1 && `Version ${version}`, type.name, location.name)}
         </AppText>
         <AppText variant="small" tone="muted">
-          {time.span(content.plannedStart, content.plannedEnd)}
+          {joinParts(time.span(content.plannedStart, content.plannedEnd), company.name)}
         </AppText>
       </View>
       <AppText>{content.description}</AppText>
-      <View style={styles.facts}>
-        {factsOf(content, briefing).map(([label, value]) => (
-          <AppText key={label} variant="small">
-            <AppText variant="strong" style={styles.label}>
-              {label}:
-            </AppText>{' '}
-            {value}
-          </AppText>
-        ))}
-      </View>
+      <Facts facts={facts.filter(({ open }) => open)} />
       {content.attachments.map((file) => (
         <FileLink key={file.id} file={file} />
       ))}
-      {briefing && <Briefing content={content} />}
+      <Touchable
+        aria-expanded={unfolded}
+        onPress={() => setUnfolded(!unfolded)}
+        style={[layout.row, styles.fold]}
+      >
+        <AppText variant="strong" tone="brand">
+          Everything you are signing
+        </AppText>
+        <Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={18} tone="brand" />
+      </Touchable>
+      {unfolded && <Facts facts={facts.filter(({ open }) => !open)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: space.sm },
-  facts: { gap: space.xs },
-  label: { fontSize: 14, lineHeight: 19 },
+  fold: { minHeight: TARGET, marginVertical: -space.sm },
 });
