@@ -1,13 +1,18 @@
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import readWorkbook from 'read-excel-file/node';
 import { Parse } from 'unzipper-esm';
-import writeWorkbook from 'write-excel-file/node';
 import { capitalised, inWords, LIMITS, Refusal } from '#rules';
 import { isBlank } from './cells.js';
 import { quoted, tooLarge, tooManyRows, unreadable } from './faults.js';
 import { areComplete, likeliestHeadings } from './headings.js';
 
 const TEXT_FORMAT = '@';
+const GUIDE_COLUMNS = [
+  { header: 'Column', width: 16 },
+  { header: 'What to enter', width: 90 },
+  { header: 'Example', width: 32 },
+];
 
 /** A zip can lie about its sizes, so the bytes are counted as they come out. */
 async function checkUnzippedSize(bytes) {
@@ -55,29 +60,32 @@ export async function readXlsx(bytes, columns) {
   return sheet;
 }
 
-const headingRow = (texts) => texts.map((value) => ({ value, fontWeight: 'bold' }));
+function addSheet(workbook, name, columns, rows) {
+  const sheet = workbook.addWorksheet(name, { views: [{ state: 'frozen', ySplit: 1 }] });
+  sheet.columns = columns;
+  sheet.getRow(1).font = { bold: true };
+  for (const row of rows) sheet.addRow(row).commit();
+}
 
-/** Cells marked as text keep their leading zeros when someone types in them, and are never run as formulas. */
-const cellOf = (value, column) =>
-  column.isText ? { value: value ?? undefined, type: String, format: TEXT_FORMAT } : value;
+export async function writeXlsx({ subject, columns, rows }) {
+  // It is a large library, which reading a file has no use for.
+  const { default: Excel } = await import('exceljs');
+  const stream = new PassThrough();
+  const workbook = new Excel.stream.xlsx.WorkbookWriter({ stream, useStyles: true, useSharedStrings: true });
 
-export const writeXlsx = ({ subject, columns, rows }) =>
-  writeWorkbook([
-    {
-      sheet: capitalised(subject),
-      stickyRowsCount: 1,
-      columns: columns.map(({ width = 16 }) => ({ width })),
-      data: [
-        headingRow(columns.map(({ headings }) => headings[0])),
-        ...rows.map((cells) => columns.map((column, index) => cellOf(cells[index] ?? null, column))),
-      ],
-    },
-    {
-      sheet: 'Guide',
-      columns: [{ width: 16 }, { width: 90 }, { width: 32 }],
-      data: [
-        headingRow(['Column', 'What to enter', 'Example']),
-        ...columns.map(({ headings, help, example }) => [headings[0], help, example]),
-      ],
-    },
-  ]).toBuffer();
+  // Cells marked as text keep their leading zeros when someone types in them.
+  const columnOf = ({ headings: [header], width = 16, isText }) => ({
+    header,
+    width,
+    style: isText ? { numFmt: TEXT_FORMAT } : {},
+  });
+  addSheet(workbook, capitalised(subject), columns.map(columnOf), rows);
+  addSheet(
+    workbook,
+    'Guide',
+    GUIDE_COLUMNS,
+    columns.map(({ headings, help, example }) => [headings[0], help, example]),
+  );
+  const [bytes] = await Promise.all([buffer(stream), workbook.commit()]);
+  return bytes;
+}
