@@ -1,4 +1,4 @@
-import { busyAreas, exceptionsFirst, filterChoices, matchingRows, tally } from '../src/helpers/board';
+import { areasOf, exceptionsFirst, filterChoices, matchingRows, tally } from '../src/helpers/board';
 
 const work = (typeName, companyName, names, status = 'work_active') => ({
   number: 'PTW-2027-0001',
@@ -56,9 +56,9 @@ test('each figure narrows the board to what it counts', () => {
 });
 
 test('an area takes the worst status of its locations', () => {
-  expect(busyAreas(ROWS.slice(2))).toMatchObject([
+  expect(areasOf(ROWS.slice(2))).toMatchObject([
+    { name: 'Synthesis', status: 'alert', active: 2, locations: 2 },
     { name: 'Tank farm', status: 'alert' },
-    { name: 'Synthesis', status: 'alert', active: 2 },
     { name: 'Logistics', status: 'suspended', stopped: 1 },
   ]);
 });

@@ -1,6 +1,23 @@
 /** The More tab. A row shows only to people whose navigator holds its route. */
 export default [
   {
+    title: 'Plant',
+    rows: [
+      {
+        route: 'Areas',
+        icon: 'map',
+        label: 'Day plans',
+        description: 'Each area’s work, stop and all-clear',
+      },
+      {
+        route: 'RollCall',
+        icon: 'list',
+        label: 'Roll call',
+        description: 'Count everyone who is checked in',
+      },
+    ],
+  },
+  {
     title: 'Contractors',
     tone: 'success',
     rows: [
@@ -79,19 +96,6 @@ export default [
         icon: 'settings',
         label: 'Plant settings',
         description: 'Signing, gas limits and emergencies',
-      },
-    ],
-  },
-  {
-    title: 'Demo',
-    tone: 'warning',
-    standInOnly: true,
-    rows: [
-      {
-        route: 'Demo',
-        icon: 'flask',
-        label: 'Demo controls',
-        description: 'Simulated position and biometrics',
       },
     ],
   },

@@ -26,6 +26,7 @@ function keysOf(row) {
     const name = searchKey(`${row.area} ${row.name}`).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
     keysByRow.set(row, {
       search: searchKey([row.name, row.tag, row.area, ...work].join(' ')),
+      name,
       order: `${rank} ${name} ${row.id}`,
     });
   }
@@ -34,23 +35,30 @@ function keysOf(row) {
 
 export const isIdle = (row) => row.status === 'idle' && row.permits.length === 0;
 
-export const exceptionsFirst = (rows) =>
+export const prepareSearch = (rows) => rows.forEach(keysOf);
+
+const sortedBy = (key) => (rows) =>
   rows
-    .map((row) => ({ row, order: keysOf(row).order }))
+    .map((row) => ({ row, order: keysOf(row)[key] }))
     .sort((a, b) => (a.order < b.order ? -1 : 1))
     .map(({ row }) => row);
 
-export function matchingRows(rows, { search, focus, area, type, company }) {
+export const exceptionsFirst = sortedBy('order');
+export const byName = sortedBy('name');
+
+export function matchingRows(rows, { search, focus, status, area, type, company, authorityId }) {
   const words = searchKey(search).split(/\s+/).filter(Boolean);
   const isWanted = (permit) =>
     (!type || permit.typeName === type) && (!company || permit.companyName === company);
-  return rows.filter(
-    (row) =>
-      (!area || row.area === area) &&
-      (!focus || FOCUS[focus](row)) &&
-      (!(type || company) || row.permits.some(isWanted)) &&
-      words.every((word) => keysOf(row).search.includes(word)),
-  );
+  const tests = [
+    area && ((row) => row.area === area),
+    status && ((row) => row.status === status),
+    authorityId && ((row) => row.areaAuthorityIds.includes(authorityId)),
+    focus && FOCUS[focus],
+    (type || company) && ((row) => row.permits.some(isWanted)),
+    ...words.map((word) => (row) => keysOf(row).search.includes(word)),
+  ];
+  return tests.filter(Boolean).reduce((left, test) => left.filter(test), rows);
 }
 
 export function tally(rows) {
@@ -63,11 +71,22 @@ export function tally(rows) {
   };
 }
 
-/** The areas where something is going on, each with its worst status, worst first. */
-export function busyAreas(busyRows) {
+/** The areas of these rows, each with its counts and its worst status, worst first. */
+export function areasOf(rows) {
   const byArea = new Map();
-  for (const row of exceptionsFirst(busyRows)) byArea.set(row.area, [...(byArea.get(row.area) ?? []), row]);
-  return [...byArea].map(([name, rows]) => ({ name, status: rows[0].status, ...tally(rows) }));
+  for (const row of rows) {
+    if (!byArea.has(row.area)) byArea.set(row.area, []);
+    byArea.get(row.area).push(row);
+  }
+  const rank = ({ status }) => BOARD_STATUSES.indexOf(status);
+  return [...byArea]
+    .map(([name, inArea]) => {
+      const busy = inArea.filter((row) => !isIdle(row));
+      const status = BOARD_STATUSES.find((worst) => busy.some((row) => row.status === worst)) ?? 'idle';
+      const [{ areaId: id, stopped: isStopped }] = inArea;
+      return { id, name, status, isStopped, locations: inArea.length, ...tally(busy) };
+    })
+    .sort((a, b) => rank(a) - rank(b) || a.name.localeCompare(b.name));
 }
 
 export function filterChoices(rows) {

@@ -4,6 +4,9 @@ import PasswordScreen from '../screens/account/PasswordScreen';
 import ProfileScreen from '../screens/account/ProfileScreen';
 import QueueScreen from '../screens/account/QueueScreen';
 import NoticesScreen from '../screens/alerts/NoticesScreen';
+import AreaScreen from '../screens/areas/AreaScreen';
+import AreasScreen from '../screens/areas/AreasScreen';
+import RollCallScreen from '../screens/areas/RollCallScreen';
 import FirstRunScreen from '../screens/auth/FirstRunScreen';
 import SetPasswordScreen from '../screens/auth/SetPasswordScreen';
 import SetupScreen from '../screens/auth/SetupScreen';
@@ -29,6 +32,9 @@ export default [
   { name: 'FirstRun', path: 'welcome', stage: 'first_run', component: FirstRunScreen },
   { name: 'Tabs', component: MainTabs },
   { name: 'Location', path: 'locations/:id', component: LocationScreen },
+  { name: 'Areas', path: 'areas', component: AreasScreen },
+  { name: 'Area', path: 'areas/:id', component: AreaScreen },
+  { name: 'RollCall', path: 'roll-call', component: RollCallScreen },
   { name: 'Permit', path: 'permits/:id', tab: 'Permits', component: PermitScreen },
   {
     name: 'PermitEditor',

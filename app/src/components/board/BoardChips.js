@@ -1,37 +1,65 @@
-import { StyleSheet, View } from 'react-native';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../assets/theme/metrics';
 import { BOARD_FILTERS, BOARD_STATUS_LOOK } from '../../constants/board';
-import { busyAreas } from '../../helpers/board';
+import { areasOf } from '../../helpers/board';
 import { joinParts } from '../../helpers/text';
 import useWide from '../../hooks/ui/useWide';
 import Chip from '../Chip';
 
 const AREAS_SHOWN = 8;
 
-/** The filters in force. A desk has room to offer the busy areas beside them. */
-export default function BoardChips({ busyRows, filters, onNarrow }) {
-  const areas = useWide() ? busyAreas(busyRows).slice(0, AREAS_SHOWN) : [];
-  const offered = (key) => key === 'area' && areas.some(({ name }) => name === filters.area);
-  const inForce = BOARD_FILTERS.filter(({ key }) => filters[key] && !offered(key));
-  if (areas.length + inForce.length === 0) return null;
+/** The filters in force, the ways to the plant's other views, and the count of work in each busy area. */
+export default function BoardChips({ view: { busyRows, filters, narrow }, plotted, onPlot }) {
+  const navigation = useNavigation();
+  const wide = useWide();
+  const areas = useMemo(() => areasOf(busyRows).slice(0, AREAS_SHOWN), [busyRows]);
+  const labelOf = (key) => (key === 'status' ? BOARD_STATUS_LOOK[filters.status].label : filters[key]);
 
+  const chips = (
+    <>
+      {filters.authorityId && (
+        <Chip selected label="My areas" onRemove={() => narrow({ authorityId: null })} />
+      )}
+      {BOARD_FILTERS.filter(({ key }) => filters[key]).map(({ key }) => (
+        <Chip key={key} selected label={labelOf(key)} onRemove={() => narrow({ [key]: null })} />
+      ))}
+      <Chip icon="map" tone="brand" label="Areas" onPress={() => navigation.navigate('Areas')} />
+      <Chip icon="list" tone="brand" label="Roll call" onPress={() => navigation.navigate('RollCall')} />
+      {wide && (
+        <Chip icon="locate" tone="brand" label="Plot" selected={plotted} onPress={() => onPlot(!plotted)} />
+      )}
+      {areas
+        .filter(({ name }) => name !== filters.area)
+        .map(({ name, status, active, stopped }) => (
+          <Chip
+            key={name}
+            label={joinParts(name, active && `${active} active`, stopped && `${stopped} stopped`)}
+            icon={BOARD_STATUS_LOOK[status].icon}
+            tone={BOARD_STATUS_LOOK[status].tone}
+            onPress={() => narrow({ area: name })}
+          />
+        ))}
+    </>
+  );
+  if (wide) return <View style={styles.wrapped}>{chips}</View>;
   return (
-    <View style={styles.chips}>
-      {areas.map(({ name, status, active, stopped }) => (
-        <Chip
-          key={name}
-          label={joinParts(name, active && `${active} active`, stopped && `${stopped} stopped`)}
-          icon={BOARD_STATUS_LOOK[status].icon}
-          tone={BOARD_STATUS_LOOK[status].tone}
-          selected={filters.area === name}
-          onPress={() => onNarrow({ area: filters.area === name ? null : name })}
-        />
-      ))}
-      {inForce.map(({ key }) => (
-        <Chip key={key} selected label={filters[key]} onRemove={() => onNarrow({ [key]: null })} />
-      ))}
-    </View>
+    // A new key scrolls back to the start, where a filter that was just set appears.
+    <ScrollView
+      key={filters.area}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.stripContent}
+    >
+      {chips}
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ chips: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });
+const styles = StyleSheet.create({
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  strip: { marginHorizontal: -space.lg },
+  stripContent: { paddingHorizontal: space.lg, gap: space.sm },
+});

@@ -26,7 +26,7 @@ export default function BoardGrid({ view, header, footer, onRefresh }) {
     [busy, idle, idleCount],
   );
   const open = useCallback((id) => navigation.navigate('Location', { id }), [navigation]);
-  const fold = view.foldable && { label: view.unfolded ? 'Hide' : 'Show', onPress: view.toggleIdle };
+  const fold = view.foldable && { label: view.unfolded ? 'Fold away' : 'Show all', onPress: view.toggleIdle };
 
   const list = useRef(null);
   useEffect(() => {

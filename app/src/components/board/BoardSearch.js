@@ -1,18 +1,24 @@
+import { hasRole } from '@work-permit/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../assets/theme/metrics';
-import { BOARD_FILTERS } from '../../constants/board';
+import { BOARD_FILTERS, BOARD_STATUS_LOOK } from '../../constants/board';
 import { filterChoices } from '../../helpers/board';
 import { plural } from '../../helpers/text';
+import useCurrentUser from '../../hooks/session/useCurrentUser';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import ChoiceField from '../ChoiceField';
 import IconButton from '../IconButton';
 import SearchBox from '../SearchBox';
 import Sheet from '../Sheet';
+import SwitchRow from '../SwitchRow';
 
-function FilterSheet({ rows, view, onClose }) {
-  const choices = filterChoices(rows);
+const STATUSES = Object.entries(BOARD_STATUS_LOOK).map(([value, look]) => ({ value, ...look }));
+
+function FilterSheet({ view, onClose }) {
+  const user = useCurrentUser();
+  const choices = { ...filterChoices([...view.busyRows, ...view.idleRows]), status: STATUSES };
   const buttons = (
     <ButtonRow>
       <Button kind="outlined" label="Clear" onPress={view.clear} />
@@ -21,6 +27,14 @@ function FilterSheet({ rows, view, onClose }) {
   );
   return (
     <Sheet visible title="Filter the board" onClose={onClose} footer={buttons}>
+      {hasRole(user, 'area_authority') && (
+        <SwitchRow
+          label="My areas"
+          description="Only where I am the authority"
+          value={Boolean(view.filters.authorityId)}
+          onChange={(on) => view.narrow({ authorityId: on ? user.id : null })}
+        />
+      )}
       {BOARD_FILTERS.map(({ key, label, any }) => (
         <ChoiceField
           key={key}
@@ -37,24 +51,26 @@ function FilterSheet({ rows, view, onClose }) {
   );
 }
 
-export default function BoardSearch({ rows, view, style }) {
+export default function BoardSearch({ view, style }) {
   const [filtering, setFiltering] = useState(false);
   return (
     <View style={[layout.row, style]}>
       <SearchBox
         placeholder="Location or permit"
         value={view.filters.search}
-        onChange={(search) => view.narrow({ search })}
+        onChange={(search) => view.glance({ search })}
         style={layout.fill}
       />
       <IconButton
         boxed
         icon="options-outline"
         label="Filters"
-        count={BOARD_FILTERS.filter(({ key }) => view.filters[key]).length}
+        count={
+          BOARD_FILTERS.filter(({ key }) => view.filters[key]).length + (view.filters.authorityId ? 1 : 0)
+        }
         onPress={() => setFiltering(true)}
       />
-      {filtering && <FilterSheet rows={rows} view={view} onClose={() => setFiltering(false)} />}
+      {filtering && <FilterSheet view={view} onClose={() => setFiltering(false)} />}
     </View>
   );
 }

@@ -1,21 +1,37 @@
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../assets/theme/metrics';
-import { plural } from '../../helpers/text';
+import { joinParts, plural } from '../../helpers/text';
 import AppText from '../AppText';
 import Card from '../Card';
 import IconRow from '../IconRow';
-import MenuGroup from '../MenuGroup';
-import MenuRow from '../MenuRow';
 import SectionHeading from '../SectionHeading';
 import StatusPill from '../StatusPill';
+import Authorities from './Authorities';
 
 export default function PlaceRules({ place, authorities }) {
+  const { sources } = place;
+  const origin = (source) => source && source.id !== place.id && `From ${source.name}`;
+  const hazardSources = [
+    ...new Map(sources.hazards.map(({ source }) => [source.id, source])).values(),
+  ].reverse();
+
   return (
     <>
       <SectionHeading>Hazards</SectionHeading>
-      <Card style={styles.hazards}>
-        {place.hazards.map((hazard) => (
-          <StatusPill key={hazard} label={hazard} icon="warning" tone="warning" />
+      <Card>
+        {hazardSources.map((source) => (
+          <View key={source.id} style={styles.group}>
+            <AppText variant="label" tone="muted">
+              {origin(source) || 'At this location'}
+            </AppText>
+            <View style={styles.hazards}>
+              {sources.hazards
+                .filter((hazard) => hazard.source.id === source.id)
+                .map(({ value }) => (
+                  <StatusPill key={value} label={value} icon="warning" tone="warning" />
+                ))}
+            </View>
+          </View>
         ))}
         {place.hazards.length === 0 && <AppText tone="muted">None is recorded for this location.</AppText>}
       </Card>
@@ -25,41 +41,30 @@ export default function PlaceRules({ place, authorities }) {
         <IconRow icon="people" label="People at once">
           {place.maxPersons ? `At most ${plural(place.maxPersons, 'person', 'people')}` : 'No limit'}
         </IconRow>
-        <IconRow icon="time" label="Allowed hours">
+        <IconRow icon="time" label={joinParts('Allowed hours', origin(sources.allowedHours))}>
           {place.allowedFrom ? `${place.allowedFrom} – ${place.allowedTo}` : 'Any time'}
         </IconRow>
         <IconRow icon="navigate" label="Check-in">
           {`Within ${place.radiusM} m of ${place.lat.toFixed(5)}, ${place.lng.toFixed(5)}`}
         </IconRow>
         {place.musterPoint && (
-          <IconRow icon="flag" tone="success" label="Muster point">
+          <IconRow icon="flag" tone="success" label={joinParts('Muster point', origin(sources.musterPoint))}>
             {place.musterPoint}
           </IconRow>
         )}
       </Card>
 
-      <MenuGroup title="Area authority">
-        {authorities.map(({ id, name, phone }) => (
-          <MenuRow
-            key={id}
-            icon={phone ? 'call' : 'key'}
-            tone="info"
-            label={name}
-            description={phone}
-            onPress={phone ? () => Linking.openURL(`tel:${phone.replace(/[^\d+]/g, '')}`) : undefined}
-          />
-        ))}
-        {authorities.length === 0 && (
-          <MenuRow
-            icon="alert-circle"
-            tone="warning"
-            label="Nobody yet"
-            description="No permit can be submitted here until an administrator names an area authority."
-          />
-        )}
-      </MenuGroup>
+      <Authorities
+        ids={place.areaAuthorityIds}
+        people={authorities}
+        originOf={(id) => origin(sources.areaAuthorityIds.find(({ value }) => value === id).source)}
+        whenNone="No permit can be submitted here until an administrator names an area authority."
+      />
     </>
   );
 }
 
-const styles = StyleSheet.create({ hazards: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm } });
+const styles = StyleSheet.create({
+  group: { gap: space.xs },
+  hazards: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});

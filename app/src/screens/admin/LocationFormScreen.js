@@ -5,10 +5,10 @@ import FieldPair from '../../components/admin/FieldPair';
 import FormSection from '../../components/admin/FormSection';
 import HandedDownFields, { NOTHING_HANDED_DOWN } from '../../components/admin/HandedDownFields';
 import NumberField from '../../components/admin/NumberField';
-import RecordChoice from '../../components/admin/RecordChoice';
 import RecordForm from '../../components/admin/RecordForm';
 import SuggestingField from '../../components/admin/SuggestingField';
 import LocationLabel from '../../components/imports/LocationLabel';
+import LocationPicker from '../../components/location/LocationPicker';
 import TextField from '../../components/TextField';
 import registers from '../../constants/registers';
 import { withNumbers } from '../../helpers/records';
@@ -52,7 +52,7 @@ function inheritedHints({ id, place, authorities }) {
 
 function LocationFields({ form, location }) {
   const knownAreas = useServerQuery('all areas', () => everyPage(areas.api.list)).data ?? [];
-  const others = { register: locations, where: ({ id }) => id !== location?.id, clearable: true };
+  const others = { except: location?.id, clearable: true };
   const moveInside = (parentId, option) =>
     form.patch({ parentId, ...(option && { area: option.record.area }) });
 
@@ -73,7 +73,7 @@ function LocationFields({ form, location }) {
             autoCapitalize="characters"
             {...form.field('tag')}
           />
-          <RecordChoice
+          <LocationPicker
             label="Lies inside"
             placeholder="No other location"
             {...others}
@@ -102,7 +102,7 @@ function LocationFields({ form, location }) {
         />
       </FormSection>
       <FormSection>
-        <RecordChoice
+        <LocationPicker
           multiple
           label="Connected locations"
           placeholder="None"

@@ -1,5 +1,4 @@
 import { hasRole } from '@work-permit/rules';
-import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import BoardChips from '../../components/board/BoardChips';
 import BoardFigures from '../../components/board/BoardFigures';
@@ -9,22 +8,25 @@ import LiveMark from '../../components/board/LiveMark';
 import NextSteps from '../../components/board/NextSteps';
 import NoLocations from '../../components/board/NoLocations';
 import NotLoaded from '../../components/board/NotLoaded';
+import StoppedAreas from '../../components/board/StoppedAreas';
+import WorkPlot from '../../components/board/WorkPlot';
 import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
-import { isIdle } from '../../helpers/board';
 import useBoardView from '../../hooks/board/useBoardView';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 import useBoard from '../../hooks/sync/useBoard';
+import useRemembered from '../../hooks/ui/useRemembered';
 import useWide from '../../hooks/ui/useWide';
 
 const TITLE = 'Plant board';
 
 export default function BoardScreen() {
   const { rows, loaded, refresh } = useBoard();
-  const view = useBoardView(rows);
+  const view = useBoardView();
   const wide = useWide();
   const administrator = hasRole(useCurrentUser(), 'administrator');
-  const busyRows = useMemo(() => rows.filter((row) => !isIdle(row)), [rows]);
+  const [plotted, setPlotted] = useRemembered('board plot', false);
+  const { busyRows, idleRows } = view;
 
   if (rows.length === 0) {
     return (
@@ -37,18 +39,20 @@ export default function BoardScreen() {
   const deskActions = (
     <>
       <LiveMark />
-      <BoardSearch rows={rows} view={view} style={styles.search} />
+      <BoardSearch view={view} style={styles.search} />
     </>
   );
   const header = (
     <>
+      <StoppedAreas busyRows={busyRows} idleRows={idleRows} />
       <BoardFigures
         busyRows={busyRows}
         focus={view.filters.focus}
-        onFocus={(focus) => view.narrow({ focus })}
+        onFocus={(focus) => view.glance({ focus })}
       />
-      {!wide && <BoardSearch rows={rows} view={view} />}
-      <BoardChips busyRows={busyRows} filters={view.filters} onNarrow={view.narrow} />
+      {!wide && <BoardSearch view={view} />}
+      <BoardChips view={view} plotted={plotted} onPlot={setPlotted} />
+      {wide && plotted && <WorkPlot busy={view.busy} idleRows={idleRows} />}
     </>
   );
   const footer =

@@ -13,6 +13,7 @@ import LocationSummary from '../../components/location/LocationSummary';
 import MyWorkHere from '../../components/location/MyWorkHere';
 import OpenInApp from '../../components/location/OpenInApp';
 import PlaceRules from '../../components/location/PlaceRules';
+import Surroundings from '../../components/location/Surroundings';
 import WorkNow from '../../components/location/WorkNow';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
@@ -63,6 +64,7 @@ export default function LocationScreen({ navigation, route }) {
       <MyWorkHere locationId={id} />
       {row && <WorkNow row={row} maxPersons={place.maxPersons} />}
       {location.data && <PlaceRules place={place} authorities={location.data.authorities} />}
+      {location.data && <Surroundings place={place} />}
       {!location.data && location.error && (
         <Callout
           tone="warning"

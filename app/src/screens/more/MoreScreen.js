@@ -40,23 +40,21 @@ export default function MoreScreen({ navigation }) {
     <Screen title="More">
       <Body>
         <PersonCard user={user} />
-        {menu
-          .filter(({ standInOnly }) => !standInOnly || plant.standIn)
-          .map(({ title, tone, rows }) => (
-            <MenuGroup key={title} title={title}>
-              {rows
-                .filter(({ route }) => routeNames.includes(route))
-                .map(({ route, ...row }) => (
-                  <MenuRow
-                    key={route}
-                    {...row}
-                    tone={tone}
-                    count={counts[route]}
-                    onPress={() => navigation.navigate(route)}
-                  />
-                ))}
-            </MenuGroup>
-          ))}
+        {menu.map(({ title, tone, rows }) => (
+          <MenuGroup key={title} title={title}>
+            {rows
+              .filter(({ route }) => routeNames.includes(route))
+              .map(({ route, ...row }) => (
+                <MenuRow
+                  key={route}
+                  {...row}
+                  tone={tone}
+                  count={counts[route]}
+                  onPress={() => navigation.navigate(route)}
+                />
+              ))}
+          </MenuGroup>
+        ))}
         <Button small kind="dangerOutlined" icon="log-out" label="Sign out" onPress={leave} />
         <AppText variant="small" tone="muted" center>
           {plant.name} · Times are shown in {plant.timeZone}

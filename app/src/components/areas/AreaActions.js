@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { allClearRefusal, isAuthorityAt, stopRefusal } from '@work-permit/rules';
+import areas from '../../api/areas';
+import { toastSuccess } from '../../helpers/toast';
+import useCurrentUser from '../../hooks/session/useCurrentUser';
+import useDialogs from '../../hooks/ui/useDialogs';
+import AppText from '../AppText';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+
+export default function AreaActions({ area }) {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const { askReason } = useDialogs();
+  const noAllClear = allClearRefusal(user, area);
+  const callRoll = () => navigation.navigate('RollCall', { areaId: area.id });
+
+  async function stop() {
+    const stopped = await askReason({
+      title: `Stop all work in ${area.name}?`,
+      message:
+        'Active permits are suspended, approved ones cannot start, and every crew is sent to the muster point.',
+      confirmLabel: 'Stop work',
+      danger: true,
+      onSubmit: (reason) => areas.stop(area.id, reason),
+    });
+    if (stopped) callRoll();
+  }
+
+  async function giveAllClear() {
+    const given = await askReason({
+      title: `Give the all-clear in ${area.name}?`,
+      message: 'This resumes nothing. Each suspended permit stays so until it is resumed.',
+      confirmLabel: 'Give all-clear',
+      onSubmit: (reason) => areas.allClear(area.id, reason),
+    });
+    if (given) toastSuccess('All-clear given');
+  }
+
+  return (
+    <>
+      {area.stop && noAllClear && isAuthorityAt(area, user) && (
+        <AppText variant="small" tone="muted" center>
+          {noAllClear.message}
+        </AppText>
+      )}
+      <ButtonRow>
+        <Button kind="outlined" label="Roll call" onPress={callRoll} />
+        {!stopRefusal(user, area) && (
+          <Button kind="danger" icon="hand-left" label="Stop area" onPress={stop} />
+        )}
+        {!noAllClear && <Button icon="checkmark" label="All-clear" onPress={giveAllClear} />}
+      </ButtonRow>
+    </>
+  );
+}

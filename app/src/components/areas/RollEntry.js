@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { layout, space } from '../../assets/theme/metrics';
+import useTheme from '../../assets/theme/useTheme';
+import call from '../../helpers/call';
+import { joinParts } from '../../helpers/text';
+import Card from '../Card';
+import CheckRow from '../CheckRow';
+import IconButton from '../IconButton';
+
+export default function RollEntry({ person, onTick }) {
+  const { tones } = useTheme();
+  const { name, phone, counted } = person;
+  const description = [
+    joinParts(person.locationName, person.unauthorised && 'Not authorised'),
+    person.musterPoint && `Muster: ${person.musterPoint}`,
+    phone,
+    person.unsent && 'Not sent yet',
+  ];
+  return (
+    <Card style={[layout.row, styles.card, counted && { backgroundColor: tones.success.bg }]}>
+      <View style={layout.fill}>
+        <CheckRow
+          label={name}
+          description={description.filter(Boolean).join('\n')}
+          value={counted}
+          disabled={!onTick}
+          onChange={(value) => onTick(person.checkInId, value)}
+        />
+      </View>
+      {phone ? (
+        <IconButton icon="call" tone="brand" size={20} label={`Call ${name}`} onPress={() => call(phone)} />
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingVertical: space.xs, paddingRight: space.xs } });

@@ -1,0 +1,42 @@
+import { View } from 'react-native';
+import { layout } from '../../assets/theme/metrics';
+import { plural } from '../../helpers/text';
+import { formatDuration } from '../../helpers/time';
+import useConnection from '../../hooks/sync/useConnection';
+import useNow from '../../hooks/sync/useNow';
+import usePlantTime from '../../hooks/ui/usePlantTime';
+import Callout from '../Callout';
+import FigureTile from '../FigureTile';
+
+export default function RollSummary({ roll: { people, syncedAt, unsent } }) {
+  const { online } = useConnection();
+  const time = usePlantTime();
+  const now = useNow(10_000);
+  const counted = people.filter((person) => person.counted).length;
+  const missing = people.length - counted;
+  return (
+    <>
+      {!online && (
+        <Callout
+          tone="warning"
+          icon="cloud-offline"
+          title={`This list is ${formatDuration(now - syncedAt)} old`}
+        >
+          Anyone who checked in after {time.recent(syncedAt)} is missing from it.
+          {unsent > 0 &&
+            ` Keep this screen open, and ${plural(unsent, 'tick')} will be sent when the connection is back.`}
+        </Callout>
+      )}
+      <View style={layout.row}>
+        <FigureTile icon="people" tone="info" label="Checked in" value={people.length} />
+        <FigureTile icon="checkmark-circle" tone="success" label="Counted" value={counted} />
+        <FigureTile
+          icon="help-circle"
+          tone={missing > 0 ? 'danger' : 'neutral'}
+          label="Not counted"
+          value={missing}
+        />
+      </View>
+    </>
+  );
+}

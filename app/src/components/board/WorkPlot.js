@@ -1,0 +1,151 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { layout, radius, space } from '../../assets/theme/metrics';
+import useTheme from '../../assets/theme/useTheme';
+import { BOARD_STATUS_LOOK } from '../../constants/board';
+import { boundsOf, dotsPath, projection } from '../../helpers/plot';
+import { formatDistance } from '../../helpers/text';
+import AppText from '../AppText';
+import Card from '../Card';
+import Icon from '../Icon';
+import StatusPill from '../StatusPill';
+
+const HEIGHT = 380;
+const PIN = 26;
+const MOST_PINS = 40;
+const SCALE_BAR = 100;
+
+function Pin({ row, at }) {
+  const navigation = useNavigation();
+  const { colours, tones } = useTheme();
+  const [pointedAt, setPointedAt] = useState(false);
+  const { label, icon, tone } = BOARD_STATUS_LOOK[row.status];
+  const paint = {
+    left: at.x - PIN / 2,
+    top: at.y - PIN / 2,
+    backgroundColor: tones[tone].bg,
+    borderColor: tones[tone].fg,
+  };
+  return (
+    <>
+      <Pressable
+        role="link"
+        aria-label={`${label}: ${row.name}`}
+        onPress={() => navigation.navigate('Location', { id: row.id })}
+        onHoverIn={() => setPointedAt(true)}
+        onHoverOut={() => setPointedAt(false)}
+        onFocus={() => setPointedAt(true)}
+        onBlur={() => setPointedAt(false)}
+        style={[styles.pin, paint]}
+      >
+        <Icon name={icon} tone={tone} size={14} />
+      </Pressable>
+      {pointedAt && (
+        <AppText
+          variant="label"
+          colour={colours.onBar}
+          style={[styles.name, { left: at.x + PIN * 0.7, top: at.y - PIN / 2, backgroundColor: colours.bar }]}
+        >
+          {row.name}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+function Plot({ busy, idleRows, width }) {
+  const { colours, tones } = useTheme();
+  const idleBounds = useMemo(() => boundsOf(idleRows), [idleRows]);
+  const corners =
+    idleRows.length > 0
+      ? [
+          { lat: idleBounds.south, lng: idleBounds.west },
+          { lat: idleBounds.north, lng: idleBounds.east },
+        ]
+      : [];
+  const { south, north, west, east } = boundsOf([...corners, ...busy]);
+  const { place, metresPerPoint } = useMemo(
+    () => projection({ south, north, west, east }, width, HEIGHT),
+    [south, north, west, east, width],
+  );
+  const idlePath = useMemo(() => dotsPath(idleRows.map(place)), [idleRows, place]);
+  const unpinned = busy.slice(MOST_PINS);
+
+  return (
+    <>
+      <Svg width={width} height={HEIGHT} aria-hidden>
+        <Path
+          d={idlePath}
+          stroke={colours.outline}
+          strokeOpacity={0.55}
+          strokeWidth={4}
+          strokeLinecap="round"
+        />
+        {Object.entries(BOARD_STATUS_LOOK).map(([status, { tone }]) => (
+          <Path
+            key={status}
+            d={dotsPath(unpinned.filter((row) => row.status === status).map(place))}
+            stroke={tones[tone].fg}
+            strokeWidth={9}
+            strokeLinecap="round"
+          />
+        ))}
+        <Path d={`M1 ${HEIGHT - 8}v6h${SCALE_BAR}v-6`} stroke={colours.muted} fill="none" />
+      </Svg>
+      <AppText variant="label" tone="muted" style={styles.scale}>
+        {formatDistance(SCALE_BAR * metresPerPoint)}
+      </AppText>
+      {/* The most pressing rows come first, and must be drawn last to lie on top. */}
+      {busy
+        .slice(0, MOST_PINS)
+        .reverse()
+        .map((row) => (
+          <Pin key={row.id} row={row} at={place(row)} />
+        ))}
+    </>
+  );
+}
+
+/** Work by its coordinates, over a dot for every idle location. */
+export default function WorkPlot({ busy, idleRows }) {
+  const [width, setWidth] = useState(0);
+  const key = (
+    <View style={layout.row}>
+      {Object.values(BOARD_STATUS_LOOK).map((look) => (
+        <StatusPill key={look.label} {...look} />
+      ))}
+    </View>
+  );
+  return (
+    <Card role="group" label="Plot of work" title="Where the work is" subtitle="North is up" right={key}>
+      <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+        {width > 0 && busy.length + idleRows.length > 0 && (
+          <Plot busy={busy} idleRows={idleRows} width={width} />
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { height: HEIGHT },
+  pin: {
+    position: 'absolute',
+    width: PIN,
+    height: PIN,
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  name: {
+    position: 'absolute',
+    zIndex: 1,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.sm,
+  },
+  scale: { position: 'absolute', left: 0, bottom: space.sm, width: SCALE_BAR, textAlign: 'center' },
+});

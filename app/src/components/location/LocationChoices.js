@@ -1,0 +1,105 @@
+import { distanceM } from '@work-permit/rules';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { layout, space } from '../../assets/theme/metrics';
+import { byName, matchingRows } from '../../helpers/board';
+import { formatDistance, joinParts } from '../../helpers/text';
+import useBoard from '../../hooks/sync/useBoard';
+import useRemembered from '../../hooks/ui/useRemembered';
+import { locate } from '../../redux/locate';
+import AppText from '../AppText';
+import Chip from '../Chip';
+import ChoiceList from '../choices/ChoiceList';
+import SearchBox from '../SearchBox';
+
+const MOST_RECENT = 5;
+const PAGE = 50;
+const NONE = [];
+
+const nearestFirst = (rows, here) =>
+  rows
+    .map((row) => ({ row, metres: distanceM(here, row) }))
+    .sort((a, b) => a.metres - b.metres)
+    .map(({ row }) => row);
+
+const recentFirst = (rows, recentIds) => [
+  ...recentIds.flatMap((id) => rows.find((row) => row.id === id) ?? []),
+  ...byName(rows.filter((row) => !recentIds.includes(row.id))),
+];
+
+export default function LocationChoices({ except, onPick, ...choice }) {
+  const dispatch = useDispatch();
+  const { rows } = useBoard();
+  const [recentIds, remember] = useRemembered('recent locations', NONE);
+  const [typed, setTyped] = useState('');
+  const [shown, setShown] = useState(PAGE);
+  const [{ here, note }, setFix] = useState({});
+  // The list must not move under the finger when a poll lands or a pick joins the recent ones.
+  const [offered] = useState(() => rows.filter((row) => row.id !== except));
+  const [pinnedIds, pin] = useState(null);
+  const firstIds = pinnedIds ?? recentIds;
+  const search = useDeferredValue(typed);
+
+  const found = useMemo(() => {
+    const matches = matchingRows(offered, { search });
+    return here ? nearestFirst(matches, here) : recentFirst(matches, firstIds);
+  }, [offered, search, here, firstIds]);
+
+  const toOption = (row) => ({
+    value: row.id,
+    label: row.name,
+    description: joinParts(
+      here ? formatDistance(distanceM(here, row)) : firstIds.includes(row.id) && 'Recent',
+      row.tag,
+      row.area,
+    ),
+    record: row,
+  });
+  const pick = (option) => {
+    pin(firstIds);
+    remember([option.value, ...recentIds.filter((id) => id !== option.value)].slice(0, MOST_RECENT));
+    onPick(option);
+  };
+  const findNearest = () => {
+    setFix({ note: 'Reading your position…' });
+    dispatch(locate(found[0] ?? offered[0])).then(
+      (fix) => setFix({ here: fix }),
+      (fault) => setFix({ note: fault.message }),
+    );
+  };
+
+  return (
+    <>
+      <View style={styles.head}>
+        <View style={layout.row}>
+          <SearchBox value={typed} onChange={setTyped} style={layout.fill} />
+          {offered.length > 0 && (
+            <Chip
+              icon="navigate"
+              label="Nearest"
+              selected={Boolean(here)}
+              onPress={here ? () => setFix({}) : findNearest}
+            />
+          )}
+        </View>
+        {note && (
+          <AppText role="status" variant="small" tone="muted">
+            {note}
+          </AppText>
+        )}
+      </View>
+      <ChoiceList
+        {...choice}
+        key={Boolean(here)}
+        options={found.slice(0, shown).map(toOption)}
+        onPick={pick}
+        onEndReached={() => shown < found.length && setShown(shown + PAGE)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { paddingHorizontal: space.lg, paddingVertical: space.xs, gap: space.sm },
+});

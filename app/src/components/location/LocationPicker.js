@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { chosenValues, toggled } from '../../helpers/choices';
+import Button from '../Button';
+import Field from '../Field';
+import PickerButton from '../PickerButton';
+import Sheet from '../Sheet';
+import LocationChoices from './LocationChoices';
+
+/** Picks one location or several from the board's rows, by search, by recent use or by distance. */
+export default function LocationPicker({
+  label,
+  value,
+  onChange,
+  error,
+  hint,
+  placeholder,
+  multiple,
+  clearable,
+  disabled,
+  except,
+}) {
+  const [open, setOpen] = useState(false);
+  const chosen = chosenValues(value).filter(Boolean);
+  const text = useSelector(({ board }) =>
+    chosen.map((id) => board.rows[id]?.name ?? (board.loaded ? 'An archived location' : '…')).join(', '),
+  );
+
+  const close = () => setOpen(false);
+  const pick = (option) => {
+    onChange(multiple ? toggled(chosen, option.value) : option.value, option);
+    if (!multiple) close();
+  };
+  return (
+    <Field label={label} error={error} hint={hint}>
+      <PickerButton
+        label={label}
+        text={text}
+        placeholder={placeholder}
+        icon="chevron-down"
+        error={error}
+        disabled={disabled}
+        onPress={() => setOpen(true)}
+        onClear={clearable ? () => onChange(multiple ? [] : null) : undefined}
+      />
+      <Sheet
+        list
+        visible={open}
+        title={label}
+        onClose={close}
+        footer={multiple && <Button label="Done" onPress={close} />}
+      >
+        <LocationChoices chosen={chosen} multiple={multiple} except={except} onPick={pick} />
+      </Sheet>
+    </Field>
+  );
+}

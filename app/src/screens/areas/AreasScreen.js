@@ -1,0 +1,66 @@
+import { hasRole } from '@work-permit/rules';
+import { useMemo } from 'react';
+import areas from '../../api/areas';
+import Button from '../../components/Button';
+import Card from '../../components/Card';
+import PagedList from '../../components/PagedList';
+import Screen from '../../components/Screen';
+import StatusPill from '../../components/StatusPill';
+import { AREA_STOPPED_LOOK, BOARD_STATUS_LOOK } from '../../constants/board';
+import { areasOf } from '../../helpers/board';
+import { joinParts, plural } from '../../helpers/text';
+import useCurrentUser from '../../hooks/session/useCurrentUser';
+import useBoard from '../../hooks/sync/useBoard';
+import useDialogs from '../../hooks/ui/useDialogs';
+
+const NO_AREAS = { icon: 'map', title: 'No areas yet', message: 'An area appears when a location names it.' };
+
+const countsOf = ({ locations, active, stopped, people }) =>
+  joinParts(
+    plural(locations, 'location'),
+    active && `${active} active`,
+    stopped && `${stopped} stopped`,
+    people && plural(people, 'person', 'people'),
+  );
+
+export default function AreasScreen({ navigation }) {
+  const { rows, loaded, refresh } = useBoard();
+  const user = useCurrentUser();
+  const { askReason } = useDialogs();
+  const items = useMemo(() => areasOf(rows), [rows]);
+
+  async function stopPlant() {
+    const stopped = await askReason({
+      title: 'Stop all work in the plant?',
+      message:
+        'Every active permit is suspended and every crew is sent to its muster point. Each area then needs its own all-clear.',
+      confirmLabel: 'Stop all work',
+      danger: true,
+      onSubmit: areas.stopAll,
+    });
+    if (stopped) navigation.navigate('RollCall');
+  }
+
+  return (
+    <Screen title="Areas">
+      <PagedList
+        list={{ items, loading: !loaded, refresh }}
+        renderItem={(area) => (
+          <Card
+            title={area.name}
+            subtitle={countsOf(area)}
+            right={<StatusPill {...(area.isStopped ? AREA_STOPPED_LOOK : BOARD_STATUS_LOOK[area.status])} />}
+            onPress={() => navigation.navigate('Area', { id: area.id })}
+          />
+        )}
+        empty={NO_AREAS}
+        footer={
+          hasRole(user, 'safety_officer') &&
+          items.length > 0 && (
+            <Button kind="dangerOutlined" icon="hand-left" label="Stop the plant" onPress={stopPlant} />
+          )
+        }
+      />
+    </Screen>
+  );
+}

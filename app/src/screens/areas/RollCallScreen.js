@@ -1,0 +1,109 @@
+import { hasRole, OVERSEER_ROLES, searchKey } from '@work-permit/rules';
+import { useState } from 'react';
+import { View } from 'react-native';
+import muster from '../../api/muster';
+import { layout, space } from '../../assets/theme/metrics';
+import RollEntry from '../../components/areas/RollEntry';
+import RollSummary from '../../components/areas/RollSummary';
+import Button from '../../components/Button';
+import Chip from '../../components/Chip';
+import PagedList from '../../components/PagedList';
+import Screen from '../../components/Screen';
+import SearchBox from '../../components/SearchBox';
+import SectionHeading from '../../components/SectionHeading';
+import { joinParts } from '../../helpers/text';
+import useRollCall from '../../hooks/areas/useRollCall';
+import useServerAction from '../../hooks/server/useServerAction';
+import useCurrentUser from '../../hooks/session/useCurrentUser';
+import useBoard from '../../hooks/sync/useBoard';
+import useDialogs from '../../hooks/ui/useDialogs';
+import useLeaveGuard from '../../hooks/ui/useLeaveGuard';
+
+const NOBODY_IN = {
+  icon: 'people',
+  tone: 'neutral',
+  title: 'Nobody is checked in',
+  message: 'Everyone who checks in is listed here, ready to be counted.',
+};
+const NOBODY_FOUND = {
+  icon: 'search',
+  tone: 'neutral',
+  title: 'Nobody matches',
+  message: 'Clear the search and the filter to see everyone.',
+};
+
+/** Puts a heading before each run of people from one company in one area. */
+function withHeadings(people) {
+  const groupOf = (person) => person && joinParts(person.area, person.companyName);
+  return people.flatMap((person, index) => {
+    const heading = groupOf(person);
+    return heading === groupOf(people[index - 1]) ? person : [{ id: heading, heading }, person];
+  });
+}
+
+export default function RollCallScreen({ route }) {
+  const areaId = route.params?.areaId;
+  const user = useCurrentUser();
+  const roll = useRollCall(areaId);
+  const { loaded } = useBoard();
+  const { confirm } = useDialogs();
+  const restarting = useServerAction(muster.restart, { success: 'The ticks are cleared' });
+  const [search, setSearch] = useState('');
+  const [onlyMissing, setOnlyMissing] = useState(false);
+  useLeaveGuard(roll.unsent > 0);
+
+  const wanted = searchKey(search);
+  const shown = roll.people.filter(
+    ({ name, counted }) => !(onlyMissing && counted) && (!wanted || searchKey(name).includes(wanted)),
+  );
+  const canRestart = hasRole(user, ...OVERSEER_ROLES) && roll.people.some((person) => person.countedAt);
+
+  async function restart() {
+    const question = {
+      title: 'Start the count again?',
+      message: 'The ticks on this list are cleared on every device.',
+      confirmLabel: 'Clear ticks',
+      danger: true,
+    };
+    if (await confirm(question)) restarting.run(areaId);
+  }
+
+  const header = (
+    <>
+      <RollSummary roll={roll} />
+      <View style={layout.row}>
+        <SearchBox placeholder="Name" value={search} onChange={setSearch} style={layout.fill} />
+        <Chip label="Not counted" selected={onlyMissing} onPress={() => setOnlyMissing(!onlyMissing)} />
+      </View>
+    </>
+  );
+  return (
+    <Screen title={areaId ? 'Area roll call' : 'Roll call'}>
+      <PagedList
+        list={{ items: withHeadings(shown), loading: !loaded, refresh: roll.refresh }}
+        gap={space.sm}
+        header={header}
+        renderItem={(item) =>
+          item.heading ? (
+            <SectionHeading>{item.heading}</SectionHeading>
+          ) : (
+            <RollEntry person={item} onTick={user.external ? undefined : roll.tick} />
+          )
+        }
+        empty={roll.people.length > 0 ? NOBODY_FOUND : NOBODY_IN}
+        footer={
+          canRestart && (
+            <Button
+              small
+              kind="plain"
+              icon="refresh"
+              label="Start the count again"
+              busy={restarting.busy}
+              onPress={restart}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}
