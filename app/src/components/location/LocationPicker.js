@@ -21,10 +21,12 @@ export default function LocationPicker({
   except,
 }) {
   const [open, setOpen] = useState(false);
+  const loaded = useSelector(({ board }) => board.loaded);
   const chosen = chosenValues(value).filter(Boolean);
   const text = useSelector(({ board }) =>
     chosen.map((id) => board.rows[id]?.name ?? (board.loaded ? 'An archived location' : '…')).join(', '),
   );
+  const loaded = useSelector(({ board }) => board.loaded);
 
   const close = () => setOpen(false);
   const pick = (option) => {
@@ -50,7 +52,14 @@ export default function LocationPicker({
         onClose={close}
         footer={multiple && <Button label="Done" onPress={close} />}
       >
-        <LocationChoices chosen={chosen} multiple={multiple} except={except} onPick={pick} />
+        <LocationChoices
+          key={loaded}
+          key={loaded}
+          chosen={chosen}
+          multiple={multiple}
+          except={except}
+          onPick={pick}
+        />
       </Sheet>
     </Field>
   );
