@@ -48,6 +48,7 @@ export default function SignInAccess({ person }) {
           <AppText variant="small">
             They enter it with {person.email} under “I have an invitation code”. It works once, until{' '}
             {time.moment(invitation.expiresAt)}, and is not shown again.
+            {plant.standIn && ' The demo takes only the code 000000, so enter that in its place.'}
             {invitation.mailed && ' It is also on its way by e-mail.'}
           </AppText>
         </Callout>
