@@ -3,6 +3,7 @@ import { expect, test } from './support/test.js';
 
 test.use({ command: { args: ['demo'] } });
 
+// The README tells the same story under "Five minutes in the demo".
 test('a newcomer far from the plant takes a permit from draft to closed in tabs of one browser', async ({
   newDevice,
 }) => {
@@ -25,7 +26,7 @@ test('a newcomer far from the plant takes a permit from draft to closed in tabs 
   await issuer.press('Submit');
   await expect(issuer.button('Confirm (simulated)')).toBeVisible();
   await issuer.sign();
-  const permit = { id: /permits\/([^?]+)/.exec(issuer.page.url())[1], number: /^PTW-/ };
+  await issuer.openTab('Board');
 
   const authority = await tabFor('Area authority');
   await authority.openTab('Permits');
@@ -34,7 +35,8 @@ test('a newcomer far from the plant takes a permit from draft to closed in tabs 
   await authority.expectState('Approved');
 
   const performer = await tabFor('Performer');
-  await performer.openPermit(permit);
+  await performer.openTab('Permits');
+  await performer.press(/Replace the door closer/);
   await performer.select('400 m away');
   laptop.expectRefusal(422, '/checkins');
   await performer.press('Check in');
@@ -43,13 +45,15 @@ test('a newcomer far from the plant takes a permit from draft to closed in tabs 
   await performer.select('At the location');
   await performer.signWith('Check in');
   await performer.expectState('Active');
+  await expect(issuer.card('Workshop')).toContainText(/Work active.*Pavel Placeholder/);
   await performer.requestClose('Fitted and adjusted.');
 
   await authority.page.bringToFront();
   await authority.signWith('Sign handback');
 
+  await authority.expectState('Closed');
+  await expect(authority.signatures.filter({ hasText: 'Simulated biometrics' })).toHaveCount(5);
+
   await issuer.page.reload();
-  await issuer.expectState('Closed');
   await expect(issuer.role('navigation')).toContainText('Ivan Example');
-  await expect(issuer.signatures.filter({ hasText: 'Simulated biometrics' })).toHaveCount(5);
 });

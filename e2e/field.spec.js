@@ -5,9 +5,7 @@ test('the app reloads while offline, with its permits and its queue intact', asy
   const performer = await signedIn(plant.performer, { at: plant.location });
   await performer.openTab('My work');
   await expect(performer.button('Read and accept')).toBeVisible();
-  await expect
-    .poll(() => performer.page.evaluate(async () => Boolean(await caches.match('/app/'))))
-    .toBe(true);
+  await performer.untilKeptForOffline();
 
   await performer.device.goOffline();
   await performer.signWith('Read and accept');

@@ -51,3 +51,58 @@ test('hot work is blocked by an entry into a connected tank, until a safety offi
     await safety.expectState('Active');
   });
 });
+
+test('a safety officer stops an area and counts heads, offline too', async ({ plant, signedIn }) => {
+  const fitter = await plant.addPerformer('Fern Fitter', { phone: '+48 600 000 001' });
+  const jetty = await plant.addLocation('Jetty', { area: 'Harbour' });
+  await plant.admin.patch(`/areas/${plant.location.areaId}`, { musterPoint: 'North gate' });
+  const inArea = await plant.active({ crew: [plant.performer, fitter] });
+  const elsewhere = await plant.active({ location: jetty, crew: [await plant.addPerformer('Dag Docker')] });
+  const performer = await signedIn(plant.performer);
+  const safety = await signedIn(plant.safety);
+
+  await test.step('the stop suspends the area’s work and tells its crews', async () => {
+    await safety.press('Areas');
+    await safety.card('Process').click();
+    await safety.press('Stop area');
+    await safety.giveReason('Stop work', 'Gas alarm.');
+
+    await expect(performer.banner).toContainText(/All work in Process (is|was) stopped/);
+    await performer.openTab('My work');
+    await expect(performer.text('Stop work, leave and check out')).toBeVisible();
+    await performer.press(/^Notices/);
+    await expect(performer.role('main')).toContainText('go to the muster point: North gate');
+    expect(await plant.stateOf(inArea)).toBe('suspended');
+    expect(await plant.stateOf(elsewhere)).toBe('active');
+  });
+
+  await test.step('the roll call lists the area’s people, and keeps ticks made offline', async () => {
+    const countedNames = async () =>
+      (await plant.safety.get('/muster')).people.filter(({ countedAt }) => countedAt).map(({ name }) => name);
+    await expect(safety.role('checkbox')).toContainText([
+      /Fern Fitter.*North gate.*\+48 600 000 001/s,
+      /Pavel Performer.*North gate/s,
+    ]);
+    await expect(safety.text('Dag Docker')).toBeHidden();
+    await safety.tick(/^Fern Fitter/);
+    await expect.poll(countedNames).toEqual(['Fern Fitter']);
+
+    await safety.untilKeptForOffline();
+    await safety.device.goOffline();
+    await safety.page.reload();
+    await expect(safety.text(/^This list is .* old$/)).toBeVisible();
+    await safety.tick(/^Pavel Performer/);
+    await expect(safety.text(/Not sent yet/)).toBeVisible();
+
+    await safety.device.goOnline();
+    await expect.poll(countedNames).toEqual(['Fern Fitter', 'Pavel Performer']);
+  });
+
+  await test.step('the all-clear resumes nothing', async () => {
+    await safety.visit(`areas/${plant.location.areaId}`);
+    await safety.press('All-clear');
+    await safety.giveReason('Give all-clear', 'A false alarm.');
+    await expect(safety.button('Stop area')).toBeVisible();
+    expect(await plant.stateOf(inArea)).toBe('suspended');
+  });
+});

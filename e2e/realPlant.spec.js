@@ -2,6 +2,11 @@ import { DESK } from './support/settings.js';
 import { expect, realPlant, setUpLinkOf, test } from './support/test.js';
 
 const PUMP_HOUSE = { lat: 52.58, lng: 19.68 };
+const PEOPLE = [
+  ['Add an issuer', 'Iris Issuer', 'iris@example.com'],
+  ['Add an area authority', 'Arno Authority', 'arno@example.com'],
+  ['Add a performer', 'Pavel Performer', 'pavel@example.com'],
+];
 const SIMULATED = /simulated|demo/i;
 
 test.use({ command: realPlant });
@@ -15,12 +20,23 @@ async function codeFor(email, mailbox) {
   }
 }
 
+async function setUpPlant(admin, server) {
+  await admin.page.goto(setUpLinkOf(server));
+  await admin.fill({
+    'Plant name': 'Example Chemicals',
+    'Your name': 'Ada Example',
+    'E-mail': 'admin@example.com',
+    Password: 'correct horse battery',
+  });
+  await admin.press('Set up the plant');
+  await admin.press('Skip for now');
+}
+
 async function addPerson(admin, step, Name, email) {
   await admin.card(step).click();
   await admin.fill({ Name, 'E-mail': email });
   await admin.press('Save');
   await expect(admin.title('Person')).toBeVisible();
-  await admin.press('Back');
 }
 
 test('a real plant goes from its set-up link to a closed permit', async ({ server, mailbox, newDevice }) => {
@@ -37,23 +53,13 @@ test('a real plant goes from its set-up link to a closed permit', async ({ serve
   }
 
   const admin = await (await newDevice({ viewport: DESK, timezoneId: 'Europe/Warsaw' })).newTab();
-
-  await test.step('the administrator sets the plant up', async () => {
-    await admin.page.goto(setUpLinkOf(server));
-    await admin.fill({
-      'Plant name': 'Example Chemicals',
-      'Your name': 'Ada Example',
-      'E-mail': 'admin@example.com',
-      Password: 'correct horse battery',
-    });
-    await admin.press('Set up the plant');
-    await admin.press('Skip for now');
-  });
+  await setUpPlant(admin, server);
 
   await test.step('the board leads through what a first permit needs', async () => {
-    await addPerson(admin, 'Add an issuer', 'Iris Issuer', 'iris@example.com');
-    await addPerson(admin, 'Add an area authority', 'Arno Authority', 'arno@example.com');
-    await addPerson(admin, 'Add a performer', 'Pavel Performer', 'pavel@example.com');
+    for (const [step, name, email] of PEOPLE) {
+      await addPerson(admin, step, name, email);
+      await admin.press('Back');
+    }
     await admin.press('Add location');
     await admin.fill({
       Name: 'Pump house',
@@ -103,6 +109,32 @@ test('a real plant goes from its set-up link to a closed permit', async ({ serve
     await issuer.expectState('Closed');
     await expect(issuer.signatures.filter({ hasText: 'Passkey' })).toHaveCount(5);
   });
+});
+
+test('someone who is handed an invitation code chooses a password and signs in with it', async ({
+  server,
+  newDevice,
+}) => {
+  const admin = await (await newDevice({ timezoneId: 'Europe/Warsaw' })).newTab();
+  await setUpPlant(admin, server);
+  await addPerson(admin, 'Add an issuer', 'Iris Issuer', 'iris@example.com');
+  await admin.press('Make an invitation code');
+  const code = await admin.text(/^[A-Z\d]{4}(-[A-Z\d]{4})+$/).textContent();
+
+  const issuer = await (await newDevice()).newTab();
+  await issuer.visit('');
+  await issuer.press('I have an invitation code');
+  await issuer.fill({ 'E-mail': 'iris@example.com', 'Invitation code': code });
+  await issuer.press('Sign in');
+  await issuer.fill({ 'New password': 'a few unrelated words' });
+  await issuer.press('Save password');
+  await issuer.press('Skip for now');
+  await issuer.openFromMore('Sign out');
+
+  await issuer.press('Use a password');
+  await issuer.fill({ 'E-mail': 'iris@example.com', Password: 'a few unrelated words' });
+  await issuer.press('Sign in');
+  await expect(issuer.text('No locations yet')).toBeVisible();
 });
 
 test('a real plant has none of the demo’s controls', async ({ server, request }) => {

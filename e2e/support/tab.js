@@ -3,6 +3,15 @@ import { View } from './view.js';
 
 const startingWith = (text) => new RegExp(`^${text.replace(/[^\p{L}\d ]/gu, '\\$&')}`);
 
+/** A row of shrinking loops, in shares of the pad's width and height. */
+function handwriting(share) {
+  const turn = share * 9 * Math.PI;
+  return {
+    across: 0.15 + 0.68 * share + 0.06 * Math.sin(turn),
+    down: 0.72 - 0.26 * (1 - 0.75 * share) * (1 - Math.cos(turn)),
+  };
+}
+
 /** One tab of the app, with the steps that many stories share. */
 export class Tab extends View {
   constructor(page, device) {
@@ -104,14 +113,18 @@ export class Tab extends View {
     await this.dialog.press(button);
   }
 
-  async drawSignature() {
+  /** More points make a smoother line, and take longer. */
+  async drawSignature(points = 14) {
     await this.pad.hover();
     const { x, y, width, height } = await this.pad.boundingBox();
     const { mouse } = this.page;
-    await mouse.move(x + width * 0.15, y + height * 0.7);
+    const moveAlong = (share) => {
+      const { across, down } = handwriting(share);
+      return mouse.move(x + width * across, y + height * down);
+    };
+    await moveAlong(0);
     await mouse.down();
-    for (let step = 1; step <= 14; step++)
-      await mouse.move(x + width * (0.15 + step * 0.05), y + height * (0.55 - 0.2 * Math.sin(step * 1.3)));
+    for (let point = 1; point <= points; point++) await moveAlong(point / points);
     await mouse.up();
   }
 
@@ -141,6 +154,12 @@ export class Tab extends View {
     await this.dialog.select(startingWith(location));
     await this.fill({ Description: description });
     await this.chooseSeveral('Performers', crew);
+  }
+
+  /** The service worker stores the app's files in the background, some time after the first load. */
+  untilKeptForOffline() {
+    const isKept = () => this.page.evaluate(async () => Boolean(await caches.match('/app/')));
+    return expect.poll(isKept).toBe(true);
   }
 
   /** Waits for the permit on screen to show a state. */
