@@ -3,7 +3,9 @@ import {
   durationRefusal,
   enforce,
   hasRole,
+  inWords,
   onlyFor,
+  openCheckIns,
   Refusal,
   supervises,
   toIso,
@@ -131,15 +133,25 @@ export async function createPermit(tx, draft) {
   return permit.id;
 }
 
+/** People are counted where their permit is, so it cannot move from under them. */
+function moveRefusal(permit, { locationId }) {
+  const inside = columnOf(openCheckIns(permit), 'name');
+  const message = `Still checked in at ${permit.place.name}: ${inWords(inside)}. Check them out before you move this permit.`;
+  return locationId !== permit.locationId && inside.length > 0
+    ? Refusal.ofField('people_present', 'locationId', message)
+    : null;
+}
+
 export async function editPermit(tx, id, changes) {
-  enforce(actionRefusal('edit', { ...tx, permit: await loadPermit(tx, id) }));
+  const permit = await loadPermit(tx, id);
+  enforce(actionRefusal('edit', { ...tx, permit }));
   const before = await tx.db('permits').where({ id }).first();
   const draft = { ...before, ...changes, issuerId: hasRole(tx.user, 'issuer') ? tx.user.id : null };
   if (changes.crewLeadId === undefined && !draft.performerIds.includes(draft.crewLeadId))
     draft.crewLeadId = null;
 
   const references = await loadReferences(tx, draft);
-  enforce(draftRefusals(draft, references, before)[0]);
+  enforce(draftRefusals(draft, references, before)[0] ?? moveRefusal(permit, draft));
   await storeFields(tx, draft, references);
   tx.touch(before.locationId);
   auditPermit(tx, 'permit.edited', draft, { changes: differences(before, changes) });

@@ -1,6 +1,7 @@
 import {
   checkInRefusal,
   clampTime,
+  clockRefusal,
   DAY,
   enforce,
   judgedAt,
@@ -28,9 +29,13 @@ const findPerson = (db, id) => db('users').where({ id }).first('id', 'name', 'co
 /** A person is in one place at a time, and check-ins can arrive out of order: the latest one is the open one. */
 async function addCheckIn(tx, permit, person, attempt, { unauthorised = false } = {}) {
   const { db, now } = tx;
+  const hasBadClock = clockRefusal({ at: toMs(attempt.at), now, notBefore: permit.approvedAt });
   const inAt = toIso(timeOf(attempt, now));
   const theirs = () => db('checkIns').where({ userId: person.id });
-  const later = attempt.queued && (await theirs().where('inAt', '>', inAt).orderBy('inAt').first());
+  const laterOnes = theirs().where('inAt', '>', inAt).orderBy('inAt');
+  // By a wrong clock this may be the latest after all, so a visit that has ended proves nothing.
+  if (hasBadClock) laterOnes.whereNull('outAt');
+  const later = attempt.queued && (await laterOnes.first());
   const open = !later && (await theirs().whereNull('outAt').first());
   const reason = 'Checked in elsewhere';
   if (open) await endCheckIn(tx, await permitOfCheckIn(db, open), open, { at: toMs(inAt), reason });
