@@ -20,16 +20,18 @@ export default function Card({ title, subtitle, right, onPress, label, flush, st
       {...props}
     >
       {title ? (
-        <View style={styles.head}>
-          <View style={styles.titles}>
-            <AppText variant="heading">{title}</AppText>
-            {subtitle ? (
-              <AppText variant="small" tone="muted">
-                {subtitle}
-              </AppText>
-            ) : null}
+        <View>
+          <View style={styles.head}>
+            <AppText variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            {right}
           </View>
-          {right}
+          {subtitle ? (
+            <AppText variant="small" tone="muted">
+              {subtitle}
+            </AppText>
+          ) : null}
         </View>
       ) : null}
       {children}
@@ -48,5 +50,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

@@ -1,7 +1,7 @@
 import { clockReading } from '../libs/clock';
 import DeviceFault from '../libs/DeviceFault';
 import storage from '../libs/storage';
-import { selectRows } from './boardSlice';
+import { selectBusyRows, selectIdleRows } from './boardSlice';
 import { selectOwner } from './sessionSlice';
 import { takingTurns } from './turns';
 
@@ -11,7 +11,9 @@ import { takingTurns } from './turns';
 //   signing/<owner>       this device's keys, and whether the first run is done
 
 // Android holds 6 MB in all and 2 MB a row. These leave the queue more than half.
-const BOARD_CHARACTERS = 900_000;
+const BUSY_CHARACTERS = 900_000;
+const IDLE_CHARACTERS = 500_000;
+const MOST_IDLE_ROWS = 1_500;
 const PERMIT_CHARACTERS = 1_200_000;
 
 const inTurn = takingTurns();
@@ -26,13 +28,9 @@ function fitting(values, characters) {
   });
 }
 
-function boardToKeep(state) {
-  const isBusy = (row) => row.status !== 'idle' || row.permits.length > 0;
-  const busyFirst = selectRows(state)
-    .slice()
-    .sort((a, b) => isBusy(b) - isBusy(a));
-  return state.board.loaded ? fitting(busyFirst, BOARD_CHARACTERS) : null;
-}
+// Idle rows are many and seldom change, so they are written apart from the busy ones.
+const busyToKeep = (state) => (state.board.loaded ? fitting(selectBusyRows(state), BUSY_CHARACTERS) : null);
+const idleToKeep = (state) => fitting(selectIdleRows(state).slice(0, MOST_IDLE_ROWS), IDLE_CHARACTERS);
 
 function permitsToKeep({ permits, session }) {
   const isMyWork = ({ permit }) => session.inbox.work.some(({ id }) => id === permit.id);
@@ -62,7 +60,12 @@ const PARTS = [
   },
   { key: (owner) => `cache/${owner}/clock`, watch: ({ session }) => [session.syncedAt], value: clockReading },
   { key: (owner) => `cache/${owner}/permits`, watch: ({ permits }) => [permits], value: permitsToKeep },
-  { key: (owner) => `cache/${owner}/board`, watch: ({ board }) => [board.rows], value: boardToKeep },
+  {
+    key: (owner) => `cache/${owner}/board`,
+    watch: (state) => [state.board.loaded, selectBusyRows(state)],
+    value: busyToKeep,
+  },
+  { key: (owner) => `cache/${owner}/idle`, watch: (state) => [selectIdleRows(state)], value: idleToKeep },
 ];
 
 /** Writes each part of the state to the device when it changes. */
@@ -101,10 +104,11 @@ export const nextPosition = async (owner) => ((await readQueue(owner)).at(-1)?.p
 
 export const loadOwner = (owner) =>
   inTurn(async () => {
-    const [signing, session, clock, permits, rows] = await Promise.all(
+    const [signing, session, clock, permits, busy, idle] = await Promise.all(
       PARTS.map((part) => storage.read(part.key(owner))),
     );
     const queue = await readQueue(owner);
+    const rows = busy && [...(idle ?? []), ...busy];
     return { session: { ...session, ...signing }, clock, permits: permits ?? [], rows, queue };
   });
 

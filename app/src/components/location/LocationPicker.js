@@ -21,7 +21,6 @@ export default function LocationPicker({
   except,
 }) {
   const [open, setOpen] = useState(false);
-  const loaded = useSelector(({ board }) => board.loaded);
   const chosen = chosenValues(value).filter(Boolean);
   const text = useSelector(({ board }) =>
     chosen.map((id) => board.rows[id]?.name ?? (board.loaded ? 'An archived location' : '…')).join(', '),
@@ -52,14 +51,7 @@ export default function LocationPicker({
         onClose={close}
         footer={multiple && <Button label="Done" onPress={close} />}
       >
-        <LocationChoices
-          key={loaded}
-          key={loaded}
-          chosen={chosen}
-          multiple={multiple}
-          except={except}
-          onPick={pick}
-        />
+        <LocationChoices key={loaded} chosen={chosen} multiple={multiple} except={except} onPick={pick} />
       </Sheet>
     </Field>
   );
