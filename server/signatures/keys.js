@@ -87,7 +87,7 @@ export async function enrolPasskey(tx, { response, ...key }, { session, origin }
   const { passkeyChallenge } = await tx.db('sessions').where({ id: session.id }).first();
   const { registrationInfo } = await verifyRegistrationResponse({
     response,
-    expectedChallenge: (challenge) => challenge === passkeyChallenge,
+    expectedChallenge: (challenge) => Boolean(challenge) && challenge === passkeyChallenge,
     expectedOrigin: origin,
     expectedRPID: new URL(origin).hostname,
     requireUserVerification: true,
