@@ -1,0 +1,128 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { namesOf, openPlant, refused } from './support/index.js';
+
+test('being administrator gives no power to draft or sign', async (t) => {
+  const plant = await openPlant(t);
+  const permit = await plant.submitted();
+
+  await refused(plant.admin.post('/permits', await plant.permitFields()), 'forbidden');
+  for (const step of ['issue', 'area', 'safety']) await refused(plant.admin.sign(permit, step), 'forbidden');
+});
+
+test('only an administrator keeps locations, permit types, companies and settings', async (t) => {
+  const { issuer, authority, safety, performer, location, type } = await openPlant(t);
+
+  for (const person of [issuer, authority, safety, performer]) {
+    await refused(person.patch(`/locations/${location.id}`, { maxPersons: 99 }), 'forbidden');
+    await refused(person.patch(`/permit-types/${type.id}`, { maxDurationHours: 99 }), 'forbidden');
+    await refused(person.patch(`/users/${person.id}`, { roles: ['administrator'] }), 'forbidden');
+    await refused(person.post('/companies', { name: 'Mine', type: 'external' }), 'forbidden');
+    await refused(person.patch('/settings', { maxCo: 90 }), 'forbidden');
+  }
+});
+
+test('nobody records or extends their own qualification', async (t) => {
+  const plant = await openPlant(t);
+  const { admin, safety, performer } = plant;
+  const record = (by, holder) =>
+    by.post('/qualifications', { userId: holder.id, kind: 'hot work', validUntil: '2027-12-31' });
+
+  for (const person of [admin, safety, performer]) await refused(record(person, person), 'forbidden');
+  const held = await record(admin, safety);
+  await refused(safety.patch(`/qualifications/${held.id}`, { validUntil: '2040-01-01' }), 'forbidden');
+  assert.equal((await record(safety, performer)).status, 'verified');
+});
+
+test('the last administrator can be neither demoted nor deactivated', async (t) => {
+  const plant = await openPlant(t);
+  const { admin } = plant;
+
+  await refused(admin.patch(`/users/${admin.id}`, { roles: ['issuer'] }), 'last_administrator');
+  await refused(admin.patch(`/users/${admin.id}`, { active: false }), 'last_administrator');
+  assert.deepEqual((await admin.get('/me')).roles, ['administrator']);
+
+  await plant.addPerson('Second Administrator', ['administrator']);
+  assert.deepEqual((await admin.patch(`/users/${admin.id}`, { roles: ['issuer'] })).roles, ['issuer']);
+});
+
+test('two administrators who demote each other at once leave one in place', async (t) => {
+  const plant = await openPlant(t);
+  const second = await plant.addPerson('Second Administrator', ['administrator']);
+
+  await Promise.allSettled([
+    plant.admin.patch(`/users/${second.id}`, { roles: [] }),
+    second.patch(`/users/${plant.admin.id}`, { roles: [] }),
+  ]);
+
+  assert.equal((await plant.issuer.list('/users', { role: 'administrator' })).length, 1);
+});
+
+test('a deactivated person loses access at their next request, and cannot sign in', async (t) => {
+  const plant = await openPlant(t);
+  const { admin, issuer } = plant;
+  await issuer.get('/board');
+
+  await admin.patch(`/users/${issuer.id}`, { active: false });
+
+  await refused(issuer.get('/board'), 'not_signed_in');
+  await refused(plant.signIn(issuer.email), 'bad_credentials');
+  await admin.patch(`/users/${issuer.id}`, { active: true });
+  await refused(issuer.get('/board'), 'not_signed_in');
+});
+
+test('a role that is taken away is gone at the next request', async (t) => {
+  const plant = await openPlant(t);
+  const permit = await plant.submitted();
+  assert.ok((await plant.authority.read(permit)).actions.includes('sign_area'));
+
+  await plant.admin.patch(`/users/${plant.authority.id}`, { roles: ['performer'] });
+
+  await refused(plant.authority.sign(permit, 'area'), 'forbidden');
+});
+
+test('an e-mail address belongs to one person, in any letter case', async (t) => {
+  const plant = await openPlant(t);
+
+  await refused(plant.addPerformer('Twin', { email: plant.issuer.email.toUpperCase() }), 'duplicate');
+  assert.equal((await plant.signIn(` ${plant.issuer.email.toUpperCase()} `)).id, plant.issuer.id);
+});
+
+test('names in any script are signed intact, and found without their accents', async (t) => {
+  const plant = await openPlant(t);
+  const searches = {
+    'Łukasz Żółć': 'lukasz zolc',
+    'Nguyễn Thị Huệ': 'NGUYEN hue',
+    Γιώργος: 'ΓΙΩΡΓΟΣ',
+    Олена: 'олена',
+  };
+  const crew = [];
+  for (const name of Object.keys(searches)) crew.push(await plant.addPerformer(name));
+  const permit = await plant.active({ crew });
+
+  const acceptances = permit.signatures.filter(({ step }) => step === 'accept');
+  assert.deepEqual(namesOf(acceptances), namesOf(crew));
+  assert.deepEqual(namesOf((await plant.safety.boardRow(plant.location)).permits[0].people), namesOf(crew));
+  for (const [name, q] of Object.entries(searches)) {
+    assert.deepEqual(namesOf(await plant.issuer.list('/users', { q })), [name]);
+    assert.equal((await plant.issuer.list('/permits', { q })).length, 1);
+  }
+});
+
+test('search takes % and _ as the characters that they are', async (t) => {
+  const plant = await openPlant(t);
+  await plant.addLocation('Acid 98% tank');
+
+  assert.deepEqual(namesOf(await plant.issuer.list('/locations', { q: '%' })), ['Acid 98% tank']);
+  assert.deepEqual(await plant.issuer.list('/locations', { q: 'p_mp' }), []);
+});
+
+test('pages of a list hold each record once, also among equal names', async (t) => {
+  const plant = await openPlant(t);
+  for (let added = 0; added < 7; added++) await plant.addPerformer('Jan Kowalski', { email: undefined });
+
+  const people = await plant.issuer.list('/users', { q: 'kowalski', limit: 2 });
+
+  assert.equal(people.length, 7);
+  assert.equal(new Set(people.map(({ id }) => id)).size, 7);
+});
