@@ -5,6 +5,7 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 import { expo, npm, ROOT } from './run.js';
 
+const INSTALLED = 'node_modules/.installed';
 const WEB_SOURCES = [
   'package-lock.json',
   'rules',
@@ -13,6 +14,8 @@ const WEB_SOURCES = [
   'app/App.js',
   'app/index.js',
   'app/app.json',
+  'app/babel.config.js',
+  'app/metro.config.js',
 ];
 
 function fingerprint(paths) {
@@ -31,7 +34,7 @@ function fingerprint(paths) {
 function whenStale(stampPath, current, progress, work) {
   const stamp = join(ROOT, stampPath);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === current) return;
-  console.log(`\n${progress}\n`);
+  console.error(`\n${progress}\n`);
   work();
   writeFileSync(stamp, current);
 }
@@ -39,16 +42,19 @@ function whenStale(stampPath, current, progress, work) {
 // The database driver is compiled for one version of Node.
 const dependencies = `${fingerprint(['package-lock.json'])} ${process.versions.modules}`;
 
-// npm's own "prepare" step comes here straight after installing.
-if (process.env.npm_lifecycle_event === 'prepare')
-  writeFileSync(join(ROOT, 'node_modules/.installed'), dependencies);
+// npm runs "prepare" before it packs, when nothing may be installed yet, and also straight after it installs.
+const { npm_lifecycle_event: event, npm_command: command, NODE_ENV } = process.env;
+const hasJustInstalled = event === 'prepare' && !['pack', 'publish', 'run', 'run-script'].includes(command);
 
-whenStale(
-  'node_modules/.installed',
-  dependencies,
-  'Installing dependencies. This takes a few minutes, once.',
-  () => npm(['ci', '--include=dev', '--loglevel=error'], { WORK_PERMIT_INSTALL_ONLY: '1' }),
-);
+if (!hasJustInstalled) {
+  whenStale(INSTALLED, dependencies, 'Installing dependencies. This takes a few minutes, once.', () =>
+    npm(['ci', '--include=dev', '--loglevel=error', '--no-audit', '--no-fund'], {
+      WORK_PERMIT_INSTALL_ONLY: '1',
+    }),
+  );
+} else if (NODE_ENV !== 'production') {
+  writeFileSync(join(ROOT, INSTALLED), dependencies);
+}
 
 if (process.argv.includes('--web') && !process.env.WORK_PERMIT_INSTALL_ONLY) {
   whenStale(

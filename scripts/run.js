@@ -11,7 +11,8 @@ export function npm(args, env = {}, cwd = ROOT) {
   const { status } = spawnSync('npm', args, {
     cwd,
     shell,
-    stdio: 'inherit',
+    // Standard output is left to the caller: scripts read the tarball's name from `npm pack`.
+    stdio: ['inherit', process.stderr, process.stderr],
     env: { ...process.env, ...env },
   });
   if (status !== 0) process.exit(status ?? 1);

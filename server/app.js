@@ -57,8 +57,8 @@ const ROUTES = [
 ];
 
 /** The HTTP face of an open plant. Closing it closes the plant. */
-export async function buildApp(core, { webDir = BUILT_WEB_APP } = {}) {
-  const app = Fastify({ logger: { level: 'warn' }, frameworkErrors: answerError });
+export async function buildApp(core, { webDir = BUILT_WEB_APP, trustProxy } = {}) {
+  const app = Fastify({ logger: { level: 'warn' }, frameworkErrors: answerError, trustProxy });
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {

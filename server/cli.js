@@ -3,9 +3,10 @@ import { resolve } from 'node:path';
 import { InvalidArgumentError, Option, program } from 'commander';
 import { backup, restore } from './commands/backup.js';
 import { demo } from './commands/demo.js';
+import { explain } from './commands/explain.js';
+import { recover } from './commands/recover.js';
 import { serve } from './commands/serve.js';
 import { verify } from './commands/verify.js';
-import { OperatorError } from './core/operatorError.js';
 import { VERSION } from './version.js';
 
 function portNumber(text) {
@@ -32,7 +33,7 @@ program.name('work-permit').description('Electronic permit-to-work for industria
 
 serverCommand('serve', 8080)
   .summary('run a real plant')
-  .description('Runs a real plant. Reads DATABASE_URL, SMTP_URL, MAIL_FROM and PUBLIC_URL.')
+  .description('Runs a real plant. Reads DATABASE_URL, SMTP_URL, MAIL_FROM, PUBLIC_URL and TRUST_PROXY.')
   .addOption(dataOption())
   .action(serve);
 
@@ -75,7 +76,15 @@ program
   .option('--unverified', 'restore it even if it fails the check')
   .action(restore);
 
+program
+  .command('recover')
+  .description('print a one-time code with which a locked-out administrator signs in')
+  .argument('<email>', "the administrator's e-mail address")
+  .addOption(dataOption())
+  .action(recover);
+
 await program.parseAsync().catch((error) => {
-  if (!(error instanceof OperatorError)) throw error;
-  program.error(error.message);
+  const sentence = explain(error);
+  if (!sentence) throw error;
+  program.error(sentence);
 });

@@ -1,16 +1,14 @@
 import { existsSync } from 'node:fs';
 import { OperatorError } from '../core/operatorError.js';
 import { copyDatabase } from '../db/copy.js';
-import { databaseFileIn, databasePathIn } from './dataFolder.js';
-import { readEnvironment } from './environment.js';
+import { chosenDatabase, databaseFileIn, databasePathIn } from './dataFolder.js';
 import { checkDatabase, inspect } from './inspect.js';
 
-export async function backup(file, { data }, command) {
-  if (command.getOptionValueSource('data') === 'default' && readEnvironment().databaseUrl) {
-    throw new OperatorError('This plant is on PostgreSQL. Back it up with pg_dump.');
-  }
+export async function backup(file, _options, command) {
+  const database = chosenDatabase(command);
+  if (database.url) throw new OperatorError('This plant is on PostgreSQL. Back it up with pg_dump.');
   if (existsSync(file)) throw new OperatorError(`${file} exists already. A backup never overwrites a file.`);
-  await inspect({ file: databasePathIn(data) }, (db) => copyDatabase(db, file));
+  await inspect(database, (db) => copyDatabase(db, file));
   console.log(`Backed up to ${file}`);
   console.log(await inspect({ file }, checkDatabase));
 }

@@ -13,10 +13,7 @@ export async function inspect({ url, file }, work) {
     if ((await migrationsOf(db)).done.length === 0) throw new OperatorError('This database holds no plant.');
     return await work(db);
   } catch (error) {
-    if (error instanceof BadRecord) throw new OperatorError(`Not intact. ${error.message}`);
-    throw error.code
-      ? new OperatorError(`This could not be done (${error.code}): ${error.message.split(' - ').at(-1)}`)
-      : error;
+    throw error instanceof BadRecord ? new OperatorError(`Not intact. ${error.message}`) : error;
   } finally {
     await db.destroy();
   }

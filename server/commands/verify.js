@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { OperatorError } from '../core/operatorError.js';
 import { verifyEvidence } from '../evidence/file.js';
-import { databasePathIn } from './dataFolder.js';
-import { readEnvironment } from './environment.js';
+import { chosenDatabase } from './dataFolder.js';
 import { checkDatabase, inspect } from './inspect.js';
 
 async function checkFile(file) {
@@ -17,10 +16,8 @@ async function checkFile(file) {
   return `Intact: ${permit.number} (${permit.state}), ${signatures.length} signatures and ${events.length} events.\nIts last event: ${events.at(-1).hash}`;
 }
 
-export async function verify(file, { data, head }, command) {
+export async function verify(file, { head }, command) {
   if (file && head) throw new OperatorError('--head applies to a whole plant, not to an evidence file.');
-  // A folder that was named outright is meant, whatever the environment says.
-  const url = command.getOptionValueSource('data') === 'default' ? readEnvironment().databaseUrl : undefined;
   const checkPlant = (db) => checkDatabase(db, { earlierHead: head?.trim().toLowerCase() });
-  console.log(await (file ? checkFile(file) : inspect({ url, file: databasePathIn(data) }, checkPlant)));
+  console.log(await (file ? checkFile(file) : inspect(chosenDatabase(command), checkPlant)));
 }

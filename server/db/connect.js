@@ -7,7 +7,16 @@ import { decodeResult } from './columns.js';
 export const IN_MEMORY = ':memory:';
 const STATEMENT_CHARACTERS_KEPT = 200_000;
 
+const POSTGRES_TIMEOUTS = {
+  connectionTimeoutMillis: 5000,
+  // A process whose machine dies in the middle of a write would otherwise keep all the others waiting.
+  idle_in_transaction_session_timeout: 60_000,
+};
+
 const common = {
+  // Otherwise an error quotes its statement's values, and every lost connection prints a stack trace.
+  compileSqlOnError: false,
+  log: { warn() {} },
   postProcessResponse: decodeResult,
   migrations: { directory: fileURLToPath(new URL('migrations', import.meta.url)) },
 };
@@ -25,6 +34,13 @@ function reuseStatements(connection) {
   connection.prepare = (sql) => statements.memo(sql);
 }
 
+/** SQLite rolls back by itself when the disk is full. Knex's own rollback would then fail and hide the cause. */
+function skipNeedlessRollbacks(connection) {
+  const prepare = connection.prepare.bind(connection);
+  connection.prepare = (sql) =>
+    prepare(sql.startsWith('ROLLBACK') && !connection.inTransaction ? 'select 1' : sql);
+}
+
 function connectEmbedded(filename) {
   // SQLite gives its side files the permissions of the main one.
   if (filename !== IN_MEMORY) closeSync(openSync(filename, 'a', 0o600));
@@ -40,23 +56,31 @@ function connectEmbedded(filename) {
         connection.pragma('synchronous = FULL');
         connection.pragma('foreign_keys = ON');
         reuseStatements(connection);
+        skipNeedlessRollbacks(connection);
         done(null, connection);
       },
     },
   });
 }
 
+const connectPostgres = (connectionString) =>
+  knex({
+    ...common,
+    client: 'pg',
+    connection: { connectionString, ...POSTGRES_TIMEOUTS },
+    pool: { min: 0, max: 10 },
+  });
+
 /** Opens the PostgreSQL at `url` if there is one, and otherwise the SQLite `file`. */
-export const connect = ({ url, file = IN_MEMORY }) =>
-  url ? knex({ ...common, client: 'pg', connection: url, pool: { min: 0, max: 10 } }) : connectEmbedded(file);
+export const connect = ({ url, file = IN_MEMORY }) => (url ? connectPostgres(url) : connectEmbedded(file));
 
 export const isPostgres = (db) => db.client.dialect === 'postgresql';
 
 /** A connection that cannot change the database. */
 export const connectToRead = ({ url, file }) =>
   url
-    ? connect({ url })
-    : knex({ ...embedded, connection: { filename: file, options: { readonly: true } }, log: { warn() {} } });
+    ? connectPostgres(url)
+    : knex({ ...embedded, connection: { filename: file, options: { readonly: true } } });
 
 /** The options of a transaction that sees one instant throughout, as every SQLite transaction does. */
 export const snapshotOf = (db) =>

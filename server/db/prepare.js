@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
+import { basename } from 'node:path';
 import { toIso } from '#rules';
 import { OperatorError } from '../core/operatorError.js';
 import { IN_MEMORY, isPostgres } from './connect.js';
@@ -21,11 +22,12 @@ export async function migrationsOf(db) {
   return { done, pending: known.filter((name) => !done.includes(name)) };
 }
 
-async function migrate(db, now) {
+async function migrate(db) {
   const { done, pending } = await migrationsOf(db);
   const { filename = IN_MEMORY } = db.client.config.connection;
   if (done.length > 0 && pending.length > 0 && filename !== IN_MEMORY) {
-    await copyDatabase(db, `${filename}.before-upgrade-${toIso(now).replaceAll(':', '')}`);
+    // The name has no time in it, so that an upgrade which fails at every start doesn't fill the disk.
+    await copyDatabase(db, `${filename}.before-${basename(pending[0], '.js')}`);
   }
   await db.migrate.latest();
 }
@@ -54,7 +56,11 @@ async function claimPlant(db, { standIn, now }) {
 
 /** Brings a database up to date and returns its plant's row. Processes that start together take turns. */
 export function prepareDatabase(db, options) {
-  const prepare = () => migrate(db, options.now).then(() => claimPlant(db, options));
+  const prepare = () => migrate(db).then(() => claimPlant(db, options));
   if (!isPostgres(db)) return prepare();
-  return db.transaction((lock) => lock.raw('select pg_advisory_xact_lock(?)', [START_UP_LOCK]).then(prepare));
+  return db.transaction(async (lock) => {
+    await lock.raw('set local idle_in_transaction_session_timeout = 0');
+    await lock.raw('select pg_advisory_xact_lock(?)', [START_UP_LOCK]);
+    return prepare();
+  });
 }

@@ -66,11 +66,11 @@ export function startPostman(core) {
         .pluck('userId');
     });
 
-  async function round() {
+  async function round(isStopped) {
     await postExpiryNotes(core);
     for (let userIds = await nextRecipients(); userIds.length > 0; userIds = await nextRecipients()) {
       const outcomes = await Promise.all(userIds.map(deliver));
-      if (!outcomes.includes(true)) return;
+      if (isStopped() || !outcomes.includes(true)) return;
     }
   }
 
