@@ -14,6 +14,13 @@ export function distanceM(a, b) {
   return Math.round(2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine))) * 100) / 100;
 }
 
+/** Ranges of `lat` and `lng` that hold every point within this distance, and a little more. */
+export function boxAround({ lat, lng }, metres) {
+  const latSpan = (metres + 1) / (EARTH_RADIUS_M * radians(1));
+  const lngSpan = latSpan / Math.cos(radians(lat));
+  return { lat: [lat - latSpan, lat + latSpan], lng: [lng - lngSpan, lng + lngSpan] };
+}
+
 export const hasCoordinates = ({ lat, lng }) => lat != null && lng != null;
 
 export const isUsableFix = (fix, settings) =>

@@ -1,5 +1,6 @@
 import {
   addDays,
+  boxAround,
   conflictLevel,
   isFinished,
   isLapsed,
@@ -11,6 +12,21 @@ import {
 import { seesCompany, workFor } from '../access/visibility.js';
 import { workOf } from '../board/row.js';
 
+/** Those of `sites` that could be near any of the inner ones: in their box, or connected to one. */
+function sitesAround(inner, sites, settings) {
+  const boxes = inner.map(({ place }) => boxAround(place, settings.conflictDistanceM));
+  const spanOf = (axis) => [
+    Math.min(...boxes.map((box) => box[axis][0])),
+    Math.max(...boxes.map((box) => box[axis][1])),
+  ];
+  const [[south, north], [west, east]] = [spanOf('lat'), spanOf('lng')];
+  const connectedIds = new Set(inner.flatMap(({ place }) => place.connectedIds));
+  return sites.filter(
+    ({ place: { id, lat, lng } }) =>
+      connectedIds.has(id) || (lat >= south && lat <= north && lng >= west && lng <= east),
+  );
+}
+
 /** `sites` are all those with unfinished permits, since a conflict can lie across an area's boundary. */
 export async function dayPlanOf({ db, user, plant, now }, area, sites) {
   const today = toPlantTime(now, plant.utcOffsets).date;
@@ -21,10 +37,13 @@ export async function dayPlanOf({ db, user, plant, now }, area, sites) {
     (isPlannedWork(permit) || seesCompany(user, permit.companyId)) &&
     (permit.startedAt || (permit.plannedStart < to && permit.plannedEnd > from));
 
+  const inArea = sites.filter(({ place }) => place.areaId === area.id);
+  const around = sitesAround(inArea, sites, plant.settings);
+
   function entriesAt({ place, permits }) {
     const planned = permits.filter(isOnPlan);
     if (planned.length === 0) return [];
-    const nearby = sites
+    const nearby = around
       .filter((site) => nearness(place, site.place, plant.settings))
       .flatMap((site) => site.permits);
     return planned.map((permit) => ({
@@ -45,8 +64,7 @@ export async function dayPlanOf({ db, user, plant, now }, area, sites) {
     }));
   }
 
-  const permits = sites
-    .filter(({ place }) => place.areaId === area.id)
+  const permits = inArea
     .flatMap(entriesAt)
     .sort((a, b) => a.plannedStart.localeCompare(b.plannedStart) || a.number.localeCompare(b.number));
   return { from, midnight, to, permits };

@@ -1,5 +1,6 @@
 import { addDays, HOUR, startOfDay, toMs, toPlantTime } from '#rules';
 import { expiringDocuments } from '../documents/expiring.js';
+import { rollCallFor } from '../rollCall/count.js';
 import { companyFamily } from './standing.js';
 
 const WEEKS_SHOWN = 8;
@@ -32,14 +33,13 @@ async function weeksOf({ db, now, plant }, companyId, today) {
   });
 }
 
-/** `rollCall` is everyone on site whom the user may see. */
-export async function overviewOf(scope, company, rollCall) {
-  const { db, now, plant } = scope;
+export async function overviewOf(scope, company, mirror) {
+  const { db, now, plant, user } = scope;
   const today = toPlantTime(now, plant.utcOffsets).date;
   const familyIds = await companyFamily(db, company.id);
   return {
     expiring: await expiringDocuments(db, today, company.id),
-    onSite: rollCall.filter(({ companyId }) => familyIds.includes(companyId)),
+    onSite: rollCallFor(mirror, user, { companyIds: familyIds }),
     weeks: await weeksOf(scope, company.id, today),
   };
 }

@@ -11,7 +11,6 @@ import { filter, matching, whereGiven } from '../db/paging.js';
 import { columnOf, indexById } from '../db/rows.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
 import { contactsOf } from '../people/load.js';
-import { rollCallFor } from '../rollCall/count.js';
 import { createCompany, updateCompany } from './companies.js';
 import { overviewOf } from './overview.js';
 import { loadStandings } from './standing.js';
@@ -66,8 +65,6 @@ export default function companyRoutes(route, core) {
     '/companies/:id/overview',
     { summary: 'What a company has expiring, who it has on site, and its hours and alerts by week' },
     ({ user, params }) =>
-      core.read(user, async (scope) =>
-        overviewOf(scope, await find(scope, params.id), rollCallFor(core.mirror, user)),
-      ),
+      core.read(user, async (scope) => overviewOf(scope, await find(scope, params.id), core.mirror)),
   );
 }

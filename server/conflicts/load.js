@@ -1,17 +1,10 @@
-import { conflictLevel, isFinished, nearness, UNFINISHED_STATES } from '#rules';
+import { boxAround, conflictLevel, isFinished, nearness, UNFINISHED_STATES } from '#rules';
 import { columnOf, rowsWhereIn } from '../db/rows.js';
 import { loadPlaces, subtreesOf } from '../locations/places.js';
 
-// A little under the true figure, so that the box around a place is never too small.
-const METRES_PER_DEGREE = 111_000;
-
 async function locationsNear({ db, plant }, place) {
-  const latSpan = plant.settings.conflictDistanceM / METRES_PER_DEGREE;
-  const lngSpan = latSpan / Math.cos((place.lat * Math.PI) / 180);
-  const inBox = await db('locations')
-    .whereBetween('lat', [place.lat - latSpan, place.lat + latSpan])
-    .whereBetween('lng', [place.lng - lngSpan, place.lng + lngSpan])
-    .pluck('id');
+  const { lat, lng } = boxAround(place, plant.settings.conflictDistanceM);
+  const inBox = await db('locations').whereBetween('lat', lat).whereBetween('lng', lng).pluck('id');
   const below = await subtreesOf(db, [place.id]).pluck('id');
   return [...inBox, ...below, ...columnOf(place.ancestors, 'id'), ...place.connectedIds];
 }

@@ -4,8 +4,15 @@ import { boardRowOf } from '../board/row.js';
 import { whereGiven } from '../db/paging.js';
 import { updateRecord } from '../db/rows.js';
 
-export const rollCallFor = (mirror, user) =>
-  rollCallOf([...mirror.busySites()].map((site) => boardRowFor(user, boardRowOf(site))));
+/** The people inside whom the user may see, in one area or of some companies if those are given. */
+export function rollCallFor(mirror, user, { areaId, companyIds }) {
+  const isOfCompanies = ({ companyId }) => !companyIds || companyIds.includes(companyId);
+  const sites = [...mirror.busySites()].filter(
+    ({ permits, place }) =>
+      (!areaId || place.areaId === areaId) && permits.some(({ checkIns }) => checkIns.some(isOfCompanies)),
+  );
+  return rollCallOf(sites.map((site) => boardRowFor(user, boardRowOf(site)))).filter(isOfCompanies);
+}
 
 const checkInsWithPlace = (db) =>
   db('checkIns')

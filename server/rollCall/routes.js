@@ -11,7 +11,7 @@ export default function rollCallRoutes(route, core) {
     { summary: 'Everyone who is checked in, by area and company', query: inOneArea },
     ({ user, query }) => ({
       at: toIso(core.clock.now()),
-      people: rollCallFor(core.mirror, user).filter(({ areaId }) => !query.areaId || areaId === query.areaId),
+      people: rollCallFor(core.mirror, user, query),
     }),
   );
 
