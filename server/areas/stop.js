@@ -38,7 +38,9 @@ export async function stopArea(tx, area, reason) {
   tx.audit('area.stopped', { subjectId: area.id, reason });
 
   // The reason can name a contractor, and every crew in the area reads what its own permit says.
-  await suspendAll(tx, inArea(db, area), `All work in ${area.name} was stopped.`, { safetyHold: bySafety });
+  const suspendedIds = await suspendAll(tx, inArea(db, area), `All work in ${area.name} was stopped.`, {
+    safetyHold: bySafety,
+  });
   // A new epoch voids the check-ins that are waiting in a queue.
   const waiting = await db('permits')
     .where({ state: 'approved' })
@@ -50,8 +52,15 @@ export async function stopArea(tx, area, reason) {
 
   await restartRollCall(tx, area.id);
 
+  // Suspension has already sent these people to their own location's muster point.
+  const sentOut = await db('checkIns')
+    .whereNull('outAt')
+    .where({ unauthorised: false })
+    .whereIn('permitId', suspendedIds)
+    .pluck('userId');
+  const others = (await peopleOf(db, area)).filter((id) => !sentOut.includes(id));
   const muster = area.musterPoint ? `the muster point: ${area.musterPoint}` : 'your muster point';
-  await notify(tx, await peopleOf(db, area), {
+  await notify(tx, others, {
     urgent: true,
     message: `All work in ${area.name} is stopped. Anyone there must go to ${muster}.`,
   });

@@ -42,10 +42,14 @@ async function tellThoseConcerned(tx, permit, { event, state, reason }) {
       )
     : [];
   const toldToLeave = event === 'handed_back' ? inside.filter((id) => id !== tx.user.id) : inside;
+  const { name, stop, musterPoint } = permit.place;
+  const order = stop
+    ? `Stop work, leave ${name} and go to the muster point${musterPoint ? ` (${musterPoint})` : ''}`
+    : `Stop work, leave ${name} and check out`;
   await notify(tx, toldToLeave, {
     permitId: permit.id,
     urgent: true,
-    message: `Stop work, leave ${permit.place.name} and check out: ${permit.number} is now ${STATE_PHRASES[state]}.${why}`,
+    message: `${order}: ${permit.number} is now ${STATE_PHRASES[state]}.${why}`,
   });
 
   if (!NEWS[event]) return;

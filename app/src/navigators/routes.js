@@ -1,7 +1,7 @@
 import { DRAFTER_ROLES } from '../constants/permitActions';
 import DevicesScreen from '../screens/account/DevicesScreen';
 import PasswordScreen from '../screens/account/PasswordScreen';
-import ProfileScreen from '../screens/account/ProfileScreen';
+import MyDetailsScreen from '../screens/account/MyDetailsScreen';
 import QueueScreen from '../screens/account/QueueScreen';
 import NoticesScreen from '../screens/alerts/NoticesScreen';
 import AreaScreen from '../screens/areas/AreaScreen';
@@ -44,7 +44,7 @@ export default [
     component: PermitEditorScreen,
   },
   { name: 'Notices', path: 'notices', component: NoticesScreen },
-  { name: 'Profile', path: 'profile', tab: 'More', component: ProfileScreen },
+  { name: 'Profile', path: 'profile', tab: 'More', component: MyDetailsScreen },
   { name: 'Password', path: 'password', tab: 'More', component: PasswordScreen },
   { name: 'Devices', path: 'devices', tab: 'More', component: DevicesScreen },
   { name: 'Queue', path: 'queue', tab: 'More', component: QueueScreen },

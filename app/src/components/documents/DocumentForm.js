@@ -1,6 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
-import FormSection from '../admin/FormSection';
+import FormSection from '../FormSection';
 import RecordForm from '../admin/RecordForm';
 import SuggestingField from '../admin/SuggestingField';
 import DateField from '../DateField';

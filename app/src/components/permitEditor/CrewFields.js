@@ -5,7 +5,7 @@ import usePlant from '../../hooks/session/usePlant';
 import useNow from '../../hooks/sync/useNow';
 import ChoiceField from '../ChoiceField';
 import Shortfalls from '../permit/Shortfalls';
-import FormSection from './FormSection';
+import FormSection from '../FormSection';
 
 const CLEARED = { icon: 'checkmark-circle', tone: 'success' };
 const NOT_CLEARED = { icon: 'alert-circle', tone: 'danger' };

@@ -12,7 +12,7 @@ import Conflicts from '../permit/Conflicts';
 import TextField from '../TextField';
 import CrewFields from './CrewFields';
 import EditorFooter from './EditorFooter';
-import FormSection from './FormSection';
+import FormSection from '../FormSection';
 import LocationField from './LocationField';
 import SafetyFields from './SafetyFields';
 import TimeFields from './TimeFields';

@@ -1,5 +1,5 @@
 import SwitchRow from '../SwitchRow';
-import FormSection from './FormSection';
+import FormSection from '../FormSection';
 import TickList from './TickList';
 
 export default function SafetyFields({ form, facts: { type, place } }) {

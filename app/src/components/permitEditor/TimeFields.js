@@ -7,7 +7,7 @@ import useNow from '../../hooks/sync/useNow';
 import Callout from '../Callout';
 import ChipGroup from '../ChipGroup';
 import DateTimeField from '../DateTimeField';
-import FormSection from './FormSection';
+import FormSection from '../FormSection';
 
 export default function TimeFields({ form, facts: { type, place } }) {
   const { utcOffsets } = usePlant();

@@ -1,5 +1,5 @@
 import { areaSchema } from '@work-permit/rules';
-import FormSection from '../../components/admin/FormSection';
+import FormSection from '../../components/FormSection';
 import HandedDownFields, { NOTHING_HANDED_DOWN } from '../../components/admin/HandedDownFields';
 import RecordForm from '../../components/admin/RecordForm';
 import AreaDownloads from '../../components/imports/AreaDownloads';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import conflictRules from '../../api/conflictRules';
 import everyPage from '../../api/everyPage';
 import permitTypes from '../../api/permitTypes';
-import FormSection from '../../components/admin/FormSection';
+import FormSection from '../../components/FormSection';
 import AppText from '../../components/AppText';
 import Body from '../../components/Body';
 import ChipGroup from '../../components/ChipGroup';

@@ -2,7 +2,7 @@ import { FENCE_M, inWords, locationSchema } from '@work-permit/rules';
 import everyPage from '../../api/everyPage';
 import CoordinateFields from '../../components/admin/CoordinateFields';
 import FieldPair from '../../components/admin/FieldPair';
-import FormSection from '../../components/admin/FormSection';
+import FormSection from '../../components/FormSection';
 import HandedDownFields, { NOTHING_HANDED_DOWN } from '../../components/admin/HandedDownFields';
 import NumberField from '../../components/admin/NumberField';
 import RecordForm from '../../components/admin/RecordForm';

@@ -1,6 +1,6 @@
 import { PERMIT_TYPE_ICONS, permitTypeSchema } from '@work-permit/rules';
 import { View } from 'react-native';
-import FormSection from '../../components/admin/FormSection';
+import FormSection from '../../components/FormSection';
 import NamesField from '../../components/admin/NamesField';
 import NumberField from '../../components/admin/NumberField';
 import RecordForm from '../../components/admin/RecordForm';

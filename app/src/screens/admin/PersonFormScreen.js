@@ -1,6 +1,6 @@
 import { rolesOpenTo, userSchema } from '@work-permit/rules';
 import FieldPair from '../../components/admin/FieldPair';
-import FormSection from '../../components/admin/FormSection';
+import FormSection from '../../components/FormSection';
 import RecordChoice from '../../components/admin/RecordChoice';
 import RecordForm from '../../components/admin/RecordForm';
 import RoleFields from '../../components/people/RoleFields';

@@ -2,7 +2,7 @@ import { settingsSchema } from '@work-permit/rules';
 import settings from '../../api/settings';
 import EditForm from '../../components/admin/EditForm';
 import FieldPair from '../../components/admin/FieldPair';
-import FormSection from '../../components/admin/FormSection';
+import FormSection from '../../components/FormSection';
 import NamesField from '../../components/admin/NamesField';
 import NumberField from '../../components/admin/NumberField';
 import QueryState from '../../components/QueryState';

@@ -15,7 +15,7 @@ import useForm from '../../hooks/ui/useForm';
 import useLeaveGuard from '../../hooks/ui/useLeaveGuard';
 import { userChanged } from '../../redux/sessionSlice';
 
-export default function ProfileScreen() {
+export default function MyDetailsScreen() {
   const dispatch = useDispatch();
   const user = useCurrentUser();
   const form = useForm(profileSchema, { phone: user.phone ?? '' });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../assets/theme/metrics';
-import Card from '../Card';
+import { space } from '../assets/theme/metrics';
+import Card from './Card';
 
 export default function FormSection(props) {
   return <Card style={styles.section} {...props} />;
