@@ -1,13 +1,14 @@
 #!/usr/bin/env node
 import { resolve } from 'node:path';
 import { InvalidArgumentError, Option, program } from 'commander';
-import { backup, restore } from './commands/backup.js';
-import { demo } from './commands/demo.js';
 import { explain } from './commands/explain.js';
-import { recover } from './commands/recover.js';
-import { serve } from './commands/serve.js';
-import { verify } from './commands/verify.js';
 import { VERSION } from './version.js';
+
+/** A command loads only its own code, so that a check or a backup doesn't wait for the whole server's. */
+const actionOf =
+  (file, name = file) =>
+  async (...args) =>
+    (await import(`./commands/${file}.js`))[name](...args);
 
 function portNumber(text) {
   if (!/^\d+$/.test(text) || Number(text) > 65535)
@@ -35,7 +36,7 @@ serverCommand('serve', 8080)
   .summary('run a real plant')
   .description('Runs a real plant. Reads DATABASE_URL, SMTP_URL, MAIL_FROM, PUBLIC_URL and TRUST_PROXY.')
   .addOption(dataOption())
-  .action(serve);
+  .action(actionOf('serve'));
 
 serverCommand('demo', 8090)
   .summary('run a fictional plant to try things on')
@@ -45,7 +46,7 @@ serverCommand('demo', 8090)
   .option('--empty', 'start with only an administrator, admin@example.com')
   .option('--data <dir>', 'keep the demo in this folder')
   .option('--database <url>', 'keep the demo in this PostgreSQL database')
-  .action(demo);
+  .action(actionOf('demo'));
 
 program
   .command('verify')
@@ -59,14 +60,14 @@ program
     '--head <hash>',
     'a head that an earlier check printed, to prove that nothing before it was rewritten',
   )
-  .action(verify);
+  .action(actionOf('verify'));
 
 program
   .command('backup')
   .description('copy the embedded database while work goes on, and check the copy')
   .argument('<file>', 'the new backup file')
   .addOption(dataOption())
-  .action(backup);
+  .action(actionOf('backup'));
 
 program
   .command('restore')
@@ -74,14 +75,14 @@ program
   .argument('<file>', 'the backup file')
   .requiredOption('--data <dir>', 'the folder for the restored plant')
   .option('--unverified', 'restore it even if it fails the check')
-  .action(restore);
+  .action(actionOf('backup', 'restore'));
 
 program
   .command('recover')
   .description('print a one-time code with which a locked-out administrator signs in')
   .argument('<email>', "the administrator's e-mail address")
   .addOption(dataOption())
-  .action(recover);
+  .action(actionOf('recover'));
 
 await program.parseAsync().catch((error) => {
   const sentence = explain(error);

@@ -73,8 +73,15 @@ export function checkVersions(permit, versions, events) {
 
 export async function checkSignature(signature, { key, permit, versions }) {
   const name = `The ${signature.step} signature ${signature.id} by ${signature.name} on ${permit.number}`;
-  expectThat(key?.userId === signature.signed.userId, `${name} was not made with a key of its signer.`);
-  expectThat(await proofHolds(key, signature), `${name} was altered: its proof does not fit.`);
+  expectThat(
+    key && key.userId === signature.signed?.userId,
+    `${name} was not made with a key of its signer.`,
+  );
+  // A key or a proof can be spoiled so badly that it cannot even be tried.
+  expectThat(
+    await proofHolds(key, signature).catch(() => false),
+    `${name} was altered: its proof does not fit.`,
+  );
   expectThat(
     versions.some(({ contentHash }) => contentHash === signature.signed.contentHash),
     `${name} is for content that the permit never had.`,

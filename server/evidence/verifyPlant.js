@@ -19,11 +19,7 @@ const PAGE = 500;
 async function* pagesOf(query, column, size = PAGE) {
   for (let after; ;) {
     const page = query.clone().orderBy(column).limit(size);
-    const rows = await (after === undefined ? page : page.where(column, '>', after)).catch((error) => {
-      throw error instanceof SyntaxError
-        ? new BadRecord(`A record after ${column} ${after ?? 0} is not readable JSON.`)
-        : error;
-    });
+    const rows = await (after === undefined ? page : page.where(column, '>', after));
     if (rows.length === 0) return;
     yield rows;
     after = rows.at(-1)[column];
@@ -98,11 +94,36 @@ async function checkFiles(db) {
   }
 }
 
-/** Checks a whole plant in one snapshot. `earlierHead` is a hash that an earlier check printed. */
-export async function verifyPlant(db, { earlierHead } = {}) {
+/** One record with broken JSON fails its whole page, so this reads them singly to name it. */
+async function checkReadable(db) {
+  const keys = { events: 'seq', permitVersions: 'permitId' };
+  for (const table of [...Object.keys(keys), ...columnOf(Object.values(SEALED_RECORDS), 'table')]) {
+    const key = keys[table] ?? 'id';
+    for await (const page of pagesOf(db(table).select(key), key)) {
+      for (const row of page) {
+        const isReadable = await db(table)
+          .where(row)
+          .then(
+            () => true,
+            () => false,
+          );
+        expectThat(isReadable, `The record with ${key} ${row[key]} in ${table} is not readable JSON.`);
+      }
+    }
+  }
+}
+
+async function checkEverything(db, earlierHead) {
   const head = await checkChain(db, earlierHead);
   const counts = await checkPermits(db);
   for (const kind of Object.keys(SEALED_RECORDS)) await checkSeals(db, kind);
   await checkFiles(db);
   return { ...counts, head };
 }
+
+/** Checks a whole plant in one snapshot. `earlierHead` is a hash that an earlier check printed. */
+export const verifyPlant = (db, { earlierHead } = {}) =>
+  checkEverything(db, earlierHead).catch(async (error) => {
+    if (error instanceof SyntaxError) await checkReadable(db);
+    throw error;
+  });

@@ -13,6 +13,12 @@ async function* csvText(pages) {
   for await (const rows of pages) yield csvLines(rows);
 }
 
+// XML has no room for two code points, and Excel reads "_x0041_" as the letter A unless it is escaped.
+const cellOf = (value) =>
+  typeof value === 'string'
+    ? value.replace(/[\ufffe\uffff]/g, '').replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_')
+    : value;
+
 async function writeWorkbook(pages, stream) {
   // It is a large library, and most plants export a few times a year.
   const { default: Excel } = await import('exceljs');
@@ -23,7 +29,7 @@ async function writeWorkbook(pages, stream) {
 
   const closed = new Promise((resolve) => stream.once('close', resolve));
   for await (const rows of pages) {
-    for (const row of rows) sheet.addRow(row).commit();
+    for (const row of rows) sheet.addRow(row.map(cellOf)).commit();
     if (stream.writableNeedDrain) await Promise.race([once(stream, 'drain'), closed]);
     if (stream.destroyed) return;
   }

@@ -31,6 +31,8 @@ export async function startCommand(args, env) {
   return {
     url,
     output: run.output,
+    pid: run.child.pid,
+    log: () => run.output,
     stop(signal = 'SIGTERM') {
       run.child.kill(signal);
       return run.exited;

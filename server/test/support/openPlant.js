@@ -46,6 +46,11 @@ class LocalPlant extends Plant {
     await this.core.sweep();
   }
 
+  /** What the server has logged in the background, for a test that expects it. */
+  takeFaults() {
+    return this.#faults.splice(0);
+  }
+
   async stop() {
     await this.app.close();
     assert.deepEqual(this.#faults, [], 'The server failed at something in the background.');

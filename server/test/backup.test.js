@@ -1,0 +1,101 @@
+import assert from 'node:assert/strict';
+import { cpSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import Database from 'better-sqlite3';
+import knex from 'knex';
+import { connect } from '../db/connect.js';
+import { prepareDatabase } from '../db/prepare.js';
+import { fails, folderFor, servePlant, succeeds } from './support/servedPlant.js';
+
+const isOwnersAlone = (path) => (statSync(path).mode & 0o077) === 0;
+
+test('a backup made during work restores whole, and phones get a full board from it', async (t) => {
+  const plant = await servePlant(t);
+  const permit = await plant.active();
+  const folder = folderFor(t);
+  const [file, restored] = [join(folder, 'backup.sqlite'), join(folder, 'restored')];
+
+  let report;
+  const backingUp = succeeds(['backup', file, '--data', plant.data]).then((output) => (report = output));
+  while (!report) await Promise.race([backingUp, plant.approved()]);
+  assert.match(report, /Intact: \d+ permits/);
+  const { cursor } = await plant.issuer.get('/board');
+  await plant.issuer.act('suspend', permit);
+
+  await fails(['backup', file, '--data', plant.data], /exists already/);
+  await fails(['restore', file, '--data', plant.data], /holds a plant already/);
+  await succeeds(['restore', file, '--data', restored]);
+  plant.data = restored;
+  await plant.start();
+
+  assert.equal(await plant.stateOf(permit), 'active');
+  // Once the restored plant has passed the cursor's revision, the number alone would look right.
+  while ((await plant.issuer.read(await plant.draft())).revision < Number(cursor.split('.').at(-1)));
+  assert.equal((await plant.issuer.get('/board', { since: cursor })).full, true);
+  for (const path of [file, restored, ...readdirSync(restored).map((name) => join(restored, name))])
+    assert.ok(isOwnersAlone(path), `Others can read ${path}.`);
+});
+
+async function openedOnce(t) {
+  const data = folderFor(t);
+  const file = join(data, 'plant.sqlite');
+  const db = connect({ file });
+  await prepareDatabase(db, { standIn: false, now: 0 }).finally(() => db.destroy());
+  return { data, file, config: db.client.config };
+}
+
+function withFile(file, work) {
+  const db = new Database(file);
+  try {
+    return work(db);
+  } finally {
+    db.close();
+  }
+}
+
+/** Starts a make-believe next release, which has one more migration. */
+async function upgrade(t, { config }, migration) {
+  const directory = folderFor(t);
+  cpSync(config.migrations.directory, directory, { recursive: true });
+  writeFileSync(
+    join(directory, '999-next.mjs'),
+    `export async function up(db) { ${migration} }; export function down() {}`,
+  );
+  const db = knex({ ...config, migrations: { directory } });
+  await prepareDatabase(db, { standIn: false, now: 0 }).finally(() => db.destroy());
+}
+
+const nameIn = (file) => withFile(file, (db) => db.prepare('select name from plant').pluck().get());
+
+test('an upgrade copies the database first, and this release then opens only the copy', async (t) => {
+  const plant = await openedOnce(t);
+
+  await upgrade(t, plant, `await db('plant').update({ name: 'Upgraded' })`);
+
+  const copy = `${plant.file}.before-999-next`;
+  assert.deepEqual([nameIn(copy), nameIn(plant.file)], ['New plant', 'Upgraded']);
+  await fails(['serve', '--port', '0', '--data', plant.data], /newer release/);
+  await fails(['verify', '--data', plant.data], /newer release/);
+  await succeeds(['restore', copy, '--data', folderFor(t)]);
+});
+
+test('an upgrade that fails changes nothing, and leaves one copy however often it is tried', async (t) => {
+  const plant = await openedOnce(t);
+  const broken = `await db('plant').update({ name: 'Upgraded' }); throw new Error('Broken')`;
+
+  for (let tries = 0; tries < 2; tries++) await assert.rejects(upgrade(t, plant, broken), /Broken/);
+
+  assert.equal(nameIn(plant.file), 'New plant');
+  assert.deepEqual(readdirSync(plant.data), ['plant.sqlite', 'plant.sqlite.before-999-next']);
+});
+
+test('a backup that fails the check is restored only on request', async (t) => {
+  const { file } = await openedOnce(t);
+  withFile(file, (db) => db.exec(`update plant set headSeq = 1, headHash = 'gone'`));
+  const data = folderFor(t);
+
+  await fails(['restore', file, '--data', data], /^Not intact/);
+  assert.deepEqual(readdirSync(data), []);
+  await succeeds(['restore', file, '--data', data, '--unverified']);
+});
