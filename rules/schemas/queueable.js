@@ -29,7 +29,10 @@ export const checkOutSchema = record({
 });
 
 const isCoordinate = (value) => typeof value === 'number' && Math.abs(value) <= 1e6;
-const isPoint = (point) => isCoordinate(point?.x) && isCoordinate(point.y) && Number.isFinite(point.t);
+// A pad may record more, such as pressure. All of it is signed, so it must be fit to hash.
+const isReading = ([name, value]) => /^\w+$/.test(name) && Number.isFinite(value);
+const isPoint = (point) =>
+  isCoordinate(point?.x) && isCoordinate(point.y) && 't' in point && Object.entries(point).every(isReading);
 
 const strokes = z
   .array(z.array(z.any(), 'Each stroke must be a list of points.'), 'Strokes must be a list of strokes.')
@@ -37,7 +40,10 @@ const strokes = z
     error: `Strokes must have at most ${LIMITS.strokePoints} points.`,
     abort: true,
   })
-  .refine((all) => all.flat().every(isPoint), 'Each point of the strokes must have numbers x, y and t.')
+  .refine(
+    (all) => all.flat().every(isPoint),
+    'Each point of the strokes must have x, y and t, and hold only numbers.',
+  )
   .meta({ description: 'Strokes of points {x, y, t}' });
 
 const hash = (label) => field.verbatim(label, 64);
