@@ -30,7 +30,8 @@ export function alertUpdate(alert, found) {
   const deliverAgain = found.severity === 'critical';
   return {
     message: found.message,
-    companyId: found.companyId,
+    // An alert keeps its note, so one that has concerned two companies is for neither to read.
+    companyId: found.companyId === alert.companyId ? alert.companyId : null,
     ...(repeated && { since: found.since, count: alert.count + 1 }),
     ...(deliverAgain && { severity: 'critical', state: 'open' }),
   };

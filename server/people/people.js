@@ -99,6 +99,7 @@ export async function updateUser(tx, before, changes) {
   }
   if (after.companyId !== before.companyId) {
     await tx.db('qualifications').where({ userId: before.id }).update({ companyId: after.companyId });
+    await tx.db('files').where({ holderId: before.id }).update({ companyId: after.companyId });
   }
   if (!after.active) await endSessions(tx, before.id);
 }

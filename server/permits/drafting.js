@@ -153,6 +153,10 @@ export async function editPermit(tx, id, changes) {
   const references = await loadReferences(tx, draft);
   enforce(draftRefusals(draft, references, before)[0] ?? moveRefusal(permit, draft));
   await storeFields(tx, draft, references);
+  // The new company must not read why the last one's version ended, nor the last one hear any more of it.
+  if (draft.companyId !== before.companyId) {
+    await updateRecord(tx.db, 'permits', id, { stateReason: null, requestedById: null });
+  }
   tx.touch(before.locationId);
   auditPermit(tx, 'permit.edited', draft, { changes: differences(before, changes) });
 }
