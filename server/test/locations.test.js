@@ -1,0 +1,154 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { idsOf, MINUTE, namesOf, northOf, openPlant, refused } from './support/index.js';
+
+const reason = { reason: 'Gas leak.' };
+
+test('hazards and authorities add up from the area, and hours and muster point are inherited unless set', async (t) => {
+  const plant = await openPlant(t);
+  const { admin, authority } = plant;
+  const chief = await plant.addPerson('Area Chief', ['area_authority']);
+  const unit = await plant.addLocation('Unit', { hazards: ['Steam'], musterPoint: 'Unit gate' });
+  const valve = await plant.addLocation('Valve', {
+    parentId: unit.id,
+    hazards: ['Acid'],
+    areaAuthorityIds: [],
+  });
+  const area = { hazards: ['Noise'], areaAuthorityIds: [chief.id], musterPoint: 'Main gate' };
+  await admin.patch(`/areas/${unit.areaId}`, { ...area, allowedFrom: '22:00', allowedTo: '06:00' });
+
+  const { place } = await admin.get(`/locations/${valve.id}`);
+
+  assert.deepEqual(place.hazards, ['Noise', 'Steam', 'Acid']);
+  assert.deepEqual(place.areaAuthorityIds, [chief.id, authority.id]);
+  assert.deepEqual([place.musterPoint, place.sources.musterPoint.name], ['Unit gate', 'Unit']);
+  await chief.sign(await plant.submitted({ location: valve }), 'area');
+  await refused(plant.active({ location: valve }), 'outside_hours');
+});
+
+test('the tree has no cycles, tags are unique, and what lies inside a location moves with it', async (t) => {
+  const plant = await openPlant(t);
+  const { admin, location } = plant;
+  const level = await plant.addLocation('Level', { parentId: location.id, tag: 'P-101' });
+  const valve = await plant.addLocation('Valve', { parentId: level.id });
+
+  for (const { id } of [location, valve]) {
+    await refused(admin.patch(`/locations/${location.id}`, { parentId: id }), 'bad_reference');
+  }
+  await refused(plant.addLocation('Twin', { tag: 'p-101' }), 'duplicate');
+  await admin.patch(`/locations/${location.id}`, { area: 'Utilities' });
+  assert.equal((await admin.get(`/locations/${valve.id}`)).area, 'Utilities');
+});
+
+test('a limit on people counts those below the location, and a radius only tightens the fence', async (t) => {
+  const plant = await openPlant(t);
+  const unit = await plant.addLocation('Unit', { maxPersons: 1 });
+  const valve = await plant.addLocation('Valve', { parentId: unit.id, radiusM: 20 });
+  await refused(plant.addLocation('Wide', { radiusM: 151 }), 'malformed');
+
+  await plant.active({ location: unit, crew: [await plant.addPerformer('Mina Mate')] });
+  const below = await plant.active({ location: valve });
+
+  assert.equal((await plant.alerts('over_capacity'))[0].locationId, unit.id);
+  await refused(plant.performer.checkIn(below, { metresAway: 21 }), 'too_far', /within 20 m/);
+});
+
+test('a new hazard or a move is told to issuers and authorities, and shown on the open permit', async (t) => {
+  const plant = await openPlant(t);
+  const { admin, location } = plant;
+  const permit = await plant.approved();
+
+  await admin.patch(`/areas/${location.areaId}`, { hazards: ['Chlorine'] });
+  await admin.patch(`/locations/${location.id}`, northOf(location, 60));
+
+  for (const person of [plant.issuer, plant.authority]) {
+    for (const news of [/Chlorine/, /60 m/]) assert.match(await person.notices(), news);
+  }
+  assert.match((await plant.performer.read(permit)).placeChanges.join(), /Chlorine.*60 m/);
+});
+
+test('an area stop suspends, holds and tells, voids the queue, and its all-clear resumes nothing', async (t) => {
+  const plant = await openPlant(t);
+  const { safety, issuer, performer, location } = plant;
+  const [mate, third] = [await plant.addPerformer('Mina Mate'), await plant.addPerformer('Theo Third')];
+  const running = await plant.active();
+  const waiting = await plant.accepted({ crew: [mate] });
+  const elsewhere = await plant.active({
+    crew: [third],
+    location: await plant.addLocation('Boiler', { area: 'Utilities' }),
+  });
+  const early = await mate.checkInRequest(waiting, { queued: true });
+
+  await safety.post(`/areas/${location.areaId}/stop`, reason);
+
+  assert.deepEqual([await plant.stateOf(running), await plant.stateOf(elsewhere)], ['suspended', 'active']);
+  await refused(mate.checkIn(waiting), 'not_workable');
+  await refused(safety.act('resume', running), 'not_workable');
+  for (const person of [performer, mate, issuer]) assert.match(await person.notices(), /Process is stopped/);
+
+  await safety.post(`/areas/${location.areaId}/all-clear`, reason);
+  assert.equal(await plant.stateOf(running), 'suspended');
+  await refused(mate.post('/checkins', early), 'permit_changed');
+  await refused(issuer.act('resume', running), 'forbidden');
+  await safety.act('resume', running);
+});
+
+test("an area's authority stops and clears it; only a safety officer stops the plant, or lifts that", async (t) => {
+  const plant = await openPlant(t);
+  const { admin, issuer, authority, safety, performer } = plant;
+  const area = `/areas/${plant.location.areaId}`;
+  const permit = await plant.active({ location: await plant.addLocation('Boiler', { area: 'Utilities' }) });
+  await admin.patch(area, { areaAuthorityIds: [authority.id] });
+
+  for (const person of [admin, issuer, performer])
+    await refused(person.post(`${area}/stop`, reason), 'forbidden');
+  await refused(authority.post('/plant/stop', reason), 'forbidden');
+  await authority.post(`${area}/stop`, reason);
+  await authority.post(`${area}/all-clear`, reason);
+
+  await safety.post('/plant/stop', reason);
+  assert.equal(await plant.stateOf(permit), 'suspended');
+  await refused(authority.post(`${area}/all-clear`, reason), 'forbidden');
+});
+
+test('the roll call has everyone checked in with phone and muster point, and each stop starts it afresh', async (t) => {
+  const plant = await openPlant(t);
+  const { admin, safety, performer, location } = plant;
+  const { worker } = await plant.addContractor('Alpha');
+  await admin.patch(`/areas/${location.areaId}`, { musterPoint: 'Main gate' });
+  await plant.active();
+  await plant.active({ crew: [worker] });
+  await performer.patch('/me', { phone: '555 0100' });
+  const roll = async (person = safety) => (await person.get('/muster')).people;
+
+  const [, { userId, phone, musterPoint, locationId, checkInId }] = await roll();
+  assert.deepEqual(
+    [userId, phone, musterPoint, locationId],
+    [performer.id, '555 0100', 'Main gate', location.id],
+  );
+  assert.deepEqual(namesOf(await roll(worker)), ['Alpha Worker']);
+
+  await refused(worker.post('/muster/count', { checkInId }), 'forbidden');
+  await plant.issuer.post('/muster/count', { checkInId });
+  assert.ok((await roll())[1].countedAt);
+  await plant.wait(MINUTE);
+  await safety.post(`/areas/${location.areaId}/stop`, reason);
+  assert.equal((await roll())[1].countedAt, null);
+});
+
+test("the day plan has today's and tomorrow's permits in plant time, with their conflicts", async (t) => {
+  const plant = await openPlant(t);
+  await plant.admin.post('/conflict-rules', { typeIds: [plant.type.id, plant.type.id], level: 'warn' });
+  const today = [await plant.submitted(), await plant.approved()];
+  const tomorrow = await plant.submitted({ plannedStart: '2027-06-15T23:30:00+02:00' });
+  await plant.submitted({ plannedStart: '2027-06-16T04:00:00+02:00' });
+
+  const { from, permits } = await plant.authority.get(`/areas/${plant.location.areaId}/plan`);
+
+  assert.equal(from, '2027-06-13T22:00:00.000Z');
+  assert.deepEqual(idsOf(permits), idsOf([...today, tomorrow]));
+  assert.deepEqual(
+    permits.map(({ conflicts }) => conflicts.length),
+    [1, 1, 0],
+  );
+});
