@@ -43,7 +43,7 @@ test('the queue, the board and the permit survive a restart with no connection',
 
   const restarted = await launchApp();
   expect(kinds(restarted.waiting())).toEqual(['signature', 'check_in', 'check_out']);
-  expect(restarted.state().board.rows[permit.locationId]).toBeDefined();
+  expect(restarted.state().board.idle).toContainEqual(expect.objectContaining({ id: permit.locationId }));
   expect(restarted.shown(permit).number).toBe(permit.number);
 
   await reconnect(restarted, plant.network);

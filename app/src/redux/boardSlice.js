@@ -1,10 +1,26 @@
-import { createSelector, createSlice, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, createSlice, freeze, original } from '@reduxjs/toolkit';
 import { isIdle } from '../helpers/board';
 import { boardPolled, sessionClosed, sessionOpened } from './sessionSlice';
 
-const EMPTY = { rows: {}, cursor: null, loaded: false };
+// Plain lists, because copying a map of 8,000 rows at every poll blocks the screen. The few busy rows are kept
+// apart from the many idle ones, and a list that a poll doesn't touch stays the same list.
+const EMPTY = { busy: [], idle: [], cursor: null, loaded: false };
 
-const byId = (rows) => Object.fromEntries(rows.map((row) => [row.id, row]));
+function withChanges(board, { locations, removed = [], cursor = null }) {
+  const outdated = new Set([...removed, ...locations.map(({ id }) => id)]);
+  const updated = (rows, belongs) => {
+    const kept = outdated.size > 0 ? rows.filter(({ id }) => !outdated.has(id)) : rows;
+    const arrived = locations.filter(belongs);
+    // A list that is frozen already is spared Immer's walk through every row.
+    return kept.length === rows.length && arrived.length === 0 ? rows : freeze(kept.concat(arrived));
+  };
+  return {
+    busy: updated(board.busy, (row) => !isIdle(row)),
+    idle: updated(board.idle, isIdle),
+    cursor,
+    loaded: true,
+  };
+}
 
 const slice = createSlice({
   name: 'board',
@@ -13,29 +29,21 @@ const slice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(sessionOpened, (_, { payload: { rows } }) =>
-        rows ? { rows: byId(rows), cursor: null, loaded: true } : EMPTY,
+        rows ? withChanges(EMPTY, { locations: rows }) : EMPTY,
       )
       .addCase(sessionClosed, () => EMPTY)
-      .addCase(boardPolled, (state, { payload: { cursor, full, locations, removed } }) => {
-        if (full) return { rows: byId(locations), cursor, loaded: true };
-        for (const row of locations) state.rows[row.id] = row;
-        for (const id of removed) delete state.rows[id];
-        state.cursor = cursor;
-      }),
+      .addCase(boardPolled, (state, { payload }) =>
+        withChanges(payload.full ? EMPTY : original(state), payload),
+      ),
 });
 
-export const selectRows = createSelector([(state) => state.board.rows], (rows) => Object.values(rows));
+export const selectBusyRows = (state) => state.board.busy;
+export const selectIdleRows = (state) => state.board.idle;
+export const selectRows = createSelector([selectBusyRows, selectIdleRows], (busy, idle) => busy.concat(idle));
 
-const sameRows = (a, b) => a.length === b.length && a.every((row, index) => row === b[index]);
-
-const selectWhere = (test) =>
-  createSelector([selectRows], (rows) => rows.filter(test), {
-    memoize: lruMemoize,
-    memoizeOptions: { resultEqualityCheck: sameRows },
-  });
-
-// Each keeps its identity while only the other changes.
-export const selectIdleRows = selectWhere(isIdle);
-export const selectBusyRows = selectWhere((row) => !isIdle(row));
+export function selectRow({ board }, id) {
+  const isIt = (row) => row.id === id;
+  return board.busy.find(isIt) ?? board.idle.find(isIt);
+}
 
 export default slice.reducer;

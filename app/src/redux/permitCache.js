@@ -1,5 +1,6 @@
 import permits from '../api/permits';
 import { serverNow } from '../libs/clock';
+import { selectRow } from './boardSlice';
 import { permitReceived, permitWithdrawn } from './permitsSlice';
 import { sharingTurns } from './turns';
 
@@ -33,7 +34,7 @@ export const freshenPermit = (id) => (dispatch) => dispatch(fetchPermit(id)).cat
 function isStale(state, { id, revision }) {
   const entry = state.permits[id];
   if (!entry) return true;
-  const latest = state.board.rows[entry.permit.locationId]?.revision ?? revision;
+  const latest = selectRow(state, entry.permit.locationId)?.revision ?? revision;
   return entry.permit.revision !== latest || Math.abs(serverNow() - entry.fetchedAt) > MAX_AGE_MS;
 }
 

@@ -30,7 +30,8 @@ function fitting(values, characters) {
 
 // Idle rows are many and seldom change, so they are written apart from the busy ones.
 const busyToKeep = (state) => (state.board.loaded ? fitting(selectBusyRows(state), BUSY_CHARACTERS) : null);
-const idleToKeep = (state) => fitting(selectIdleRows(state).slice(0, MOST_IDLE_ROWS), IDLE_CHARACTERS);
+const firstIdle = (state) => selectIdleRows(state).slice(0, MOST_IDLE_ROWS);
+const idleToKeep = (state) => fitting(firstIdle(state), IDLE_CHARACTERS);
 
 function permitsToKeep({ permits, session }) {
   const isMyWork = ({ permit }) => session.inbox.work.some(({ id }) => id === permit.id);
@@ -65,8 +66,11 @@ const PARTS = [
     watch: (state) => [state.board.loaded, selectBusyRows(state)],
     value: busyToKeep,
   },
-  { key: (owner) => `cache/${owner}/idle`, watch: (state) => [selectIdleRows(state)], value: idleToKeep },
+  { key: (owner) => `cache/${owner}/idle`, watch: firstIdle, value: idleToKeep },
 ];
+
+const isSame = (before, after) =>
+  before?.length === after.length && before.every((value, index) => value === after[index]);
 
 /** Writes each part of the state to the device when it changes. */
 export function persist(store) {
@@ -81,7 +85,7 @@ export function persist(store) {
     for (const part of PARTS) {
       const key = part.key(owner);
       const watched = part.watch(state);
-      if (written.get(key)?.every((value, index) => value === watched[index])) continue;
+      if (isSame(written.get(key), watched)) continue;
       // A full disk must not stop the app. The part is tried again at the next change.
       await storage.write(key, part.value(state)).then(
         () => written.set(key, watched),
@@ -108,7 +112,8 @@ export const loadOwner = (owner) =>
       PARTS.map((part) => storage.read(part.key(owner))),
     );
     const queue = await readQueue(owner);
-    const rows = busy && [...(idle ?? []), ...busy];
+    // The two lists are written one after the other, so a row may be in both.
+    const rows = busy && [...new Map([...(idle ?? []), ...busy].map((row) => [row.id, row])).values()];
     return { session: { ...session, ...signing }, clock, permits: permits ?? [], rows, queue };
   });
 

@@ -26,21 +26,27 @@ export default function BoardGrid({ view, header, footer, onRefresh }) {
     [busy, idle, idleCount],
   );
   const open = useCallback((id) => navigation.navigate('Location', { id }), [navigation]);
-  const fold = view.foldable && { label: view.unfolded ? 'Fold away' : 'Show all', onPress: view.toggleIdle };
-
   const list = useRef(null);
   useEffect(() => {
     list.current.scrollToTop();
   }, [view.filters]);
 
-  const renderItem = ({ item }) => (
-    <View style={styles.cell}>
-      {item === IDLE_HEADING ? (
-        <SectionHeading action={fold}>{plural(idleCount, 'idle location')}</SectionHeading>
-      ) : (
-        <LocationCard row={item} onOpen={open} />
-      )}
-    </View>
+  const { foldable, unfolded, toggleIdle } = view;
+  const renderItem = useCallback(
+    ({ item }) => (
+      <View style={styles.cell}>
+        {item === IDLE_HEADING ? (
+          <SectionHeading
+            action={foldable && { label: unfolded ? 'Fold away' : 'Show all', onPress: toggleIdle }}
+          >
+            {plural(idleCount, 'idle location')}
+          </SectionHeading>
+        ) : (
+          <LocationCard row={item} onOpen={open} />
+        )}
+      </View>
+    ),
+    [foldable, unfolded, toggleIdle, idleCount, open],
   );
   return (
     <FlashList

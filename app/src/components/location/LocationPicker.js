@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { chosenValues, toggled } from '../../helpers/choices';
+import { selectRow } from '../../redux/boardSlice';
 import Button from '../Button';
 import Field from '../Field';
 import PickerButton from '../PickerButton';
@@ -22,10 +23,9 @@ export default function LocationPicker({
 }) {
   const [open, setOpen] = useState(false);
   const chosen = chosenValues(value).filter(Boolean);
-  const text = useSelector(({ board }) =>
-    chosen.map((id) => board.rows[id]?.name ?? (board.loaded ? 'An archived location' : '…')).join(', '),
-  );
   const loaded = useSelector(({ board }) => board.loaded);
+  const unknown = loaded ? 'An archived location' : '…';
+  const text = useSelector((state) => chosen.map((id) => selectRow(state, id)?.name ?? unknown).join(', '));
 
   const close = () => setOpen(false);
   const pick = (option) => {

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { exceptionsFirst, matchingRows } from '../../helpers/board';
 import useRemembered from '../ui/useRemembered';
 import useSplitRows from './useSplitRows';
@@ -18,18 +18,18 @@ export default function useBoardView() {
   const [glance, setGlance] = useState(NO_GLANCE);
   const [unfolded, setUnfolded] = useState(false);
   const filters = useMemo(() => ({ ...kept, ...glance }), [kept, glance]);
-  const settled = useDeferredValue(filters);
+  const toggleIdle = useCallback(() => setUnfolded((was) => !was), []);
 
-  const busy = useMemo(() => exceptionsFirst(matchingRows(busyRows, settled)), [busyRows, settled]);
+  const busy = useMemo(() => exceptionsFirst(matchingRows(busyRows, filters)), [busyRows, filters]);
   const idleView = useMemo(() => {
-    const matches = matchingRows(idleRows, settled);
-    const searching = Boolean(settled.search.trim());
+    const matches = matchingRows(idleRows, filters);
+    const searching = Boolean(filters.search.trim());
     const foldable =
-      matches.length > (searching ? MOST_IDLE_FOUND : FOLD_IDLE_ABOVE) && settled.status !== 'idle';
+      matches.length > (searching ? MOST_IDLE_FOUND : FOLD_IDLE_ABOVE) && filters.status !== 'idle';
     const foldedTo = searching ? MOST_IDLE_FOUND : 0;
     const shown = foldable && !unfolded ? matches.slice(0, foldedTo) : matches;
     return { idle: exceptionsFirst(shown), idleCount: matches.length, foldable };
-  }, [idleRows, settled, unfolded]);
+  }, [idleRows, filters, unfolded]);
 
   return {
     ...idleView,
@@ -38,7 +38,7 @@ export default function useBoardView() {
     idleRows,
     filters,
     unfolded,
-    toggleIdle: () => setUnfolded(!unfolded),
+    toggleIdle,
     glance: (changes) => setGlance((current) => ({ ...current, ...changes })),
     narrow: (changes) => keep({ ...kept, ...changes }),
     clear() {

@@ -1,6 +1,7 @@
 import { permitActions } from '@work-permit/rules';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { selectRow } from '../../redux/boardSlice';
 import { asExpected, withQueue } from '../../redux/overlay';
 import { fetchPermit } from '../../redux/permitCache';
 import { selectWaiting } from '../../redux/queueSlice';
@@ -16,7 +17,7 @@ export default function usePermit(id) {
   const plant = usePlant();
   const now = useNow(2_000);
   const cached = useSelector((state) => state.permits[id]?.permit);
-  const rowRevision = useSelector((state) => state.board.rows[cached?.locationId]?.revision);
+  const rowRevision = useSelector((state) => selectRow(state, cached?.locationId)?.revision);
   const waiting = useSelector(selectWaiting);
   const online = useSelector(selectOnline);
   const [failure, setFailure] = useState(null);

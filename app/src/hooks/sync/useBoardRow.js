@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
+import { selectRow } from '../../redux/boardSlice';
 
 export default function useBoardRow(locationId) {
-  return useSelector((state) => state.board.rows[locationId]);
+  return useSelector((state) => selectRow(state, locationId));
 }
