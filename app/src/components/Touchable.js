@@ -19,4 +19,5 @@ export default function Touchable({ role = 'button', style, onPress, disabled, .
   );
 }
 
-const styles = StyleSheet.create({ hovered: { opacity: 0.88 }, pressed: { opacity: 0.65 } });
+// Fading under the pointer would take text below a contrast of 4.5.
+const styles = StyleSheet.create({ hovered: { filter: 'brightness(0.95)' }, pressed: { opacity: 0.65 } });
