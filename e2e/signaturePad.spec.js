@@ -12,6 +12,7 @@ const ACROSS = { from: { x: 256, y: 160 }, to: { x: 576, y: 192 } };
 async function touch(tab, { from, to }) {
   const screen = await tab.device.context.newCDPSession(tab.page);
   await tab.pad.evaluate((pad) => pad.scrollIntoView({ block: 'center' }));
+  await tab.untilStill();
   const before = await tab.pad.boundingBox();
   const at = (share) => ({
     x: before.x + ((from.x + (to.x - from.x) * share) * before.width) / GRID.width,

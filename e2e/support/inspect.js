@@ -28,10 +28,12 @@ function stickingOut() {
     .map((element) => element.ariaLabel ?? element.textContent);
 }
 
-export async function settled({ page }) {
+export async function settled(tab) {
+  const { page } = tab;
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await page.waitForFunction(() => document.fonts.status === 'loaded');
+  await tab.untilStill();
 }
 
 async function switchTheme(page, colorScheme) {

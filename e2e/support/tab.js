@@ -162,6 +162,13 @@ export class Tab extends View {
     return expect.poll(isKept).toBe(true);
   }
 
+  /** A sheet slides or fades in, and measures wrongly until it has arrived. */
+  untilStill() {
+    return this.page.waitForFunction(() =>
+      document.getAnimations().every(({ playState }) => playState !== 'running'),
+    );
+  }
+
   /** Waits for the permit on screen to show a state. */
   expectState(label) {
     return expect(this.summary.text(label)).toBeVisible();
