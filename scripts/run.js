@@ -11,7 +11,7 @@ export function npm(args, env = {}, cwd = ROOT) {
   const { status } = spawnSync('npm', args, {
     cwd,
     shell,
-    // Standard output is left to the caller: scripts read the tarball's name from `npm pack`.
+    // Progress stays off standard output, which `npm pack --json` needs for itself.
     stdio: ['inherit', process.stderr, process.stderr],
     env: { ...process.env, ...env },
   });

@@ -12,7 +12,9 @@ const START_UP_LOCK = 7_001;
 
 /** The migrations that this database has had and has yet to have. It throws if a newer release made it. */
 export async function migrationsOf(db) {
-  const known = readdirSync(db.client.config.migrations.directory).sort();
+  const known = readdirSync(db.client.config.migrations.directory)
+    .filter((name) => name.endsWith('.js'))
+    .sort();
   const done = (await db.schema.hasTable('knex_migrations')) ? await db('knex_migrations').pluck('name') : [];
   if (done.some((name) => !known.includes(name))) {
     throw new OperatorError(

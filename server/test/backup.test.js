@@ -56,10 +56,12 @@ function withFile(file, work) {
 
 /** Starts a make-believe next release, which has one more migration. */
 async function upgrade(t, { config }, migration) {
-  const directory = folderFor(t);
+  const release = folderFor(t);
+  const directory = join(release, 'migrations');
+  writeFileSync(join(release, 'package.json'), '{ "type": "module" }');
   cpSync(config.migrations.directory, directory, { recursive: true });
   writeFileSync(
-    join(directory, '999-next.mjs'),
+    join(directory, '999-next.js'),
     `export async function up(db) { ${migration} }; export function down() {}`,
   );
   const db = knex({ ...config, migrations: { directory } });

@@ -45,10 +45,16 @@ for (const name of names) {
       assert.deepEqual([found.id, found.state], [id, state]);
       for (const part of ['', '/pdf', '/evidence']) await plant.admin.get(`/permits/${id}${part}`);
     }
-    plant.authority = await plant.addPerson('Nadia Newcomer', ['area_authority']);
-    plant.issuer = await plant.addPerson('Nils Newcomer', ['issuer']);
+    plant.authority = await plant.addPerson('Nadia Newcomer', ['area_authority'], {
+      email: 'nadia@example.com',
+    });
+    plant.issuer = await plant.addPerson('Nils Newcomer', ['issuer'], { email: 'nils@example.com' });
     const [location, type] = [await plant.addLocation('New shed'), await plant.addType('New work')];
-    await plant.active({ location, type, crew: [await plant.addPerformer('Noor Newcomer')] });
+    await plant.active({
+      location,
+      type,
+      crew: [await plant.addPerformer('Noor Newcomer', { email: 'noor@example.com' })],
+    });
     await succeeds(['verify', '--data', plant.data, '--head', head]);
   });
 }

@@ -13,7 +13,7 @@ test("an operator's mistakes are each told in one line", async (t) => {
   const folder = folderFor(t);
   const notAPlant = join(folder, 'plant.sqlite');
   writeFileSync(notAPlant, 'Only some text.'.repeat(100));
-  const serve = ['serve', '--port', '0', '--data', join(folder, 'new')];
+  const serve = ['serve', '--port', '0', '--data', join(folder, 'new'), '--web', folder];
   const other = createServer().listen(0, '127.0.0.1');
   await once(other, 'listening');
   const { port } = other.address();
