@@ -84,7 +84,8 @@ test('an area stop suspends, holds and tells, voids the queue, and its all-clear
   assert.deepEqual([await plant.stateOf(running), await plant.stateOf(elsewhere)], ['suspended', 'active']);
   await refused(mate.checkIn(waiting), 'not_workable');
   await refused(safety.act('resume', running), 'not_workable');
-  for (const person of [performer, mate, issuer]) assert.match(await person.notices(), /Process is stopped/);
+  for (const person of [performer, mate, issuer])
+    assert.match(await person.notices(), /All work in Process .*stopped/);
 
   await safety.post(`/areas/${location.areaId}/all-clear`, reason);
   assert.equal(await plant.stateOf(running), 'suspended');
