@@ -51,7 +51,11 @@ export const REFUSAL_STATUS = {
 
 export class Refusal extends Error {
   constructor(code, message, details) {
+    // A refusal is an answer, not a fault, and recording a stack trace would cost more than the rule itself.
+    const { stackTraceLimit } = Error;
+    Error.stackTraceLimit = 0;
     super(message);
+    Error.stackTraceLimit = stackTraceLimit;
     this.name = 'Refusal';
     this.code = code;
     this.details = details;

@@ -5,7 +5,7 @@ import { alertOf } from '../alerts/present.js';
 import { countToReview } from '../documents/documents.js';
 import { noticesOf } from '../notices/routes.js';
 import { publicPlant } from '../plant/describe.js';
-import { audienceKeysOf } from './audience.js';
+import { audienceKeysOf, storedKeysOf } from './audience.js';
 
 const NOTICES_IN_INBOX = 50;
 
@@ -23,6 +23,25 @@ export function awaitedActions(mirror, user, now) {
     if (action) awaited.set(permit.id, action);
   }
   return awaited;
+}
+
+// Keyed by the user as their session holds them, so it is forgotten when they change or the session is.
+const storedParts = new WeakMap();
+
+async function storedPartOf({ mirror, read }, user) {
+  const known = storedParts.get(user);
+  if (known && !mirror.hasNews(storedKeysOf(user), known.revision)) return known.part;
+  return read(user, async (scope) => {
+    const part = {
+      notices: await noticesOf(scope.db, user)
+        .whereNull('readAt')
+        .orderBy('createdAt', 'desc')
+        .limit(NOTICES_IN_INBOX),
+      toReview: await countToReview(scope),
+    };
+    storedParts.set(user, { part, revision: scope.revision });
+    return part;
+  });
 }
 
 /** Everything that concerns one user now. It rides on the board's poll whenever it may have changed. */
@@ -49,12 +68,6 @@ export async function inboxOf(core, user) {
           .map((alert) => alertOf({ user, plant, now }, alert, site)),
       )
       .sort((a, b) => b.deliveredAt.localeCompare(a.deliveredAt)),
-    ...(await core.read(user, async (scope) => ({
-      notices: await noticesOf(scope.db, user)
-        .whereNull('readAt')
-        .orderBy('createdAt', 'desc')
-        .limit(NOTICES_IN_INBOX),
-      toReview: await countToReview(scope),
-    }))),
+    ...(await storedPartOf(core, user)),
   };
 }

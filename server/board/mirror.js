@@ -1,14 +1,13 @@
-import { REGISTRAR_ROLES } from '#rules';
 import { columnOf } from '../db/rows.js';
-import { audienceOf, EVERYONE } from './audience.js';
+import { audienceOf, EVERYONE, noticesFor, REVIEWS } from './audience.js';
 import { loadSites } from './sites.js';
 
 const isBusy = (site) => site.permits.length + site.alerts.length > 0;
 
-async function reviewersToTell(changedRowsOf) {
+async function reviewNews(changedRowsOf) {
   const changed =
     (await changedRowsOf('qualifications').first('id')) ?? (await changedRowsOf('papers').first('id'));
-  return changed ? REGISTRAR_ROLES : [];
+  return changed ? [REVIEWS] : [];
 }
 
 /**
@@ -54,7 +53,7 @@ export function createMirror({ read, hasOtherWriters }) {
       changedUserIds: isFirst ? [] : await since('users').pluck('id'),
       otherAudience: isFirst
         ? []
-        : [...(await since('notices').pluck('userId')), ...(await reviewersToTell(since))],
+        : [...(await since('notices').pluck('userId')).map(noticesFor), ...(await reviewNews(since))],
     };
   }
 
