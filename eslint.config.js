@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
 export default defineConfig([
-  globalIgnores(['app/dist', 'app/.expo', 'app/android', 'app/ios', 'test-results']),
+  globalIgnores(['app/dist', 'app/.expo', 'app/android', 'app/ios', 'test-results', 'bench/plants']),
   js.configs.recommended,
   { ignores: ['app/**', 'rules/*.js'], languageOptions: { globals: globals.node } },
   { files: ['e2e/**', 'bench/**'], languageOptions: { globals: globals.browser } },
