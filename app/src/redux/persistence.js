@@ -95,7 +95,8 @@ export function persist(store) {
   }
 
   return store.subscribe(() => {
-    if (!scheduled) inTurn(writeChanges);
+    // In a task of its own, so that the screen is drawn first.
+    if (!scheduled) setTimeout(inTurn, 0, writeChanges);
     scheduled = true;
   });
 }

@@ -1,7 +1,7 @@
 import { openCheckInOf } from '@work-permit/rules';
 import { SCRAWL } from './office';
 
-const settled = () => new Promise((resolve) => setImmediate(resolve));
+const settled = () => new Promise((resolve) => setTimeout(() => setImmediate(resolve)));
 
 function loadAfresh() {
   let code;
@@ -64,6 +64,7 @@ export async function startShift({ office, network }, timing) {
   const app = await launchApp();
   await app.signIn(network, worker);
   await app.enrol();
+  await settled();
   return { app, worker, permit };
 }
 
