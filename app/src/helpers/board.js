@@ -1,12 +1,13 @@
 import { BOARD_STATUSES, searchKey } from '@work-permit/rules';
 
 const isCritical = (alert) => alert.severity === 'critical';
+export const hasPeople = (row) => row.permits.some((permit) => permit.headcount > 0);
 const hasWork = (status) => (row) => row.permits.some((permit) => permit.status === status);
 
 /** What each figure above the board narrows it to. */
 const FOCUS = {
   active: hasWork('work_active'),
-  people: (row) => row.permits.some((permit) => permit.headcount > 0),
+  people: hasPeople,
   stopped: hasWork('suspended'),
   alerts: (row) => row.alerts.length > 0,
 };

@@ -28,8 +28,8 @@ const slice = createSlice({
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(sessionOpened, (_, { payload: { rows } }) =>
-        rows ? withChanges(EMPTY, { locations: rows }) : EMPTY,
+      .addCase(sessionOpened, (_, { payload: { rows, lacksPeople } }) =>
+        rows ? { ...withChanges(EMPTY, { locations: rows }), lacksPeople } : EMPTY,
       )
       .addCase(sessionClosed, () => EMPTY)
       .addCase(boardPolled, (state, { payload }) =>

@@ -1,3 +1,4 @@
+import { hasPeople } from '../helpers/board';
 import { clockReading } from '../libs/clock';
 import DeviceFault from '../libs/DeviceFault';
 import storage from '../libs/storage';
@@ -28,8 +29,18 @@ function fitting(values, characters) {
   });
 }
 
+function busyToKeep(state) {
+  if (!state.board.loaded) return null;
+  // The roll call is read from these rows, so those with people go first, and it is told if any is left out.
+  const manned = selectBusyRows(state).filter(hasPeople);
+  const rows = fitting(
+    [...manned, ...selectBusyRows(state).filter((row) => !hasPeople(row))],
+    BUSY_CHARACTERS,
+  );
+  return { rows, lacksPeople: state.board.lacksPeople || rows.filter(hasPeople).length < manned.length };
+}
+
 // Idle rows are many and seldom change, so they are written apart from the busy ones.
-const busyToKeep = (state) => (state.board.loaded ? fitting(selectBusyRows(state), BUSY_CHARACTERS) : null);
 const firstIdle = (state) => selectIdleRows(state).slice(0, MOST_IDLE_ROWS);
 const idleToKeep = (state) => fitting(firstIdle(state), IDLE_CHARACTERS);
 
@@ -114,8 +125,15 @@ export const loadOwner = (owner) =>
     );
     const queue = await readQueue(owner);
     // The two lists are written one after the other, so a row may be in both.
-    const rows = busy && [...new Map([...(idle ?? []), ...busy].map((row) => [row.id, row])).values()];
-    return { session: { ...session, ...signing }, clock, permits: permits ?? [], rows, queue };
+    const rows = busy && [...new Map([...(idle ?? []), ...busy.rows].map((row) => [row.id, row])).values()];
+    return {
+      session: { ...session, ...signing },
+      clock,
+      permits: permits ?? [],
+      rows,
+      lacksPeople: busy?.lacksPeople,
+      queue,
+    };
   });
 
 export const forgetCache = (owner) => inTurn(() => storage.removeUnder(`cache/${owner}/`));

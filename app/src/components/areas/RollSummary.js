@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { layout } from '../../assets/theme/metrics';
 import { plural } from '../../helpers/text';
 import { formatDuration } from '../../helpers/time';
@@ -12,10 +13,16 @@ export default function RollSummary({ roll: { people, syncedAt, unsent } }) {
   const { online } = useConnection();
   const time = usePlantTime();
   const now = useNow(10_000);
+  const lacksPeople = useSelector(({ board }) => board.lacksPeople);
   const counted = people.filter((person) => person.counted).length;
   const missing = people.length - counted;
   return (
     <>
+      {lacksPeople && (
+        <Callout tone="danger" title="This list is incomplete">
+          More people are checked in than this device can keep offline. Reconnect to see them all.
+        </Callout>
+      )}
       {!online && (
         <Callout
           tone="warning"
