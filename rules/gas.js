@@ -4,25 +4,35 @@ import { CLOCK_SLACK_MS } from './queued.js';
 import { Refusal } from './refusal.js';
 import { inWords } from './text.js';
 
+const typeFault = (lel, { maxLel }) =>
+  maxLel != null && lel > maxLel && `flammable gas ${lel} % LEL (at most ${maxLel} % allowed)`;
+
 /** The readings that are out of bounds, in words. None means that the test passes. */
 export function gasFaults({ oxygen, lel, h2s, co }, settings, type) {
-  const overTypeLimit = type.maxLel != null && lel > type.maxLel;
   return [
     (oxygen < settings.minOxygen || oxygen > settings.maxOxygen) &&
       `oxygen ${oxygen} % (safe from ${settings.minOxygen} to ${settings.maxOxygen} %)`,
-    (overTypeLimit || lel >= settings.lelBelow) &&
-      `flammable gas ${lel} % LEL (${overTypeLimit ? `at most ${type.maxLel}` : `below ${settings.lelBelow}`} % allowed)`,
+    typeFault(lel, type) ||
+      (lel >= settings.lelBelow && `flammable gas ${lel} % LEL (below ${settings.lelBelow} % allowed)`),
     h2s > settings.maxH2s && `H2S ${h2s} ppm (at most ${settings.maxH2s})`,
     co > settings.maxCo && `CO ${co} ppm (at most ${settings.maxCo})`,
   ].filter(Boolean);
 }
 
+/**
+ * The air is the same for everybody at a location. Its latest test, under whichever permit, is a failure for all
+ * work there if it failed, and for work of a stricter type if it would have failed under that.
+ */
+export function failureFor(type, latestTest) {
+  if (!latestTest) return null;
+  const { permitId, testedAt, passed, lel } = latestTest;
+  const faults = passed ? [typeFault(lel, type)].filter(Boolean) : latestTest.faults;
+  return faults.length > 0 ? { permitId, testedAt, faults, passedForOtherWork: passed } : null;
+}
+
 export const goesStaleAt = (test, settings) => toMs(test.testedAt) + settings.gasTestMinutes * MINUTE;
 
-/**
- * `permit.gasTests` runs from the newest. `permit.failedGasTest` is the latest test at the location, under
- * whichever permit, if it failed: the air is the same for everybody there.
- */
+/** `permit.gasTests` runs from the newest, and `permit.failedGasTest` comes from `failureFor`. */
 export function gasTestRefusal({ permit, plant, at }) {
   const refuse = (why) => new Refusal('gas_test', `${why} Ask the area authority for a new gas test.`);
   const when = (test) => timeInWords(test.testedAt, { now: at, plant });

@@ -6,12 +6,16 @@ import { finding } from './finding.js';
 
 export default function gasTest(permit, context) {
   const { failedGasTest, place } = permit;
-  if (failedGasTest?.permitId === permit.id && !isFinished(permit)) {
+  // A failure is raised once, on the permit that was tested, or else on the stricter work that it stopped.
+  const isRaisedHere = failedGasTest?.passedForOtherWork
+    ? permit.startedAt && permit.state !== 'handback'
+    : failedGasTest?.permitId === permit.id;
+  if (isRaisedHere && !isFinished(permit)) {
     return [
       finding('gas_test', 'critical', {
         permit,
         since: failedGasTest.testedAt,
-        message: `The gas test for ${permit.number} at ${place.name} failed: ${inWords(failedGasTest.faults)}. Nobody may work there.`,
+        message: `The gas test for ${permit.number} at ${place.name} failed: ${inWords(failedGasTest.faults)}. ${failedGasTest.passedForOtherWork ? 'This work may not go on' : 'Nobody may work there'}.`,
         remedy: 'Record a gas test that passes.',
       }),
     ];

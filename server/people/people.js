@@ -20,6 +20,12 @@ export const rosterRefusal = (user, companyId) =>
     ? null
     : onlyFor("an administrator or the company's supervisor");
 
+/** Whoever holds a person's e-mail address can sign in, and so sign, as them. */
+export const emailChangeRefusal = (user, before, { email }) =>
+  before?.email && email !== undefined && email !== before.email && !hasRole(user, 'administrator')
+    ? Refusal.ofField('forbidden', 'email', "Only the plant's administrator can replace an e-mail address.")
+    : null;
+
 export function rolesRefusal({ roles }, company) {
   const open = rolesOpenTo(company);
   if (roles.every((role) => open.includes(role))) return null;
@@ -89,6 +95,7 @@ export async function storeUserChanges(tx, before, changes) {
 export async function updateUser(tx, before, changes) {
   const after = { ...before, ...changes };
   await checkPerson(tx, after);
+  enforce(emailChangeRefusal(tx.user, before, changes));
   await storeUserChanges(tx, before, changes);
 
   if (!(await activeHoldersOf(tx.db, 'administrator').first())) {

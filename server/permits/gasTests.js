@@ -1,7 +1,7 @@
 import { actionRefusal, enforce, gasFaults, inWords, toIso } from '#rules';
 import { insertRecord } from '../db/rows.js';
-import { suspendAll } from './lifecycle.js';
-import { loadPermit } from './load.js';
+import { suspend } from './lifecycle.js';
+import { findPermit, loadPermit } from './load.js';
 import { auditPermit } from './transition.js';
 
 export async function recordGasTest(tx, permitId, readings) {
@@ -27,12 +27,10 @@ export async function recordGasTest(tx, permitId, readings) {
   });
   tx.touch(locationId);
 
-  if (!test.passed) {
-    await suspendAll(
-      tx,
-      (query) => query.where({ locationId }),
-      `A gas test here failed: ${inWords(faults)}.`,
-    );
+  for (const id of await tx.db('permits').where({ locationId, state: 'active' }).pluck('id')) {
+    const work = await findPermit(tx, id);
+    if (work.failedGasTest)
+      await suspend(tx, work, `A gas test here failed: ${inWords(work.failedGasTest.faults)}.`);
   }
   return test;
 }

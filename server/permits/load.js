@@ -1,4 +1,4 @@
-import { permitContent, permitShortfalls, statementsFor, UNFINISHED_STATES } from '#rules';
+import { failureFor, permitContent, permitShortfalls, statementsFor, UNFINISHED_STATES } from '#rules';
 import { visible } from '../access/visibility.js';
 import { loadStandings } from '../companies/standing.js';
 import { loadConflicts } from '../conflicts/load.js';
@@ -10,14 +10,12 @@ import { openCheckInsQuery } from '../presence/load.js';
 
 export const unfinishedPermits = (db) => db('permits').whereIn('permits.state', UNFINISHED_STATES);
 
-/** For each location, its latest gas test if that one failed. */
-async function failedGasTestsAt(db, locationIds) {
+async function latestGasTestsAt(db, locationIds) {
   const latest = db('gasTests as later').max('revision').where('later.locationId', db.ref('locations.id'));
-  const failures = db('locations')
+  const tests = db('locations')
     .join('gasTests', (on) => on.on('gasTests.locationId', 'locations.id').on('gasTests.revision', latest))
-    .where({ passed: false })
-    .select('locationId', 'permitId', 'testedAt', 'faults');
-  return groupBy(await rowsWhereIn(failures, 'locations.id', locationIds), 'locationId');
+    .select('locationId', 'permitId', 'testedAt', 'passed', 'faults', 'lel');
+  return groupBy(await rowsWhereIn(tests, 'locations.id', locationIds), 'locationId');
 }
 
 /**
@@ -50,7 +48,7 @@ export async function completePermits(scope, rows, knownPlaces) {
   );
   const checkInsOf = await ofPermits(openCheckInsQuery(db), 'checkIns.permitId');
   const gasTestsOf = await ofPermits(db('gasTests').orderBy('revision', 'desc'));
-  const failuresAt = await failedGasTestsAt(db, columnOf(rows, 'locationId'));
+  const latestTestsAt = await latestGasTestsAt(db, columnOf(rows, 'locationId'));
 
   return rows.map(({ searchText, serial, ...row }) => {
     const place = places.get(row.locationId);
@@ -91,7 +89,7 @@ export async function completePermits(scope, rows, knownPlaces) {
       signatures: signaturesOf(row.id).filter(({ version }) => version === row.version),
       checkIns: checkInsOf(row.id),
       gasTests: gasTestsOf(row.id).filter(({ locationId }) => locationId === row.locationId),
-      failedGasTest: failuresAt(row.locationId)[0] ?? null,
+      failedGasTest: failureFor(content.type, latestTestsAt(row.locationId)[0]),
     };
   });
 }

@@ -209,3 +209,17 @@ test('only the crew lead acts for others, and only for the crew', async (t) => {
   await refused(lead.checkIn(permit, { forUserId: outsider.id }), 'not_listed');
   assert.deepEqual(await plant.inside(permit), []);
 });
+
+test("a supervisor can give a worker a first e-mail address, and cannot take over a worker's account", async (t) => {
+  const { supervisor, worker, company, admin } = await openWithContractor(t);
+  const hand = await supervisor.post('/users', { name: 'Hana Hand', badge: '7', companyId: company.id });
+  const email = 'mine@example.com';
+
+  await supervisor.patch(`/users/${hand.id}`, { email: 'hana@example.com' });
+  await refused(supervisor.patch(`/users/${worker.id}`, { email }), 'forbidden', /administrator/);
+  await refused(supervisor.patch(`/users/${worker.id}`, { email: null }), 'forbidden');
+  const file = Buffer.from(`name,badge,email\nHana Hand,7,${email}`);
+  const { errors } = await supervisor.post('/imports/people?commit=true', file, { type: 'text/csv' });
+  assert.match(errors[0].message, /administrator/);
+  assert.equal((await admin.patch(`/users/${worker.id}`, { email })).email, email);
+});

@@ -116,3 +116,19 @@ test("a queued check-in is judged by the gas test's age at the time when it was 
   await plant.authority.testGas(permit);
   await refused(mate.checkIn(permit, { queued: true, at: iso(START, 2.5 * HOUR) }), 'gas_test');
 });
+
+test('a reading that passes for general work stops stricter work at the same location', async (t) => {
+  const plant = await openPlant(t);
+  const type = await plant.addType('Welding', { maxLel: 0 });
+  const general = await plant.active();
+  const welding = await plant.active({ type, crew: [await plant.addPerformer('Wanda Welder')] });
+
+  assert.equal((await plant.authority.testGas(general, { lel: 3 })).passed, true);
+  assert.deepEqual([await plant.stateOf(general), await plant.stateOf(welding)], ['active', 'suspended']);
+  const [alert] = await plant.alerts('gas_test');
+  assert.deepEqual([alert.permitId, alert.severity], [welding.id, 'critical']);
+  await refused(plant.issuer.act('resume', welding), 'gas_test', /3 % LEL/);
+
+  await plant.authority.testGas(welding);
+  assert.equal((await plant.issuer.act('resume', welding)).state, 'active');
+});

@@ -2,7 +2,7 @@ import { enforce, hasRole, nameKey, Refusal, userSchema } from '#rules';
 import { found, visibleRows } from '../../access/visibility.js';
 import { eachInTurn } from '../../core/turns.js';
 import { ownQualificationRefusal } from '../../documents/documents.js';
-import { rolesRefusal, ROSTER_KEEPERS } from '../../people/people.js';
+import { emailChangeRefusal, rolesRefusal, ROSTER_KEEPERS } from '../../people/people.js';
 import { changesFrom, describeChanges, isSound } from '../changes.js';
 import { RowFault } from '../sheets/faults.js';
 import { PEOPLE_COLUMNS } from './columns.js';
@@ -61,6 +61,7 @@ function takeRow({ row, values }, context) {
   const person = personOf(details, company, roster);
   checkAgreement(person, details);
   checkRoles(user, person, details, company);
+  enforce(emailChangeRefusal(user, person.before, details));
   const qualification = newQualificationIn(values, person, user);
 
   for (const [field, value] of Object.entries(details)) {
