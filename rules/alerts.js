@@ -39,7 +39,7 @@ export function alertUpdate(alert, found) {
 
 // An alert's `scene` is { place, permit }: where it was raised, and the permit's issuerId and performerIds if it has one.
 
-export const isRecipient = (user, { place, permit }) =>
+const isRecipient = (user, { place, permit }) =>
   hasRole(user, 'safety_officer') || isAuthorityAt(place, user) || permit?.issuerId === user.id;
 
 export const hearsOf = (user, alert, scene) =>

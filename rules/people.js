@@ -11,7 +11,7 @@ const ROLE_PHRASES = {
 };
 
 export const ROLES = Object.keys(ROLE_PHRASES);
-export const EXTERNAL_ROLES = ['performer', 'contractor_supervisor'];
+const EXTERNAL_ROLES = ['performer', 'contractor_supervisor'];
 /** Those who keep and verify qualifications and papers, and see timed strokes. */
 export const REGISTRAR_ROLES = ['safety_officer', 'administrator'];
 /** Those who oversee work in the field. */

@@ -6,7 +6,7 @@ import { DAY, MINUTE } from './limits.js';
 export const toMs = (instant) => (typeof instant === 'number' ? instant : Date.parse(instant));
 export const toIso = (instant) => new Date(instant).toISOString();
 
-export function utcOffsetAt(instant, utcOffsets) {
+function utcOffsetAt(instant, utcOffsets) {
   const ms = toMs(instant);
   return (utcOffsets.findLast(({ from }) => from <= ms) ?? utcOffsets[0]).minutes;
 }

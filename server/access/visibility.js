@@ -27,7 +27,7 @@ export const visible = (user, record, what, companyField = 'companyId') =>
 const isRegistrar = (user) => hasRole(user, ...REGISTRAR_ROLES);
 
 /** Timed strokes are biometric data. */
-export function signatureFor(user, signature) {
+function signatureFor(user, signature) {
   const { strokes, ...shapeOnly } = signature;
   return signature.userId === user.id || isRegistrar(user) ? signature : shapeOnly;
 }
@@ -64,7 +64,7 @@ export function conflictFor(user, conflict) {
   return { ...work, ...(own && { companyId, companyName }), override: override && { at: override.at }, own };
 }
 
-export const checkInFor = (user, checkIn) =>
+const checkInFor = (user, checkIn) =>
   seesCompany(user, checkIn.companyId) || checkIn.userId === user.id
     ? checkIn
     : {

@@ -10,12 +10,12 @@ import { touchPermitsOfPeople } from '../permits/load.js';
 import { keysInUse, revokeKeys } from '../signatures/keys.js';
 import { activeHoldersOf } from './load.js';
 
-export const userSearchText = ({ name, email, badge }) => searchTextOf(name, email, badge);
+const userSearchText = ({ name, email, badge }) => searchTextOf(name, email, badge);
 
 export const ROSTER_KEEPERS = ['administrator', 'contractor_supervisor'];
 
 /** An administrator keeps everybody, and a supervisor their own company's roster. */
-export const rosterRefusal = (user, companyId) =>
+const rosterRefusal = (user, companyId) =>
   hasRole(user, 'administrator') || supervises(user, companyId)
     ? null
     : onlyFor("an administrator or the company's supervisor");

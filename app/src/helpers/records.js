@@ -1,5 +1,5 @@
 /** A typed number, with a point or a comma. Other text is kept, so that the schema can say what is wrong. */
-export function typedNumber(typed) {
+function typedNumber(typed) {
   const text = String(typed ?? '').trim();
   if (text === '') return null;
   const number = Number(text.replace(',', '.').replace('−', '-'));

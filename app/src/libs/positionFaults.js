@@ -8,7 +8,7 @@ export const locationDenied = (remedy) =>
     `Location access is off. Check-ins and signatures record where you are, so they need it. ${remedy}`,
   );
 
-export const positionTimedOut = () =>
+const positionTimedOut = () =>
   new DeviceFault('position_timeout', 'No position came in time. Move into the open and try again.');
 
 export const positionUnavailable = () =>
