@@ -25,6 +25,20 @@ export function awaitedActions(mirror, user, now) {
   return awaited;
 }
 
+/** The issuer signs on submitting and a performer on checking in, so neither needs to be asked. */
+const ASKED_FOR = ['sign_area', 'sign_safety', 'sign_handback'];
+
+const signaturesAsked = (permits, awaited) =>
+  permits
+    .filter(({ id }) => ASKED_FOR.includes(awaited.get(id)))
+    .map(({ id, number, version, place }) => ({
+      permitId: id,
+      number,
+      version,
+      locationName: place.name,
+      action: awaited.get(id),
+    }));
+
 // Keyed by the user as their session holds them, so it is forgotten when they change or the session is.
 const storedParts = new WeakMap();
 
@@ -50,14 +64,15 @@ export async function inboxOf(core, user) {
   const { plant } = mirror;
   const now = core.clock.now();
   const isMine = (permit) => permit.performerIds.includes(user.id) || openCheckInOf(permit, user.id);
+  const permits = permitsConcerning(mirror, user);
+  const awaited = awaitedActions(mirror, user, now);
 
   return {
     user,
     plant: { ...publicPlant(core, plant), settings: plant.settings },
-    waiting: awaitedActions(mirror, user, now).size,
-    work: permitsConcerning(mirror, user)
-      .filter(isMine)
-      .map(({ id, place }) => ({ id, revision: place.revision })),
+    waiting: awaited.size,
+    toSign: signaturesAsked(permits, awaited),
+    work: permits.filter(isMine).map(({ id, place }) => ({ id, revision: place.revision })),
     alerts: mirror
       .sitesConcerning(audienceKeysOf(user))
       .flatMap((site) =>

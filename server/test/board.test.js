@@ -88,7 +88,17 @@ test('each person hears, on their next poll, what waits for them', async (t) => 
   await Promise.all([authorityPoll(), performerPoll()]);
 
   const permit = await plant.submitted();
-  assert.equal((await authorityPoll()).inbox.waiting, 1);
+  const { waiting, toSign } = (await authorityPoll()).inbox;
+  assert.equal(waiting, 1);
+  assert.deepEqual(toSign, [
+    {
+      permitId: permit.id,
+      number: permit.number,
+      version: 1,
+      locationName: plant.location.name,
+      action: 'sign_area',
+    },
+  ]);
   assert.equal((await authority.list('/permits', { view: 'waiting' }))[0].waitingFor, 'sign_area');
 
   await plant.approve(permit);

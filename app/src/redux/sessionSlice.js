@@ -6,7 +6,7 @@ export const boardPolled = createAction('session/polled');
 
 const NOBODY = {
   user: null,
-  inbox: { waiting: 0, work: [], alerts: [], notices: [] },
+  inbox: { waiting: 0, toSign: [], work: [], alerts: [], notices: [] },
   keys: {},
   firstRunDone: false,
   mustSetPassword: false,

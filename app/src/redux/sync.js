@@ -1,4 +1,5 @@
 import board from '../api/board';
+import signatureRequest from '../helpers/signatureRequest';
 import { setClock } from '../libs/clock';
 import PushChannel from '../libs/PushChannel';
 import { sendQueue } from './outbox';
@@ -9,13 +10,15 @@ import { sharingTurns } from './turns';
 
 const inSharedTurn = sharingTurns();
 
-function deliverNews(before, { alerts, notices }) {
+function deliverNews(before, { alerts, notices, toSign }) {
   const wasDelivered = (alert) =>
     before.alerts.some(({ id, deliveredAt }) => id === alert.id && deliveredAt === alert.deliveredAt);
   const isKnown = (notice) => before.notices.some(({ id }) => id === notice.id);
+  const asked = new Set(before.toSign.map((permit) => signatureRequest(permit).id));
   [
     ...alerts.filter((alert) => alert.state === 'open' && !wasDelivered(alert)),
     ...notices.filter((notice) => notice.urgent && !isKnown(notice)),
+    ...toSign.map(signatureRequest).filter(({ id }) => !asked.has(id)),
   ].forEach(PushChannel.deliver);
 }
 

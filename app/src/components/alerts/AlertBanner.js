@@ -1,32 +1,24 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useContext, useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { layout, space } from '../../assets/theme/metrics';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useContext } from 'react';
 import useTheme from '../../assets/theme/useTheme';
 import { ALERT_KIND_LOOK } from '../../constants/alerts';
 import { joinParts } from '../../helpers/text';
-import AppText from '../AppText';
-import Icon from '../Icon';
-import IconButton from '../IconButton';
-import Touchable from '../Touchable';
+import Banner from './Banner';
 import { PushContext } from './PushProvider';
 
 /** An urgent notice tells its reader to act, so it goes before alerts, and a critical alert before a warning. */
 const mostPressing = (pushes) =>
   pushes.find((push) => push.urgent) ?? pushes.find((push) => push.severity === 'critical') ?? pushes[0];
 
-function Banner({ pushes, dismiss }) {
+const othersIn = (pushes) => pushes.length > 1 && `${pushes.length - 1} more`;
+
+function Alarm({ pushes, dismiss }) {
   const { colours, tones } = useTheme();
   const navigation = useNavigation();
   const push = mostPressing(pushes);
   const together = push.urgent ? [push] : pushes.filter((other) => !other.urgent);
-  const [ground, ink] =
-    push.severity === 'warning' ? [tones.warning.bg, tones.warning.fg] : [colours.dangerFill, colours.onFill];
-  const title = push.urgent ? 'Urgent' : ALERT_KIND_LOOK[push.kind].label;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(push.message);
-  }, [push.message]);
+  const paint = push.severity === 'warning' ? tones.warning : { bg: colours.dangerFill, fg: colours.onFill };
+  const kind = push.urgent ? 'Urgent' : ALERT_KIND_LOOK[push.kind].label;
 
   const open = () => {
     dismiss(together);
@@ -35,35 +27,45 @@ function Banner({ pushes, dismiss }) {
     else navigation.navigate('Notices');
   };
   return (
-    <View role="alert" aria-label="New alert" style={[styles.banner, { backgroundColor: ground }]}>
-      <Touchable onPress={open} style={[layout.fill, styles.body]}>
-        <Icon name="warning" size={22} colour={ink} />
-        <View style={layout.fill}>
-          <AppText variant="strong" colour={ink} numberOfLines={1}>
-            {joinParts(title, together.length > 1 && `${together.length - 1} more`, push.locationName)}
-          </AppText>
-          <AppText variant="small" colour={ink} numberOfLines={3}>
-            {push.message}
-          </AppText>
-        </View>
-      </Touchable>
-      <IconButton icon="close" label="Dismiss" colour={ink} onPress={() => dismiss(together)} />
-    </View>
+    <Banner
+      role="alert"
+      label="New alert"
+      look={{ ...paint, icon: 'warning' }}
+      title={joinParts(kind, othersIn(together), push.locationName)}
+      message={push.message}
+      lines={push.urgent ? 5 : 3}
+      onOpen={open}
+      onDismiss={() => dismiss(together)}
+    />
+  );
+}
+
+function SignatureRequest({ requests, dismiss }) {
+  const { tones } = useTheme();
+  const navigation = useNavigation();
+  const [request] = requests;
+
+  return (
+    <Banner
+      role="status"
+      label="Signature request"
+      look={{ ...tones.info, icon: 'create' }}
+      title={joinParts(request.task, othersIn(requests))}
+      message={request.message}
+      lines={2}
+      onOpen={() => navigation.navigate('Permit', { id: request.permitId })}
+      onDismiss={() => dismiss(requests)}
+    />
   );
 }
 
 export default function AlertBanner() {
-  const delivered = useContext(PushContext);
-  return useIsFocused() && delivered.pushes.length > 0 ? <Banner {...delivered} /> : null;
-}
+  const { alarms, requests, dismiss } = useContext(PushContext);
+  const { name, params } = useRoute();
+  if (!useIsFocused()) return null;
+  if (alarms.length > 0) return <Alarm pushes={alarms} dismiss={dismiss} />;
 
-const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
-  body: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingLeft: space.lg,
-    paddingVertical: space.sm,
-  },
-});
+  // Someone who is reading a permit in order to sign it isn't called away to another.
+  const isReading = name === 'Permit' && requests.some(({ permitId }) => permitId === params.id);
+  return requests.length > 0 && !isReading && <SignatureRequest requests={requests} dismiss={dismiss} />;
+}

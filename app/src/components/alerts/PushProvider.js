@@ -1,17 +1,18 @@
 import { createContext, useEffect, useMemo, useState } from 'react';
 import refusalNotice from '../../helpers/refusalNotice';
+import signatureRequest from '../../helpers/signatureRequest';
 import useQueue from '../../hooks/queue/useQueue';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 import useInbox from '../../hooks/sync/useInbox';
 import callAttention from '../../libs/callAttention';
 import PushChannel from '../../libs/PushChannel';
 
-export const PushContext = createContext({ pushes: [] });
+export const PushContext = createContext({ alarms: [], requests: [] });
 
 /** Holds what the push channel delivered, newest first, until it is dismissed or dealt with. */
 export default function PushProvider({ children }) {
   const [ids, setIds] = useState([]);
-  const { alerts, notices } = useInbox();
+  const { alerts, notices, toSign } = useInbox();
   const { refused } = useQueue();
   const userId = useCurrentUser()?.id;
 
@@ -25,16 +26,18 @@ export default function PushProvider({ children }) {
   );
 
   const value = useMemo(() => {
+    const delivered = (items) => ids.map((id) => items.find((item) => item.id === id)).filter(Boolean);
     const pending = [
       ...alerts.filter((alert) => alert.state === 'open' || alert.acknowledgedBy !== userId),
       ...notices,
       ...refused.map(refusalNotice),
     ];
     return {
-      pushes: ids.map((id) => pending.find((item) => item.id === id)).filter(Boolean),
+      alarms: delivered(pending),
+      requests: delivered(toSign.map(signatureRequest)),
       dismiss: (pushes) => setIds((known) => known.filter((id) => !pushes.some((push) => push.id === id))),
     };
-  }, [ids, alerts, notices, refused, userId]);
+  }, [ids, alerts, notices, toSign, refused, userId]);
 
   return <PushContext value={value}>{children}</PushContext>;
 }
