@@ -10,6 +10,7 @@ import {
   QUALIFICATIONS,
   reviewDocument,
 } from './documents.js';
+import { renewalsOf } from './expiring.js';
 
 const KEEPERS = [...REGISTRAR_ROLES, 'contractor_supervisor'];
 
@@ -18,6 +19,7 @@ const documentFilters = {
   companyId: filter.id('company'),
   status: filter.anyOf('status', ['pending', 'verified', 'returned']),
   validUntilBefore: field.optional(field.date('valid until before')),
+  renewed: filter.flag('Renewed'),
 };
 
 const documentsQuery = (db, { table, query }) =>
@@ -40,7 +42,7 @@ const findDocument = async ({ db, user }, type, id) =>
 function listDocuments(
   { db, user },
   type,
-  { q, companyId, userId, status, validUntilBefore, archived = false },
+  { q, companyId, userId, status, validUntilBefore, renewed, archived = false },
 ) {
   const column = (name) => `${type.table}.${name}`;
   const query = documentsQuery(db, type)
@@ -53,6 +55,7 @@ function listDocuments(
     });
   if (status) query.whereIn(column('status'), status);
   if (validUntilBefore) query.where(column('validUntil'), '<', validUntilBefore);
+  if (renewed !== undefined) query[renewed ? 'whereExists' : 'whereNotExists'](renewalsOf(db, type));
   return query;
 }
 

@@ -10,7 +10,11 @@ export default function QualificationsScreen() {
   const expiring = {
     key: 'expiring',
     label: 'Expiring',
-    params: { status: 'verified', validUntilBefore: addDays(usePlantToday(), EXPIRY_NOTICE_DAYS + 1) },
+    params: {
+      status: 'verified',
+      renewed: false,
+      validUntilBefore: addDays(usePlantToday(), EXPIRY_NOTICE_DAYS + 1),
+    },
     empty: {
       tone: 'success',
       title: 'Nothing to renew',
