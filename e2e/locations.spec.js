@@ -62,7 +62,7 @@ test('a safety officer stops an area and counts heads, offline too', async ({ pl
   const safety = await signedIn(plant.safety);
 
   await test.step('the stop suspends the area’s work and tells its crews', async () => {
-    await safety.press('Areas');
+    await safety.press('Day plans');
     await safety.card('Process').click();
     await safety.press('Stop area');
     await safety.giveReason('Stop work', 'Gas alarm.');

@@ -14,7 +14,7 @@ test('pages have addresses, and Back, Forward and reload keep the place', async 
   await expect(page).toHaveTitle(new RegExp(permit.number));
 
   await page.goBack();
-  await expect(issuer.title('Location')).toBeVisible();
+  await expect(issuer.title('Pump house')).toBeVisible();
   await page.goForward();
   await issuer.expectState('Active');
   await page.reload();

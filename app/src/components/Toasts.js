@@ -4,11 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { layout, radius, space } from '../assets/theme/metrics';
 import useTheme from '../assets/theme/useTheme';
+import useWide from '../hooks/ui/useWide';
 import AppText from './AppText';
 import IconBadge from './IconBadge';
 import TopLayer from './TopLayer';
 
-const BELOW_TITLE_BAR = 62;
+const BELOW_BANNER = 62;
 
 function Message({ icon, tone, text1: text, isVisible }) {
   const { colours, tones } = useTheme();
@@ -40,9 +41,11 @@ const KINDS = {
 
 export default function Toasts() {
   const { top } = useSafeAreaInsets();
+  // A toast keeps clear of the banner, which is above the title on a desk and below it on a phone.
+  const offset = useWide() ? BELOW_BANNER : space.xs;
   return (
     <TopLayer>
-      <Toast config={KINDS} topOffset={top + BELOW_TITLE_BAR} swipeable={false} />
+      <Toast config={KINDS} topOffset={top + offset} swipeable={false} />
     </TopLayer>
   );
 }

@@ -51,7 +51,7 @@ export const ACTION_LOOK = {
     label: 'Close permit',
     icon: 'flag',
     step: 'close',
-    description: 'Sign off the work and hand the location back',
+    description: 'End the work, and ask for the handback',
   },
   reject: {
     label: 'Reject',

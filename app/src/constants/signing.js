@@ -12,7 +12,7 @@ export const SIGNING_STEPS = {
     done: 'Signed as safety officer',
   },
   accept: { title: 'Accept the permit', record: 'Acceptance', done: 'Permit accepted' },
-  close: { title: 'Sign off the work', record: 'Sign-off', done: 'Work signed off' },
+  close: { title: 'Sign off the work', record: 'Sign-off', done: 'Signed off. The handback is next.' },
   handback: { title: 'Sign the handback', record: 'Handback signature', done: 'Handback signed' },
 };
 

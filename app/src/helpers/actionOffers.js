@@ -46,7 +46,7 @@ export default function actionOffers(permit, user, { gasTestDue }) {
 
   const deservesLead = ({ action, heldUp }) =>
     action === 'gas_test'
-      ? gasTestDue && WORKABLE_STATES.includes(permit.state)
+      ? gasTestDue && [...WORKABLE_STATES, 'suspended'].includes(permit.state)
       : heldUp?.code !== 'same_signer';
   const lead = Object.keys(LEADS)
     .map(offerOf)

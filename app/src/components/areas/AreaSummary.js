@@ -8,7 +8,7 @@ export default function AreaSummary({ area }) {
   const time = usePlantTime();
   const { stop, hazards, musterPoint, allowedFrom, allowedTo, authorities } = area;
   return (
-    <Card title={area.name}>
+    <Card>
       {stop && (
         <Callout tone="danger" icon="hand-left" title={`All work stopped since ${time.recent(stop.at)}`}>
           {joinParts(stop.reason, stop.byName) || 'Nobody may check in or resume until the all-clear.'}

@@ -25,7 +25,7 @@ export default function BoardChips({ view: { busyRows, filters, narrow }, plotte
       {BOARD_FILTERS.filter(({ key }) => filters[key]).map(({ key }) => (
         <Chip key={key} selected label={labelOf(key)} onRemove={() => narrow({ [key]: null })} />
       ))}
-      <Chip icon="map" tone="brand" label="Areas" onPress={() => navigation.navigate('Areas')} />
+      <Chip icon="map" tone="brand" label="Day plans" onPress={() => navigation.navigate('Areas')} />
       <Chip icon="list" tone="brand" label="Roll call" onPress={() => navigation.navigate('RollCall')} />
       {wide && (
         <Chip icon="locate" tone="brand" label="Plot" selected={plotted} onPress={() => onPlot(!plotted)} />

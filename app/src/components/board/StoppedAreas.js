@@ -25,7 +25,7 @@ export default function StoppedAreas({ busyRows, idleRows }) {
       tone="danger"
       icon="hand-left"
       title={`All work in ${stopped.length} areas is stopped`}
-      action={{ label: 'Open the areas', onPress: () => navigation.navigate('Areas') }}
+      action={{ label: 'Open the day plans', onPress: () => navigation.navigate('Areas') }}
     />
   );
 }

@@ -21,6 +21,7 @@ export function crewOf({ people, headcount }) {
 /** One permit of a board row: what the work is, who is doing it and for how long. */
 export default function WorkSummary({ permit }) {
   const state = permit.state !== 'active' && PERMIT_STATE_LOOK[permit.state].label;
+  const handedBack = permit.state === 'handback';
   const intruded = permit.people.some((person) => person.unauthorised);
   return (
     <View style={styles.work}>
@@ -33,7 +34,12 @@ export default function WorkSummary({ permit }) {
       <IconRow icon="people" tone={intruded ? 'danger' : 'info'}>
         {crewOf(permit)}
       </IconRow>
-      {permit.startedAt && (
+      {handedBack && (
+        <IconRow icon="return-down-back" tone="info">
+          Work ended. The handback is not signed yet.
+        </IconRow>
+      )}
+      {permit.startedAt && !handedBack && (
         <WorkProgress
           startedAt={permit.startedAt}
           plannedEnd={permit.plannedEnd}

@@ -9,8 +9,7 @@ const ARCHIVED_LOOK = { label: 'Archived', icon: 'archive', tone: 'neutral' };
 export default function LocationSummary({ place, status = 'idle' }) {
   return (
     <Card
-      title={place.name}
-      subtitle={joinParts(place.tag, place.area)}
+      title={joinParts(place.tag, place.area)}
       right={<StatusPill {...(place.archived ? ARCHIVED_LOOK : BOARD_STATUS_LOOK[status])} />}
     >
       {place.stop && (

@@ -46,6 +46,7 @@ export default function Changes({ permit }) {
   const changes = permit.changes
     .map((change) => sidesOf(change, time))
     .filter(({ gone, come }) => gone || come);
+  if (changes.length === 0 && permit.state !== 'pending_signatures') return null;
 
   return (
     <>

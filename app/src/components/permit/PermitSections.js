@@ -49,7 +49,7 @@ export default function PermitSections({ permit, presence, now, onRecordGasTest 
       >
         {state === 'active' && <WorkProgress startedAt={permit.startedAt} plannedEnd={permit.plannedEnd} />}
       </Summary>
-      <StateNotice permit={permit} lapsed={lapsed} />
+      <StateNotice permit={permit} awaited={awaited} lapsed={lapsed} />
       <Shortfalls shortfalls={permit.shortfalls} />
       {placeChanges.length > 0 && (
         <Callout tone="warning" icon="location" title="The location has changed since this was submitted">

@@ -36,6 +36,11 @@ function requestNotice(permit, time) {
   };
 }
 
+function approvalNotice(permit, awaited) {
+  if (permit.state !== 'pending_signatures' || awaited.some(({ isMine }) => isMine)) return null;
+  return { icon: 'create', title: 'Not approved yet', lines: awaited.map(({ text }) => `${text} to sign.`) };
+}
+
 function endNotice(permit, time) {
   if (permit.state === 'closed') {
     return {
@@ -83,12 +88,13 @@ const stopNotice = ({ place, ...permit }) =>
   };
 
 /** Why the permit is in its state, and what else keeps it from being worked. */
-export default function StateNotice({ permit, lapsed }) {
+export default function StateNotice({ permit, awaited, lapsed }) {
   const time = usePlantTime();
   const notices = [
     stopNotice(permit),
     moveNotice(permit, time),
     requestNotice(permit, time),
+    !lapsed && approvalNotice(permit, awaited),
     endNotice(permit, time),
     lapsed && lapseNotice(permit, time),
   ].filter(Boolean);

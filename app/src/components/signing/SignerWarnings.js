@@ -18,15 +18,26 @@ function Conflict({ conflict }) {
   );
 }
 
+function Closing({ permit }) {
+  return (
+    <>
+      {closesEarlierVersion(permit) && (
+        <Callout tone="warning">
+          {`Version ${permit.version} was never approved and will be set aside. You are closing version ${permit.approvedContent.version}.`}
+        </Callout>
+      )}
+      {permit.state !== 'handback' && (
+        <Callout icon="return-down-back">
+          This ends the work. The permit closes once the area authority signs the handback.
+        </Callout>
+      )}
+    </>
+  );
+}
+
 /** What a signer should know that the signed content itself doesn't say. */
 export default function SignerWarnings({ permit, step }) {
-  if (step === 'close' && closesEarlierVersion(permit)) {
-    return (
-      <Callout tone="warning">
-        {`Version ${permit.version} was never approved and will be set aside. You are closing version ${permit.approvedContent.version}.`}
-      </Callout>
-    );
-  }
+  if (step === 'close') return <Closing permit={permit} />;
   if (step !== 'accept' && !APPROVAL_STEPS.includes(step)) return null;
   return (
     <>

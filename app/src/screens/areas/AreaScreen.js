@@ -36,7 +36,7 @@ export default function AreaScreen({ route }) {
   };
   const tabs = days.map(({ key, label, permits }) => ({ key, label, count: permits.length }));
   return (
-    <Screen title="Area">
+    <Screen title={record.data?.name ?? 'Area'}>
       <QueryState query={record}>
         {(area) => (
           <PagedList

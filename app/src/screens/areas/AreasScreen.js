@@ -42,7 +42,7 @@ export default function AreasScreen({ navigation }) {
   }
 
   return (
-    <Screen title="Areas">
+    <Screen title="Day plans">
       <PagedList
         list={{ items, loading: !loaded, refresh }}
         renderItem={(area) => (

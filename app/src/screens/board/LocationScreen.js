@@ -93,7 +93,7 @@ export default function LocationScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title="Location" actions={edit}>
+    <Screen title={place.name} actions={edit}>
       <PagedList
         list={{ ...history, refresh }}
         header={header}
