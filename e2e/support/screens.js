@@ -66,6 +66,7 @@ export const TOURS = {
     ['contractors/:id/roster', 'company'],
     ['people/:id', 'person'],
     ['review'],
+    ['register'],
     ['admin/qualifications'],
     ['admin/qualification/:id?'],
     ['admin/paper/:id?'],

@@ -65,10 +65,11 @@ export const postBytes = (url, params, { bytes, mediaType }) =>
     timeout: TRANSFER_TIMEOUT_MS,
   });
 
-export const getBytes = (url) =>
+export const getBytes = (url, params) =>
   request({
     method: 'get',
     url,
+    params,
     responseType: 'arraybuffer',
     // A refusal is JSON, whatever was asked for.
     transformResponse: (bytes, headers, status) =>

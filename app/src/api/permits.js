@@ -1,4 +1,4 @@
-import { get, post } from './client';
+import { get, getBytes, post } from './client';
 import resource from './resource';
 
 const withReason = (action) => (id, reason) => post(`/permits/${id}/${action}`, { reason });
@@ -17,5 +17,8 @@ export default {
   newVersion: withReason('new-version'),
   overrideConflict: (id, permitId, reason) => post(`/permits/${id}/conflict-overrides`, { permitId, reason }),
   recordGasTest: (id, reading) => post(`/permits/${id}/gas-tests`, reading),
+  printed: (id) => getBytes(`/permits/${id}/pdf`),
+  evidence: (id) => getBytes(`/permits/${id}/evidence`),
+  register: (format, filters) => getBytes(`/register.${format}`, filters),
   sign: (id, signature) => post(`/permits/${id}/signatures`, signature),
 };

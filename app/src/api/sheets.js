@@ -3,7 +3,7 @@ import { getBytes, postBytes } from './client';
 export default {
   send: (subject, file, options) => postBytes(`/imports/${subject}`, options, file),
   template: (subject, format) => getBytes(`/imports/${subject}/template.${format}`),
-  locations: (format, areaId) => getBytes(`/locations.${format}${areaId ? `?areaId=${areaId}` : ''}`),
+  locations: (format, areaId) => getBytes(`/locations.${format}`, { areaId }),
   areaLabels: (id) => getBytes(`/areas/${id}/labels.pdf`),
   locationLabel: (id) => getBytes(`/locations/${id}/label.pdf`),
 };

@@ -2,6 +2,7 @@ export const MEDIA_TYPES = {
   xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
   csv: 'text/csv',
   pdf: 'application/pdf',
+  json: 'application/json',
 };
 
 /** Android and Windows each have their own name for a CSV file. */

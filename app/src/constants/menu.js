@@ -15,6 +15,7 @@ export default [
         label: 'Roll call',
         description: 'Count who is checked in',
       },
+      { route: 'Register', icon: 'download', label: 'Register', description: 'Export permits for an audit' },
     ],
   },
   {

@@ -10,10 +10,13 @@ export const PERMIT_STATE_LOOK = {
 };
 
 const LAPSED_LOOK = { label: 'Lapsed', icon: 'hourglass', tone: 'warning' };
+const REQUEST_LOOK = { label: 'Request', icon: 'mail', tone: 'info' };
 const OUTRANK_LAPSED = ['active', 'suspended', 'handback', 'closed', 'cancelled'];
 
-export const permitLook = ({ state, lapsed }) =>
-  lapsed && !OUTRANK_LAPSED.includes(state) ? LAPSED_LOOK : PERMIT_STATE_LOOK[state];
+export function permitLook({ state, lapsed, issuerId }) {
+  if (lapsed && !OUTRANK_LAPSED.includes(state)) return LAPSED_LOOK;
+  return state === 'draft' && issuerId === null ? REQUEST_LOOK : PERMIT_STATE_LOOK[state];
+}
 
 export const STEP_LOOK = {
   issue: { label: 'Issuer', done: 'Issued', icon: 'document-text' },

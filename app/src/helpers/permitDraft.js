@@ -70,10 +70,29 @@ export const valuesOf = ({ content }) => ({
   names: namesById([content.type, content.location, content.company, ...content.performers]),
 });
 
+/** The same job again. Its precautions are only offered, since each must be thought about afresh. */
+export function copyOf(permit, now) {
+  const values = valuesOf(permit);
+  return {
+    ...values,
+    ...movedTo(startingNow(now), Math.min(plannedHours(values), USUAL_HOURS)),
+    precautions: [],
+    offeredPrecautions: values.precautions,
+    attachments: [],
+  };
+}
+
 export const withEntry = (entries, typed) => uniqueNames([...entries, typed.trim()].filter(Boolean));
 
 /** Text that was typed but not yet added counts too. */
-export const toInput = ({ attachments, otherHazard, otherPrecaution, names, ...fields }) => ({
+export const toInput = ({
+  attachments,
+  otherHazard,
+  otherPrecaution,
+  offeredPrecautions,
+  names,
+  ...fields
+}) => ({
   ...fields,
   hazards: withEntry(fields.hazards, otherHazard),
   precautions: withEntry(fields.precautions, otherPrecaution),

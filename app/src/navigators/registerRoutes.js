@@ -21,6 +21,7 @@ import ReviewScreen from '../screens/companies/ReviewScreen';
 import RosterScreen from '../screens/companies/RosterScreen';
 import ImportLocationsScreen from '../screens/imports/ImportLocationsScreen';
 import ImportPeopleScreen from '../screens/imports/ImportPeopleScreen';
+import RegisterScreen from '../screens/permits/RegisterScreen';
 
 const onlyFor = (roles, routes) => routes.map((route) => ({ ...route, roles, tab: 'More' }));
 
@@ -66,6 +67,7 @@ export default [
   ...onlyFor(
     [...OVERSEER_ROLES, 'administrator'],
     [
+      { name: 'Register', path: 'register', component: RegisterScreen },
       { name: 'Contractors', path: 'contractors', component: ContractorsScreen },
       { name: 'Company', path: 'contractors/:id', component: CompanyScreen },
     ],

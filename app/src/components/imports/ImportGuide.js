@@ -5,7 +5,7 @@ import { MAX_FILE_SIZE } from '../../libs/pickFile';
 import Card from '../Card';
 import IconRow from '../IconRow';
 import MenuGroup from '../MenuGroup';
-import DownloadRow from './DownloadRow';
+import DownloadRow from '../files/DownloadRow';
 
 export default function ImportGuide({ subject }) {
   const { needs, matching } = SUBJECTS[subject];

@@ -1,6 +1,6 @@
 import sheets from '../../api/sheets';
 import MenuGroup from '../MenuGroup';
-import DownloadRow from './DownloadRow';
+import DownloadRow from '../files/DownloadRow';
 
 export default function LocationLabel({ location }) {
   return (

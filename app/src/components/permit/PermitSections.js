@@ -19,6 +19,7 @@ import EarlierVersions from './EarlierVersions';
 import GasTests from './GasTests';
 import History from './History';
 import PermitAlerts from './PermitAlerts';
+import PermitRecords from './PermitRecords';
 import Safeguards from './Safeguards';
 import Shortfalls from './Shortfalls';
 import Signatures from './Signatures';
@@ -44,7 +45,7 @@ export default function PermitSections({ permit, presence, now, onRecordGasTest 
       <PresenceFlow presence={presence} />
       <Summary
         content={content}
-        look={permitLook({ state, lapsed })}
+        look={permitLook({ ...permit, lapsed })}
         onOpenLocation={() => navigation.navigate('Location', { id: permit.locationId })}
       >
         {state === 'active' && <WorkProgress startedAt={permit.startedAt} plannedEnd={permit.plannedEnd} />}
@@ -71,6 +72,7 @@ export default function PermitSections({ permit, presence, now, onRecordGasTest 
       <PermitAlerts title="Resolved alerts" alerts={alerts.filter(isResolved)} first={1} />
       <EarlierVersions versions={permit.versions} />
       <History permit={permit} />
+      <PermitRecords permit={permit} />
     </>
   );
   return <Columns left={agreed} right={happened} />;

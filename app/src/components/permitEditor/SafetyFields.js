@@ -18,7 +18,7 @@ export default function SafetyFields({ form, facts: { type, place } }) {
       <TickList
         label="Precautions"
         noun="precaution"
-        suggestions={type?.usualPrecautions ?? []}
+        suggestions={[...(type?.usualPrecautions ?? []), ...(form.values.offeredPrecautions ?? [])]}
         field={form.field('precautions')}
         other={form.field('otherPrecaution')}
       />

@@ -5,12 +5,13 @@ import storage from '../../libs/storage';
 import { selectOwner } from '../../redux/sessionSlice';
 
 /**
- * What this person typed in the editor and has not saved, for one version of a permit or for a new one. It is
- * outside the cache, so that it outlasts the end of a session. `kept` is undefined until it has been read.
+ * What this person typed in the editor and has not saved, for one version of a permit or for a new one, whose
+ * `origin` is the location or the permit that it was begun from. It is outside the cache, so that it outlasts
+ * the end of a session. `kept` is undefined until it has been read.
  */
-export default function useKeptDraft({ permit, locationId = 'anywhere' }) {
+export default function useKeptDraft({ permit, origin = 'anywhere' }) {
   const owner = useSelector(selectOwner);
-  const key = `drafts/${owner}/${permit ? `${permit.id}/${permit.version}` : `new/${locationId}`}`;
+  const key = `drafts/${owner}/${permit ? `${permit.id}/${permit.version}` : `new/${origin}`}`;
   const [kept, setKept] = useState();
 
   useFocusEffect(

@@ -5,7 +5,7 @@ import ErrorState from '../../components/ErrorState';
 import LoadingState from '../../components/LoadingState';
 import PermitForm from '../../components/permitEditor/PermitForm';
 import Screen from '../../components/Screen';
-import { blankValues, valuesOf } from '../../helpers/permitDraft';
+import { blankValues, copyOf, valuesOf } from '../../helpers/permitDraft';
 import useKeptDraft from '../../hooks/permits/useKeptDraft';
 import usePermit from '../../hooks/permits/usePermit';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
@@ -13,10 +13,10 @@ import usePlant from '../../hooks/session/usePlant';
 import useBoardRow from '../../hooks/sync/useBoardRow';
 import useNow from '../../hooks/sync/useNow';
 
-function Editor({ permit, locationId, onOpenPermit }) {
+function Editor({ permit, original, locationId, onOpenPermit }) {
   const context = { user: useCurrentUser(), plant: usePlant(), now: useNow(60_000) };
   const row = useBoardRow(locationId);
-  const keptDraft = useKeptDraft({ permit, locationId });
+  const keptDraft = useKeptDraft({ permit, origin: original?.id ?? locationId });
   const refusal = permit && actionRefusal('edit', { ...context, permit });
 
   // Once open, the form stays, so that nothing typed vanishes when someone else moves the permit on.
@@ -25,7 +25,8 @@ function Editor({ permit, locationId, onOpenPermit }) {
 
   if (isOpen) {
     const location = locationId && { id: locationId, name: row?.name };
-    const saved = permit ? valuesOf(permit) : blankValues({ ...context, location });
+    const fresh = original ? copyOf(original, context.now) : blankValues({ ...context, location });
+    const saved = permit ? valuesOf(permit) : fresh;
     return <PermitForm permit={permit} saved={saved} keptDraft={keptDraft} />;
   }
   if (!refusal) return <LoadingState />;
@@ -41,18 +42,21 @@ function Editor({ permit, locationId, onOpenPermit }) {
 }
 
 export default function PermitEditorScreen({ navigation, route }) {
-  const { id, locationId } = route.params ?? {};
-  const { permit, error, refresh } = usePermit(id);
+  const { id, locationId, copyOf: originalId } = route.params ?? {};
+  const sourceId = id ?? originalId;
+  const { permit: source, error, refresh } = usePermit(sourceId);
+  const [permit, original] = id ? [source] : [undefined, source];
   const newTitle = hasRole(useCurrentUser(), 'issuer') ? 'New permit' : 'Request a permit';
   const waiting = error ? <ErrorState error={error} onRetry={refresh} /> : <LoadingState />;
 
   return (
     <Screen fluid title={id ? `Edit ${permit?.number ?? 'permit'}` : newTitle}>
-      {id && !permit ? (
+      {sourceId && !source ? (
         waiting
       ) : (
         <Editor
           permit={permit}
+          original={original}
           locationId={locationId}
           onOpenPermit={() => navigation.popTo('Permit', { id })}
         />

@@ -8,7 +8,7 @@ import Button from '../Button';
 import IconBadge from '../IconBadge';
 import RowText from '../RowText';
 
-const FORMAT_NAMES = { xlsx: 'Excel', csv: 'CSV', pdf: 'PDF' };
+const FORMAT_NAMES = { xlsx: 'Excel', csv: 'CSV', pdf: 'PDF', json: 'JSON' };
 
 /** A row of a `MenuGroup`, with a button for each format in which `fetchBytes(format)` gives a file. */
 export default function DownloadRow({
