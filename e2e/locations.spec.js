@@ -71,7 +71,7 @@ test('a safety officer stops an area and counts heads, offline too', async ({ pl
     await performer.openTab('My work');
     await expect(performer.text('Stop work, leave and check out')).toBeVisible();
     await performer.press(/^Notices/);
-    await expect(performer.role('main')).toContainText('go to the muster point: North gate');
+    await expect(performer.role('main')).toContainText('go to the muster point (North gate)');
     expect(await plant.stateOf(inArea)).toBe('suspended');
     expect(await plant.stateOf(elsewhere)).toBe('active');
   });
