@@ -1,4 +1,4 @@
-import { addDays, EXPIRY_NOTICE_DAYS, nameKey } from '#rules';
+import { addDays, EXPIRY_NOTICE_DAYS } from '#rules';
 import { whereGiven } from '../db/paging.js';
 import { PAPERS, QUALIFICATIONS } from './documents.js';
 
@@ -13,12 +13,14 @@ export const renewalsOf = (db, { table, holderKey }) =>
 
 /** What has run out or soon will, soonest first. A document that has been renewed already isn't listed. */
 export async function expiringDocuments(db, today, companyId) {
-  const latest = new Map();
-  for (const { table, query } of [PAPERS, QUALIFICATIONS]) {
+  const found = [];
+  for (const type of [PAPERS, QUALIFICATIONS]) {
+    const { table, query } = type;
     const documents = await query(db)
       .where({ [`${table}.status`]: 'verified', [`${table}.archived`]: false, 'holder.active': true })
+      .where('validUntil', '<=', addDays(today, EXPIRY_NOTICE_DAYS))
+      .whereNotExists(renewalsOf(db, type))
       .modify(whereGiven, { [`${table}.companyId`]: companyId })
-      .orderBy('validUntil')
       .select(
         `${table}.id`,
         `${table}.companyId`,
@@ -27,11 +29,9 @@ export async function expiringDocuments(db, today, companyId) {
         'holder.id as holderId',
         'holder.name as holderName',
       );
-    for (const document of documents)
-      latest.set(`${document.holderId} ${nameKey(document.kind)}`, { ...document, table });
+    found.push(documents.map((document) => ({ ...document, table })));
   }
-  const lastDay = addDays(today, EXPIRY_NOTICE_DAYS);
-  return [...latest.values()]
-    .filter(({ validUntil }) => validUntil <= lastDay)
-    .sort((a, b) => a.validUntil.localeCompare(b.validUntil));
+  return found
+    .flat()
+    .sort((a, b) => a.validUntil.localeCompare(b.validUntil) || a.holderName.localeCompare(b.holderName));
 }
