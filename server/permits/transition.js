@@ -22,7 +22,7 @@ export async function freezeVersion(tx, permit, details) {
 
 /** What the issuer and the crew hear after each move. */
 const NEWS = {
-  approved: 'is approved. Accept it and check in when you are at the location.',
+  approved: 'is approved. Its crew can now accept it and check in.',
   suspended: 'is suspended.',
   resumed: 'is resumed. Work may go on.',
   rejected: 'was rejected, and is a draft again.',

@@ -48,4 +48,6 @@ export default function Summary({ content, look, onOpenLocation, children }) {
   );
 }
 
-const styles = StyleSheet.create({ link: { minHeight: TARGET, marginVertical: -(space.sm + 2) } });
+const styles = StyleSheet.create({
+  link: { minHeight: TARGET, paddingVertical: space.sm + 2, marginVertical: -(space.sm + 2) },
+});
