@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { assertSentence, openPlant, refused } from './support/index.js';
+import { assertSentence, DAY, openPlant, refused } from './support/index.js';
 import { operationsOf } from './support/routes.js';
 import { scrawl } from './support/signing.js';
 
@@ -73,11 +73,14 @@ test('no route fails on a malformed body, query or id, and each refusal is a sen
   await tester.get('/board');
 });
 
-test('every route but the few public ones refuses a missing, made-up or revoked token', async (t) => {
+test('every route but the few public ones refuses a missing, made-up, expired or revoked token', async (t) => {
   const plant = await openPlant(t);
-  const { admin, anyone, performer } = plant;
+  const { anyone, issuer: expired, performer } = plant;
   const operations = await operationsOf(plant);
-  await admin.post('/auth/sign-out');
+  await expired.get('/me');
+  await plant.wait(31 * DAY);
+  const revoked = await plant.signIn(plant.admin.email);
+  await revoked.post('/auth/sign-out');
   performer.token = 'made-up';
 
   assert.deepEqual(
@@ -88,7 +91,7 @@ test('every route but the few public ones refuses a missing, made-up or revoked 
     ['/auth/request-code', '/auth/verify', '/health', '/openapi.json', '/plant', '/setup', '/time-zones'],
   );
   for (const { method, path } of operations.filter(({ isPublic }) => !isPublic)) {
-    for (const client of [anyone, performer, admin]) {
+    for (const client of [anyone, performer, expired, revoked]) {
       const { status } = await client.send(method, path.replace('{id}', plant.location.id));
       assert.equal(status, 401, `${method} ${path}`);
     }
