@@ -9,6 +9,7 @@ import { takingTurns } from './turns';
 // On the device, where `owner` is `<plant id>/<user id>`:
 //   cache/<owner>/...     what the server last said; removed at sign-out
 //   queue/<owner>/<id>    one queued item; kept until the server has answered it
+//   ticks/<owner>         roll-call ticks; kept until the server has answered them
 //   signing/<owner>       this device's keys, and whether the first run is done
 
 // Android holds 6 MB in all and 2 MB a row. These leave the queue more than half.
@@ -70,6 +71,7 @@ const PARTS = [
       mustSetPassword,
     }),
   },
+  { key: (owner) => `ticks/${owner}`, watch: ({ ticks }) => [ticks], value: ({ ticks }) => ticks },
   { key: (owner) => `cache/${owner}/clock`, watch: ({ session }) => [session.syncedAt], value: clockReading },
   { key: (owner) => `cache/${owner}/permits`, watch: ({ permits }) => [permits], value: permitsToKeep },
   {
@@ -120,7 +122,7 @@ export const nextPosition = async (owner) => ((await readQueue(owner)).at(-1)?.p
 
 export const loadOwner = (owner) =>
   inTurn(async () => {
-    const [signing, session, clock, permits, busy, idle] = await Promise.all(
+    const [signing, session, ticks, clock, permits, busy, idle] = await Promise.all(
       PARTS.map((part) => storage.read(part.key(owner))),
     );
     const queue = await readQueue(owner);
@@ -133,6 +135,7 @@ export const loadOwner = (owner) =>
       rows,
       lacksPeople: busy?.lacksPeople,
       queue,
+      ticks: ticks ?? {},
     };
   });
 

@@ -4,6 +4,7 @@ import { setClock } from '../libs/clock';
 import PushChannel from '../libs/PushChannel';
 import { sendQueue } from './outbox';
 import { keepWorkOnDevice } from './permitCache';
+import { sendTicks } from './rollCall';
 import { boardPolled, connectionLost, selectOwner } from './sessionSlice';
 import { keepSimulatedKey } from './signing';
 import { sharingTurns } from './turns';
@@ -43,5 +44,6 @@ export const poll = () => (dispatch, getState) =>
 export const sync = () => async (dispatch) => {
   if (!(await dispatch(poll()))) return;
   await dispatch(sendQueue());
+  await dispatch(sendTicks(poll));
   await Promise.all([dispatch(keepWorkOnDevice()), dispatch(keepSimulatedKey())]);
 };

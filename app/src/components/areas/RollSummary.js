@@ -9,12 +9,13 @@ import usePlantTime from '../../hooks/ui/usePlantTime';
 import Callout from '../Callout';
 import FigureTile from '../FigureTile';
 
-export default function RollSummary({ roll: { people, syncedAt, unsent } }) {
+export default function RollSummary({ roll: { people, syncedAt } }) {
   const { online } = useConnection();
   const time = usePlantTime();
   const now = useNow(10_000);
   const lacksPeople = useSelector(({ board }) => board.lacksPeople);
   const counted = people.filter((person) => person.counted).length;
+  const unsent = people.filter((person) => person.unsent).length;
   const missing = people.length - counted;
   return (
     <>
@@ -30,8 +31,7 @@ export default function RollSummary({ roll: { people, syncedAt, unsent } }) {
           title={`This list is ${formatDuration(now - syncedAt)} old`}
         >
           Anyone who checked in after {time.recent(syncedAt)} is missing from it.
-          {unsent > 0 &&
-            ` Keep this screen open, and ${plural(unsent, 'tick')} will be sent when the connection is back.`}
+          {unsent > 0 && ` ${plural(unsent, 'tick')} will be sent when the connection is back.`}
         </Callout>
       )}
       <View style={layout.row}>

@@ -17,7 +17,6 @@ import useServerAction from '../../hooks/server/useServerAction';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 import useBoard from '../../hooks/sync/useBoard';
 import useDialogs from '../../hooks/ui/useDialogs';
-import useLeaveGuard from '../../hooks/ui/useLeaveGuard';
 
 const NOBODY_IN = {
   icon: 'people',
@@ -50,7 +49,6 @@ export default function RollCallScreen({ route }) {
   const restarting = useServerAction(muster.restart, { success: 'The ticks are cleared' });
   const [search, setSearch] = useState('');
   const [onlyMissing, setOnlyMissing] = useState(false);
-  useLeaveGuard(roll.unsent > 0);
 
   const wanted = searchKey(search);
   const shown = roll.people.filter(
