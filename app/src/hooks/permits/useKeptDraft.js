@@ -1,26 +1,28 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useSelector } from 'react-redux';
-import storage from '../../libs/storage';
+import keptDrafts from '../../libs/keptDrafts';
 import { selectOwner } from '../../redux/sessionSlice';
 
 /**
  * What this person typed in the editor and has not saved, for one version of a permit or for a new one, whose
- * `origin` is the location or the permit that it was begun from. It is outside the cache, so that it outlasts
- * the end of a session. `kept` is undefined until it has been read.
+ * `origin` is the location or the permit that it was begun from. `kept` is undefined until it has been read.
  */
 export default function useKeptDraft({ permit, origin = 'anywhere' }) {
   const owner = useSelector(selectOwner);
-  const key = `drafts/${owner}/${permit ? `${permit.id}/${permit.version}` : `new/${origin}`}`;
+  const name = `${owner}/${permit ? `${permit.id}/${permit.version}` : `new/${origin}`}`;
   const [kept, setKept] = useState();
 
   useFocusEffect(
     useCallback(() => {
-      storage.read(key).then(setKept, () => setKept(null));
-    }, [key]),
+      keptDrafts
+        .prune()
+        .then(() => keptDrafts.read(name))
+        .then(setKept, () => setKept(null));
+    }, [name]),
   );
 
-  const keep = useCallback((values) => storage.write(key, values), [key]);
-  const forget = useCallback(() => storage.remove(key), [key]);
+  const keep = useCallback((values) => keptDrafts.write(name, values), [name]);
+  const forget = useCallback(() => keptDrafts.remove(name), [name]);
   return { kept, keep, forget };
 }

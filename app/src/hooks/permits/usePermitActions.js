@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { gasTestRefusal, isLapsed, STEPS } from '@work-permit/rules';
+import { gasTestRefusal, isLapsed } from '@work-permit/rules';
 import { useState } from 'react';
 import permits from '../../api/permits';
 import actionOffers from '../../helpers/actionOffers';
@@ -27,6 +27,11 @@ export default function usePermitActions({ permit, presence, now }) {
 
   // The open sheet is part of the route, so that the editor can lead straight into the issuer's signature.
   const openSheet = (step) => navigation.setParams({ sign: step });
+  // An address alone opens no sheet. Once open it stays, so that no drawing is lost if the permit moves on.
+  const [signingStep, setSigningStep] = useState(null);
+  const allowedStep = sign === signingStep || permit.actions.includes(`sign_${sign}`) ? sign : null;
+  if (allowedStep !== signingStep) setSigningStep(allowedStep);
+
   const openEditor = () => navigation.navigate('PermitEditor', { id });
 
   const submit = useServerAction(() => permits.submit(id), { onSuccess: () => openSheet('issue') });
@@ -70,7 +75,7 @@ export default function usePermitActions({ permit, presence, now }) {
     ...actionOffers(permit, user, { gasTestDue }),
     perform: (offer) => (offer.step ? openSheet(offer.step) : handlers[offer.action](offer)),
     isBusy: (offer) => busy[offer.action],
-    signingStep: STEPS.includes(sign) ? sign : null,
+    signingStep,
     stopSigning: () => openSheet(undefined),
     testingGas,
     setTestingGas,

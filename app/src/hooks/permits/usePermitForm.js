@@ -65,7 +65,7 @@ export default function usePermitForm({ permit, saved, keptDraft: { kept, keep, 
     known: Object.entries(values.names).map(([value, label]) => ({ value, label })),
     restored,
     discard() {
-      form.reset();
+      form.reset(saved);
       setRestored(false);
     },
     sending: form.busy ? sending : null,
