@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { runCommand } from '../server/test/support/command.js';
+import { refusalOf } from '../server/test/support/index.js';
 import { expect, test } from './support/test.js';
 
 async function downloaded(tab, button) {
@@ -62,4 +63,49 @@ test('the register holds the permits that its filters choose', async ({ plant, s
 
   expect(csv).toContain(active.number);
   expect(csv).not.toContain(draft.number);
+});
+
+test("a permit's history tells of its check-ins and alerts too", async ({ plant, signedIn }) => {
+  const permit = await plant.active();
+  await refusalOf(plant.performer.checkIn(permit, { metresAway: 400 }));
+  const [alert] = await plant.alerts();
+  await plant.safety.post(`/alerts/${alert.id}/ack`, { note: 'Rang the crew.' });
+  await plant.issuer.checkOut(permit.checkIns[0], { reason: 'Left for lunch.' });
+  const issuer = await signedIn(plant.issuer);
+  await issuer.openPermit(permit);
+
+  await issuer.page.getByText(/^Show all \d+ events$/).click();
+
+  const { name } = plant.performer;
+  const latestFirst = [
+    `${name} checked out`,
+    'Left for lunch',
+    'Alert acknowledged: Geofence',
+    'Rang the crew',
+    'Alert raised: Geofence',
+    'from 400 m away',
+    'Work started',
+    `${name} checked in`,
+    'Drafted',
+  ];
+  await expect(issuer.role('group', 'History')).toHaveText(new RegExp(latestFirst.join('.*')));
+});
+
+test('saving a draft again after its answer was lost makes no second draft', async ({ plant, signedIn }) => {
+  const original = await plant.active();
+  const issuer = await signedIn(plant.issuer);
+  await issuer.openPermit(original);
+  await issuer.card('Copy as new permit').click();
+  const answerWithLoginPage = async (route) => {
+    await route.fetch();
+    await route.fulfill({ contentType: 'text/html', body: 'Sign in to the Wi-Fi' });
+  };
+  await issuer.page.route('**/permits', answerWithLoginPage, { times: 1 });
+
+  await issuer.press('Save draft');
+  await expect.poll(() => plant.issuer.list('/permits', { state: 'draft' })).toHaveLength(1);
+  await issuer.press('Save draft');
+
+  await issuer.expectState('Draft');
+  expect(await plant.issuer.list('/permits', { state: 'draft' })).toHaveLength(1);
 });

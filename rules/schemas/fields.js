@@ -57,6 +57,7 @@ export const field = {
   instantText,
   instant: (label) => instantText(label).transform(toIso),
   integer: (label, min, max) => number(label, min, max).int(must(label, 'be a whole number')),
+  token: (label) => id(label).regex(/^[\w-]{16,}$/, must(label, 'be at least 16 letters, digits or hyphens')),
   flag: (label) => z.boolean(expecting(label, 'true or false')),
   choice: (label, values) => z.enum(values, expecting(label, `one of: ${values.join(', ')}`)),
   date: (label) => z.iso.date(expecting(label, 'a date like 2027-03-14')),

@@ -17,6 +17,9 @@ export const permitSchema = record({
   attachmentIds: field.ids('attachments', LIMITS.attachments).default([]),
 });
 
+/** A device names its new draft, so that saving again after a lost answer changes that draft and makes no other. */
+export const newPermitSchema = permitSchema.extend({ draftId: field.optional(field.token('draft id')) });
+
 export const reasonSchema = record({ reason: field.text('reason', LIMITS.note) });
 
 export const noteSchema = record({ note: field.text('note', LIMITS.note) });

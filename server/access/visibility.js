@@ -64,16 +64,31 @@ export function conflictFor(user, conflict) {
   return { ...work, ...(own && { companyId, companyName }), override: override && { at: override.at }, own };
 }
 
+const A_STRANGER = 'Someone from another company';
+
+const seesCheckIn = (user, checkIn) => seesCompany(user, checkIn.companyId) || checkIn.userId === user.id;
+
 const checkInFor = (user, checkIn) =>
-  seesCompany(user, checkIn.companyId) || checkIn.userId === user.id
+  seesCheckIn(user, checkIn)
     ? checkIn
     : {
         id: checkIn.id,
-        name: 'Someone from another company',
+        name: A_STRANGER,
         inAt: checkIn.inAt,
         outAt: checkIn.outAt,
         unauthorised: checkIn.unauthorised,
       };
+
+/** An event shows no more than its record does. */
+function historyFor(user, { history, checkIns, alerts }, seesVersion) {
+  return history.flatMap((event) => {
+    const subjectIn = (records) => records.find(({ id }) => id === event.subjectId);
+    if (event.kind === 'alert') return seesCompany(user, subjectIn(alerts).companyId) ? event : [];
+    if (!seesVersion(event.version) || !seesCompany(user, event.companyId)) return [];
+    const isAStrangers = event.kind === 'check_in' && !seesCheckIn(user, subjectIn(checkIns));
+    return isAStrangers ? { ...event, personName: A_STRANGER, byName: null, reason: null } : event;
+  });
+}
 
 /** An earlier version may have been written for another company. */
 export function permitFor(user, permit) {
@@ -90,9 +105,7 @@ export function permitFor(user, permit) {
     alerts: permit.alerts.filter((alert) => seesCompany(user, alert.companyId)),
     conflicts: permit.conflicts.map((conflict) => conflictFor(user, conflict)),
     versions: versions.map((version) => ({ ...version, signatures: signaturesFor(version.signatures) })),
-    history: permit.history.filter(
-      ({ version, companyId }) => seesVersion(version) && seesCompany(user, companyId),
-    ),
+    history: historyFor(user, permit, seesVersion),
     ...(!seesEarlier && { changes: [], approvedContent: null, stateReason: null }),
   };
 }

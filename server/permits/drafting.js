@@ -160,3 +160,11 @@ export async function editPermit(tx, id, changes) {
   tx.touch(before.locationId);
   auditPermit(tx, 'permit.edited', draft, { changes: differences(before, changes) });
 }
+
+export async function saveNewPermit(tx, { draftId, ...draft }) {
+  if (!draftId) return createPermit(tx, draft);
+  if (!(await tx.db('permits').where({ id: draftId }).first('id')))
+    return createPermit(tx, { ...draft, id: draftId });
+  await editPermit(tx, draftId, draft);
+  return draftId;
+}

@@ -5,25 +5,8 @@ import { presentAlerts } from '../alerts/present.js';
 import { groupBy } from '../db/rows.js';
 import { checkInsQuery } from '../presence/load.js';
 import { signatureOf } from '../signatures/present.js';
+import { historyOf } from './history.js';
 import { loadPermit } from './load.js';
-
-async function historyOf(db, permitId) {
-  const events = await db('events')
-    .leftJoin('users', 'users.id', 'events.actorId')
-    .where({ permitId })
-    .where((kinds) =>
-      ['permit.%', 'signature.%', 'gas_test.%'].forEach((kind) => kinds.orWhere('type', 'like', kind)),
-    )
-    .orderBy('seq')
-    .select('seq', 'type', 'at', 'data', 'users.name as byName');
-  return events.map(({ data: { version, companyId, reason = null, step }, ...event }) => ({
-    ...event,
-    version,
-    companyId,
-    reason,
-    step,
-  }));
-}
 
 /** A permit as this user may see it, with what they may do. It holds all that the rules need offline. */
 export async function presentPermit(scope, id) {
@@ -33,6 +16,7 @@ export async function presentPermit(scope, id) {
   const signaturesOn = groupBy(signatures.map(signatureOf), 'version');
   const others = permit.versions.filter(({ version }) => version !== permit.version);
   const previous = others.findLast(({ version }) => version < permit.version);
+  const checkIns = await checkInsQuery(db).where('checkIns.permitId', id);
   const alerts = await alertsQuery(db).where('alerts.permitId', id).orderBy('alerts.createdAt', 'desc');
 
   return permitFor(user, {
@@ -41,11 +25,11 @@ export async function presentPermit(scope, id) {
     revision: permit.place.revision,
     lapsed: isLapsed(permit, now),
     signatures: signaturesOn(permit.version),
-    checkIns: await checkInsQuery(db).where('checkIns.permitId', id),
+    checkIns,
     alerts: await presentAlerts(scope, alerts),
     versions: others.map((version) => ({ ...version, signatures: signaturesOn(version.version) })),
     changes: previous ? contentChanges(previous.content, permit.content) : [],
     placeChanges: isFinished(permit) ? [] : placeChanges(permit.content.location, permit.place),
-    history: await historyOf(db, id),
+    history: await historyOf(db, id, { checkIns, alerts }),
   });
 }

@@ -1,7 +1,15 @@
-import { changesTo, field, gasTestSchema, PERMIT_STATES, permitSchema, reasonSchema } from '#rules';
+import {
+  changesTo,
+  field,
+  gasTestSchema,
+  newPermitSchema,
+  PERMIT_STATES,
+  permitSchema,
+  reasonSchema,
+} from '#rules';
 import { awaitedActions } from '../board/inbox.js';
 import { filter, listQuery } from '../db/paging.js';
-import { createPermit, editPermit } from './drafting.js';
+import { editPermit, saveNewPermit } from './drafting.js';
 import { recordGasTest } from './gasTests.js';
 import { actOnPermit } from './lifecycle.js';
 import { countPermits, listPermits } from './list.js';
@@ -61,10 +69,10 @@ export default function permitRoutes(route, core) {
     {
       summary: 'Draft a permit, or request one as a contractor',
       roles: DRAFTER_ROLES,
-      body: permitSchema,
+      body: newPermitSchema,
       status: 201,
     },
-    ({ user, body }) => core.write(user, (tx) => createPermit(tx, body), presentPermit),
+    ({ user, body }) => core.write(user, (tx) => saveNewPermit(tx, body), presentPermit),
   );
 
   route.post(

@@ -1,4 +1,5 @@
 import { HOUR, MINUTE, toIso, toMs, uniqueNames } from '@work-permit/rules';
+import { newId } from '../libs/crypto';
 
 // The editor's values are a permit's fields, plus `attachments` in place of their ids, the text still in the
 // two "add" boxes, and `names` for the chosen records, so that a kept draft reads well with no connection.
@@ -38,6 +39,7 @@ export const retyped = (values, type) => ({
 });
 
 export const blankValues = ({ user, now, location }) => ({
+  draftId: newId(),
   typeId: null,
   locationId: location?.id ?? null,
   description: '',
@@ -75,6 +77,7 @@ export function copyOf(permit, now) {
   const values = valuesOf(permit);
   return {
     ...values,
+    draftId: newId(),
     ...movedTo(startingNow(now), Math.min(plannedHours(values), USUAL_HOURS)),
     precautions: [],
     offeredPrecautions: values.precautions,

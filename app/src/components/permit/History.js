@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { SIGNING_STEPS } from '../../constants/signing';
+import { titleOfEvent } from '../../helpers/permitHistory';
 import { joinParts } from '../../helpers/text';
 import usePlantTime from '../../hooks/ui/usePlantTime';
 import AppText from '../AppText';
@@ -7,46 +7,30 @@ import Card from '../Card';
 import SectionHeading from '../SectionHeading';
 import ShortList from '../ShortList';
 
-const EVENTS = {
-  'permit.drafted': 'Drafted',
-  'permit.requested': 'Requested by the contractor',
-  'permit.edited': 'Draft edited',
-  'permit.taken': 'Taken by an issuer',
-  'permit.declined': 'Request declined',
-  'permit.submitted': 'Submitted for signatures',
-  'permit.rejected': 'Rejected',
-  'permit.approved': 'All approvals given',
-  'permit.started': 'Work started',
-  'permit.held': 'Held by an area stop',
-  'permit.suspended': 'Work suspended',
-  'permit.resumed': 'Work resumed',
-  'permit.new_version': 'Reopened for a new version',
-  'permit.set_aside': 'Version set aside',
-  'permit.conflict_overridden': 'Conflict overridden',
-  'permit.handed_back': 'Work ended',
-  'permit.closed': 'Permit closed',
-  'permit.cancelled': 'Permit cancelled',
-  'gas_test.passed': 'Gas test passed',
-  'gas_test.failed': 'Gas test failed',
-};
+function Entry({ permit, event }) {
+  const time = usePlantTime();
+  const byName = event.byName !== event.personName && event.byName;
+  const version = permit.versions.length > 0 && event.version && `version ${event.version}`;
+  const remark = event.reason ?? event.note;
+  return (
+    <View>
+      <AppText>{titleOfEvent(event)}</AppText>
+      <AppText variant="small" tone="muted">
+        {joinParts(time.moment(event.at), byName, version)}
+      </AppText>
+      {event.message ? <AppText variant="small">{event.message}</AppText> : null}
+      {remark ? <AppText variant="small">“{remark}”</AppText> : null}
+    </View>
+  );
+}
 
 export default function History({ permit }) {
-  const time = usePlantTime();
-  const hasVersions = permit.versions.length > 0;
   return (
     <>
       <SectionHeading>History</SectionHeading>
       <Card role="group" label="History">
         <ShortList items={[...permit.history].reverse()} first={3} noun="events">
-          {({ seq, type, step, at, byName, version, reason }) => (
-            <View key={seq}>
-              <AppText>{step ? SIGNING_STEPS[step].record : EVENTS[type]}</AppText>
-              <AppText variant="small" tone="muted">
-                {joinParts(time.moment(at), byName, hasVersions && `version ${version}`)}
-              </AppText>
-              {reason ? <AppText variant="small">“{reason}”</AppText> : null}
-            </View>
-          )}
+          {(event) => <Entry key={event.seq} permit={permit} event={event} />}
         </ShortList>
       </Card>
     </>

@@ -1,0 +1,41 @@
+import { ALERT_KIND_LOOK } from '../constants/alerts';
+import { SIGNING_STEPS } from '../constants/signing';
+
+const TITLES = {
+  'permit.drafted': 'Drafted',
+  'permit.requested': 'Requested by the contractor',
+  'permit.edited': 'Draft edited',
+  'permit.taken': 'Taken by an issuer',
+  'permit.declined': 'Request declined',
+  'permit.submitted': 'Submitted for signatures',
+  'permit.rejected': 'Rejected',
+  'permit.approved': 'All approvals given',
+  'permit.started': 'Work started',
+  'permit.held': 'Held by an area stop',
+  'permit.suspended': 'Work suspended',
+  'permit.resumed': 'Work resumed',
+  'permit.new_version': 'Reopened for a new version',
+  'permit.set_aside': 'Version set aside',
+  'permit.conflict_overridden': 'Conflict overridden',
+  'permit.handed_back': 'Work ended',
+  'permit.closed': 'Permit closed',
+  'permit.cancelled': 'Permit cancelled',
+  'gas_test.passed': 'Gas test passed',
+  'gas_test.failed': 'Gas test failed',
+  'check_in.added': 'checked in',
+  'check_in.renewed': 'checked in again',
+  'check_in.ended': 'checked out',
+  'alert.raised': 'Alert raised',
+  'alert.repeated': 'Alert repeated',
+  'alert.resent': 'Alert sent again',
+  'alert.acknowledged': 'Alert acknowledged',
+  'alert.resolved': 'Alert resolved',
+};
+
+export function titleOfEvent({ type, kind, step, alertKind, personName, unauthorised }) {
+  if (kind === 'signature') return SIGNING_STEPS[step].record;
+  if (kind === 'alert') return `${TITLES[type]}: ${ALERT_KIND_LOOK[alertKind].label}`;
+  if (kind === 'check_in')
+    return `${personName} ${unauthorised ? 'went in without authorisation' : TITLES[type]}`;
+  return TITLES[type];
+}
