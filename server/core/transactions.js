@@ -18,8 +18,14 @@ export function createTransactions({ db: database, clock, sendsMail, onCommit })
     return { db, plant: describePlant(plantRow, now), user, now, revision: plantRow.revision };
   }
 
-  const read = (user, work) =>
-    database.transaction(async (db) => work(scopeOf(db, await db('plant').first(), user)), snapshot);
+  async function read(user, work) {
+    // What a Knex transaction resolves with is freed only by a full collection, so the answer goes round it.
+    const answers = [];
+    await database.transaction(async (db) => {
+      answers.push(await work(scopeOf(db, await db('plant').first(), user)));
+    }, snapshot);
+    return answers.pop();
+  }
 
   /**
    * A write's scope adds `audit(type, details)`, and `touch(...locationIds)` for the locations that it affects.

@@ -55,8 +55,9 @@ export const recordsById = async (db, table, ids) => indexById(await rowsWhereIn
 export function groupBy(rows, column) {
   const groups = new Map();
   for (const row of rows) {
-    if (!groups.has(row[column])) groups.set(row[column], []);
-    groups.get(row[column]).push(row);
+    if (groups.has(row[column])) groups.get(row[column]).push(row);
+    // V8 would see the mirror keep the arrays of a literal, and then take everybody's for long-lived.
+    else groups.set(row[column], Array.of(row));
   }
   return (value) => groups.get(value) ?? [];
 }
