@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // These ship ES modules only, so Jest must compile them as Metro does.
-const ES_MODULES = ['@noble', '@reduxjs', '@shopify', 'canonicalize', 'immer', 'react-redux'].join('|');
+const ES_MODULES = ['@noble', '@reduxjs', '@shopify', 'immer', 'react-redux'].join('|');
 
 const [untransformed, ...alwaysUntransformed] = transformIgnorePatterns;
 
@@ -14,7 +14,6 @@ const project = (platform) => ({
   moduleNameMapper: {
     // The build for Node can reach the real server, which React Native's mocked network cannot.
     '^axios$': require.resolve('axios/dist/node/axios.cjs'),
-    '^canonicalize$': '<rootDir>/../node_modules/canonicalize/lib/canonicalize.js',
   },
 });
 

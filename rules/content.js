@@ -1,11 +1,13 @@
-import canonicalize from 'canonicalize';
+import { configure } from 'safe-stable-stringify';
 import { UNAPPROVED_STATES } from './permit.js';
 import { distanceM } from './position.js';
 import { requiredSteps } from './signers.js';
 import { nameKey } from './text.js';
 
+const withSortedKeys = configure({ strict: true });
+
 /** RFC 8785: the one spelling of a value that hashes and signatures are made over. */
-export const canonicalJson = (value) => canonicalize(value);
+export const canonicalJson = (value) => withSortedKeys(value);
 
 const named = ({ id, name }) => ({ id, name });
 
