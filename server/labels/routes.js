@@ -1,9 +1,11 @@
 import { Refusal } from '#rules';
 import { found } from '../access/visibility.js';
+import { inSideThread } from '../core/sideThread.js';
 import { sendDownload } from '../http/download.js';
 import { pageLink } from '../http/links.js';
 import { loadPlace, placesOf } from '../locations/places.js';
-import { labelSheet } from './sheet.js';
+
+const labelSheet = inSideThread(new URL('sheet.js', import.meta.url), 'labelSheet');
 
 const roles = ['administrator'];
 
@@ -27,7 +29,7 @@ export default function labelRoutes(route, core) {
       name,
       where: [area, ancestors.at(-1)?.name].filter(Boolean).join(' › '),
     }));
-    const bytes = await labelSheet(`Labels for ${places[0].area}`, labels);
+    const bytes = await labelSheet({ title: `Labels for ${places[0].area}`, labels });
     return sendDownload(reply, { name: 'labels.pdf', mediaType: 'application/pdf', bytes });
   }
 

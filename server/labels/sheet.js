@@ -47,8 +47,14 @@ function drawLabel(pdf, { link, tag, name, where }) {
 }
 
 /** An A4 PDF of labels, each { link, tag, name, where }. */
-export async function labelSheet(title, labels) {
-  const pdf = new PDFDocument({ size: 'A4', margin: 0, autoFirstPage: false, info: { Title: title } });
+export async function labelSheet({ title, labels }) {
+  const pdf = new PDFDocument({
+    size: 'A4',
+    margin: 0,
+    font: REGULAR,
+    autoFirstPage: false,
+    info: { Title: title },
+  });
   const left = (A4.width - LABEL.across * (LABEL.width + LABEL.gap) + LABEL.gap) / 2;
   const top = (A4.height - LABEL.down * LABEL.height) / 2;
 

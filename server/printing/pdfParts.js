@@ -1,11 +1,14 @@
 import { createRequire } from 'node:module';
+import { openSync } from 'fontkit';
 import QRCode from 'qrcode';
 
-const fontFile = (name) => createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
+// Given a path, PDFKit would parse the font anew for each document.
+const openFont = (name) =>
+  openSync(createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`));
 
 // PDF's built-in fonts have no Greek, no Cyrillic and few accents.
-export const REGULAR = fontFile('DejaVuSansCondensed');
-export const BOLD = fontFile('DejaVuSansCondensed-Bold');
+export const REGULAR = openFont('DejaVuSansCondensed');
+export const BOLD = openFont('DejaVuSansCondensed-Bold');
 
 export const MM = 72 / 25.4;
 

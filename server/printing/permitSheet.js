@@ -165,7 +165,7 @@ function stampPage(pdf, why) {
 }
 
 /** The A4 sheet to post at the job. `permit` is as its reader may see it. */
-export function permitSheet(permit, { plant, now, link }) {
+export function permitSheet({ permit, plant, now, link }) {
   const margins = { top: MARGIN, left: MARGIN, right: MARGIN, bottom: MARGIN + 6 * MM };
   const pdf = new PDFDocument({
     size: 'A4',

@@ -1,7 +1,9 @@
+import { inSideThread } from '../core/sideThread.js';
 import { sendDownload } from '../http/download.js';
 import { pageLink } from '../http/links.js';
 import { presentPermit } from '../permits/present.js';
-import { permitSheet } from './permitSheet.js';
+
+const permitSheet = inSideThread(new URL('permitSheet.js', import.meta.url), 'permitSheet');
 
 export default function printingRoutes(route, core) {
   route.get(
@@ -12,7 +14,8 @@ export default function printingRoutes(route, core) {
         ...scope,
         permit: await presentPermit(scope, request.params.id),
       }));
-      const bytes = await permitSheet(permit, {
+      const bytes = await permitSheet({
+        permit,
         plant,
         now,
         link: pageLink(core, request, `permits/${permit.id}`).href,

@@ -5,24 +5,27 @@ import { pageOf, whereGiven } from '../db/paging.js';
 import { columnOf, groupBy } from '../db/rows.js';
 import { completePermits } from '../permits/load.js';
 
-const PAGE = 200;
+const PAGE = 100;
+const SIGNER_STEPS = ['area', 'safety', 'handback'];
 
 const names = (people) => columnOf(people, 'name').join(', ');
 const signer = (step) => (entry) => names(entry.signatures.filter((signature) => signature.step === step));
-const time = (name) => (entry, plant) =>
-  entry[name] && Object.values(toPlantTime(entry[name], plant.utcOffsets)).join(' ');
+const time =
+  (name) =>
+  ({ permit }, plant) =>
+    permit[name] && Object.values(toPlantTime(permit[name], plant.utcOffsets)).join(' ');
 
 /** The register's columns: heading, width in characters, and value. Names read as they were signed. */
 export const COLUMNS = [
-  ['Number', 16, ({ number }) => number],
-  ['Version', 8, ({ version }) => version],
-  ['State', 18, ({ state }) => state],
+  ['Number', 16, ({ permit }) => permit.number],
+  ['Version', 8, ({ permit }) => permit.version],
+  ['State', 18, ({ permit }) => permit.state],
   ['Type', 18, ({ content }) => content.type.name],
   ['Area', 18, ({ content }) => content.location.area],
   ['Location', 26, ({ content }) => content.location.name],
   ['Tag', 12, ({ content }) => content.location.tag],
   ['Company', 24, ({ content }) => content.company.name],
-  ['Description', 60, ({ description }) => description],
+  ['Description', 60, ({ permit }) => permit.description],
   ['Planned start', 17, time('plannedStart')],
   ['Planned end', 17, time('plannedEnd')],
   ['Approved', 17, time('approvedAt')],
@@ -33,8 +36,8 @@ export const COLUMNS = [
   ['Safety officer', 20, signer('safety')],
   ['Handed back to', 20, signer('handback')],
   ['Performers', 40, ({ content }) => names(content.performers)],
-  ['Hazards', 40, ({ hazards }) => hazards.join('; ')],
-  ['Precautions', 40, ({ precautions }) => precautions.join('; ')],
+  ['Hazards', 40, ({ permit }) => permit.hazards.join('; ')],
+  ['Precautions', 40, ({ permit }) => permit.precautions.join('; ')],
   ['Content hash', 66, ({ contentHash }) => contentHash],
 ];
 
@@ -54,7 +57,7 @@ async function entriesOf(scope, permits) {
   const ofPage = (table) => scope.db(table).whereIn('permitId', columnOf(permits, 'id'));
   const frozenOf = groupBy(await ofPage('permitVersions'), 'permitId');
   const signaturesOf = groupBy(
-    await ofPage('signatures').select('permitId', 'version', 'step', 'name'),
+    await ofPage('signatures').whereIn('step', SIGNER_STEPS).select('permitId', 'version', 'step', 'name'),
     'permitId',
   );
   const drafts = await completePermits(
@@ -66,7 +69,7 @@ async function entriesOf(scope, permits) {
     const isCurrent = ({ version }) => version === permit.version;
     const { content, contentHash } =
       frozenOf(permit.id).find(isCurrent) ?? drafts.find(({ id }) => id === permit.id);
-    const entry = { ...permit, content, contentHash, signatures: signaturesOf(permit.id).filter(isCurrent) };
+    const entry = { permit, content, contentHash, signatures: signaturesOf(permit.id).filter(isCurrent) };
     return COLUMNS.map(([, , valueOf]) => valueOf(entry, scope.plant) ?? null);
   });
 }

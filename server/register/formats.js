@@ -1,6 +1,6 @@
-import { once } from 'node:events';
-import { PassThrough, Readable } from 'node:stream';
+import { Readable } from 'node:stream';
 import Papa from 'papaparse';
+import { inSideThread } from '../core/sideThread.js';
 import { COLUMNS } from './entries.js';
 
 // Papa's own pattern misses a formula that runs over several lines.
@@ -13,35 +13,19 @@ async function* csvText(pages) {
   for await (const rows of pages) yield csvLines(rows);
 }
 
-// XML has no room for two code points, and Excel reads "_x0041_" as the letter A unless it is escaped.
-const cellOf = (value) =>
-  typeof value === 'string'
-    ? value.replace(/[\ufffe\uffff]/g, '').replace(/_(?=x[\da-f]{4}_)/gi, '_x005F_')
-    : value;
+const writeWorkbook = inSideThread(new URL('workbook.js', import.meta.url), 'writeWorkbook');
 
-async function writeWorkbook(pages, stream) {
-  // It is a large library, and most plants export a few times a year.
-  const { default: Excel } = await import('exceljs');
-  const workbook = new Excel.stream.xlsx.WorkbookWriter({ stream });
-  const sheet = workbook.addWorksheet('Permits', { views: [{ state: 'frozen', ySplit: 1 }] });
-  sheet.columns = COLUMNS.map(([header, width]) => ({ header, width }));
-  sheet.autoFilter = { from: 'A1', to: { row: 1, column: COLUMNS.length } };
-
-  const closed = new Promise((resolve) => stream.once('close', resolve));
-  for await (const rows of pages) {
-    for (const row of rows) sheet.addRow(row.map(cellOf)).commit();
-    if (stream.writableNeedDrain) await Promise.race([once(stream, 'drain'), closed]);
-    if (stream.destroyed) return;
-  }
-  await workbook.commit();
+function workbookOf(registerPages) {
+  const columns = COLUMNS.map(([header, width]) => ({ header, width }));
+  const pages = ReadableStream.from(registerPages);
+  const { readable, writable: bytes } = new TransformStream();
+  const stream = Readable.fromWeb(readable);
+  writeWorkbook({ columns, pages, bytes }, [pages, bytes]).catch((error) => stream.destroy(error));
+  return stream;
 }
 
 /** Each format turns the register's pages into a stream of bytes. */
 export const FORMATS = {
   csv: (pages) => Readable.from(csvText(pages), { objectMode: false }),
-  xlsx(pages) {
-    const stream = new PassThrough();
-    writeWorkbook(pages, stream).catch((error) => stream.destroy(error));
-    return stream;
-  },
+  xlsx: workbookOf,
 };
