@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { canonicalJson } from '#rules';
 
-export const sha256 = (data) => createHash('sha256').update(data).digest('hex');
+export const sha256 = (data) => hash('sha256', data);
 
 export const hashOf = (value) => sha256(canonicalJson(value));

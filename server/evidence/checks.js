@@ -1,5 +1,6 @@
 import { CHAIN_START, eventHash } from '../core/audit.js';
 import { hashOf } from '../core/hashes.js';
+import { groupBy, indexById } from '../db/rows.js';
 import { proofHolds } from '../signatures/proof.js';
 import { sealOf } from './seals.js';
 
@@ -71,8 +72,8 @@ export function checkVersions(permit, versions, events) {
   }
 }
 
-export async function checkSignature(signature, { key, permit, versions }) {
-  const name = `The ${signature.step} signature ${signature.id} by ${signature.name} on ${permit.number}`;
+async function checkSignature(signature, { key, permit, versions }) {
+  const name = `The ${signature.step} signature ${signature.id} by ${signature.name} on ${permit?.number ?? signature.permitId}`;
   expectThat(
     key && key.userId === signature.signed?.userId,
     `${name} was not made with a key of its signer.`,
@@ -86,4 +87,21 @@ export async function checkSignature(signature, { key, permit, versions }) {
     versions.some(({ contentHash }) => contentHash === signature.signed.contentHash),
     `${name} is for content that the permit never had.`,
   );
+}
+
+/** The proofs are tried side by side, and the complaint is still about the first signature that fails. */
+export async function checkSignatures(signatures, { keys, permits, versions }) {
+  const [keysById, permitsById] = [indexById(keys), indexById(permits)];
+  const versionsOf = groupBy(versions, 'permitId');
+  const outcomes = await Promise.allSettled(
+    signatures.map((signature) =>
+      checkSignature(signature, {
+        key: keysById.get(signature.keyId),
+        permit: permitsById.get(signature.permitId),
+        versions: versionsOf(signature.permitId),
+      }),
+    ),
+  );
+  const failure = outcomes.find(({ status }) => status === 'rejected');
+  if (failure) throw failure.reason;
 }

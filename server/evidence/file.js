@@ -6,7 +6,7 @@ import {
   checkEventHash,
   checkFollowsInPermit,
   checkSeal,
-  checkSignature,
+  checkSignatures,
   checkVersions,
   eventName,
   expectThat,
@@ -75,10 +75,8 @@ export async function verifyEvidence(text) {
 
     const { permit, versions, signatures } = evidence;
     const events = checkEvents(evidence);
-    const keys = indexById(evidence.signingKeys);
     checkVersions(permit, versions, events);
-    for (const signature of signatures)
-      await checkSignature(signature, { key: keys.get(signature.keyId), permit, versions });
+    await checkSignatures(signatures, { keys: evidence.signingKeys, permits: [permit], versions });
     checkRecords(evidence);
     return { permit, signatures, events };
   } catch (error) {

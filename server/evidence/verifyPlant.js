@@ -1,17 +1,9 @@
 import { CHAIN_START, headOf } from '../core/audit.js';
 import { sha256 } from '../core/hashes.js';
-import { columnOf, groupBy, recordsById } from '../db/rows.js';
-import {
-  BadRecord,
-  checkFollows,
-  checkSeal,
-  checkSignature,
-  checkVersions,
-  eventName,
-  expectThat,
-  recordName,
-} from './checks.js';
-import { SEALED_RECORDS, sealedRows } from './seals.js';
+import { columnOf } from '../db/rows.js';
+import { checkEventHash, checkFollows, expectThat, recordName } from './checks.js';
+import { checkNoneIsUnsealed, checkRecordsOf } from './plantRecords.js';
+import { SEALED_RECORDS } from './seals.js';
 
 const PAGE = 500;
 
@@ -26,7 +18,19 @@ async function* pagesOf(query, column, size = PAGE) {
   }
 }
 
+async function checkChainEnd(db) {
+  const last = await db('events').orderBy('seq', 'desc').first();
+  if (last) checkEventHash(last);
+  const { seq, hash } = last ?? CHAIN_START;
+  expectThat(
+    hash === headOf(await db('plant').first()).hash,
+    `Event ${seq + 1} is missing: the chain ends too soon.`,
+  );
+}
+
+/** Follows the chain once, and checks each record on reaching its last event. That is the order they lie in on disk. */
 async function checkChain(db, earlierHead) {
+  const counts = Object.fromEntries(Object.keys(SEALED_RECORDS).map((kind) => [kind, 0]));
   let head = CHAIN_START;
   let passedEarlierHead = !earlierHead;
   for await (const events of pagesOf(db('events'), 'seq')) {
@@ -35,57 +39,13 @@ async function checkChain(db, earlierHead) {
       passedEarlierHead ||= event.hash === earlierHead;
       head = event;
     }
+    for (const kind of Object.keys(counts)) counts[kind] += await checkRecordsOf(db, kind, events);
   }
-  expectThat(
-    head.hash === headOf(await db('plant').first()).hash,
-    `Event ${head.seq + 1} is missing: the chain ends too soon.`,
-  );
   expectThat(
     passedEarlierHead,
     `The chain does not pass through ${earlierHead}: it was rewritten or cut short since then.`,
   );
-  return head;
-}
-
-async function checkPermits(db) {
-  const counts = { permits: 0, signatures: 0 };
-  for await (const permits of pagesOf(db('permits').select('id', 'number'), 'id', PAGE / 5)) {
-    const ofPage = (table) => db(table).whereIn('permitId', columnOf(permits, 'id'));
-    const signatures = await ofPage('signatures');
-    const keys = await recordsById(db, 'signingKeys', columnOf(signatures, 'keyId'));
-    const signaturesOf = groupBy(signatures, 'permitId');
-    const versionsOf = groupBy(await ofPage('permitVersions'), 'permitId');
-    const eventsOf = groupBy(
-      await ofPage('events').where('type', 'like', 'permit.%').orderBy('seq'),
-      'permitId',
-    );
-
-    for (const permit of permits) {
-      const versions = versionsOf(permit.id);
-      checkVersions(permit, versions, eventsOf(permit.id));
-      for (const signature of signaturesOf(permit.id))
-        await checkSignature(signature, { key: keys.get(signature.keyId), permit, versions });
-    }
-    counts.permits += permits.length;
-    counts.signatures += signatures.length;
-  }
-  return counts;
-}
-
-async function checkSeals(db, kind) {
-  const eventsOfKind = () => db('events').whereRaw('substr(type, 1, ?) = ?', [kind.length + 1, `${kind}.`]);
-  for await (const records of pagesOf(sealedRows(db, kind), 'id')) {
-    const eventsOf = groupBy(
-      await eventsOfKind().whereIn('subjectId', columnOf(records, 'id')).orderBy('seq'),
-      'subjectId',
-    );
-    for (const record of records) checkSeal(kind, record, eventsOf(record.id).at(-1));
-  }
-  const orphan = await eventsOfKind()
-    .whereNotExists(db(SEALED_RECORDS[kind].table).where('id', db.ref('events.subjectId')))
-    .first();
-  if (orphan)
-    throw new BadRecord(`${recordName(kind, { id: orphan.subjectId })} of ${eventName(orphan)} was removed.`);
+  return { head, counts };
 }
 
 async function checkFiles(db) {
@@ -114,11 +74,11 @@ async function checkReadable(db) {
 }
 
 async function checkEverything(db, earlierHead) {
-  const head = await checkChain(db, earlierHead);
-  const counts = await checkPermits(db);
-  for (const kind of Object.keys(SEALED_RECORDS)) await checkSeals(db, kind);
+  await checkChainEnd(db);
+  const { head, counts } = await checkChain(db, earlierHead);
+  for (const [kind, count] of Object.entries(counts)) await checkNoneIsUnsealed(db, kind, count);
   await checkFiles(db);
-  return { ...counts, head };
+  return { permits: counts.permit, signatures: counts.signature, head };
 }
 
 /** Checks a whole plant in one snapshot. `earlierHead` is a hash that an earlier check printed. */

@@ -1,4 +1,5 @@
 import { createPublicKey, verify } from 'node:crypto';
+import { promisify } from 'node:util';
 import { verifyAuthenticationResponse } from '@simplewebauthn/server';
 import { LRUCache } from 'lru-cache';
 import { canonicalJson } from '#rules';
@@ -17,8 +18,10 @@ export function readPublicKey(base64) {
 // Reading a key takes longer than checking a proof with it.
 const publicKeys = new LRUCache({ max: 20_000, memoMethod: (base64) => readPublicKey(base64) ?? undefined });
 
+const verifyInThreadPool = promisify(verify);
+
 const deviceProofHolds = (key, bytes, { proof }) =>
-  verify(
+  verifyInThreadPool(
     'sha256',
     Buffer.from(bytes),
     { key: publicKeys.memo(key.publicKey), dsaEncoding: 'ieee-p1363' },
