@@ -16,7 +16,7 @@ export const STATE_PHRASES = {
 };
 
 export const PERMIT_STATES = Object.keys(STATE_PHRASES);
-export const FINISHED_STATES = ['closed', 'cancelled'];
+const FINISHED_STATES = ['closed', 'cancelled'];
 export const UNFINISHED_STATES = PERMIT_STATES.filter((state) => !FINISHED_STATES.includes(state));
 export const WORKABLE_STATES = ['approved', 'active'];
 export const UNAPPROVED_STATES = ['draft', 'pending_signatures'];

@@ -1,5 +1,6 @@
 import { loadSites } from '../board/sites.js';
 import { repeat } from '../core/repeat.js';
+import { eachInTurn } from '../core/turns.js';
 import { columnOf } from '../db/rows.js';
 import { newFindingsAt } from './raise.js';
 import { hasRemindersDue, sendReminders } from './reminders.js';
@@ -11,9 +12,10 @@ export function startSweep({ mirror, clock, write, log }) {
   async function sweep() {
     await mirror.catchUp({ recheck: true });
     const context = { plant: mirror.plant, now: clock.now() };
-    const due = [...mirror.busySites()].filter(
-      (site) => newFindingsAt(site, context).length > 0 || hasRemindersDue(site, context),
-    );
+    const due = [];
+    await eachInTurn([...mirror.busySites()], (site) => {
+      if (newFindingsAt(site, context).length > 0 || hasRemindersDue(site, context)) due.push(site);
+    });
     if (due.length === 0) return;
 
     await write(null, async (tx) => {

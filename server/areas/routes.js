@@ -1,6 +1,5 @@
 import { allClearRefusal, areaSchema, enforce, reasonSchema, stopRefusal } from '#rules';
 import { areaFor, contactsFor, found } from '../access/visibility.js';
-import { matching } from '../db/paging.js';
 import { registryRoutes } from '../http/registry.js';
 import { contactsOf } from '../people/load.js';
 import { updateArea } from './areas.js';
@@ -18,7 +17,7 @@ export default function areaRoutes(route, core) {
     schema: areaSchema,
     keepers: ['administrator'],
     order: { table: 'areas', by: 'searchText' },
-    list: ({ db }, { q }) => db('areas').modify(matching, 'searchText', q),
+    list: ({ db }) => db('areas'),
     find,
     present,
     detail: async ({ db, user }, area) => ({

@@ -16,7 +16,7 @@ async function peopleOf(db, area) {
   const permits = await unfinishedPermits(db).modify(inArea(db, area)).whereNotNull('approvedVersion');
   const inside = await db('checkIns')
     .whereNull('outAt')
-    .whereIn('permitId', db('permits').modify(inArea(db, area)).select('id'))
+    .whereExists(db('permits').modify(inArea(db, area)).where('permits.id', db.ref('checkIns.permitId')))
     .pluck('userId');
   return [
     ...permits.flatMap(({ performerIds, issuerId }) => [...performerIds, issuerId]),

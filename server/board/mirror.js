@@ -1,5 +1,6 @@
 import { columnOf } from '../db/rows.js';
 import { audienceOf, EVERYONE, noticesFor, REVIEWS } from './audience.js';
+import { createChangeLog } from './changeLog.js';
 import { loadSites } from './sites.js';
 
 const isBusy = (site) => site.permits.length + site.alerts.length > 0;
@@ -19,8 +20,7 @@ export function createMirror({ read, hasOtherWriters }) {
   const busy = new Map();
   /** For each audience key, the ids of the sites that concern it. */
   const concerning = new Map();
-  /** Every site once, in the order of its last change. */
-  let byRevision = [];
+  const changes = createChangeLog();
   const newsAt = new Map();
   /** Sites that our own writes have loaded already. */
   const committed = new Map();
@@ -65,12 +65,11 @@ export function createMirror({ read, hasOtherWriters }) {
       for (const key of after) concerning.set(key, (concerning.get(key) ?? new Set()).add(site.id));
       tell([...before, ...after]);
       sites.set(site.id, site);
+      changes.note(site);
       if (isBusy(site)) busy.set(site.id, site);
       else busy.delete(site.id);
       if (committed.get(site.id)?.revision <= site.revision) committed.delete(site.id);
     }
-    if (changedSites.length > 0)
-      byRevision = [...byRevision.filter((site) => sites.get(site.id) === site), ...changedSites];
 
     tell([...changedUserIds, ...otherAudience]);
     if (scope.plant.settingsRevision > revision) tell([EVERYONE]);
@@ -118,8 +117,7 @@ export function createMirror({ read, hasOtherWriters }) {
     busySites: () => busy.values(),
     sitesConcerning: (keys) =>
       [...new Set(keys.flatMap((key) => [...(concerning.get(key) ?? [])]))].map((id) => sites.get(id)),
-    sitesChangedAfter: (since) =>
-      byRevision.slice(byRevision.findLastIndex((site) => site.revision <= since) + 1),
+    sitesChangedAfter: (since) => changes.idsAfter(since).map((id) => sites.get(id)),
 
     /** What happened before the mirror started is unknown, and so counts as news. */
     hasNews: (keys, since) => since < startedAt || keys.some((key) => newsAt.get(key) > since),

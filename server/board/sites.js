@@ -1,30 +1,28 @@
-import { FINISHED_STATES } from '#rules';
+import { isFinished } from '#rules';
 import { alertsQuery, unresolved } from '../alerts/load.js';
 import { eachInTurn } from '../core/turns.js';
-import { chunksOf, columnOf, groupBy, rowsWhereIn } from '../db/rows.js';
+import { chunksOf, columnOf, groupBy, indexById, rowsWhereIn } from '../db/rows.js';
 import { loadPlaces, subtreesOf } from '../locations/places.js';
 import { completePermits, unfinishedPermits } from '../permits/load.js';
 
 const SITES_PER_BATCH = 1000;
 
-const peopleInside = (db) =>
-  db('checkIns').join('permits', 'permits.id', 'checkIns.permitId').whereNull('checkIns.outAt');
-
 /** A check-in that was refused from a queue can put someone inside under a permit that has already ended. */
-async function livePermitRows(db, locationIds) {
-  const unfinished = await unfinishedPermits(db).whereIn('locationId', locationIds);
-  const stillOccupied = await db('permits')
-    .whereIn('id', db('checkIns').whereNull('outAt').where({ unauthorised: true }).select('permitId'))
-    .select('id', 'state', 'locationId');
-  const ended = stillOccupied.filter(
-    ({ state, locationId }) => FINISHED_STATES.includes(state) && locationIds.includes(locationId),
-  );
-  const rows = [...unfinished, ...(await rowsWhereIn(db('permits'), 'id', columnOf(ended, 'id')))];
-  return rows.sort((a, b) => a.number.localeCompare(b.number));
+async function endedButOccupied(db) {
+  const rows = await db('checkIns')
+    .where({ unauthorised: true, outAt: null })
+    .join('permits', 'permits.id', 'checkIns.permitId')
+    .select('permits.*');
+  return [...indexById(rows.filter(isFinished)).values()];
 }
 
+const livePermitsAt = async (db, locationIds, ended) => [
+  ...(await rowsWhereIn(unfinishedPermits(db), 'locationId', locationIds)),
+  ...ended.filter(({ locationId }) => locationIds.includes(locationId)),
+];
+
 /** For each of these places that has a limit, the people at it and below it. */
-async function occupantsOf(db, places) {
+async function occupantsOf(db, places, ended) {
   const limitedIds = columnOf(
     places.filter(({ maxPersons }) => maxPersons != null),
     'id',
@@ -32,11 +30,13 @@ async function occupantsOf(db, places) {
   if (limitedIds.length === 0) return () => [];
   const subtrees = await subtreesOf(db, limitedIds);
   const inside = await rowsWhereIn(
-    peopleInside(db)
+    db('checkIns')
+      .whereNull('checkIns.outAt')
+      .join('permits', 'permits.id', 'checkIns.permitId')
       .join('users', 'users.id', 'checkIns.userId')
       .select('checkIns.*', 'users.name', 'permits.locationId', 'permits.companyId as permitCompanyId'),
-    'permits.locationId',
-    columnOf(subtrees, 'id'),
+    'checkIns.permitId',
+    columnOf(await livePermitsAt(db, columnOf(subtrees, 'id'), ended), 'id'),
   );
   const [below, at] = [groupBy(subtrees, 'rootId'), groupBy(inside, 'locationId')];
   return (rootId) =>
@@ -48,15 +48,14 @@ async function occupantsOf(db, places) {
 async function loadBatch(scope, locationIds) {
   const { db } = scope;
   const places = await loadPlaces(db, locationIds);
-  const permitsAt = groupBy(
-    await completePermits(scope, await livePermitRows(db, locationIds), places),
-    'locationId',
-  );
+  const ended = await endedButOccupied(db);
+  const rows = (await livePermitsAt(db, locationIds, ended)).sort((a, b) => a.number.localeCompare(b.number));
+  const permitsAt = groupBy(await completePermits(scope, rows, places), 'locationId');
   const alertsAt = groupBy(
     await alertsQuery(db).modify(unresolved).whereIn('alerts.locationId', locationIds),
     'locationId',
   );
-  const occupantsAt = await occupantsOf(db, [...places.values()]);
+  const occupantsAt = await occupantsOf(db, [...places.values()], ended);
   return [...places.values()].map((place) => ({
     id: place.id,
     revision: place.revision,

@@ -7,7 +7,7 @@ import {
   toPlantTime,
 } from '#rules';
 import { seesCompany, visible, visibleRows } from '../access/visibility.js';
-import { filter, matching, whereGiven } from '../db/paging.js';
+import { filter, whereGiven } from '../db/paging.js';
 import { columnOf, indexById } from '../db/rows.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
 import { contactsOf } from '../people/load.js';
@@ -50,10 +50,9 @@ export default function companyRoutes(route, core) {
       parentId: filter.id('main contractor'),
     },
     order: { table: 'companies', by: 'searchText' },
-    list: ({ db, user }, { q, type, status, parentId, archived = false }) =>
+    list: ({ db, user }, { type, status, parentId, archived = false }) =>
       db('companies')
         .modify(visibleRows, user, 'id')
-        .modify(matching, 'searchText', q)
         .modify(whereGiven, { type, status, parentId, active: !archived }),
     find,
     present,

@@ -15,6 +15,7 @@ import { kindsNamed } from './kinds.js';
 export const QUALIFICATIONS = {
   table: 'qualifications',
   noun: 'qualification',
+  holderTable: 'users',
   holderKey: 'userId',
   query: (db) => db('qualifications').join('users as holder', 'holder.id', 'qualifications.userId'),
   touch: (tx, { userId }) => touchPermitsOfPeople(tx, [userId]),
@@ -23,6 +24,7 @@ export const QUALIFICATIONS = {
 export const PAPERS = {
   table: 'papers',
   noun: 'paper',
+  holderTable: 'companies',
   holderKey: 'companyId',
   query: (db) => db('papers').join('companies as holder', 'holder.id', 'papers.companyId'),
   async touch(tx, { companyId }) {

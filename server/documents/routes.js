@@ -1,6 +1,6 @@
 import { field, paperSchema, qualificationSchema, reasonSchema, REGISTRAR_ROLES } from '#rules';
 import { visible, visibleRows } from '../access/visibility.js';
-import { filter, listQuery, matching, pageOf, whereGiven } from '../db/paging.js';
+import { filter, listQuery, pageOf, whereGiven } from '../db/paging.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
 import {
   addPaper,
@@ -11,6 +11,7 @@ import {
   reviewDocument,
 } from './documents.js';
 import { renewalsOf } from './expiring.js';
+import { narrowBySearch } from './search.js';
 
 const KEEPERS = [...REGISTRAR_ROLES, 'contractor_supervisor'];
 
@@ -42,12 +43,11 @@ const findDocument = async ({ db, user }, type, id) =>
 function listDocuments(
   { db, user },
   type,
-  { q, companyId, userId, status, validUntilBefore, renewed, archived = false },
+  { companyId, userId, status, validUntilBefore, renewed, archived = false },
 ) {
   const column = (name) => `${type.table}.${name}`;
   const query = documentsQuery(db, type)
     .modify(visibleRows, user, column('companyId'))
-    .modify(matching, db.raw("holder.?? || ' ' || lower(??)", ['searchText', column('kind')]), q)
     .modify(whereGiven, {
       [column('companyId')]: companyId,
       [column('userId')]: userId,
@@ -73,6 +73,7 @@ function routesFor(route, core, type, { schema, filters, create }) {
     filters: { ...documentFilters, ...filters },
     order: { table: type.table, by: 'validUntil' },
     list: (scope, query) => listDocuments(scope, type, query),
+    search: ({ db }, rows, text) => narrowBySearch(db, rows, type, text),
     find,
     present: (_scope, rows) => rows,
     create,

@@ -1,15 +1,23 @@
 import { changesTo } from '#rules';
-import { filter, listQuery, pageOf, presentPage } from '../db/paging.js';
+import { filter, listQuery, matching, pageOf, presentPage } from '../db/paging.js';
 
 /**
  * The four routes of a kind of record that the plant keeps: list, show, create and change.
  *
  * A registry has `list(scope, filters)` for a query of the rows that the user may see, ordered by `order`;
  * `find(scope, id)` for one such row; `present(scope, rows)`; and `create(tx, fields)` and
- * `update(tx, row, changes)`. `detail(scope, record)` may add to a record that is shown alone.
+ * `update(tx, row, changes)`. `detail(scope, record)` may add to a record that is shown alone, and
+ * `search(scope, rows, text)` replaces the search of its `searchText`.
  */
 export function registryRoutes(route, core, registry) {
   const { path, noun, schema, keepers, filters, order, list, find, present, create, update } = registry;
+  const { search = (_scope, rows, text) => matching(rows, `${order.table}.searchText`, text) } = registry;
+
+  async function listPage(scope, query) {
+    const rows = list(scope, query);
+    await search(scope, rows, query.q);
+    return presentPage(await pageOf(rows, query, order), (page) => present(scope, page));
+  }
 
   async function show(scope, id) {
     const [record] = await present(scope, [await find(scope, id)]);
@@ -22,10 +30,7 @@ export function registryRoutes(route, core, registry) {
       summary: `List ${path.slice(1).replace('-', ' ')}`,
       query: listQuery({ q: filter.search, ...filters }),
     },
-    ({ user, query }) =>
-      core.read(user, async (scope) =>
-        presentPage(await pageOf(list(scope, query), query, order), (rows) => present(scope, rows)),
-      ),
+    ({ user, query }) => core.read(user, (scope) => listPage(scope, query)),
   );
 
   route.get(`${path}/:id`, { summary: `Show ${noun}` }, ({ user, params }) =>

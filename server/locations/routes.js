@@ -1,6 +1,6 @@
 import { locationSchema } from '#rules';
 import { contactsFor, found, placeFor } from '../access/visibility.js';
-import { filter, matching, whereGiven } from '../db/paging.js';
+import { filter, whereGiven } from '../db/paging.js';
 import { rowsWhereIn } from '../db/rows.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
 import { contactsOf } from '../people/load.js';
@@ -27,10 +27,8 @@ export default function locationRoutes(route, core) {
     keepers: ['administrator'],
     filters: { ...archivedFilter, areaId: filter.id('area'), parentId: filter.id('parent location') },
     order: { table: 'locations', by: 'searchText' },
-    list: ({ db }, { q, areaId, parentId, archived = false }) =>
-      locationsQuery(db)
-        .modify(matching, 'locations.searchText', q)
-        .modify(whereGiven, { archived, areaId, parentId }),
+    list: ({ db }, { areaId, parentId, archived = false }) =>
+      locationsQuery(db).modify(whereGiven, { archived, areaId, parentId }),
     find: async ({ db }, id) => found(await locationsQuery(db).where('locations.id', id).first(), 'location'),
     present: (_scope, rows) => rows.map(({ searchText, tagKey, ...location }) => location),
     detail,

@@ -1,7 +1,7 @@
 import { field, reasonSchema, REGISTRAR_ROLES, ROLES, userSchema } from '#rules';
 import { personFor, visible, visibleRows } from '../access/visibility.js';
 import { invite } from '../auth/codes.js';
-import { filter, matching, whereGiven } from '../db/paging.js';
+import { filter, whereGiven } from '../db/paging.js';
 import { columnOf } from '../db/rows.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
 import { qualificationsOf, userOf, usersQuery, withRole } from './load.js';
@@ -15,10 +15,9 @@ async function present({ db, user }, rows) {
   return rows.map((row) => personFor(user, { ...userOf(row), qualifications: held(row.id) }));
 }
 
-function list({ db, user }, { q, role, companyId, external, archived = false }) {
+function list({ db, user }, { role, companyId, external, archived = false }) {
   const query = usersQuery(db)
     .modify(visibleRows, user, 'users.companyId')
-    .modify(matching, 'users.searchText', q)
     .modify(whereGiven, { 'users.companyId': companyId, 'users.active': !archived });
   if (external != null) query.where('companies.type', external ? 'external' : 'internal');
   return role ? withRole(query, role) : query;

@@ -1,6 +1,5 @@
 import { permitTypeSchema } from '#rules';
 import { found } from '../access/visibility.js';
-import { matching } from '../db/paging.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
 import { createPermitType, updatePermitType } from './permitTypes.js';
 
@@ -12,8 +11,7 @@ export default function permitTypeRoutes(route, core) {
     keepers: ['administrator'],
     filters: archivedFilter,
     order: { table: 'permitTypes', by: 'searchText' },
-    list: ({ db }, { q, archived = false }) =>
-      db('permitTypes').where({ archived }).modify(matching, 'searchText', q),
+    list: ({ db }, { archived = false }) => db('permitTypes').where({ archived }),
     find: async ({ db }, id) => found(await db('permitTypes').where({ id }).first(), 'permit type'),
     present: (_scope, rows) => rows.map(({ searchText, ...type }) => type),
     create: createPermitType,

@@ -18,6 +18,7 @@ function document(table) {
   optionalLink(table, 'fileId', 'files');
   flag(table, 'archived');
   revision(table);
+  table.index('kind');
   table.index(['validUntil', 'id']);
   table.index(['status', 'validUntil']);
   table.index(['companyId', 'validUntil']);
@@ -233,7 +234,8 @@ const TABLES = {
     table.index(['permitId', 'inAt']);
     table.index(['userId', 'inAt']);
     table.index(['companyId', 'inAt']);
-    table.index(['outAt', 'permitId']);
+    table.index(['permitId', 'outAt']);
+    table.index(['unauthorised', 'outAt']);
   },
   gasTests(table) {
     key(table);
