@@ -1,7 +1,10 @@
 import { toIso } from '#rules';
-import { columnOf, insertRows, rowsWhereIn } from '../db/rows.js';
+import { chunksOf, columnOf, insertRows, rowsWhereIn } from '../db/rows.js';
 import { kindOf, SEALED_RECORDS, sealedRows, sealOf } from '../evidence/seals.js';
 import { hashOf } from './hashes.js';
+import { eachInTurn } from './turns.js';
+
+const EVENTS_PER_BATCH = 200;
 
 export const CHAIN_START = { seq: 0, hash: '0'.repeat(64) };
 
@@ -32,12 +35,8 @@ async function lastHashesOfPermits(db, events) {
   return hashes;
 }
 
-/**
- * Adds a transaction's events to the chain, in which each holds the hash of the one before. A permit's events
- * also form a chain of their own, so that its evidence file shows that none is missing.
- */
-export async function appendEvents({ db, now, user }, head, events) {
-  if (events.length === 0) return;
+/** Stores events after `head`, and returns the last of them. */
+async function appendBatch({ db, now, user }, head, events) {
   const sealFor = await sealsFor(db, events);
   const lastOfPermit = await lastHashesOfPermits(db, events);
   let previous = head;
@@ -65,7 +64,20 @@ export async function appendEvents({ db, now, user }, head, events) {
     },
   );
   await insertRows(db, 'events', rows);
-  await db('plant').update({ headSeq: previous.seq, headHash: previous.hash });
+  return previous;
+}
+
+/**
+ * Adds a transaction's events to the chain, in which each holds the hash of the one before. A permit's events
+ * also form a chain of their own, so that its evidence file shows that none is missing.
+ */
+export async function appendEvents(tx, head, events) {
+  if (events.length === 0) return;
+  let last = head;
+  await eachInTurn(chunksOf(events, EVENTS_PER_BATCH), async (batch) => {
+    last = await appendBatch(tx, last, batch);
+  });
+  await tx.db('plant').update({ headSeq: last.seq, headHash: last.hash });
 }
 
 export const headOf = ({ headSeq, headHash }) => (headSeq ? { seq: headSeq, hash: headHash } : CHAIN_START);

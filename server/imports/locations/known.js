@@ -1,10 +1,12 @@
 import { indexById } from '../../db/rows.js';
 import { locationsQuery } from '../../locations/routes.js';
+import { mapInTurn, rowsInTurn } from '../inTurn.js';
 import { listCell } from '../sheets/cells.js';
 
 /** Every location by id, with its `parent` as a sheet names it: by tag, or else by name. */
 export async function loadKnownLocations(db) {
-  const known = indexById(await locationsQuery(db).orderBy(['areas.searchText', 'locations.searchText']));
+  const inOrder = locationsQuery(db).orderBy(['areas.searchText', 'locations.searchText']);
+  const known = indexById(await rowsInTurn(inOrder, 'locations.id'));
   for (const location of known.values()) {
     const parent = known.get(location.parentId);
     location.parent = parent ? (parent.tag ?? parent.name) : null;
@@ -13,7 +15,9 @@ export async function loadKnownLocations(db) {
 }
 
 /** The locations in use, of the plant or of one area, as the records of a sheet. */
-export const exportedLocations = async (db, areaId) =>
-  [...(await loadKnownLocations(db)).values()]
-    .filter((location) => !location.archived && (!areaId || location.areaId === areaId))
-    .map((location) => ({ ...location, hazards: listCell(location.hazards) || null }));
+export async function exportedLocations(db, areaId) {
+  const inUse = [...(await loadKnownLocations(db)).values()].filter(
+    (location) => !location.archived && (!areaId || location.areaId === areaId),
+  );
+  return mapInTurn(inUse, (location) => ({ ...location, hazards: listCell(location.hazards) || null }));
+}

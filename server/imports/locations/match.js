@@ -1,6 +1,8 @@
 import { nameKey } from '#rules';
+import { eachInTurn } from '../../core/turns.js';
 import { groupBy } from '../../db/rows.js';
 import { changesFrom, isSound } from '../changes.js';
+import { mapInTurn } from '../inTurn.js';
 import { lostZeros, tidy, withoutLeadingZeros } from '../sheets/cells.js';
 import { quoted } from '../sheets/faults.js';
 
@@ -9,43 +11,46 @@ export const keyOf = (text) => nameKey(tidy(text));
 /** Six decimals are a tenth of a metre, and survive a spreadsheet's rounding. */
 const spotOf = ({ name, lat, lng }) => `${lat.toFixed(6)} ${lng.toFixed(6)} ${keyOf(name)}`;
 
-function matchByTag(rows, locations) {
+async function matchByTag(rows, locations) {
   const tagged = locations.filter(({ tag }) => tag);
-  const byTag = new Map(tagged.map((location) => [keyOf(location.tag), location]));
+  const byTag = new Map(await mapInTurn(tagged, (location) => [keyOf(location.tag), location]));
   const padded = tagged.filter(({ tag }) => tag !== withoutLeadingZeros(tag));
   const byDigits = new Map(padded.map((location) => [withoutLeadingZeros(location.tag), location]));
   const firstRows = new Map();
 
-  for (const entry of rows.filter(({ values }) => values.tag)) {
-    const { tag, name = '' } = entry.values;
-    const key = keyOf(tag);
-    if (firstRows.has(key)) {
-      entry.faults.push(`Row ${firstRows.get(key)} already has the tag ${quoted(tag)}.`);
-      continue;
-    }
-    firstRows.set(key, entry.row);
-    entry.before = byTag.get(key);
-    const lookalike = !entry.before && byDigits.get(tag);
-    if (lookalike && keyOf(lookalike.name) === keyOf(name))
-      entry.faults.push(lostZeros('Tag', tag, lookalike.tag));
-  }
+  await eachInTurn(
+    rows.filter(({ values }) => values.tag),
+    (entry) => {
+      const { tag, name = '' } = entry.values;
+      const key = keyOf(tag);
+      if (firstRows.has(key)) {
+        entry.faults.push(`Row ${firstRows.get(key)} already has the tag ${quoted(tag)}.`);
+        return;
+      }
+      firstRows.set(key, entry.row);
+      entry.before = byTag.get(key);
+      const lookalike = !entry.before && byDigits.get(tag);
+      if (lookalike && keyOf(lookalike.name) === keyOf(name))
+        entry.faults.push(lostZeros('Tag', tag, lookalike.tag));
+    },
+  );
 }
 
-function matchBySpot(rows, locations) {
+async function matchBySpot(rows, locations) {
   const claimed = new Set(rows.map(({ before }) => before));
+  const unclaimed = locations.filter((location) => !claimed.has(location));
   const locationsAt = groupBy(
-    locations
-      .filter((location) => !claimed.has(location))
-      .map((location) => ({ location, spot: spotOf(location) })),
+    await mapInTurn(unclaimed, (location) => ({ location, spot: spotOf(location) })),
     'spot',
   );
   const firstRows = new Map();
   // A row that gives a new tag, or no area, takes only what the more exact rows have left.
   const vagueness = ({ values }) => (values.tag ? 2 : 0) + (values.area ? 0 : 1);
-
-  for (const entry of rows
+  const unmatched = rows
     .filter((row) => isSound(row) && !row.before)
-    .sort((a, b) => vagueness(a) - vagueness(b))) {
+    .sort((a, b) => vagueness(a) - vagueness(b));
+
+  await eachInTurn(unmatched, (entry) => {
     const { tag, area, ...values } = entry.values;
     const spot = spotOf(values);
     const fitting = locationsAt(spot)
@@ -68,12 +73,12 @@ function matchBySpot(rows, locations) {
     } else if (!firstRows.has(key)) {
       firstRows.set(key, entry.row);
     }
-  }
+  });
 }
 
 /** Gives each row that stands for a known location that location as its `before`. */
-export function matchLocations(rows, known) {
+export async function matchLocations(rows, known) {
   const locations = [...known.values()];
-  matchByTag(rows, locations);
-  matchBySpot(rows, locations);
+  await matchByTag(rows, locations);
+  await matchBySpot(rows, locations);
 }

@@ -1,7 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { allowedHoursRefusal } from '#rules';
+import { eachInTurn } from '../../core/turns.js';
 import { changesFrom, describeChanges, isSound } from '../changes.js';
+import { mapInTurn } from '../inTurn.js';
+import { newId } from '../newId.js';
 import { LOCATION_COLUMNS } from './columns.js';
 import { loadKnownLocations } from './known.js';
 import { matchLocations } from './match.js';
@@ -43,16 +44,13 @@ function itemOf(entry, tree) {
 /** What the rows would do to the plant's locations. Those that can't be taken get their faults. */
 export async function planLocations({ db }, rows) {
   const known = await loadKnownLocations(db);
-  await letOthersIn();
-  matchLocations(rows, known);
-  for (const entry of rows) {
-    entry.id = entry.before?.id ?? randomUUID();
+  await matchLocations(rows, known);
+  await eachInTurn(rows, (entry) => {
+    entry.id = entry.before?.id ?? newId();
     const refusal = isSound(entry) && allowedHoursRefusal({ ...entry.before, ...entry.values });
     if (refusal) entry.faults.push(refusal.message);
-  }
-  await letOthersIn();
-  findParents(rows, known);
-  const tree = settleTree(rows, known);
-  await letOthersIn();
-  return { items: rows.filter(isSound).map((entry) => itemOf(entry, tree)), known, tree };
+  });
+  await findParents(rows, known);
+  const tree = await settleTree(rows, known);
+  return { items: await mapInTurn(rows.filter(isSound), (entry) => itemOf(entry, tree)), known, tree };
 }

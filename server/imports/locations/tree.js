@@ -1,15 +1,17 @@
 import { LIMITS } from '#rules';
+import { eachInTurn } from '../../core/turns.js';
 import { groupBy } from '../../db/rows.js';
 import { nestingRefusal } from '../../locations/locations.js';
 import { isSound } from '../changes.js';
+import { mapInTurn } from '../inTurn.js';
 import { quoted } from '../sheets/faults.js';
 import { UNASSIGNED_AREA } from './columns.js';
 import { keyOf } from './match.js';
 
 /** Gives each row that has a parent column the `parentId` that it names, in the file or in the plant. */
-export function findParents(rows, known) {
+export async function findParents(rows, known) {
   const listed = new Set(rows.map(({ id }) => id));
-  const candidates = [
+  const locations = [
     ...rows.map(({ id, before, values }) => ({
       id,
       name: values.name,
@@ -17,7 +19,8 @@ export function findParents(rows, known) {
       area: values.area ?? before?.area,
     })),
     ...[...known.values()].filter(({ id }) => !listed.has(id)),
-  ].map(({ id, name, tag, area }) => ({
+  ];
+  const candidates = await mapInTurn(locations, ({ id, name, tag, area }) => ({
     id,
     name: name && keyOf(name),
     tag: tag && keyOf(tag),
@@ -33,12 +36,12 @@ export function findParents(rows, known) {
     return nearby.length > 0 ? nearby : others;
   }
 
-  for (const entry of rows.filter(isSound)) {
+  await eachInTurn(rows.filter(isSound), (entry) => {
     const { before, values } = entry;
     const key = values.parent && keyOf(values.parent);
     if (key === undefined || (before?.parent && key === keyOf(before.parent))) {
       entry.parentId = before?.parentId ?? null;
-      continue;
+      return;
     }
     const parents = key ? locationsCalled(key, entry) : [{ id: null }];
     if (parents.length === 1) entry.parentId = parents[0].id;
@@ -48,7 +51,7 @@ export function findParents(rows, known) {
       entry.faults.push(
         `Several locations are called ${quoted(values.parent)}. Give the parent a tag, and use that.`,
       );
-  }
+  });
 }
 
 /** The locations above one, nearest first. It stops just past the deepest that a tree may be, or a cycle would never end. */
@@ -92,20 +95,21 @@ function levelsBelow(tree, known) {
  * The plant's tree as the sound rows would leave it, by id. A row that doesn't fit gets a fault, and since other
  * rows may have leant on it, the rest are then tried again.
  */
-export function settleTree(rows, known) {
+export async function settleTree(rows, known) {
   const rowNumbers = new Map(rows.map(({ id, row }) => [id, row]));
 
   for (;;) {
     const sound = rows.filter(isSound);
     const tree = treeWith(sound, known);
     const carried = levelsBelow(tree, known);
+    const nested = sound.filter(({ parentId }) => parentId);
 
-    for (const { id, parentId, before, values, faults } of sound.filter((entry) => entry.parentId)) {
+    await eachInTurn(nested, ({ id, parentId, before, values, faults }) => {
       const location = tree.get(id);
       const ancestors = ancestorsIn(tree, location);
       if (ancestors.length === 0) {
         faults.push(`Its parent, in row ${rowNumbers.get(parentId)}, has an error.`);
-        continue;
+        return;
       }
       const area = ancestors.at(-1).area;
       const refusal = nestingRefusal(
@@ -118,7 +122,7 @@ export function settleTree(rows, known) {
         },
       );
       if (refusal) faults.push(refusal.message);
-    }
+    });
     if (sound.every(isSound)) return tree;
   }
 }

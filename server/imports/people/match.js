@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { nameKey } from '#rules';
+import { newId } from '../newId.js';
 import { lostZeros } from '../sheets/cells.js';
 import { quoted, RowFault } from '../sheets/faults.js';
 
@@ -50,7 +50,6 @@ export function personOf({ name, email, badge }, company, roster) {
     throw new RowFault(lostZeros('Badge', badge, lookalike.badge));
 
   return (
-    byEmail ??
-    byBadge ?? { id: randomUUID(), companyId: company.id, held: [], given: {}, givenIn: {}, added: [] }
+    byEmail ?? byBadge ?? { id: newId(), companyId: company.id, held: [], given: {}, givenIn: {}, added: [] }
   );
 }

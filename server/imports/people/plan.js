@@ -4,6 +4,7 @@ import { eachInTurn } from '../../core/turns.js';
 import { ownQualificationRefusal } from '../../documents/documents.js';
 import { emailChangeRefusal, rolesRefusal, ROSTER_KEEPERS } from '../../people/people.js';
 import { changesFrom, describeChanges, isSound } from '../changes.js';
+import { mapInTurn } from '../inTurn.js';
 import { RowFault } from '../sheets/faults.js';
 import { PEOPLE_COLUMNS } from './columns.js';
 import { companyOf, personOf } from './match.js';
@@ -128,6 +129,6 @@ export async function planPeople(scope, rows, { companyId }) {
       entry.faults.push(fault.message);
     }
   });
-  const items = [...people].map(itemOf);
+  const items = await mapInTurn([...people], itemOf);
   return { items, totals: { qualifications: items.reduce((sum, { added }) => sum + added.length, 0) } };
 }

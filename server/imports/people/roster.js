@@ -1,6 +1,8 @@
 import { nameKey } from '#rules';
 import { visibleRows } from '../../access/visibility.js';
+import { eachInTurn } from '../../core/turns.js';
 import { groupBy, rowsWhereIn } from '../../db/rows.js';
+import { eachBatchInTurn, rowsInTurn } from '../inTurn.js';
 import { tidy, withoutLeadingZeros } from '../sheets/cells.js';
 
 const badgeKey = (companyId, badge) => `${companyId} ${nameKey(tidy(badge))}`;
@@ -10,17 +12,25 @@ const badgeKey = (companyId, badge) => `${companyId} ${nameKey(tidy(badge))}`;
  * held }, and takes what the file says of them as `given`, `givenIn` (the row for each field) and `added`.
  */
 export async function loadRoster({ db, user }, emails) {
-  const users = await db('users')
-    .modify(visibleRows, user, 'companyId')
-    .select('id', 'name', 'email', 'phone', 'badge', 'companyId', 'roles', 'active');
+  const visible = (table, columns) =>
+    rowsInTurn(db(table).modify(visibleRows, user, 'companyId').select(columns));
+  const users = await visible('users', [
+    'id',
+    'name',
+    'email',
+    'phone',
+    'badge',
+    'companyId',
+    'roles',
+    'active',
+  ]);
   // A withdrawn or returned qualification counts as known too, or importing again would bring it back.
-  const heldBy = groupBy(
-    await db('qualifications').modify(visibleRows, user, 'companyId').select('userId', 'kind', 'validUntil'),
-    'userId',
-  );
-  const takenEmails = new Set(
-    (await rowsWhereIn(db('users').select('email'), 'email', emails)).map(({ email }) => email),
-  );
+  const heldBy = groupBy(await visible('qualifications', ['userId', 'kind', 'validUntil']), 'userId');
+  const takenEmails = new Set();
+  await eachBatchInTurn(emails, async (batch) => {
+    for (const { email } of await rowsWhereIn(db('users').select('email'), 'email', batch))
+      takenEmails.add(email);
+  });
   const byEmail = new Map();
   const byBadge = new Map();
   const byDigits = new Map();
@@ -30,12 +40,12 @@ export async function loadRoster({ db, user }, emails) {
     if (badge) byBadge.set(badgeKey(person.companyId, badge), person);
   }
 
-  for (const before of users) {
+  await eachInTurn(users, (before) => {
     const { id, companyId, badge } = before;
     enter({ id, companyId, before, held: heldBy(id), given: {}, givenIn: {}, added: [] }, before);
     if (badge && badge !== withoutLeadingZeros(badge))
       byDigits.set(badgeKey(companyId, withoutLeadingZeros(badge)), before);
-  }
+  });
 
   return {
     enter,

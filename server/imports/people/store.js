@@ -5,13 +5,17 @@ import { insertDocuments, QUALIFICATIONS } from '../../documents/documents.js';
 import { kindsNamed } from '../../documents/kinds.js';
 import { insertUsers, storeUserChanges } from '../../people/people.js';
 import { touchPermitsOfPeople } from '../../permits/load.js';
+import { eachBatchInTurn } from '../inTurn.js';
+import { newId } from '../newId.js';
 
 export async function storePeople(tx, { items }) {
   const created = items.filter(({ outcome }) => outcome === 'created');
   const updated = items.filter(({ outcome }) => outcome === 'updated');
-  await insertUsers(
-    tx,
-    created.map(({ id, changes }) => ({ id, ...changes })),
+  await eachBatchInTurn(created, (batch) =>
+    insertUsers(
+      tx,
+      batch.map(({ id, changes }) => ({ id, ...changes })),
+    ),
   );
   await eachInTurn(
     updated.filter(({ changes }) => Object.keys(changes).length > 0),
@@ -19,14 +23,11 @@ export async function storePeople(tx, { items }) {
   );
 
   const added = items.flatMap(({ id, companyId, added }) =>
-    added.map((held) => ({ ...held, userId: id, companyId })),
+    added.map((held) => ({ userId: id, companyId, ...held })),
   );
-  const kinds = await kindsNamed(tx, uniqueNames(columnOf(added, 'kind')));
+  const kinds = await kindsNamed(tx, uniqueNames(new Set(columnOf(added, 'kind'))));
   const spellings = new Map(kinds.map((kind) => [nameKey(kind), kind]));
-  await insertDocuments(
-    tx,
-    QUALIFICATIONS,
-    added.map((held) => ({ ...held, kind: spellings.get(nameKey(held.kind)) })),
-  );
-  await touchPermitsOfPeople(tx, columnOf(updated, 'id'));
+  const documentOf = (held) => ({ id: newId(), ...held, kind: spellings.get(nameKey(held.kind)) });
+  await eachBatchInTurn(added, (batch) => insertDocuments(tx, QUALIFICATIONS, batch.map(documentOf)));
+  await eachBatchInTurn(updated, (batch) => touchPermitsOfPeople(tx, columnOf(batch, 'id')));
 }
