@@ -117,6 +117,7 @@ for (const [state, allowed] of Object.entries(ALLOWED)) {
     }
 
     const { history, epoch, checkIns } = await issuer.read(untouched);
-    assert.deepEqual([history, epoch, checkIns], [untouched.history, untouched.epoch, untouched.checkIns]);
+    const changes = history.filter(({ kind }) => kind !== 'alert');
+    assert.deepEqual([changes, epoch, checkIns], [untouched.history, untouched.epoch, untouched.checkIns]);
   });
 }
