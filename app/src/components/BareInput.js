@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 import { font, space, TARGET } from '../assets/theme/metrics';
 import useTheme from '../assets/theme/useTheme';
+import enlarged from '../libs/enlarged';
 import InputContext from './sheets/InputContext';
 
 export default function BareInput({ style, ...props }) {
@@ -11,7 +12,7 @@ export default function BareInput({ style, ...props }) {
     <inputs.Text
       placeholderTextColor={colours.muted}
       keyboardAppearance={dark ? 'dark' : 'light'}
-      style={[styles.input, { color: colours.text }, style]}
+      style={enlarged([styles.input, { color: colours.text }, style])}
       {...props}
     />
   );

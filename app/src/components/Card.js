@@ -1,8 +1,18 @@
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../assets/theme/metrics';
 import useTheme from '../assets/theme/useTheme';
+import useTextScale from '../hooks/ui/useTextScale';
 import AppText from './AppText';
 import Touchable from './Touchable';
+
+function Title({ children }) {
+  const flexBasis = 120 * useTextScale();
+  return (
+    <AppText variant="heading" style={[styles.title, { flexBasis }]}>
+      {children}
+    </AppText>
+  );
+}
 
 export default function Card({ title, subtitle, right, onPress, label, flush, style, children, ...props }) {
   const { colours } = useTheme();
@@ -22,9 +32,7 @@ export default function Card({ title, subtitle, right, onPress, label, flush, st
       {title ? (
         <View>
           <View style={styles.head}>
-            <AppText variant="heading" style={styles.title}>
-              {title}
-            </AppText>
+            <Title>{title}</Title>
             {right}
           </View>
           {subtitle ? (
@@ -50,5 +58,5 @@ const styles = StyleSheet.create({
     columnGap: space.sm,
     rowGap: space.xs,
   },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

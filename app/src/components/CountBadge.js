@@ -8,7 +8,7 @@ export default function CountBadge({ count, style }) {
   if (!count) return null;
   return (
     <View style={[styles.badge, { backgroundColor: colours.badge }, style]}>
-      <AppText colour={colours.onFill} style={styles.count} maxFontSizeMultiplier={1.3} numberOfLines={1}>
+      <AppText colour={colours.onFill} style={styles.count} maxFontSizeMultiplier={1.15} numberOfLines={1}>
         {count > 99 ? '99+' : count}
       </AppText>
     </View>
@@ -16,6 +16,6 @@ export default function CountBadge({ count, style }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { minWidth: 18, paddingHorizontal: 5, borderRadius: radius.pill, alignItems: 'center' },
+  badge: { minWidth: 19, paddingHorizontal: 5, borderRadius: radius.pill, alignItems: 'center' },
   count: { fontFamily: font.bold, fontSize: 11, lineHeight: 18 },
 });

@@ -3,14 +3,17 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../assets/theme/metrics';
 import usePlant from '../hooks/session/usePlant';
+import useTextScale from '../hooks/ui/useTextScale';
 import WallClockInput from './dates/WallClockInput';
 import Field from './Field';
 
 const SKIPPED_TIME = 'That time does not exist at the plant, because the clocks go forward. Choose another.';
+const LEAST_WIDTH = { date: 150, time: 128 };
 
 /** An instant, entered in plant time. It reports null while the entry is incomplete or impossible. */
 export default function DateTimeField({ label, value = null, onChange, error, hint }) {
   const { utcOffsets } = usePlant();
+  const scale = useTextScale();
   const [entered, setEntered] = useState({ instant: null });
   const shown = value && value !== entered.instant ? toPlantTime(value, utcOffsets) : entered;
   const problem = shown.date && shown.time && !value ? SKIPPED_TIME : error;
@@ -25,7 +28,7 @@ export default function DateTimeField({ label, value = null, onChange, error, hi
     <Field label={label} error={problem} hint={hint}>
       <View style={styles.row}>
         {['date', 'time'].map((part) => (
-          <View key={part} style={styles[part]}>
+          <View key={part} style={[styles[part], { flexBasis: LEAST_WIDTH[part] * scale }]}>
             <WallClockInput
               mode={part}
               label={`${label} ${part}`}
@@ -42,6 +45,6 @@ export default function DateTimeField({ label, value = null, onChange, error, hi
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  date: { flexGrow: 3, flexBasis: 150 },
-  time: { flexGrow: 2, flexBasis: 128 },
+  date: { flexGrow: 3, flexShrink: 1 },
+  time: { flexGrow: 2, flexShrink: 1 },
 });

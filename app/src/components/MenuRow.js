@@ -1,19 +1,21 @@
 import { StyleSheet, View } from 'react-native';
-import { radius, space } from '../assets/theme/metrics';
+import { layout, radius, space } from '../assets/theme/metrics';
 import CountBadge from './CountBadge';
 import Icon from './Icon';
 import IconBadge from './IconBadge';
 import RowText from './RowText';
 import Touchable from './Touchable';
+import TrailedRow from './TrailedRow';
 
 export default function MenuRow({ icon, tone, label, description, onPress, right, count }) {
   const Frame = onPress ? Touchable : View;
   return (
     <Frame {...(onPress && { onPress })} style={styles.row}>
       {icon && <IconBadge name={icon} tone={tone} size={36} />}
-      <RowText variant="strong" label={label} description={description} />
+      <TrailedRow least={100} trailing={right} style={layout.fill}>
+        <RowText variant="strong" label={label} description={description} />
+      </TrailedRow>
       <CountBadge count={count} />
-      {right ? <View>{right}</View> : null}
       {onPress && <Icon name="chevron-forward" size={18} tone="muted" />}
     </Frame>
   );

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../assets/theme/metrics';
 import useTheme from '../assets/theme/useTheme';
+import useCramped from '../hooks/ui/useCramped';
 import useFieldBox from '../hooks/ui/useFieldBox';
 import BareInput from './BareInput';
 import Icon from './Icon';
@@ -10,6 +11,7 @@ import IconButton from './IconButton';
 export default function SearchBox({ value, onChange, placeholder = 'Search', style }) {
   const { colours } = useTheme();
   const [focused, setFocused] = useState(false);
+  const cramped = useCramped();
   const box = useFieldBox({ focused });
   return (
     <View style={[box, styles.box, !focused && { borderColor: colours.border }, style]}>
@@ -17,7 +19,7 @@ export default function SearchBox({ value, onChange, placeholder = 'Search', sty
       <BareInput
         role="searchbox"
         aria-label={placeholder}
-        placeholder={placeholder}
+        placeholder={cramped ? 'Search' : placeholder}
         value={value}
         onChangeText={onChange}
         onFocus={() => setFocused(true)}

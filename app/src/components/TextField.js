@@ -48,5 +48,6 @@ export default function TextField({
 const styles = StyleSheet.create({
   input: { borderRadius: radius.md },
   pill: { paddingHorizontal: space.lg + space.xs, borderRadius: radius.pill },
-  multiline: { minHeight: 104, paddingVertical: space.md, textAlignVertical: 'top' },
+  // `fieldSizing` lets a browser's box grow with its text, as a phone's does.
+  multiline: { minHeight: 104, paddingVertical: space.md, textAlignVertical: 'top', fieldSizing: 'content' },
 });

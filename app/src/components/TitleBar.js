@@ -38,7 +38,7 @@ export default function TitleBar({ title, onBack, actions, fluid }) {
         ]}
       >
         {back && <View style={styles.outdented}>{back}</View>}
-        <AppText role="heading" variant="title" numberOfLines={1} style={layout.fill}>
+        <AppText role="heading" variant="title" numberOfLines={2} style={layout.fill}>
           {title}
         </AppText>
         {actions}
@@ -54,7 +54,15 @@ export default function TitleBar({ title, onBack, actions, fluid }) {
       ]}
     >
       <View style={styles.side}>{back}</View>
-      <AppText role="heading" variant="heading" tone="brand" center numberOfLines={1} style={layout.fill}>
+      <AppText
+        role="heading"
+        variant="heading"
+        tone="brand"
+        center
+        numberOfLines={3}
+        maxFontSizeMultiplier={1.25}
+        style={layout.fill}
+      >
         {title}
       </AppText>
       <View style={styles.side}>{actions || <Bell />}</View>

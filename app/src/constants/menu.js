@@ -1,5 +1,6 @@
-/** The More tab. A row shows only to people whose navigator holds its route. */
-export default [
+// The More tab. A row shows only to people whose navigator holds its route.
+
+export const WORK_MENUS = [
   {
     title: 'Plant',
     rows: [
@@ -35,20 +36,6 @@ export default [
         label: 'To review',
         description: 'What contractors submitted',
       },
-    ],
-  },
-  {
-    title: 'Account',
-    rows: [
-      { route: 'Profile', icon: 'person', label: 'Profile', description: 'Your contact details and roles' },
-      { route: 'Password', icon: 'lock-closed', label: 'Password', description: 'Set or change it' },
-      {
-        route: 'Devices',
-        icon: 'finger-print',
-        label: 'Devices',
-        description: 'Sessions and signing keys',
-      },
-      { route: 'Queue', icon: 'cloud-upload', label: 'Queue', description: 'What is waiting to be sent' },
     ],
   },
   {
@@ -101,3 +88,18 @@ export default [
     ],
   },
 ];
+
+export const ACCOUNT_MENU = {
+  title: 'Account',
+  rows: [
+    { route: 'Profile', icon: 'person', label: 'Profile', description: 'Your contact details and roles' },
+    { route: 'Password', icon: 'lock-closed', label: 'Password', description: 'Set or change it' },
+    {
+      route: 'Devices',
+      icon: 'finger-print',
+      label: 'Devices',
+      description: 'Sessions and signing keys',
+    },
+    { route: 'Queue', icon: 'cloud-upload', label: 'Queue', description: 'What is waiting to be sent' },
+  ],
+};

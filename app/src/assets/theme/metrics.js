@@ -6,6 +6,7 @@ export const radius = { sm: 8, md: 12, lg: 16, xl: 28, pill: 999 };
 /** The smallest side of anything that a gloved thumb must hit. */
 export const TARGET = 48;
 export const FIELD_HEIGHT = 50;
+export const NARROWEST = 320;
 export const WIDE_FROM = 900;
 export const RAIL_WIDTH = 220;
 

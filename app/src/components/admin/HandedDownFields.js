@@ -42,7 +42,7 @@ export default function HandedDownFields({ form, hints = {} }) {
       )}
       <NamesField
         label="Hazards"
-        placeholder="Such as flammable vapour"
+        placeholder="Such as noise"
         hint={hints.hazards}
         {...form.field('hazards')}
       />

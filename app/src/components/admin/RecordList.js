@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { space } from '../../assets/theme/metrics';
 import usePagedList from '../../hooks/server/usePagedList';
 import useDebounced from '../../hooks/ui/useDebounced';
+import useWide from '../../hooks/ui/useWide';
 import Button from '../Button';
 import PagedList from '../PagedList';
 import Screen from '../Screen';
@@ -44,6 +45,7 @@ export default function RecordList({
 }) {
   const { api, noun, nouns, icon, form, retire } = register;
   const navigation = useNavigation();
+  const wide = useWide();
   const [typed, setTyped] = useState('');
   const [tabKey, setTabKey] = useState('current');
   const q = useDebounced(typed.trim());
@@ -56,8 +58,23 @@ export default function RecordList({
   const tab = allTabs.find(({ key }) => key === tabKey);
   const list = usePagedList(nouns, api.list, { ...params, ...tab.params, q }, { live: true });
 
+  const add = newRecord && (
+    <Button
+      small={wide}
+      icon="add"
+      label={`Add ${noun}`}
+      onPress={() => navigation.navigate(form, newRecord)}
+    />
+  );
+  const deskActions = (
+    <>
+      {actions}
+      {add}
+    </>
+  );
+
   return (
-    <Screen title={title} actions={actions}>
+    <Screen title={title} actions={wide ? deskActions : actions}>
       <PagedList
         list={list}
         gap={space.sm}
@@ -69,11 +86,7 @@ export default function RecordList({
         }
         renderItem={renderItem}
         empty={q ? NO_MATCH : { icon, ...tab.empty }}
-        footer={
-          newRecord && (
-            <Button icon="add" label={`Add ${noun}`} onPress={() => navigation.navigate(form, newRecord)} />
-          )
-        }
+        footer={!wide && add}
       />
     </Screen>
   );

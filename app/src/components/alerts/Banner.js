@@ -17,7 +17,7 @@ export default function Banner({ role, label, look, title, message, lines, onOpe
       <Touchable onPress={onOpen} style={[layout.fill, styles.body]}>
         <Icon name={icon} size={22} colour={fg} />
         <View style={layout.fill}>
-          <AppText variant="strong" colour={fg} numberOfLines={1}>
+          <AppText variant="strong" colour={fg} numberOfLines={2}>
             {title}
           </AppText>
           <AppText variant="small" colour={fg} numberOfLines={lines}>

@@ -4,6 +4,7 @@ import { radius } from '../../assets/theme/metrics';
 import useTheme from '../../assets/theme/useTheme';
 import { permitLook } from '../../constants/permits';
 import { joinParts } from '../../helpers/text';
+import useCramped from '../../hooks/ui/useCramped';
 import usePlantTime from '../../hooks/ui/usePlantTime';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -13,13 +14,15 @@ const CONFLICT_LOOK = {
   block: { words: 'Cannot run with', tone: 'danger' },
   warn: { words: 'Conflicts with', tone: 'warning' },
 };
-const QUARTERS = [0, 1, 2, 3, 4];
+const QUARTERS = [0, 0.25, 0.5, 0.75, 1];
+const HALVES = [0, 0.5, 1];
 
 /** One permit on the day's time line. `day` holds its bounds and `now`, in epoch milliseconds. */
 export default function PlanEntry({ permit, day, now }) {
   const navigation = useNavigation();
   const { colours, tones } = useTheme();
   const time = usePlantTime();
+  const marks = useCramped() ? HALVES : QUARTERS;
   const look = permitLook(permit);
   const length = day.to - day.from;
   const percent = (ms) => Math.min(100, Math.max(0, (100 * (ms - day.from)) / length));
@@ -47,9 +50,9 @@ export default function PlanEntry({ permit, day, now }) {
           )}
         </View>
         <View style={styles.hours}>
-          {QUARTERS.map((quarter) => (
-            <AppText key={quarter} variant="label" tone="muted">
-              {time.clock(day.from + (quarter * length) / 4)}
+          {marks.map((share) => (
+            <AppText key={share} variant="label" tone="muted">
+              {time.clock(day.from + share * length)}
             </AppText>
           ))}
         </View>

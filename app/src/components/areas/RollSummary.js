@@ -1,12 +1,11 @@
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { layout } from '../../assets/theme/metrics';
 import { plural } from '../../helpers/text';
 import { formatDuration } from '../../helpers/time';
 import useConnection from '../../hooks/sync/useConnection';
 import useNow from '../../hooks/sync/useNow';
 import usePlantTime from '../../hooks/ui/usePlantTime';
 import Callout from '../Callout';
+import FigureRow from '../FigureRow';
 import FigureTile from '../FigureTile';
 
 export default function RollSummary({ roll: { people, syncedAt } }) {
@@ -34,7 +33,7 @@ export default function RollSummary({ roll: { people, syncedAt } }) {
           {unsent > 0 && ` ${plural(unsent, 'tick')} will be sent when the connection is back.`}
         </Callout>
       )}
-      <View style={layout.row}>
+      <FigureRow>
         <FigureTile icon="people" tone="info" label="Checked in" value={people.length} />
         <FigureTile icon="checkmark-circle" tone="success" label="Counted" value={counted} />
         <FigureTile
@@ -43,7 +42,7 @@ export default function RollSummary({ roll: { people, syncedAt } }) {
           label="Not counted"
           value={missing}
         />
-      </View>
+      </FigureRow>
     </>
   );
 }

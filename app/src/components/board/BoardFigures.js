@@ -1,7 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../assets/theme/metrics';
 import { tally } from '../../helpers/board';
-import useWide from '../../hooks/ui/useWide';
+import FigureRow from '../FigureRow';
 import FigureTile from '../FigureTile';
 
 const FIGURES = [
@@ -14,7 +12,7 @@ const FIGURES = [
 export default function BoardFigures({ busyRows, focus, onFocus }) {
   const counts = tally(busyRows);
   return (
-    <View style={[styles.row, { gap: useWide() ? space.md : 6 }]}>
+    <FigureRow>
       {FIGURES.map(({ key, ...look }) => (
         <FigureTile
           key={key}
@@ -24,8 +22,6 @@ export default function BoardFigures({ busyRows, focus, onFocus }) {
           onPress={() => onFocus(focus === key ? null : key)}
         />
       ))}
-    </View>
+    </FigureRow>
   );
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row' } });

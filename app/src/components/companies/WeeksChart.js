@@ -5,6 +5,7 @@ import { layout, space } from '../../assets/theme/metrics';
 import useTheme from '../../assets/theme/useTheme';
 import { plural } from '../../helpers/text';
 import { formatDate } from '../../helpers/time';
+import useCramped from '../../hooks/ui/useCramped';
 import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -17,6 +18,7 @@ const rounded = (hours) => (hours < 10 ? Number(hours.toFixed(1)) : Math.round(h
 
 function Week({ week, most }) {
   const { colours } = useTheme();
+  const cramped = useCramped();
   const { from, hours, alerts } = week;
   const height = hours > 0 ? Math.max(STUB, (hours / most) * TALLEST) : STUB;
   return (
@@ -24,7 +26,7 @@ function Week({ week, most }) {
       accessible
       role="img"
       aria-label={`Week of ${formatDate(from)}: ${plural(rounded(hours), 'hour')}, ${plural(alerts, 'alert')}`}
-      style={styles.week}
+      style={[styles.week, cramped && styles.fourToALine]}
     >
       <View style={styles.plot}>
         {hours > 0 && <AppText variant="label">{rounded(hours)}</AppText>}
@@ -72,11 +74,12 @@ export default function WeeksChart({ weeks }) {
 
 const styles = StyleSheet.create({
   card: { marginTop: space.sm },
-  weeks: { alignItems: 'flex-start', gap: 0 },
-  week: { flex: 1, alignItems: 'center', gap: space.xs },
+  weeks: { flexWrap: 'wrap', alignItems: 'flex-start', gap: 0 },
+  week: { flexGrow: 1, flexBasis: 0, alignItems: 'center', gap: space.xs },
+  fourToALine: { flexGrow: 0, flexBasis: '25%' },
   plot: {
     alignSelf: 'stretch',
-    height: TALLEST + space.xl,
+    height: TALLEST + space.xxl,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 2,

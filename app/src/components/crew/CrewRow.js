@@ -5,6 +5,7 @@ import usePlantTime from '../../hooks/ui/usePlantTime';
 import AppText from '../AppText';
 import Button from '../Button';
 import IconBadge from '../IconBadge';
+import TrailedRow from '../TrailedRow';
 
 const queued = (what) => ({ icon: 'hourglass', tone: 'warning', text: `${what}: ${QUEUED.toLowerCase()}` });
 const stopped = (text) => ({ icon: 'warning', tone: 'danger', text });
@@ -32,42 +33,29 @@ export default function CrewRow({ member, disabled, onAccept, onCheckIn, onCheck
     mayStart && accepted && ['Check in', onCheckIn],
     checkIn && ['Check out', onCheckOut],
   ].filter(Boolean);
+  const buttons = actions.map(([label, onPress]) => (
+    <Button
+      key={label}
+      small
+      kind="outlined"
+      label={label}
+      accessibilityLabel={`${label}: ${name}`}
+      disabled={disabled}
+      onPress={onPress}
+    />
+  ));
 
   return (
-    <View style={styles.row}>
-      <View style={[layout.row, styles.who]}>
-        <IconBadge name={icon} tone={tone} />
-        <View style={layout.fill}>
-          <AppText variant="strong">{name}</AppText>
-          <AppText variant="small" tone={tone}>
-            {text}
-          </AppText>
-        </View>
+    <TrailedRow least={130} trailing={buttons.length > 0 && buttons} style={styles.row}>
+      <IconBadge name={icon} tone={tone} />
+      <View style={layout.fill}>
+        <AppText variant="strong">{name}</AppText>
+        <AppText variant="small" tone={tone}>
+          {text}
+        </AppText>
       </View>
-      {actions.map(([label, onPress]) => (
-        <Button
-          key={label}
-          small
-          kind="outlined"
-          label={label}
-          accessibilityLabel={`${label}: ${name}`}
-          disabled={disabled}
-          onPress={onPress}
-        />
-      ))}
-    </View>
+    </TrailedRow>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: space.sm,
-    paddingHorizontal: space.lg - 2,
-    paddingVertical: space.sm + 2,
-  },
-  who: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
-});
+const styles = StyleSheet.create({ row: { paddingHorizontal: space.lg - 2, paddingVertical: space.sm + 2 } });

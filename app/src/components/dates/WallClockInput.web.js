@@ -43,5 +43,5 @@ const INPUT = {
   outline: 0,
   background: 'none',
   fontFamily: font.regular,
-  fontSize: 16,
+  fontSize: 'max(16px, 1rem)',
 };

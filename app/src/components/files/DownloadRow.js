@@ -1,12 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { StyleSheet, View } from 'react-native';
-import { layout, space } from '../../assets/theme/metrics';
+import { StyleSheet } from 'react-native';
+import { space } from '../../assets/theme/metrics';
 import { MEDIA_TYPES } from '../../constants/imports';
 import { toastError } from '../../helpers/toast';
 import { openFile } from '../../libs/deviceFiles';
 import Button from '../Button';
 import IconBadge from '../IconBadge';
 import RowText from '../RowText';
+import TrailedRow from '../TrailedRow';
 
 const FORMAT_NAMES = { xlsx: 'Excel', csv: 'CSV', pdf: 'PDF', json: 'JSON' };
 
@@ -28,38 +29,24 @@ export default function DownloadRow({
       }),
     onError: (error) => toastError(error),
   });
+  const buttons = formats.map((format) => (
+    <Button
+      key={format}
+      small
+      kind="outlined"
+      icon="download-outline"
+      label={FORMAT_NAMES[format]}
+      accessibilityLabel={`${label} as ${FORMAT_NAMES[format]}`}
+      busy={download.isPending && download.variables === format}
+      onPress={() => download.mutate(format)}
+    />
+  ));
   return (
-    <View style={styles.row}>
-      <View style={[layout.row, styles.text]}>
-        <IconBadge name={icon} size={36} />
-        <RowText variant="strong" label={label} description={description} />
-      </View>
-      <View style={layout.row}>
-        {formats.map((format) => (
-          <Button
-            key={format}
-            small
-            kind="outlined"
-            icon="download-outline"
-            label={FORMAT_NAMES[format]}
-            accessibilityLabel={`${label} as ${FORMAT_NAMES[format]}`}
-            busy={download.isPending && download.variables === format}
-            onPress={() => download.mutate(format)}
-          />
-        ))}
-      </View>
-    </View>
+    <TrailedRow least={180} trailing={buttons} style={styles.row}>
+      <IconBadge name={icon} size={36} />
+      <RowText variant="strong" label={label} description={description} />
+    </TrailedRow>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: space.md,
-    padding: space.lg - 2,
-  },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 240, gap: space.md },
-});
+const styles = StyleSheet.create({ row: { padding: space.lg - 2 } });

@@ -19,6 +19,7 @@ import Card from '../Card';
 import IconBadge from '../IconBadge';
 import SectionHeading from '../SectionHeading';
 import ShortList from '../ShortList';
+import TrailedRow from '../TrailedRow';
 
 function insideStatus(permit, checkIn, time) {
   const since = `Inside since ${time.recent(checkIn.inAt)}`;
@@ -49,8 +50,18 @@ function Member({ permit, member: { id, name, checkIn }, onCheckOut }) {
     ? insideStatus(permit, checkIn, time)
     : outsideStatus(permit, id, time);
   const takesMyReason = checkIn && checkOutRefusal({ permit, user, checkIn })?.code === 'incomplete';
+  const checkOut = takesMyReason && (
+    <Button
+      small
+      kind="plain"
+      label="Check out"
+      accessibilityLabel={`Check out ${name}`}
+      onPress={() => onCheckOut(checkIn)}
+      style={styles.checkOut}
+    />
+  );
   return (
-    <View role="listitem" style={layout.row}>
+    <TrailedRow role="listitem" least={150} trailing={checkOut}>
       <IconBadge name={icon} tone={tone ?? 'neutral'} size={36} />
       <View style={layout.fill}>
         <AppText variant="strong">{id === permit.crewLeadId ? `${name} (crew lead)` : name}</AppText>
@@ -60,17 +71,7 @@ function Member({ permit, member: { id, name, checkIn }, onCheckOut }) {
           </AppText>
         ) : null}
       </View>
-      {takesMyReason && (
-        <Button
-          small
-          kind="plain"
-          label="Check out"
-          accessibilityLabel={`Check out ${name}`}
-          onPress={() => onCheckOut(checkIn)}
-          style={styles.checkOut}
-        />
-      )}
-    </View>
+    </TrailedRow>
   );
 }
 

@@ -1,10 +1,11 @@
 import { gasTestRefusal, goesStaleAt, inWords, isFinished } from '@work-permit/rules';
 import { StyleSheet, View } from 'react-native';
-import { layout, radius, space } from '../../assets/theme/metrics';
+import { radius, space } from '../../assets/theme/metrics';
 import useTheme from '../../assets/theme/useTheme';
 import { GAS_READINGS } from '../../constants/gas';
 import { joinParts } from '../../helpers/text';
 import usePlant from '../../hooks/session/usePlant';
+import useCramped from '../../hooks/ui/useCramped';
 import usePlantTime from '../../hooks/ui/usePlantTime';
 import AppText from '../AppText';
 import Callout from '../Callout';
@@ -19,6 +20,7 @@ const FAILED = { label: 'Failed', icon: 'close-circle', tone: 'danger' };
 function GasTest({ test, goodUntil }) {
   const { colours } = useTheme();
   const time = usePlantTime();
+  const flexBasis = useCramped() ? '40%' : 0;
   return (
     <Card
       role="group"
@@ -29,7 +31,7 @@ function GasTest({ test, goodUntil }) {
     >
       <View style={styles.readings}>
         {GAS_READINGS.map(({ name, label, unit }) => (
-          <View key={name} style={[layout.fill, styles.reading, { backgroundColor: colours.sunken }]}>
+          <View key={name} style={[styles.reading, { flexBasis, backgroundColor: colours.sunken }]}>
             <AppText variant="label" tone="muted">
               {label}
             </AppText>
@@ -82,6 +84,6 @@ export default function GasTests({ permit, now, onRecord }) {
 }
 
 const styles = StyleSheet.create({
-  readings: { flexDirection: 'row', gap: space.xs },
-  reading: { alignItems: 'center', paddingVertical: space.sm, borderRadius: radius.md },
+  readings: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
+  reading: { flexGrow: 1, alignItems: 'center', paddingVertical: space.sm, borderRadius: radius.md },
 });

@@ -1,10 +1,9 @@
 import { uniqueNames } from '@work-permit/rules';
+import Bullets from '../Bullets';
 import Card from '../Card';
 import FileLink from '../files/FileLink';
 import IconRow from '../IconRow';
 import SectionHeading from '../SectionHeading';
-
-const bulleted = (items) => items.map((item) => `•  ${item}`).join('\n') || 'None listed';
 
 /** What can go wrong and what guards against it, with the files that the signers saw. */
 export default function Safeguards({ content }) {
@@ -14,10 +13,10 @@ export default function Safeguards({ content }) {
       <SectionHeading>Hazards and precautions</SectionHeading>
       <Card role="group" label="Hazards and precautions">
         <IconRow icon="warning" tone="warning" label="Hazards">
-          {bulleted(uniqueNames([...content.hazards, ...location.hazards]))}
+          <Bullets items={uniqueNames([...content.hazards, ...location.hazards])} />
         </IconRow>
         <IconRow icon="shield-checkmark" tone="success" label="Precautions">
-          {bulleted(content.precautions)}
+          <Bullets items={content.precautions} />
         </IconRow>
         <IconRow icon="speedometer" tone="info" label="Gas test">
           {content.gasTestRequired ? 'Required before work starts' : 'Not required'}

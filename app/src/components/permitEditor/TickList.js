@@ -35,7 +35,7 @@ export default function TickList({ label, noun, suggestions, describe, field, ot
       </View>
       <TextField
         aria-label={`Another ${noun}`}
-        placeholder={`Another ${noun}`}
+        placeholder={entries.length > 0 ? 'Add another' : 'Add one'}
         enterKeyHint="done"
         onSubmitEditing={add}
         right={<IconButton icon="add-circle" tone="brand" label={`Add ${noun}`} onPress={add} />}

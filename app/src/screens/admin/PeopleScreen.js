@@ -19,7 +19,7 @@ export default function PeopleScreen() {
     <RecordList
       register={registers.people}
       title="People"
-      searchLabel="Search by name, e-mail or badge"
+      searchLabel="Name, e-mail or badge"
       tabs={ROLE_TABS}
       newRecord={hasRole(user, 'administrator') && {}}
       actions={hasRole(user, 'administrator') && <ImportButton label="Import people" screen="ImportPeople" />}

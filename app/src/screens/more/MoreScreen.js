@@ -1,11 +1,12 @@
 import AppText from '../../components/AppText';
 import Body from '../../components/Body';
 import Button from '../../components/Button';
+import Columns from '../../components/Columns';
 import MenuGroup from '../../components/MenuGroup';
 import MenuRow from '../../components/MenuRow';
 import PersonCard from '../../components/more/PersonCard';
 import Screen from '../../components/Screen';
-import menu from '../../constants/menu';
+import { ACCOUNT_MENU, WORK_MENUS } from '../../constants/menu';
 import { plural } from '../../helpers/text';
 import useQueue from '../../hooks/queue/useQueue';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
@@ -36,29 +37,36 @@ export default function MoreScreen({ navigation }) {
     if (sure) signOut();
   }
 
+  const isOpen = ({ route }) => routeNames.includes(route);
+  const groupOf = ({ title, tone, rows }) => (
+    <MenuGroup key={title} title={title}>
+      {rows.filter(isOpen).map(({ route, ...row }) => (
+        <MenuRow
+          key={route}
+          {...row}
+          tone={tone}
+          count={counts[route]}
+          onPress={() => navigation.navigate(route)}
+        />
+      ))}
+    </MenuGroup>
+  );
+  const work = WORK_MENUS.map(groupOf);
+  const account = (
+    <>
+      {groupOf(ACCOUNT_MENU)}
+      <Button small kind="dangerOutlined" icon="log-out" label="Sign out" onPress={leave} />
+      <AppText variant="small" tone="muted" center>
+        {plant.name} · Times are shown in {plant.timeZone}
+      </AppText>
+    </>
+  );
+
   return (
     <Screen title="More">
       <Body>
         <PersonCard user={user} />
-        {menu.map(({ title, tone, rows }) => (
-          <MenuGroup key={title} title={title}>
-            {rows
-              .filter(({ route }) => routeNames.includes(route))
-              .map(({ route, ...row }) => (
-                <MenuRow
-                  key={route}
-                  {...row}
-                  tone={tone}
-                  count={counts[route]}
-                  onPress={() => navigation.navigate(route)}
-                />
-              ))}
-          </MenuGroup>
-        ))}
-        <Button small kind="dangerOutlined" icon="log-out" label="Sign out" onPress={leave} />
-        <AppText variant="small" tone="muted" center>
-          {plant.name} · Times are shown in {plant.timeZone}
-        </AppText>
+        <Columns left={work} right={account} />
       </Body>
     </Screen>
   );

@@ -1,0 +1,3 @@
+import { browserTextScale } from '../../libs/enlarged';
+
+export default () => browserTextScale;
