@@ -117,11 +117,11 @@ export function workFor(user, { companyId, companyName, people, ...work }) {
   return { ...work, companyId, companyName, people: known, own: true };
 }
 
-/** Users with the same view of a row get the same row, as do all contractors who have no part in it. */
-export function rowViewOf(user, { permits, alerts }) {
-  if (!user.external || permits.length + alerts.length === 0) return 'plant';
-  const isTheirs = ({ companyId }) => companyId === user.companyId;
-  return permits.some(isTheirs) || alerts.some(isTheirs) ? user.companyId : 'outsider';
+/** Users with the same view of some rows get the same rows, as do all contractors who have no part in them. */
+export function rowsViewOf(user, rows) {
+  const hasAny = (test) => rows.some(({ permits, alerts }) => permits.some(test) || alerts.some(test));
+  if (!user.external || !hasAny(() => true)) return 'plant';
+  return hasAny(({ companyId }) => companyId === user.companyId) ? user.companyId : 'outsider';
 }
 
 export const boardRowFor = (user, row) => ({

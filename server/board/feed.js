@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { boardRowFor, rowViewOf, viewOf } from '../access/visibility.js';
+import { boardRowFor, rowsViewOf, viewOf } from '../access/visibility.js';
 import { compressBeginning } from '../http/gzip.js';
 import { boardRowOf } from './row.js';
 
@@ -12,25 +12,22 @@ const isShown = (site) => !site.place.archived || site.permits.length + site.ale
 
 /** The board as JSON text. Each row is written once per change, and each delta once per revision and view. */
 export function createFeed(mirror) {
-  const rows = new WeakMap();
+  const texts = new WeakMap();
   const deltas = new LRUCache({ maxSize: DELTA_CHARACTERS_KEPT, sizeCalculation: ({ length }) => length });
   let deltasRevision;
 
-  function rowText(site, user) {
-    if (!rows.has(site)) rows.set(site, { row: boardRowOf(site), texts: new Map() });
-    const { row, texts } = rows.get(site);
-    const view = rowViewOf(user, row);
-    if (!texts.has(view)) texts.set(view, JSON.stringify(boardRowFor(user, row)));
-    return texts.get(view);
+  function rowText(row, user) {
+    if (!texts.has(row)) texts.set(row, new Map());
+    const [byView, view] = [texts.get(row), rowsViewOf(user, [row])];
+    if (!byView.has(view)) byView.set(view, JSON.stringify(boardRowFor(user, row)));
+    return byView.get(view);
   }
 
-  function writeDelta(user, since) {
-    const changed = mirror.sitesChangedAfter(since);
-    const shown = changed.filter(isShown).map((site) => rowText(site, user));
-    const removed = since === FULL ? [] : changed.filter((site) => !isShown(site)).map(({ id }) => id);
+  function writeDelta(user, { rows, removed, full }) {
+    const shown = rows.map((row) => rowText(row, user));
     // It is an unclosed object, which each answer ends in its own way.
     const text = () =>
-      `{"full":${since === FULL},"locations":[${shown.join(',')}],"removed":${JSON.stringify(removed)}`;
+      `{"full":${full},"locations":[${shown.join(',')}],"removed":${JSON.stringify(removed)}`;
     const length = shown.reduce((sum, row) => sum + row.length, 1);
     let compressed;
     return {
@@ -38,6 +35,18 @@ export function createFeed(mirror) {
       text,
       compressed: length > WORTH_COMPRESSING && (() => (compressed ??= compressBeginning(text()))),
     };
+  }
+
+  function changesSince(since) {
+    const [sites, full] = [mirror.sitesChangedAfter(since), since === FULL];
+    const removed = full ? [] : sites.filter((site) => !isShown(site)).map(({ id }) => id);
+    return { rows: sites.filter(isShown).map(boardRowOf), removed, full };
+  }
+
+  function remembered(key, make) {
+    let delta = deltas.get(key);
+    if (!delta) deltas.set(key, (delta = make()));
+    return delta;
   }
 
   // A cursor from before a restore, or from another company's view, must not be taken for ours.
@@ -57,10 +66,10 @@ export function createFeed(mirror) {
     deltaFor(user, since) {
       if (deltasRevision !== mirror.revision) deltas.clear();
       deltasRevision = mirror.revision;
-      const key = `${viewOf(user)} ${since}`;
-      let delta = deltas.get(key);
-      if (!delta) deltas.set(key, (delta = writeDelta(user, since)));
-      return delta;
+      return remembered(`${viewOf(user)} ${since}`, () => {
+        const changes = changesSince(since);
+        return remembered(`${rowsViewOf(user, changes.rows)} ${since}`, () => writeDelta(user, changes));
+      });
     },
   };
 }

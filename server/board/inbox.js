@@ -9,21 +9,23 @@ import { audienceKeysOf, storedKeysOf } from './audience.js';
 
 const NOTICES_IN_INBOX = 50;
 
-const permitsConcerning = (mirror, user) =>
-  mirror
-    .sitesConcerning(audienceKeysOf(user))
-    .flatMap(({ permits }) => permits.filter(({ companyId }) => seesCompany(user, companyId)));
+const sitesConcerning = (mirror, user) => mirror.sitesConcerning(audienceKeysOf(user));
 
-/** For each permit that waits for this user, the action that it waits for. */
-export function awaitedActions(mirror, user, now) {
-  const { plant } = mirror;
+const permitsAt = (sites, user) =>
+  sites.flatMap(({ permits }) => permits).filter(({ companyId }) => seesCompany(user, companyId));
+
+function awaitedAmong(permits, { user, plant, now }) {
   const awaited = new Map();
-  for (const permit of permitsConcerning(mirror, user)) {
+  for (const permit of permits) {
     const action = awaitedAction({ permit, user, plant, now });
     if (action) awaited.set(permit.id, action);
   }
   return awaited;
 }
+
+/** For each permit that waits for this user, the action that it waits for. */
+export const awaitedActions = (mirror, user, now) =>
+  awaitedAmong(permitsAt(sitesConcerning(mirror, user), user), { user, plant: mirror.plant, now });
 
 /** The issuer signs on submitting and a performer on checking in, so neither needs to be asked. */
 const ASKED_FOR = ['sign_area', 'sign_safety', 'sign_handback'];
@@ -64,8 +66,9 @@ export async function inboxOf(core, user) {
   const { plant } = mirror;
   const now = core.clock.now();
   const isMine = (permit) => permit.performerIds.includes(user.id) || openCheckInOf(permit, user.id);
-  const permits = permitsConcerning(mirror, user);
-  const awaited = awaitedActions(mirror, user, now);
+  const sites = sitesConcerning(mirror, user);
+  const permits = permitsAt(sites, user);
+  const awaited = awaitedAmong(permits, { user, plant, now });
 
   return {
     user,
@@ -73,8 +76,7 @@ export async function inboxOf(core, user) {
     waiting: awaited.size,
     toSign: signaturesAsked(permits, awaited),
     work: permits.filter(isMine).map(({ id, place }) => ({ id, revision: place.revision })),
-    alerts: mirror
-      .sitesConcerning(audienceKeysOf(user))
+    alerts: sites
       .flatMap((site) =>
         site.alerts
           .filter(

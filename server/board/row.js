@@ -37,8 +37,7 @@ export function workOf(permit) {
 const mostUrgentFirst = (a, b) =>
   a.severity.localeCompare(b.severity) || b.createdAt.localeCompare(a.createdAt);
 
-/** A site as the board shows it, before anything is hidden from the viewer. */
-export const boardRowOf = ({ place, permits, alerts, revision }) => ({
+const writeRow = ({ place, permits, alerts, revision }) => ({
   id: place.id,
   name: place.name,
   tag: place.tag,
@@ -58,3 +57,11 @@ export const boardRowOf = ({ place, permits, alerts, revision }) => ({
   // Only a roll call needs it, so idle rows are spared the bytes.
   ...(permits.some(isOnBoard) && { musterPoint: place.musterPoint }),
 });
+
+const rows = new WeakMap();
+
+/** A site as the board shows it, before anything is hidden from the viewer. A site never changes, so nor does its row. */
+export function boardRowOf(site) {
+  if (!rows.has(site)) rows.set(site, writeRow(site));
+  return rows.get(site);
+}
