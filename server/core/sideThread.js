@@ -13,6 +13,8 @@ const thread = new Piscina({
   resourceLimits: { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 },
   execArgv: [],
 });
+// A thread that fails between tasks is replaced by the next one. Unheard, its error would end the server.
+thread.on('error', console.error);
 
 /** A function that calls a module's export in that thread, with a copy of its one argument. */
 export const inSideThread = (moduleUrl, name) => (argument, transferList) =>
