@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { z } from 'zod';
 import { field, LIMITS, Refusal, searchKey } from '#rules';
 
@@ -52,6 +53,18 @@ export async function pageOf(query, { limit, after }, { table, by, direction = '
   const next =
     rows.length > limit ? Buffer.from(JSON.stringify([last[by], last.id])).toString('base64url') : null;
   return { items, next };
+}
+
+/** All of a query's rows in the order of a unique column, a page at a time. Others get their turn in between. */
+export async function* pagesOf(query, column, size = 500) {
+  const field = column.split('.').at(-1);
+  for (let after; ; await nextTurn()) {
+    const page = query.clone().orderBy(column).limit(size);
+    const rows = await (after === undefined ? page : page.where(column, '>', after));
+    if (rows.length === 0) return;
+    yield rows;
+    after = rows.at(-1)[field];
+  }
 }
 
 export const presentPage = async (page, present) => ({ ...page, items: await present(page.items) });

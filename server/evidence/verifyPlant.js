@@ -1,22 +1,10 @@
 import { CHAIN_START, headOf } from '../core/audit.js';
 import { sha256 } from '../core/hashes.js';
+import { pagesOf } from '../db/paging.js';
 import { columnOf } from '../db/rows.js';
 import { checkEventHash, checkFollows, expectThat, recordName } from './checks.js';
 import { checkNoneIsUnsealed, checkRecordsOf } from './plantRecords.js';
 import { SEALED_RECORDS } from './seals.js';
-
-const PAGE = 500;
-
-/** A table's rows a page at a time, so that memory stays flat however long the history is. */
-async function* pagesOf(query, column, size = PAGE) {
-  for (let after; ;) {
-    const page = query.clone().orderBy(column).limit(size);
-    const rows = await (after === undefined ? page : page.where(column, '>', after));
-    if (rows.length === 0) return;
-    yield rows;
-    after = rows.at(-1)[column];
-  }
-}
 
 async function checkChainEnd(db) {
   const last = await db('events').orderBy('seq', 'desc').first();

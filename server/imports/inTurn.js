@@ -1,4 +1,5 @@
 import { eachInTurn } from '../core/turns.js';
+import { pagesOf } from '../db/paging.js';
 import { chunksOf } from '../db/rows.js';
 
 // A file can have 20,000 rows, and a plant as many records to match them with. Boards are answered in between.
@@ -13,11 +14,8 @@ export async function mapInTurn(items, convert) {
   return batches.flat();
 }
 
-/** All the rows of a query, in its order. */
 export async function rowsInTurn(query, idColumn = 'id') {
-  const batches = [];
-  await eachBatchInTurn(await query.clone().clearSelect().pluck(idColumn), async (ids) =>
-    batches.push(await query.clone().whereIn(idColumn, ids)),
-  );
-  return batches.flat();
+  const pages = [];
+  for await (const page of pagesOf(query, idColumn)) pages.push(page);
+  return pages.flat();
 }

@@ -25,7 +25,7 @@ export async function loadRoster({ db, user }, emails) {
     'active',
   ]);
   // A withdrawn or returned qualification counts as known too, or importing again would bring it back.
-  const heldBy = groupBy(await visible('qualifications', ['userId', 'kind', 'validUntil']), 'userId');
+  const heldBy = groupBy(await visible('qualifications', ['id', 'userId', 'kind', 'validUntil']), 'userId');
   const takenEmails = new Set();
   await eachBatchInTurn(emails, async (batch) => {
     for (const { email } of await rowsWhereIn(db('users').select('email'), 'email', batch))
