@@ -7,6 +7,7 @@ import { checkDatabase, inspect } from '../commands/inspect.js';
 import { verifyEvidence } from '../evidence/file.js';
 import { openPlant } from './support/index.js';
 import { fails, folderFor, servePlant, succeeds } from './support/servedPlant.js';
+import { store } from './support/sheets.js';
 import { hashOf } from './support/signing.js';
 
 async function workOnePermit(plant) {
@@ -81,6 +82,11 @@ test('verify names the record that was tampered with in a database', async (t) =
     'a removed signature': [`delete from signatures ${ofSignature}`, `signature ${signature} .* was removed`],
     'a replaced key': [`update signingKeys set publicKey = 'AAAA'`, `signature .* on ${number} was altered`],
     'a moved check-in': ['update checkIns set lat = 0', `check in ${checkIns[0].id} was changed`],
+    'a forged gas test': [
+      `create temp table forged as select * from gasTests; update forged set id = 'forged';
+       insert into gasTests select * from forged`,
+      'gas test forged has no event',
+    ],
     'a changed reading': ['update gasTests set lel = 1', `gas test ${gasTests[0].id} was changed`],
     'a changed attachment': [`update files set bytes = x'00'`, 'plan.pdf.* was changed'],
     'a changed event': [`update events set at = '2020-01-01' where seq = 7`, 'Event 7 .* was changed'],
@@ -113,6 +119,28 @@ test('verify names the record that was tampered with in a database', async (t) =
       ['verify', '--data', tamperedCopy(rewriteChain).data, '--head', head],
       /does not pass through/,
     );
+  });
+});
+
+test('verify finds a permit that was put back as it stood many events ago', async (t) => {
+  const plant = await servePlant(t);
+  const permit = await plant.active();
+  const [earlier, file] = ['earlier.sqlite', 'later.sqlite'].map((name) => join(folderFor(t), name));
+  await succeeds(['backup', earlier, '--data', plant.data]);
+  const valves = Array.from({ length: 1200 }, (_, index) => `Valve ${index},52,19`);
+  await store(plant.admin, 'locations', Buffer.from(['name,lat,lng', ...valves].join('\n')));
+  await plant.issuer.act('suspend', permit);
+  assert.match(
+    await succeeds(['backup', file, '--data', plant.data]),
+    /Intact: 1 permits, 3 signatures and 12\d\d events/,
+  );
+
+  tamperWith(file, (db) =>
+    db.exec(`attach '${earlier}' as earlier; replace into permits select * from earlier.permits`),
+  );
+
+  await assert.rejects(inspect({ file }, checkDatabase), {
+    message: new RegExp(`Permit ${permit.number} .* was changed after event 12\\d\\d`),
   });
 });
 
