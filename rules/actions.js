@@ -10,6 +10,7 @@ import {
   WORKABLE_STATES,
 } from './permit.js';
 import { firstRefusal, Refusal } from './refusal.js';
+import { missingSteps } from './signers.js';
 import { inWords } from './text.js';
 
 // Reads the lifecycle table. A context is { permit, user, plant, now }, and may add `at` (the time of a queued
@@ -106,3 +107,11 @@ export function awaitedAction(context) {
     return permit.issuerId === user.id && fits('new_version', context) ? 'new_version' : null;
   return REJECTABLE.find((action) => fits(action, context) && !holdUp(action, context)) ?? null;
 }
+
+/** The roles of which any holder may be awaited. Everyone else whom a permit awaits is named on it or its location. */
+export const rolesAwaitedBy = (permit) => [
+  ...(permit.issuerId ? [] : ['issuer']),
+  ...(permit.state === 'pending_signatures' && missingSteps(permit).includes('safety')
+    ? ['safety_officer']
+    : []),
+];

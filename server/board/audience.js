@@ -1,4 +1,4 @@
-import { hasRole, missingSteps, REGISTRAR_ROLES } from '#rules';
+import { hasRole, REGISTRAR_ROLES, rolesAwaitedBy } from '#rules';
 import { columnOf } from '../db/rows.js';
 
 // News is filed under keys: a user's id, a role, a company for its supervisors, or one of those below.
@@ -31,10 +31,8 @@ export const audienceOf = ({ place, permits, alerts }) =>
     : [
         ...place.areaAuthorityIds,
         ...permits.flatMap((permit) => [
-          permit.issuerId ?? 'issuer',
-          permit.state === 'pending_signatures' &&
-            missingSteps(permit).includes('safety') &&
-            'safety_officer',
+          permit.issuerId,
+          ...rolesAwaitedBy(permit),
           ...permit.performerIds,
           ...columnOf(permit.checkIns, 'userId'),
         ]),

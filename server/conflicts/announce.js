@@ -1,4 +1,5 @@
 import { isPlannedWork } from '#rules';
+import { eachInTurn } from '../core/turns.js';
 import { columnOf } from '../db/rows.js';
 import { loadPlace, loadPlaces } from '../locations/places.js';
 import { notify } from '../notices/notify.js';
@@ -28,8 +29,8 @@ export async function announceConflicts(tx, permit) {
 export async function reviewConflicts(tx, where) {
   const permits = await unfinishedPermits(tx.db).modify(where);
   const places = await loadPlaces(tx.db, columnOf(permits, 'locationId'));
-  for (const permit of permits) {
+  await eachInTurn(permits, async (permit) => {
     tx.touch(permit.locationId);
     await announceConflicts(tx, { ...permit, place: places.get(permit.locationId) });
-  }
+  });
 }

@@ -1,9 +1,10 @@
 import { actionRefusal, durationRefusal, enforce, hasRole, LIFECYCLE, signersRefusal, toIso } from '#rules';
+import { eachInTurn } from '../core/turns.js';
 import { columnOf, updateRecord } from '../db/rows.js';
 import { notify } from '../notices/notify.js';
 import { activeHoldersOf } from '../people/load.js';
 import { loadReferences, storeFields } from './drafting.js';
-import { findPermit, loadPermit } from './load.js';
+import { completePermits, findPermit, loadPermit } from './load.js';
 import { auditPermit, freezeVersion, movePermit } from './transition.js';
 
 export const noSignerRefusal = async ({ db }, permit) =>
@@ -59,9 +60,9 @@ export const suspend = (tx, permit, reason, { safetyHold = false } = {}) =>
 
 /** Suspends the active permits matching `where`, and returns their ids. */
 export async function suspendAll(tx, where, reason, options) {
-  const ids = await tx.db('permits').where({ state: 'active' }).modify(where).pluck('id');
-  for (const id of ids) await suspend(tx, await findPermit(tx, id), reason, options);
-  return ids;
+  const permits = await completePermits(tx, await tx.db('permits').where({ state: 'active' }).modify(where));
+  await eachInTurn(permits, (permit) => suspend(tx, permit, reason, options));
+  return columnOf(permits, 'id');
 }
 
 const EFFECTS = {

@@ -1,4 +1,4 @@
-import { awaitedAction } from '#rules';
+import { awaitedAction, rolesAwaitedBy } from '#rules';
 import { seesCompany } from '../access/visibility.js';
 import { mailablePeople, post } from '../mail/outbox.js';
 import { completePermits } from './load.js';
@@ -18,7 +18,7 @@ export async function mailThoseAwaited(tx, row) {
   const { number, content, place } = permit;
   const people = await mailablePeople(tx, {
     ids: [...place.areaAuthorityIds, ...permit.performerIds],
-    roles: ['safety_officer', 'issuer'],
+    roles: rolesAwaitedBy(permit),
   });
   for (const user of people.filter((person) => seesCompany(person, permit.companyId))) {
     const ask = ASKS[awaitedAction({ ...tx, permit, user })];

@@ -20,6 +20,9 @@ export async function freezeVersion(tx, permit, details) {
   await insertRows(tx.db, 'permitVersions', [{ permitId, version, content, contentHash, ...details }]);
 }
 
+/** The states in which a permit starts to wait for somebody. */
+const AWAITING_STATES = ['draft', 'pending_signatures', 'approved', 'handback'];
+
 /** What the issuer and the crew hear after each move. */
 const NEWS = {
   approved: 'is approved. Its crew can now accept it and check in.',
@@ -76,8 +79,9 @@ export async function movePermit(tx, permit, { event, state, reason = null, chan
     reason,
     contentHash: permit.contentHash,
   });
-  tx.touch(permit.locationId, ...columnOf(permit.conflicts, 'locationId'));
+  // The conflicts that remain are touched when they are announced, but this move may end some.
+  tx.touch(permit.locationId, ...columnOf(permit.conflicts ?? [], 'locationId'));
   await tellThoseConcerned(tx, permit, { event, state, reason });
-  if (state !== 'active') await mailThoseAwaited(tx, row);
+  if (AWAITING_STATES.includes(state)) await mailThoseAwaited(tx, row);
   await announceConflicts(tx, { ...row, place: permit.place });
 }

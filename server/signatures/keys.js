@@ -1,8 +1,7 @@
-import { generateRegistrationOptions, verifyRegistrationResponse } from '@simplewebauthn/server';
 import { badProof, hasRole, Refusal, toIso } from '#rules';
 import { found } from '../access/visibility.js';
 import { insertRecord, updateRecord } from '../db/rows.js';
-import { readPublicKey } from './proof.js';
+import { readPublicKey, webAuthn } from './proof.js';
 
 // ES256 first. RS256 is for authenticators that offer nothing else, as Windows Hello does on many computers.
 const PASSKEY_ALGORITHMS = [-7, -257];
@@ -70,6 +69,7 @@ export async function enrolDeviceKey(tx, { simulated, ...key }, { standIn }) {
 
 export async function offerPasskey({ db, user, plant }, { session, origin }) {
   requireBrowserSigning(plant);
+  const { generateRegistrationOptions } = await webAuthn();
   const options = await generateRegistrationOptions({
     rpName: plant.name,
     rpID: new URL(origin).hostname,
@@ -85,6 +85,7 @@ export async function offerPasskey({ db, user, plant }, { session, origin }) {
 export async function enrolPasskey(tx, { response, ...key }, { session, origin }) {
   requireBrowserSigning(tx.plant);
   const { passkeyChallenge } = await tx.db('sessions').where({ id: session.id }).first();
+  const { verifyRegistrationResponse } = await webAuthn();
   const { registrationInfo } = await verifyRegistrationResponse({
     response,
     expectedChallenge: (challenge) => Boolean(challenge) && challenge === passkeyChallenge,

@@ -1,9 +1,10 @@
 import { createPublicKey, verify } from 'node:crypto';
-import { promisify } from 'node:util';
-import { verifyAuthenticationResponse } from '@simplewebauthn/server';
 import { LRUCache } from 'lru-cache';
 import { canonicalJson } from '#rules';
 import { sha256 } from '../core/hashes.js';
+
+/** It is large, and a plant that signs on phones alone never needs it. */
+export const webAuthn = () => import('@simplewebauthn/server');
 
 /** The key in base64 SPKI, or null unless it is a P-256 public key. */
 export function readPublicKey(base64) {
@@ -18,18 +19,17 @@ export function readPublicKey(base64) {
 // Reading a key takes longer than checking a proof with it.
 const publicKeys = new LRUCache({ max: 20_000, memoMethod: (base64) => readPublicKey(base64) ?? undefined });
 
-const verifyInThreadPool = promisify(verify);
-
 const deviceProofHolds = (key, bytes, { proof }) =>
-  verifyInThreadPool(
+  verify(
     'sha256',
-    Buffer.from(bytes),
+    bytes,
     { key: publicKeys.memo(key.publicKey), dsaEncoding: 'ieee-p1363' },
     Buffer.from(proof, 'base64'),
   );
 
 async function passkeyProofHolds(key, { hash, proof, passkey }) {
   const { credentialId: id, authenticatorData, clientDataJSON } = passkey;
+  const { verifyAuthenticationResponse } = await webAuthn();
   const { verified } = await verifyAuthenticationResponse({
     response: {
       id,
@@ -48,8 +48,8 @@ async function passkeyProofHolds(key, { hash, proof, passkey }) {
 }
 
 /** Whether `hash` is the hash of `signed`, and `proof` was made over it with the key. */
-export async function proofHolds(key, { signed, ...signature }) {
-  const bytes = canonicalJson(signed);
+export async function proofHolds(key, signature) {
+  const bytes = Buffer.from(canonicalJson(signature.signed));
   if (sha256(bytes) !== signature.hash) return false;
   return key.method === 'passkey'
     ? passkeyProofHolds(key, signature)
