@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { OperatorError } from '../core/operatorError.js';
-import { connectToRead, snapshotOf } from '../db/connect.js';
+import { connectToRead } from '../db/connect.js';
 import { migrationsOf } from '../db/prepare.js';
 import { BadRecord } from '../evidence/checks.js';
 import { verifyPlant } from '../evidence/verifyPlant.js';
@@ -20,9 +20,6 @@ export async function inspect({ url, file }, work) {
 }
 
 export async function checkDatabase(db, options) {
-  const { permits, signatures, head } = await db.transaction(
-    (snapshot) => verifyPlant(snapshot, options),
-    snapshotOf(db),
-  );
+  const { permits, signatures, head } = await verifyPlant(db, options);
   return `Intact: ${permits} permits, ${signatures} signatures and ${head.seq} events.\nHead of the chain: ${head.hash}`;
 }

@@ -89,19 +89,14 @@ async function checkSignature(signature, { key, permit, versions }) {
   );
 }
 
-/** The proofs are tried side by side, and the complaint is still about the first signature that fails. */
 export async function checkSignatures(signatures, { keys, permits, versions }) {
   const [keysById, permitsById] = [indexById(keys), indexById(permits)];
   const versionsOf = groupBy(versions, 'permitId');
-  const outcomes = await Promise.allSettled(
-    signatures.map((signature) =>
-      checkSignature(signature, {
-        key: keysById.get(signature.keyId),
-        permit: permitsById.get(signature.permitId),
-        versions: versionsOf(signature.permitId),
-      }),
-    ),
-  );
-  const failure = outcomes.find(({ status }) => status === 'rejected');
-  if (failure) throw failure.reason;
+  for (const signature of signatures) {
+    await checkSignature(signature, {
+      key: keysById.get(signature.keyId),
+      permit: permitsById.get(signature.permitId),
+      versions: versionsOf(signature.permitId),
+    });
+  }
 }

@@ -38,19 +38,21 @@ async function checkProofs(db, signatures) {
 
 const CHECKS_BESIDES_THE_SEAL = { permit: checkPermits, signature: checkProofs };
 
-/** Those of a page of events that are the chain's last about a record of this kind. */
-async function lastEventsIn(db, kind, page) {
+/** Of the records that a page of the chain is about: the events that are their last, and how many are new. */
+async function subjectsOf(db, kind, page) {
   const events = page.filter(({ type }) => type.startsWith(`${kind}.`));
   const lastEvents = new Map(events.map((event) => [event.subjectId, event]));
-  const later = eventsOfKind(db, kind).where('seq', '>', page.at(-1).seq).select('subjectId');
-  for (const { subjectId } of await rowsWhereIn(later, 'subjectId', lastEvents.keys()))
-    lastEvents.delete(subjectId);
-  return lastEvents;
+  const newIds = new Set(lastEvents.keys());
+  const [first, last] = [page[0].seq, page.at(-1).seq];
+  const elsewhere = eventsOfKind(db, kind).whereNotBetween('seq', [first, last]).select('subjectId', 'seq');
+  for (const { subjectId, seq } of await rowsWhereIn(elsewhere, 'subjectId', newIds))
+    (seq < first ? newIds : lastEvents).delete(subjectId);
+  return { lastEvents, newCount: newIds.size };
 }
 
-/** Checks the records of one kind whose last event is in this page of the chain, and returns how many they are. */
+/** Checks the records of one kind whose last event is in this page, and returns how many have their first in it. */
 export async function checkRecordsOf(db, kind, page) {
-  const lastEvents = await lastEventsIn(db, kind, page);
+  const { lastEvents, newCount } = await subjectsOf(db, kind, page);
   const records = await rowsWhereIn(sealedRows(db, kind), 'id', lastEvents.keys());
   await CHECKS_BESIDES_THE_SEAL[kind]?.(db, records);
 
@@ -59,14 +61,14 @@ export async function checkRecordsOf(db, kind, page) {
     expectThat(present.has(id), `${recordName(kind, { id })} of ${eventName(event)} was removed.`);
     checkSeal(kind, present.get(id), event);
   }
-  return lastEvents.size;
+  return newCount;
 }
 
-/** The chain led to `checked` records of this kind. Any further one was put there behind its back. */
-export async function checkNoneIsUnsealed(db, kind, checked) {
+/** The chain names `named` records of this kind. Any further one was put there behind its back. */
+export async function checkNoneIsUnsealed(db, kind, named) {
   const { table } = SEALED_RECORDS[kind];
   const { count } = await db(table).count({ count: '*' }).first();
-  if (Number(count) === checked) return;
+  if (Number(count) === named) return;
   const stray = await sealedRows(db, kind)
     .whereNotExists(eventsOfKind(db, kind).where('subjectId', db.ref(`${table}.id`)))
     .first();

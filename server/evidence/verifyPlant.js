@@ -1,12 +1,22 @@
+import { availableParallelism } from 'node:os';
+import { Piscina } from 'piscina';
 import { CHAIN_START, headOf } from '../core/audit.js';
 import { sha256 } from '../core/hashes.js';
+import { snapshotOf } from '../db/connect.js';
 import { pagesOf } from '../db/paging.js';
 import { columnOf } from '../db/rows.js';
-import { checkEventHash, checkFollows, expectThat, recordName } from './checks.js';
-import { checkNoneIsUnsealed, checkRecordsOf } from './plantRecords.js';
+import { checkEventHash, expectThat, recordName } from './checks.js';
+import { checkNoneIsUnsealed } from './plantRecords.js';
 import { SEALED_RECORDS } from './seals.js';
+import { checkStretch } from './stretch.js';
 
-async function checkChainEnd(db) {
+const EVENTS_PER_STRETCH = 5000;
+const MOST_THREADS = 4;
+
+const inSnapshot = (db, check, options) =>
+  db.transaction((snapshot) => check(snapshot, options), snapshotOf(db));
+
+async function checkedHeadOf(db) {
   const last = await db('events').orderBy('seq', 'desc').first();
   if (last) checkEventHash(last);
   const { seq, hash } = last ?? CHAIN_START;
@@ -14,26 +24,7 @@ async function checkChainEnd(db) {
     hash === headOf(await db('plant').first()).hash,
     `Event ${seq + 1} is missing: the chain ends too soon.`,
   );
-}
-
-/** Follows the chain once, and checks each record on reaching its last event. That is the order they lie in on disk. */
-async function checkChain(db, earlierHead) {
-  const counts = Object.fromEntries(Object.keys(SEALED_RECORDS).map((kind) => [kind, 0]));
-  let head = CHAIN_START;
-  let passedEarlierHead = !earlierHead;
-  for await (const events of pagesOf(db('events'), 'seq')) {
-    for (const event of events) {
-      checkFollows(event, head);
-      passedEarlierHead ||= event.hash === earlierHead;
-      head = event;
-    }
-    for (const kind of Object.keys(counts)) counts[kind] += await checkRecordsOf(db, kind, events);
-  }
-  expectThat(
-    passedEarlierHead,
-    `The chain does not pass through ${earlierHead}: it was rewritten or cut short since then.`,
-  );
-  return { head, counts };
+  return { seq, hash };
 }
 
 async function checkFiles(db) {
@@ -61,17 +52,60 @@ async function checkReadable(db) {
   }
 }
 
-async function checkEverything(db, earlierHead) {
-  await checkChainEnd(db);
-  const { head, counts } = await checkChain(db, earlierHead);
-  for (const [kind, count] of Object.entries(counts)) await checkNoneIsUnsealed(db, kind, count);
-  await checkFiles(db);
-  return { permits: counts.permit, signatures: counts.signature, head };
+/** Checks the stretches side by side, each as it stands when its turn comes. One core is left to the server. */
+async function checkStretches(db, stretches) {
+  const { connectionString: url, filename: file } = db.client.config.connection;
+  const threads = new Piscina({
+    filename: new URL('stretch.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: Math.max(1, Math.min(availableParallelism() - 1, MOST_THREADS)),
+    atomics: 'disabled',
+    resourceLimits: { maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 256 },
+  });
+  try {
+    const runs = stretches.map((stretch) =>
+      threads.run({ database: { url, file }, stretch }).catch((error) => ({ error, stretch })),
+    );
+    for (const run of runs) {
+      const { error, stretch } = await run;
+      if (!error) continue;
+      // An error loses its class and code between threads, so it is brought about again in this one.
+      await inSnapshot(db, checkStretch, stretch);
+      throw error;
+    }
+    return await Promise.all(runs);
+  } finally {
+    await threads.destroy();
+  }
 }
 
-/** Checks a whole plant in one snapshot. `earlierHead` is a hash that an earlier check printed. */
-export const verifyPlant = (db, { earlierHead } = {}) =>
-  checkEverything(db, earlierHead).catch(async (error) => {
-    if (error instanceof SyntaxError) await checkReadable(db);
+/** What has changed since the stretches were checked has an event in the rest of the chain, and is checked there. */
+async function checkRest(db, { after, earlierHead, outcomes }) {
+  const head = await checkedHeadOf(db);
+  const all = [...outcomes, await checkStretch(db, { after, earlierHead })];
+  expectThat(
+    !earlierHead || all.some(({ passesEarlierHead }) => passesEarlierHead),
+    `The chain does not pass through ${earlierHead}: it was rewritten or cut short since then.`,
+  );
+  const countOf = (kind) => all.reduce((sum, { newRecords }) => sum + newRecords[kind], 0);
+  for (const kind of Object.keys(SEALED_RECORDS)) await checkNoneIsUnsealed(db, kind, countOf(kind));
+  await checkFiles(db);
+  return { permits: countOf('permit'), signatures: countOf('signature'), head };
+}
+
+/** Checks a whole plant, running or not. `earlierHead` is a hash that an earlier check printed. */
+export async function verifyPlant(db, { earlierHead, stretchLength = EVENTS_PER_STRETCH } = {}) {
+  const { count } = await db('events').count({ count: '*' }).first();
+  const stretches = Array.from({ length: Math.floor(count / stretchLength) }, (_, index) => ({
+    after: index * stretchLength,
+    upTo: (index + 1) * stretchLength,
+    earlierHead,
+  }));
+  try {
+    const outcomes = await checkStretches(db, stretches);
+    return await inSnapshot(db, checkRest, { after: stretches.at(-1)?.upTo, earlierHead, outcomes });
+  } catch (error) {
+    if (error instanceof SyntaxError) await inSnapshot(db, checkReadable);
     throw error;
-  });
+  }
+}

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { copyFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 import Database from 'better-sqlite3';
 import { checkDatabase, inspect } from '../commands/inspect.js';
 import { verifyEvidence } from '../evidence/file.js';
+import { freshDatabase } from './support/database.js';
 import { openPlant } from './support/index.js';
 import { fails, folderFor, servePlant, succeeds } from './support/servedPlant.js';
 import { store } from './support/sheets.js';
@@ -112,6 +113,19 @@ test('verify names the record that was tampered with in a database', async (t) =
     );
   }
 
+  await t.test('in stretches that are checked side by side', async () => {
+    const inStretches = (database) =>
+      inspect(database, (db) => checkDatabase(db, { stretchLength: 7, earlierHead: head }));
+    assert.equal(await inStretches({ file: backup }), await inspect({ file: backup }, checkDatabase));
+
+    for (const name of ['a removed event', 'an unreadable event', 'an altered stroke', 'a forged gas test']) {
+      const [statement, saying] = cases[name];
+      await assert.rejects(inStretches(tamperedCopy((db) => db.exec(statement))), {
+        message: new RegExp(`^Not intact\\. .*${saying}`),
+      });
+    }
+  });
+
   await t.test('a rewritten chain, given an earlier head', async () => {
     await plant.submitted();
     assert.doesNotMatch(await succeeds(['verify', '--data', plant.data, '--head', head]), new RegExp(head));
@@ -120,6 +134,28 @@ test('verify names the record that was tampered with in a database', async (t) =
       /does not pass through/,
     );
   });
+});
+
+test('a plant that is at work while its stretches are checked is found intact', async (t) => {
+  const database = await freshDatabase({ lasting: true });
+  const plant = await servePlant(
+    t,
+    database.url ? { env: { DATABASE_URL: database.url } } : { data: dirname(database.file) },
+  );
+  t.after(database.drop);
+  await plant.active();
+
+  let isChecking = true;
+  const working = (async () => {
+    while (isChecking) await plant.approved();
+  })();
+
+  const report = await inspect(database, (db) => checkDatabase(db, { stretchLength: 3 })).finally(
+    () => (isChecking = false),
+  );
+
+  await working;
+  assert.match(report, /^Intact/);
 });
 
 test('verify finds a permit that was put back as it stood many events ago', async (t) => {
