@@ -1,8 +1,11 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import useTheme from '../assets/theme/useTheme';
 
-export default function Icon({ name, size = 20, tone, colour, style }) {
+function Icon({ name, size = 20, tone, colour, style }) {
   const { colours, tones } = useTheme();
   const color = colour ?? (tone === 'muted' ? colours.muted : (tones[tone]?.fg ?? colours.text));
   return <Ionicons name={name} size={size} color={color} style={style} aria-hidden />;
 }
+
+export default memo(Icon);

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import useTheme from '../assets/theme/useTheme';
 import Icon from './Icon';
 
-export default function IconBadge({ name, tone = 'brand', size = 28 }) {
+function IconBadge({ name, tone = 'brand', size = 28 }) {
   const { tones } = useTheme();
   const shape = { width: size, height: size, borderRadius: size * 0.3, backgroundColor: tones[tone].bg };
   return (
@@ -11,5 +12,7 @@ export default function IconBadge({ name, tone = 'brand', size = 28 }) {
     </View>
   );
 }
+
+export default memo(IconBadge);
 
 const styles = StyleSheet.create({ badge: { alignItems: 'center', justifyContent: 'center' } });

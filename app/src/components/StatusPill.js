@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../assets/theme/metrics';
 import useTheme from '../assets/theme/useTheme';
 import AppText from './AppText';
 import Icon from './Icon';
 
-export default function StatusPill({ label, icon, tone = 'neutral' }) {
+function StatusPill({ label, icon, tone = 'neutral' }) {
   const { tones } = useTheme();
   return (
     <View style={[styles.pill, { backgroundColor: tones[tone].bg }]}>
@@ -15,6 +16,8 @@ export default function StatusPill({ label, icon, tone = 'neutral' }) {
     </View>
   );
 }
+
+export default memo(StatusPill);
 
 const styles = StyleSheet.create({
   pill: {
