@@ -1,4 +1,5 @@
-const { compare } = new Intl.Collator();
+const collator = new Intl.Collator();
+const compare = (a, b) => (a === b ? 0 : collator.compare(a, b));
 
 /** Everyone who is checked in, from the board's rows, so that a device can call the roll without a connection. */
 export const rollCallOf = (boardRows) =>
@@ -6,7 +7,6 @@ export const rollCallOf = (boardRows) =>
     .flatMap((row) =>
       row.permits.flatMap((work) =>
         work.people.map((person) => ({
-          ...person,
           permitId: work.id,
           permitNumber: work.number,
           locationId: row.id,
@@ -14,6 +14,7 @@ export const rollCallOf = (boardRows) =>
           areaId: row.areaId,
           area: row.area,
           musterPoint: row.musterPoint,
+          ...person,
         })),
       ),
     )

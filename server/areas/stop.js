@@ -3,6 +3,7 @@ import { columnOf, updateRecord } from '../db/rows.js';
 import { notify } from '../notices/notify.js';
 import { activeHoldersOf } from '../people/load.js';
 import { suspendAll } from '../permits/lifecycle.js';
+import { insideAt } from '../permits/live.js';
 import { unfinishedPermits } from '../permits/load.js';
 import { auditPermit } from '../permits/transition.js';
 import { restartRollCall } from '../rollCall/count.js';
@@ -14,13 +15,10 @@ const inArea = (db, area) => (permits) =>
 /** Everyone with a part in the area's work: its crews, their issuers, its authorities and the safety officers. */
 async function peopleOf(db, area) {
   const permits = await unfinishedPermits(db).modify(inArea(db, area)).whereNotNull('approvedVersion');
-  const inside = await db('checkIns')
-    .whereNull('outAt')
-    .whereExists(db('permits').modify(inArea(db, area)).where('permits.id', db.ref('checkIns.permitId')))
-    .pluck('userId');
+  const inside = await insideAt(db, db('checkIns').select('userId'), await locationIdsIn(db, area.id));
   return [
     ...permits.flatMap(({ performerIds, issuerId }) => [...performerIds, issuerId]),
-    ...inside,
+    ...columnOf(inside, 'userId'),
     ...area.areaAuthorityIds,
     ...columnOf(await activeHoldersOf(db, 'safety_officer'), 'id'),
   ];

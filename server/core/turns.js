@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-const TURN_MS = 4;
+const TURN_MS = 1;
 
 /**
  * Does `work` for each item, one after another. SQLite answers without ever leaving the thread, so a long run of

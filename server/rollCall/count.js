@@ -1,8 +1,9 @@
 import { enforce, onlyFor, rollCallOf, toIso } from '#rules';
 import { boardRowFor, found } from '../access/visibility.js';
+import { locationIdsIn } from '../areas/areas.js';
 import { boardRowOf } from '../board/row.js';
-import { whereGiven } from '../db/paging.js';
 import { updateRecord } from '../db/rows.js';
+import { insideAt } from '../permits/live.js';
 
 /** The people inside whom the user may see, in one area or of some companies if those are given. */
 export function rollCallFor(mirror, user, { areaId, companyIds }) {
@@ -17,7 +18,6 @@ export function rollCallFor(mirror, user, { areaId, companyIds }) {
 const checkInsWithPlace = (db) =>
   db('checkIns')
     .join('permits', 'permits.id', 'checkIns.permitId')
-    .join('locations', 'locations.id', 'permits.locationId')
     .select('checkIns.id', 'checkIns.userId', 'permits.locationId');
 
 /** Ticks a person off at the muster point, or takes the tick back. It doesn't check them out. */
@@ -39,10 +39,11 @@ export async function countPerson(tx, { checkInId, counted }) {
 
 /** Clears the ticks in one area or, without one, everywhere. */
 export async function restartRollCall(tx, areaId) {
-  const ticked = await checkInsWithPlace(tx.db)
-    .whereNull('checkIns.outAt')
-    .whereNotNull('checkIns.countedAt')
-    .modify(whereGiven, { 'locations.areaId': areaId });
+  const { db } = tx;
+  const withTick = db('checkIns').whereNotNull('countedAt').select('id');
+  const ticked = await (areaId
+    ? insideAt(db, withTick, await locationIdsIn(db, areaId))
+    : withTick.whereNull('outAt'));
   for (const { id } of ticked) await countPerson(tx, { checkInId: id, counted: false });
   return { cleared: ticked.length };
 }

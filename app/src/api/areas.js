@@ -1,4 +1,4 @@
-import { get, post } from './client';
+import { get, post, postAndWait } from './client';
 import resource from './resource';
 
 export default {
@@ -6,5 +6,5 @@ export default {
   plan: (id) => get(`/areas/${id}/plan`),
   stop: (id, reason) => post(`/areas/${id}/stop`, { reason }),
   allClear: (id, reason) => post(`/areas/${id}/all-clear`, { reason }),
-  stopAll: (reason) => post('/plant/stop', { reason }),
+  stopAll: (reason) => postAndWait('/plant/stop', { reason }),
 };

@@ -53,7 +53,10 @@ export const get = (url, params = {}) => request({ method: 'get', url, params: w
 export const post = (url, data = {}) => request({ method: 'post', url, data });
 export const patch = (url, data) => request({ method: 'patch', url, data });
 
-const TRANSFER_TIMEOUT_MS = 120_000;
+const LONG_TIMEOUT_MS = 120_000;
+
+/** For a change that reaches all of a large plant's work. */
+export const postAndWait = (url, data) => request({ method: 'post', url, data, timeout: LONG_TIMEOUT_MS });
 
 export const postBytes = (url, params, { bytes, mediaType }) =>
   request({
@@ -62,7 +65,7 @@ export const postBytes = (url, params, { bytes, mediaType }) =>
     params,
     data: bytes,
     headers: { 'Content-Type': mediaType },
-    timeout: TRANSFER_TIMEOUT_MS,
+    timeout: LONG_TIMEOUT_MS,
   });
 
 export const getBytes = (url, params) =>
@@ -74,5 +77,5 @@ export const getBytes = (url, params) =>
     // A refusal is JSON, whatever was asked for.
     transformResponse: (bytes, headers, status) =>
       status >= 400 && headers[PLANT_HEADER] ? JSON.parse(new TextDecoder().decode(bytes)) : bytes,
-    timeout: TRANSFER_TIMEOUT_MS,
+    timeout: LONG_TIMEOUT_MS,
   });
