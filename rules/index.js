@@ -18,12 +18,42 @@ export * from './queued.js';
 export * from './refusal.js';
 export * from './reminders.js';
 export * from './rollCall.js';
-export * from './schemas/account.js';
-export * from './schemas/queueable.js';
-export * from './schemas/fields.js';
-export * from './schemas/permit.js';
-export * from './schemas/registry.js';
 export * from './signature.js';
 export * from './signers.js';
 export * from './strokes.js';
 export * from './text.js';
+
+// By name, because a star would make the app build every schema before its first screen.
+export {
+  codeRequestSchema,
+  deviceRegistrationSchema,
+  passwordChangeSchema,
+  profileSchema,
+  setUpSchema,
+  signInSchema,
+  signingKeySchema,
+} from './schemas/account.js';
+export { checkInSchema, checkOutSchema, signatureSchema } from './schemas/queueable.js';
+export { changesTo, errorsByField, field, fieldErrors, record } from './schemas/fields.js';
+export {
+  conflictOverrideSchema,
+  conflictRuleSchema,
+  gasTestSchema,
+  newPermitSchema,
+  noteSchema,
+  permitSchema,
+  reasonSchema,
+} from './schemas/permit.js';
+export {
+  COMPANY_STATUSES,
+  PERMIT_TYPE_ICONS,
+  allowedHoursRefusal,
+  areaSchema,
+  companySchema,
+  locationSchema,
+  paperSchema,
+  permitTypeSchema,
+  qualificationSchema,
+  settingsSchema,
+  userSchema,
+} from './schemas/registry.js';
