@@ -5,7 +5,7 @@ import { loadPlaces, subtreesOf } from '../locations/places.js';
 import { insideAt, livePermitsAt } from '../permits/live.js';
 import { completePermits } from '../permits/load.js';
 
-const SITES_PER_BATCH = 1000;
+const SITES_PER_BATCH = 100;
 
 /** For each of these places that has a limit, the people at it and below it. */
 async function occupantsOf(db, places) {

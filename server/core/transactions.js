@@ -18,14 +18,15 @@ export function createTransactions({ db: database, clock, sendsMail, onCommit })
     return { db, plant: describePlant(plantRow, now), user, now, revision: plantRow.revision };
   }
 
-  async function read(user, work) {
-    // What a Knex transaction resolves with is freed only by a full collection, so the answer goes round it.
+  // What a Knex transaction resolves with is freed only by a full collection, so the answer goes round it.
+  async function inTransaction(work, options) {
     const answers = [];
-    await database.transaction(async (db) => {
-      answers.push(await work(scopeOf(db, await db('plant').first(), user)));
-    }, snapshot);
+    await database.transaction(async (db) => void answers.push(await work(db)), options);
     return answers.pop();
   }
+
+  const read = (user, work) =>
+    inTransaction(async (db) => work(scopeOf(db, await db('plant').first(), user)), snapshot);
 
   /**
    * A write's scope adds `audit(type, details)`, and `touch(...locationIds)` for the locations that it affects.
@@ -34,7 +35,7 @@ export function createTransactions({ db: database, clock, sendsMail, onCommit })
    */
   async function write(user, command, present = (_tx, result) => result) {
     let sites;
-    const answer = await database.transaction(async (db) => {
+    const answer = await inTransaction(async (db) => {
       // This puts writers in single file on either engine, so revisions commit in order and can be a cursor.
       const [plantRow] = await db('plant').increment('revision', 1).returning('*');
       const events = [];
