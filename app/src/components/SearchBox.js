@@ -8,7 +8,7 @@ import BareInput from './BareInput';
 import Icon from './Icon';
 import IconButton from './IconButton';
 
-export default function SearchBox({ value, onChange, placeholder = 'Search', style }) {
+export default function SearchBox({ value, onChange, placeholder = 'Search', autoFocus, style }) {
   const { colours } = useTheme();
   const [focused, setFocused] = useState(false);
   const cramped = useCramped();
@@ -24,6 +24,7 @@ export default function SearchBox({ value, onChange, placeholder = 'Search', sty
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
+        autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

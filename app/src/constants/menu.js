@@ -1,6 +1,6 @@
 // The More tab. A row shows only to people whose navigator holds its route.
 
-export const WORK_MENUS = [
+export const DAILY_MENUS = [
   {
     title: 'Plant',
     rows: [
@@ -38,6 +38,9 @@ export const WORK_MENUS = [
       },
     ],
   },
+];
+
+export const SET_UP_MENUS = [
   {
     title: 'Administration',
     tone: 'info',
@@ -87,19 +90,18 @@ export const WORK_MENUS = [
       },
     ],
   },
+  {
+    title: 'Account',
+    rows: [
+      { route: 'Profile', icon: 'person', label: 'Profile', description: 'Your contact details and roles' },
+      { route: 'Password', icon: 'lock-closed', label: 'Password', description: 'Set or change it' },
+      {
+        route: 'Devices',
+        icon: 'finger-print',
+        label: 'Devices',
+        description: 'Sessions and signing keys',
+      },
+      { route: 'Queue', icon: 'cloud-upload', label: 'Queue', description: 'What is waiting to be sent' },
+    ],
+  },
 ];
-
-export const ACCOUNT_MENU = {
-  title: 'Account',
-  rows: [
-    { route: 'Profile', icon: 'person', label: 'Profile', description: 'Your contact details and roles' },
-    { route: 'Password', icon: 'lock-closed', label: 'Password', description: 'Set or change it' },
-    {
-      route: 'Devices',
-      icon: 'finger-print',
-      label: 'Devices',
-      description: 'Sessions and signing keys',
-    },
-    { route: 'Queue', icon: 'cloud-upload', label: 'Queue', description: 'What is waiting to be sent' },
-  ],
-};

@@ -20,6 +20,8 @@ const arriveAt = (permitId) => async (dispatch, getState) => {
     const forUserId = person.id === user.id ? undefined : person.id;
     const attempt = { id: newId(), permitId, forUserId, epoch: shown.epoch, ...fix, at: toIso(now) };
     const offlineRefusal = checkInRefusal({ permit, user, plant, now, attempt });
+    // The acceptance sheet opens at once, and the attempt that follows it is the one that the server sees.
+    if (!forUserId && offlineRefusal?.code === 'not_accepted') return Promise.reject(offlineRefusal);
     return dispatch(
       submit({
         kind: 'check_in',
@@ -34,7 +36,7 @@ const arriveAt = (permitId) => async (dispatch, getState) => {
   };
 };
 
-/** Resolves to 'confirmed' or 'queued'. Online the attempt is always sent, so the server can raise its alert. */
+/** Resolves to 'confirmed' or 'queued'. Online even a hopeless attempt is sent, so the server can raise its alert. */
 export const checkIn = (permitId) => async (dispatch) => (await dispatch(arriveAt(permitId)))();
 
 /** Each person is judged alone. Resolves to a `{ person, outcome }` or a `{ person, refusal }` for each. */

@@ -7,6 +7,7 @@ import { byName, matchingRows } from '../../helpers/board';
 import { formatDistance, joinParts } from '../../helpers/text';
 import useBoard from '../../hooks/sync/useBoard';
 import useRemembered from '../../hooks/ui/useRemembered';
+import useWide from '../../hooks/ui/useWide';
 import { locate } from '../../redux/locate';
 import AppText from '../AppText';
 import Chip from '../Chip';
@@ -30,6 +31,7 @@ const recentFirst = (rows, recentIds) => [
 
 export default function LocationChoices({ except, onPick, ...choice }) {
   const dispatch = useDispatch();
+  const wide = useWide();
   const { rows } = useBoard();
   const [recentIds, remember] = useRemembered('recent locations', NONE);
   const [typed, setTyped] = useState('');
@@ -73,7 +75,7 @@ export default function LocationChoices({ except, onPick, ...choice }) {
     <>
       <View style={styles.head}>
         <View style={layout.row}>
-          <SearchBox value={typed} onChange={setTyped} style={layout.fill} />
+          <SearchBox value={typed} onChange={setTyped} autoFocus={wide} style={layout.fill} />
           {offered.length > 0 && (
             <Chip
               icon="navigate"

@@ -85,7 +85,7 @@ export default function GasTestSheet({ permit, onClose }) {
       </View>
       <TextField
         label="Instrument"
-        placeholder="Model and serial number"
+        placeholder="Model and serial"
         maxLength={LIMITS.name}
         {...form.field('instrument')}
       />

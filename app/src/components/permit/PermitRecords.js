@@ -24,7 +24,7 @@ export default function PermitRecords({ permit: { id, number } }) {
         <DownloadRow
           icon="shield-checkmark"
           label="Evidence file"
-          description="Every version, signature and event, for an inspector to verify"
+          description="The whole record, for an inspector"
           fileName={`${number}-evidence`}
           formats={['json']}
           fetchBytes={() => permits.evidence(id)}

@@ -4,6 +4,7 @@ import { permitLook } from '../../constants/permits';
 import { isLeading } from '../../helpers/crew';
 import useAwaitedSteps from '../../hooks/permits/useAwaitedSteps';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
+import useWide from '../../hooks/ui/useWide';
 import Callout from '../Callout';
 import Columns from '../Columns';
 import CrewList from '../crew/CrewList';
@@ -33,9 +34,11 @@ const isResolved = ({ state }) => state === 'resolved';
 export default function PermitSections({ permit, presence, now, onRecordGasTest }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const wide = useWide();
   const awaited = useAwaitedSteps(permit);
   const { content, state, alerts, placeChanges } = permit;
   const lapsed = isLapsed(permit, now);
+  const records = <PermitRecords permit={permit} />;
 
   const agreed = (
     <>
@@ -61,6 +64,7 @@ export default function PermitSections({ permit, presence, now, onRecordGasTest 
       <PermitAlerts title="Alerts" alerts={alerts.filter((alert) => !isResolved(alert))} />
       <Changes permit={permit} />
       <Safeguards content={content} />
+      {wide && records}
     </>
   );
   const happened = (
@@ -72,7 +76,7 @@ export default function PermitSections({ permit, presence, now, onRecordGasTest 
       <PermitAlerts title="Resolved alerts" alerts={alerts.filter(isResolved)} first={1} />
       <EarlierVersions versions={permit.versions} />
       <History permit={permit} />
-      <PermitRecords permit={permit} />
+      {!wide && records}
     </>
   );
   return <Columns left={agreed} right={happened} />;

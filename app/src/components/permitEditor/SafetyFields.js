@@ -3,15 +3,14 @@ import FormSection from '../FormSection';
 import TickList from './TickList';
 
 export default function SafetyFields({ form, facts: { type, place } }) {
-  const localHazards = place?.hazards ?? [];
   const gasTest = form.field('gasTestRequired');
   return (
     <FormSection title="Hazards and precautions">
       <TickList
         label="Hazards"
         noun="hazard"
-        suggestions={[...localHazards, ...(type?.usualHazards ?? [])]}
-        describe={(hazard) => localHazards.includes(hazard) && 'Known at this location'}
+        ofLocation={place?.hazards}
+        suggestions={type?.usualHazards ?? []}
         field={form.field('hazards')}
         other={form.field('otherHazard')}
       />

@@ -7,12 +7,17 @@ import Field from '../Field';
 import IconButton from '../IconButton';
 import TextField from '../TextField';
 
-/** Entries to tick, and a box for others. `field` holds the ticked ones and `other` the text of the box. */
-export default function TickList({ label, noun, suggestions, describe, field, other }) {
+const FIXED = { value: true, disabled: true, description: 'Known at this location' };
+
+/**
+ * Entries to tick, and a box for others. `field` holds the ticked ones and `other` the text of the box.
+ * Entries `ofLocation` are on every permit there, so they cannot be unticked.
+ */
+export default function TickList({ label, noun, ofLocation = [], suggestions, field, other }) {
   const { value: ticked, onChange, error } = field;
   // An entry stays listed once unticked, so that a slip of the thumb loses no text.
   const [everTicked, setEverTicked] = useState(ticked);
-  const entries = uniqueNames([...suggestions, ...everTicked, ...ticked]);
+  const entries = uniqueNames([...ofLocation, ...suggestions, ...everTicked, ...ticked]);
   const allBut = (entry) => ticked.filter((each) => nameKey(each) !== nameKey(entry));
 
   const add = () => {
@@ -27,8 +32,8 @@ export default function TickList({ label, noun, suggestions, describe, field, ot
           <CheckRow
             key={entry}
             label={entry}
-            description={describe?.(entry)}
             value={allBut(entry).length < ticked.length}
+            {...(ofLocation.includes(entry) && FIXED)}
             onChange={(on) => onChange(on ? [...ticked, entry] : allBut(entry))}
           />
         ))}

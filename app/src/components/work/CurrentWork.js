@@ -6,6 +6,7 @@ import usePermit from '../../hooks/permits/usePermit';
 import usePresence from '../../hooks/presence/usePresence';
 import useQueue from '../../hooks/queue/useQueue';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
+import Bullets from '../Bullets';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Callout from '../Callout';
@@ -45,7 +46,7 @@ function Hazards({ content }) {
         )}
         {content.precautions.length > 0 && (
           <IconRow icon="shield-checkmark" tone="success" label="Precautions">
-            {content.precautions.join('\n')}
+            <Bullets items={content.precautions} />
           </IconRow>
         )}
       </Card>

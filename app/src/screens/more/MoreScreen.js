@@ -6,7 +6,7 @@ import MenuGroup from '../../components/MenuGroup';
 import MenuRow from '../../components/MenuRow';
 import PersonCard from '../../components/more/PersonCard';
 import Screen from '../../components/Screen';
-import { ACCOUNT_MENU, WORK_MENUS } from '../../constants/menu';
+import { DAILY_MENUS, SET_UP_MENUS } from '../../constants/menu';
 import { plural } from '../../helpers/text';
 import useQueue from '../../hooks/queue/useQueue';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
@@ -51,10 +51,9 @@ export default function MoreScreen({ navigation }) {
       ))}
     </MenuGroup>
   );
-  const work = WORK_MENUS.map(groupOf);
-  const account = (
+  const setUp = (
     <>
-      {groupOf(ACCOUNT_MENU)}
+      {SET_UP_MENUS.map(groupOf)}
       <Button small kind="dangerOutlined" icon="log-out" label="Sign out" onPress={leave} />
       <AppText variant="small" tone="muted" center>
         {plant.name} · Times are shown in {plant.timeZone}
@@ -66,7 +65,7 @@ export default function MoreScreen({ navigation }) {
     <Screen title="More">
       <Body>
         <PersonCard user={user} />
-        <Columns left={work} right={account} />
+        <Columns left={DAILY_MENUS.map(groupOf)} right={setUp} />
       </Body>
     </Screen>
   );
