@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useFonts } from 'expo-font';
 import fonts from '../assets/fonts';
 import useTheme from '../assets/theme/useTheme';
 import useSessionStage from '../hooks/session/useSessionStage';
 import finishLaunch from './finishLaunch';
+import { SheetHost } from './hosts';
 import linking from './linking';
 import RootStack from './RootStack';
 
@@ -27,9 +27,9 @@ export default function AppNavigation() {
       documentTitle={DOCUMENT_TITLE}
       onReady={finishLaunch}
     >
-      <BottomSheetModalProvider>
+      <SheetHost>
         <RootStack stage={stage} />
-      </BottomSheetModalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

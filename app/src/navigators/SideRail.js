@@ -7,14 +7,12 @@ import BrandMark from '../components/BrandMark';
 import useCurrentUser from '../hooks/session/useCurrentUser';
 import usePlant from '../hooks/session/usePlant';
 import TabStrip from './TabStrip';
-import useTabs from './useTabs';
 
 export default function SideRail({ current, onOpen }) {
   const { colours } = useTheme();
   const { top, bottom, left } = useSafeAreaInsets();
   const user = useCurrentUser();
   const plant = usePlant();
-  const tabs = useTabs();
   const room = {
     width: RAIL_WIDTH + left,
     paddingLeft: left + space.md,
@@ -32,7 +30,7 @@ export default function SideRail({ current, onOpen }) {
           Work Permit
         </AppText>
       </View>
-      <TabStrip vertical tabs={tabs} current={current} onOpen={onOpen} />
+      <TabStrip vertical current={current} onOpen={onOpen} />
       <View style={styles.who}>
         <AppText variant="strong" numberOfLines={2}>
           {user?.name}

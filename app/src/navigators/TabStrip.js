@@ -1,37 +1,26 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { useSelector } from 'react-redux';
 import { layout, radius, space } from '../assets/theme/metrics';
 import useTheme from '../assets/theme/useTheme';
 import AppText from '../components/AppText';
 import CountBadge from '../components/CountBadge';
 import Icon from '../components/Icon';
 import Touchable from '../components/Touchable';
+import Slider from './Slider';
+import useTabs from './useTabs';
 
 const TAB_HEIGHT = 54;
-const SPRING = { damping: 22, stiffness: 260, mass: 0.9 };
-
-function Pill({ vertical, step, index }) {
-  const { colours } = useTheme();
-  const sliding = useAnimatedStyle(() => {
-    const offset = withSpring(step * index, SPRING);
-    return { transform: [vertical ? { translateY: offset } : { translateX: offset }] };
-  }, [vertical, step, index]);
-  return (
-    <Animated.View
-      style={[styles.pill, { width: vertical ? '100%' : step, backgroundColor: colours.peach }, sliding]}
-    />
-  );
-}
 
 function Tab({ tab, vertical, selected, onPress }) {
   const { colours } = useTheme();
+  const badge = useSelector(({ session }) => tab.count?.(session.inbox));
   const ink = selected ? colours.onPeach : colours.muted;
   return (
     <Touchable
       role="tab"
       aria-selected={selected}
-      aria-label={tab.badge ? `${tab.label}, ${tab.badge}` : tab.label}
+      aria-label={badge ? `${tab.label}, ${badge}` : tab.label}
       onPress={onPress}
       style={[styles.tab, vertical ? styles.railTab : styles.barTab]}
     >
@@ -45,13 +34,15 @@ function Tab({ tab, vertical, selected, onPress }) {
       >
         {tab.label}
       </AppText>
-      <CountBadge count={tab.badge} style={!vertical && styles.perched} />
+      <CountBadge count={badge} style={!vertical && styles.perched} />
     </Touchable>
   );
 }
 
 /** The tabs in a row or a column, with a pill that springs to the current one. */
-export default function TabStrip({ tabs, current, onOpen, vertical }) {
+export default function TabStrip({ current, onOpen, vertical }) {
+  const { colours } = useTheme();
+  const tabs = useTabs();
   const [width, setWidth] = useState(0);
   const index = tabs.findIndex((tab) => tab.name === current);
   const step = vertical ? TAB_HEIGHT : width / tabs.length;
@@ -61,7 +52,13 @@ export default function TabStrip({ tabs, current, onOpen, vertical }) {
       style={!vertical && styles.row}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      {step > 0 && index >= 0 && <Pill vertical={vertical} step={step} index={index} />}
+      {step > 0 && index >= 0 && (
+        <Slider
+          vertical={vertical}
+          offset={step * index}
+          style={[styles.pill, { width: vertical ? '100%' : step, backgroundColor: colours.peach }]}
+        />
+      )}
       {tabs.map((tab) => (
         <Tab
           key={tab.name}

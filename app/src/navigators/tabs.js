@@ -1,26 +1,26 @@
-import AlertsScreen from '../screens/alerts/AlertsScreen';
-import BoardScreen from '../screens/board/BoardScreen';
-import MoreScreen from '../screens/more/MoreScreen';
-import PermitsScreen from '../screens/permits/PermitsScreen';
-import MyWorkScreen from '../screens/work/MyWorkScreen';
-
 /** The tabs, in order. `roles` limits who sees one, and `count` reads its badge from the inbox. */
 export default [
-  { name: 'Board', path: 'board', label: 'Board', icon: 'grid', component: BoardScreen },
+  {
+    name: 'Board',
+    path: 'board',
+    label: 'Board',
+    icon: 'grid',
+    load: () => require('../screens/board/BoardScreen'),
+  },
   {
     name: 'MyWork',
     path: 'my-work',
     label: 'My work',
     icon: 'hammer',
     roles: ['performer'],
-    component: MyWorkScreen,
+    load: () => require('../screens/work/MyWorkScreen'),
   },
   {
     name: 'Permits',
     path: 'permits',
     label: 'Permits',
     icon: 'document-text',
-    component: PermitsScreen,
+    load: () => require('../screens/permits/PermitsScreen'),
     count: (inbox) => inbox.waiting,
   },
   {
@@ -28,7 +28,7 @@ export default [
     path: 'alerts',
     label: 'Alerts',
     icon: 'warning',
-    component: AlertsScreen,
+    load: () => require('../screens/alerts/AlertsScreen'),
     count: (inbox) => inbox.alerts.length,
   },
   {
@@ -36,7 +36,7 @@ export default [
     path: 'more',
     label: 'More',
     icon: 'apps',
-    component: MoreScreen,
+    load: () => require('../screens/more/MoreScreen'),
     count: (inbox) => inbox.toReview,
   },
 ];

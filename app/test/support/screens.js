@@ -1,4 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import routes from '../../src/navigators/routes';
+import tabs from '../../src/navigators/tabs';
 
 // Import this before the app, so that the app is loaded with these stand-ins for native views.
 jest.mock('@gorhom/bottom-sheet', () => require('@gorhom/bottom-sheet/mock'));
@@ -13,6 +15,9 @@ jest.mock(
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 
 export const PATIENTLY = { timeout: 20_000 };
+
+// Jest compiles a screen when it is first loaded, which must not use up the patience of a test.
+[...tabs, ...routes].forEach((route) => route.load());
 
 // The real server answers when it likes, so updates cannot all be wrapped in `act`.
 beforeEach(() => {
