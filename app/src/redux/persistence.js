@@ -20,10 +20,20 @@ const PERMIT_CHARACTERS = 1_200_000;
 
 const inTurn = takingTurns();
 
+const nextTask = () => new Promise((resolve) => setTimeout(resolve));
+
+// A poll replaces only the rows that changed, so each is measured once.
+const sizes = new WeakMap();
+
+function sizeOf(value) {
+  if (!sizes.has(value)) sizes.set(value, JSON.stringify(value).length);
+  return sizes.get(value);
+}
+
 function fitting(values, characters) {
   let left = characters;
   return values.filter((value) => {
-    const size = JSON.stringify(value).length;
+    const size = sizeOf(value);
     if (size > left) return false;
     left -= size;
     return true;
@@ -31,14 +41,13 @@ function fitting(values, characters) {
 }
 
 function busyToKeep(state) {
-  if (!state.board.loaded) return null;
   // The roll call is read from these rows, so those with people go first, and it is told if any is left out.
   const manned = selectBusyRows(state).filter(hasPeople);
   const rows = fitting(
     [...manned, ...selectBusyRows(state).filter((row) => !hasPeople(row))],
     BUSY_CHARACTERS,
   );
-  return { rows, lacksPeople: state.board.lacksPeople || rows.filter(hasPeople).length < manned.length };
+  return { rows, lacksPeople: rows.filter(hasPeople).length < manned.length };
 }
 
 // Idle rows are many and seldom change, so they are written apart from the busy ones.
@@ -54,6 +63,9 @@ function permitsToKeep({ permits, session }) {
   const lastBrowsed = entries.filter((entry) => !isMyWork(entry)).sort((a, b) => b.fetchedAt - a.fetchedAt);
   return fitting([...soonestWork, ...lastBrowsed], PERMIT_CHARACTERS);
 }
+
+// A board without a cursor is the one that was read from the device.
+const isBoardFresh = ({ board }) => board.cursor !== null;
 
 const PARTS = [
   {
@@ -76,10 +88,12 @@ const PARTS = [
   { key: (owner) => `cache/${owner}/permits`, watch: ({ permits }) => [permits], value: permitsToKeep },
   {
     key: (owner) => `cache/${owner}/board`,
-    watch: (state) => [state.board.loaded, selectBusyRows(state)],
+    watch: (state) => [selectBusyRows(state)],
     value: busyToKeep,
+    when: isBoardFresh,
+    bulky: true,
   },
-  { key: (owner) => `cache/${owner}/idle`, watch: firstIdle, value: idleToKeep },
+  { key: (owner) => `cache/${owner}/idle`, watch: firstIdle, value: idleToKeep, when: isBoardFresh },
 ];
 
 const isSame = (before, after) =>
@@ -95,7 +109,7 @@ export function persist(store) {
     const state = store.getState();
     const owner = selectOwner(state);
     if (!owner) return written.clear();
-    for (const part of PARTS) {
+    for (const part of PARTS.filter(({ when }) => when?.(state) ?? true)) {
       const key = part.key(owner);
       const watched = part.watch(state);
       if (isSame(written.get(key), watched)) continue;
@@ -104,6 +118,7 @@ export function persist(store) {
         () => written.set(key, watched),
         () => written.delete(key),
       );
+      if (part.bulky) await nextTask();
     }
   }
 

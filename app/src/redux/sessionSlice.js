@@ -1,4 +1,5 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice, original } from '@reduxjs/toolkit';
+import { replaceEqualDeep } from '@tanstack/react-query';
 
 export const sessionOpened = createAction('session/opened');
 export const sessionClosed = createAction('session/closed');
@@ -59,7 +60,10 @@ const slice = createSlice({
         state.syncedAt = Date.parse(serverTime);
         if (!inbox) return;
         const { user, plant, ...news } = inbox;
-        Object.assign(state, { user, plant, inbox: news });
+        // Whatever is unchanged stays the same object, or any news would redraw everything that reads the user.
+        for (const [key, value] of Object.entries({ user, plant, inbox: news })) {
+          state[key] = replaceEqualDeep(original(state)[key], value);
+        }
       }),
 });
 
