@@ -13,39 +13,42 @@ const FOCUS = {
 };
 
 // A poll replaces only the rows that changed, so the costly text work is done once for each row.
-const keysByRow = new WeakMap();
-
-function keysOf(row) {
-  if (!keysByRow.has(row)) {
-    const work = row.permits.flatMap((permit) => [
-      permit.number,
-      permit.typeName,
-      permit.companyName,
-      ...permit.people.map(({ name }) => name),
-    ]);
-    const rank = `${BOARD_STATUSES.indexOf(row.status)}${row.alerts.some(isCritical) ? 0 : 1}`;
-    const name = searchKey(`${row.area} ${row.name}`).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
-    keysByRow.set(row, {
-      search: searchKey([row.name, row.tag, row.area, ...work].join(' ')),
-      name,
-      order: `${rank} ${name} ${row.id}`,
-    });
-  }
-  return keysByRow.get(row);
+function onceForEachRow(compute) {
+  const results = new WeakMap();
+  return (row) => results.get(row) ?? results.set(row, compute(row)).get(row);
 }
+
+const wordsOf = onceForEachRow((row) => {
+  const work = row.permits.flatMap((permit) => [
+    permit.number,
+    permit.typeName,
+    permit.companyName,
+    ...permit.people.map(({ name }) => name),
+  ]);
+  return searchKey([row.name, row.tag, row.area, ...work].join(' '));
+});
+
+const nameOrder = onceForEachRow((row) =>
+  searchKey(`${row.area} ${row.name}`).replace(/\d+/g, (digits) => digits.padStart(8, '0')),
+);
+
+const urgencyOrder = onceForEachRow((row) => {
+  const rank = `${BOARD_STATUSES.indexOf(row.status)}${row.alerts.some(isCritical) ? 0 : 1}`;
+  return `${rank} ${nameOrder(row)} ${row.id}`;
+});
 
 export const isIdle = (row) => row.status === 'idle' && row.permits.length === 0;
 
-export const prepareSearch = (rows) => rows.forEach(keysOf);
+export const prepareSearch = (rows) => rows.forEach(wordsOf);
 
-const sortedBy = (key) => (rows) =>
+const sortedBy = (orderOf) => (rows) =>
   rows
-    .map((row) => ({ row, order: keysOf(row)[key] }))
+    .map((row) => ({ row, order: orderOf(row) }))
     .sort((a, b) => (a.order < b.order ? -1 : 1))
     .map(({ row }) => row);
 
-export const exceptionsFirst = sortedBy('order');
-export const byName = sortedBy('name');
+export const exceptionsFirst = sortedBy(urgencyOrder);
+export const byName = sortedBy(nameOrder);
 
 export function matchingRows(rows, { search, focus, status, area, type, company, authorityId }) {
   const words = searchKey(search).split(/\s+/).filter(Boolean);
@@ -57,7 +60,7 @@ export function matchingRows(rows, { search, focus, status, area, type, company,
     authorityId && ((row) => row.areaAuthorityIds.includes(authorityId)),
     focus && FOCUS[focus],
     (type || company) && ((row) => row.permits.some(isWanted)),
-    ...words.map((word) => (row) => keysOf(row).search.includes(word)),
+    ...words.map((word) => (row) => wordsOf(row).includes(word)),
   ];
   return tests.filter(Boolean).reduce((left, test) => left.filter(test), rows);
 }

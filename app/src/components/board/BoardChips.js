@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../assets/theme/metrics';
 import { BOARD_FILTERS, BOARD_STATUS_LOOK } from '../../constants/board';
@@ -10,8 +10,14 @@ import Chip from '../Chip';
 
 const AREAS_SHOWN = 8;
 
+const AreaChip = memo(function AreaChip({ name, status, active, stopped, narrow }) {
+  const { icon, tone } = BOARD_STATUS_LOOK[status];
+  const label = joinParts(name, active && `${active} active`, stopped && `${stopped} stopped`);
+  return <Chip label={label} icon={icon} tone={tone} onPress={() => narrow({ area: name })} />;
+});
+
 /** The filters in force, the ways to the plant's other views, and the count of work in each busy area. */
-export default function BoardChips({ view: { busyRows, filters, narrow }, plotted, onPlot }) {
+function BoardChips({ busyRows, filters, narrow, plotted, onPlot }) {
   const navigation = useNavigation();
   const wide = useWide();
   const areas = useMemo(() => areasOf(busyRows).slice(0, AREAS_SHOWN), [busyRows]);
@@ -33,12 +39,13 @@ export default function BoardChips({ view: { busyRows, filters, narrow }, plotte
       {areas
         .filter(({ name }) => name !== filters.area)
         .map(({ name, status, active, stopped }) => (
-          <Chip
+          <AreaChip
             key={name}
-            label={joinParts(name, active && `${active} active`, stopped && `${stopped} stopped`)}
-            icon={BOARD_STATUS_LOOK[status].icon}
-            tone={BOARD_STATUS_LOOK[status].tone}
-            onPress={() => narrow({ area: name })}
+            name={name}
+            status={status}
+            active={active}
+            stopped={stopped}
+            narrow={narrow}
           />
         ))}
     </>
@@ -57,6 +64,8 @@ export default function BoardChips({ view: { busyRows, filters, narrow }, plotte
     </ScrollView>
   );
 }
+
+export default memo(BoardChips);
 
 const styles = StyleSheet.create({
   wrapped: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },

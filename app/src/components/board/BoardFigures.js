@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { tally } from '../../helpers/board';
 import FigureRow from '../FigureRow';
 import FigureTile from '../FigureTile';
@@ -9,19 +10,27 @@ const FIGURES = [
   { key: 'alerts', label: 'Alerts', icon: 'warning', tone: 'danger' },
 ];
 
-export default function BoardFigures({ busyRows, focus, onFocus }) {
+const Figure = memo(function Figure({ figure: { key, ...look }, value, selected, onFocus }) {
+  return (
+    <FigureTile {...look} value={value} selected={selected} onPress={() => onFocus(selected ? null : key)} />
+  );
+});
+
+function BoardFigures({ busyRows, focus, onFocus }) {
   const counts = tally(busyRows);
   return (
     <FigureRow>
-      {FIGURES.map(({ key, ...look }) => (
-        <FigureTile
-          key={key}
-          {...look}
-          value={counts[key]}
-          selected={focus === key}
-          onPress={() => onFocus(focus === key ? null : key)}
+      {FIGURES.map((figure) => (
+        <Figure
+          key={figure.key}
+          figure={figure}
+          value={counts[figure.key]}
+          selected={focus === figure.key}
+          onFocus={onFocus}
         />
       ))}
     </FigureRow>
   );
 }
+
+export default memo(BoardFigures);

@@ -11,42 +11,47 @@ import LocationCard from './LocationCard';
 
 const CARD_WIDTH = 330;
 const HALF_GAP = space.md / 2;
-const IDLE_HEADING = { id: 'idle', status: 'heading' };
+// The list's own default in a browser would draw three screens of cards ahead.
+const DRAW_DISTANCE = 250;
 // A new alert goes to the top, and must not be left scrolled out of sight above the first card.
 const SHOW_NEW_ROWS = { disabled: true };
+
+const isHeading = (item) => item.id === 'heading';
+const idOf = (item) => item.id;
+// The list reuses a cell only for an item of the same kind.
+const kindOf = (item) => (isHeading(item) ? 'heading' : item.permits.length > 0 ? 'work' : 'place');
+
+function useItems({ busy, idle, idleCount, foldable, unfolded, toggleIdle }) {
+  return useMemo(() => {
+    if (idleCount === 0) return busy;
+    const action = foldable && { label: unfolded ? 'Fold away' : 'Show all', onPress: toggleIdle };
+    return busy.concat({ id: 'heading', text: plural(idleCount, 'idle location'), action }, idle);
+  }, [busy, idle, idleCount, foldable, unfolded, toggleIdle]);
+}
 
 export default function BoardGrid({ view, header, footer, onRefresh }) {
   const navigation = useNavigation();
   const wide = useWide();
   const room = useWindowDimensions().width - (wide ? RAIL_WIDTH : 0);
   const columns = Math.max(1, Math.floor(room / CARD_WIDTH));
-  const { busy, idle, idleCount } = view;
-  const data = useMemo(
-    () => (idleCount > 0 ? [...busy, IDLE_HEADING, ...idle] : busy),
-    [busy, idle, idleCount],
-  );
+  const data = useItems(view);
   const open = useCallback((id) => navigation.navigate('Location', { id }), [navigation]);
   const list = useRef(null);
   useEffect(() => {
     list.current.scrollToTop();
   }, [view.filters]);
 
-  const { foldable, unfolded, toggleIdle } = view;
   const renderItem = useCallback(
     ({ item }) => (
       <View style={styles.cell}>
-        {item === IDLE_HEADING ? (
-          <SectionHeading
-            action={foldable && { label: unfolded ? 'Fold away' : 'Show all', onPress: toggleIdle }}
-          >
-            {plural(idleCount, 'idle location')}
-          </SectionHeading>
+        {isHeading(item) ? (
+          <SectionHeading action={item.action}>{item.text}</SectionHeading>
         ) : (
           <LocationCard row={item} onOpen={open} />
         )}
       </View>
     ),
-    [foldable, unfolded, toggleIdle, idleCount, open],
+    [open],
   );
   return (
     <FlashList
@@ -54,11 +59,12 @@ export default function BoardGrid({ view, header, footer, onRefresh }) {
       ref={list}
       data={data}
       numColumns={columns}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
-      keyExtractor={(item) => item.id}
-      getItemType={(item) => item.status}
+      keyExtractor={idOf}
+      getItemType={kindOf}
       overrideItemLayout={(cell, item) => {
-        cell.span = item === IDLE_HEADING ? columns : 1;
+        cell.span = isHeading(item) ? columns : 1;
       }}
       ListHeaderComponent={<View style={styles.block}>{header}</View>}
       ListFooterComponent={<View style={styles.block}>{footer}</View>}

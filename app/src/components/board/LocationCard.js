@@ -22,7 +22,6 @@ function alertLines(alerts) {
     const { label } = ALERT_KIND_LOOK[kind];
     return {
       ...severity,
-      kind,
       text: joinParts(ofKind.length > 1 ? `${label} (${ofKind.length})` : label, severity.label),
     };
   });
@@ -52,8 +51,9 @@ function LocationCard({ row, onOpen }) {
       onPress={() => onOpen(row.id)}
       style={[styles.card, row.status === 'alert' && { borderColor: tones.danger.fg }]}
     >
-      {alerts.map(({ kind, icon, tone, text }) => (
-        <View key={kind} style={layout.row}>
+      {/* Keyed by position, so that a card which the list reuses for another row keeps its views. */}
+      {alerts.map(({ icon, tone, text }, index) => (
+        <View key={index} style={layout.row}>
           <Icon name={icon} tone={tone} size={18} />
           <AppText variant="strong" tone={tone} style={layout.fill}>
             {text}
@@ -61,7 +61,7 @@ function LocationCard({ row, onOpen }) {
         </View>
       ))}
       {shown.map((permit, index) => (
-        <View key={permit.id} style={index > 0 && [styles.divided, { borderColor: colours.border }]}>
+        <View key={index} style={index > 0 && [styles.divided, { borderColor: colours.border }]}>
           <WorkSummary permit={permit} />
         </View>
       ))}

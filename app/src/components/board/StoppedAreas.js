@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import Callout from '../Callout';
 
 const stoppedIn = (rows) => [
   ...new Map(rows.filter((row) => row.stopped).map((row) => [row.areaId, row.area])),
 ];
 
-export default function StoppedAreas({ busyRows, idleRows }) {
+function StoppedAreas({ busyRows, idleRows }) {
   const navigation = useNavigation();
   const amongIdle = useMemo(() => stoppedIn(idleRows), [idleRows]);
   const stopped = [...new Map([...stoppedIn(busyRows), ...amongIdle])];
@@ -29,3 +29,5 @@ export default function StoppedAreas({ busyRows, idleRows }) {
     />
   );
 }
+
+export default memo(StoppedAreas);

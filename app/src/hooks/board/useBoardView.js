@@ -15,12 +15,14 @@ const MOST_IDLE_FOUND = 60;
 export default function useBoardView() {
   const { busyRows, idleRows } = useSplitRows();
   const [kept, keep] = useRemembered('board filters', NO_FILTERS);
-  const [glance, setGlance] = useState(NO_GLANCE);
+  const [glanced, setGlanced] = useState(NO_GLANCE);
   const [unfolded, setUnfolded] = useState(false);
-  const filters = useMemo(() => ({ ...kept, ...glance }), [kept, glance]);
+  const filters = useMemo(() => ({ ...kept, ...glanced }), [kept, glanced]);
   const toggleIdle = useCallback(() => setUnfolded((was) => !was), []);
+  const glance = useCallback((changes) => setGlanced((current) => ({ ...current, ...changes })), []);
+  const narrow = useCallback((changes) => keep({ ...kept, ...changes }), [keep, kept]);
 
-  const busy = useMemo(() => exceptionsFirst(matchingRows(busyRows, filters)), [busyRows, filters]);
+  const busy = useMemo(() => matchingRows(busyRows, filters), [busyRows, filters]);
   const idleView = useMemo(() => {
     const matches = matchingRows(idleRows, filters);
     const searching = Boolean(filters.search.trim());
@@ -37,13 +39,14 @@ export default function useBoardView() {
     busyRows,
     idleRows,
     filters,
+    kept,
     unfolded,
     toggleIdle,
-    glance: (changes) => setGlance((current) => ({ ...current, ...changes })),
-    narrow: (changes) => keep({ ...kept, ...changes }),
+    glance,
+    narrow,
     clear() {
       keep(NO_FILTERS);
-      setGlance(NO_GLANCE);
+      setGlanced(NO_GLANCE);
     },
   };
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import storage from '../../libs/storage';
 import { selectOwner } from '../../redux/sessionSlice';
@@ -15,9 +15,12 @@ export default function useRemembered(name, initial) {
     storage.read(key).then((kept) => setValue((current) => current ?? kept), ignore);
   }, [key]);
 
-  const remember = (next) => {
-    setValue(next);
-    storage.write(key, next).catch(ignore);
-  };
+  const remember = useCallback(
+    (next) => {
+      setValue(next);
+      storage.write(key, next).catch(ignore);
+    },
+    [key],
+  );
   return [value ?? initial, remember];
 }

@@ -1,4 +1,5 @@
 import { hasRole } from '@work-permit/rules';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import BoardChips from '../../components/board/BoardChips';
 import BoardFigures from '../../components/board/BoardFigures';
@@ -26,7 +27,8 @@ export default function BoardScreen() {
   const wide = useWide();
   const administrator = hasRole(useCurrentUser(), 'administrator');
   const [plotted, setPlotted] = useRemembered('board plot', false);
-  const { busyRows, idleRows } = view;
+  const { busyRows, idleRows, glance } = view;
+  const focusOn = useCallback((focus) => glance({ focus }), [glance]);
 
   if (rows.length === 0) {
     return (
@@ -45,13 +47,15 @@ export default function BoardScreen() {
   const header = (
     <>
       <StoppedAreas busyRows={busyRows} idleRows={idleRows} />
-      <BoardFigures
-        busyRows={busyRows}
-        focus={view.filters.focus}
-        onFocus={(focus) => view.glance({ focus })}
-      />
+      <BoardFigures busyRows={busyRows} focus={view.filters.focus} onFocus={focusOn} />
       {!wide && <BoardSearch view={view} />}
-      <BoardChips view={view} plotted={plotted} onPlot={setPlotted} />
+      <BoardChips
+        busyRows={busyRows}
+        filters={view.kept}
+        narrow={view.narrow}
+        plotted={plotted}
+        onPlot={setPlotted}
+      />
       {wide && plotted && <WorkPlot busy={view.busy} idleRows={idleRows} />}
     </>
   );
