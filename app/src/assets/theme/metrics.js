@@ -12,7 +12,7 @@ export const RAIL_WIDTH = 220;
 
 export const font = { regular: 'Inter-Regular', semibold: 'Inter-SemiBold', bold: 'Inter-Bold' };
 
-export const type = {
+export const type = StyleSheet.create({
   body: { fontFamily: font.regular, fontSize: 15, lineHeight: 21 },
   strong: { fontFamily: font.semibold, fontSize: 15, lineHeight: 21 },
   small: { fontFamily: font.regular, fontSize: 14, lineHeight: 19 },
@@ -21,7 +21,7 @@ export const type = {
   title: { fontFamily: font.bold, fontSize: 22, lineHeight: 28 },
   figure: { fontFamily: font.bold, fontSize: 22, lineHeight: 28, fontVariant: ['tabular-nums'] },
   hero: { fontFamily: font.bold, fontSize: 32, lineHeight: 40, fontVariant: ['tabular-nums'] },
-};
+});
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
