@@ -12,17 +12,19 @@ const busyRow = (id, headcount) => ({
 const busyRows = (count, headcount) =>
   Array.from({ length: count }, (_, index) => busyRow(`${headcount}/${index}`, headcount));
 
-async function keptOf(locations) {
+const SESSION = { plant: { id: 'plant' }, user: { id: 'user' } };
+const opened = (kept) => sessionOpened({ session: SESSION, permits: [], queue: [], ...kept });
+const polled = (answer) =>
+  boardPolled({ locations: [], removed: [], cursor: '1', serverTime: new Date().toISOString(), ...answer });
+
+async function keptAfter(...actions) {
   const { dispatch } = createStore();
-  dispatch(
-    sessionOpened({ session: { plant: { id: 'plant' }, user: { id: 'user' } }, permits: [], queue: [] }),
-  );
-  dispatch(
-    boardPolled({ full: true, locations, removed: [], cursor: '1', serverTime: new Date().toISOString() }),
-  );
+  actions.forEach(dispatch);
   await new Promise((resolve) => setTimeout(resolve));
   return loadOwner('plant/user');
 }
+
+const keptOf = (locations) => keptAfter(opened(), polled({ full: true, locations }));
 
 test('a board too large for the device keeps the locations with people', async () => {
   const manned = busyRows(3, 1);
@@ -33,4 +35,25 @@ test('a board too large for the device keeps the locations with people', async (
 
 test('the roll call is told when even those do not fit', async () => {
   expect((await keptOf(busyRows(12, 1))).lacksPeople).toBe(true);
+});
+
+test('a launch without a connection leaves the kept board as it was', async () => {
+  const { rows, lacksPeople } = await keptOf(busyRows(12, 1));
+  expect(await keptAfter(opened({ rows, lacksPeople }))).toMatchObject({ rows, lacksPeople: true });
+});
+
+test('news replaces only what it changes, so that the rest is not redrawn', () => {
+  const { dispatch, getState } = createStore();
+  const news = (waiting) =>
+    polled({ inbox: { plant: { id: 'plant' }, user: { id: 'user' }, work: [], waiting } });
+  [opened(), news(1)].forEach(dispatch);
+  const before = getState().session;
+
+  dispatch(news(2));
+
+  const { user, plant, inbox } = getState().session;
+  expect(inbox.waiting).toBe(2);
+  expect(inbox.work).toBe(before.inbox.work);
+  expect(user).toBe(before.user);
+  expect(plant).toBe(before.plant);
 });
