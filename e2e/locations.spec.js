@@ -76,7 +76,7 @@ test('a safety officer stops an area and counts heads, offline too', async ({ pl
     expect(await plant.stateOf(elsewhere)).toBe('active');
   });
 
-  await test.step('the roll call lists the area’s people, and keeps ticks made offline', async () => {
+  await test.step('the roll call lists the area’s people, and keeps ticks made offline through a reload', async () => {
     const countedNames = async () =>
       (await plant.safety.get('/muster')).people.filter(({ countedAt }) => countedAt).map(({ name }) => name);
     await expect(safety.role('checkbox')).toContainText([
@@ -94,6 +94,12 @@ test('a safety officer stops an area and counts heads, offline too', async ({ pl
     await safety.tick(/^Pavel Performer/);
     await expect(safety.text(/Not sent yet/)).toBeVisible();
 
+    await safety.press('Back');
+    await safety.visit('roll-call');
+    await expect(safety.role('checkbox', /^Pavel Performer/)).toBeChecked();
+    await expect(safety.text(/1 tick will be sent/)).toBeVisible();
+    await safety.press('Back');
+
     await safety.device.goOnline();
     await expect.poll(countedNames).toEqual(['Fern Fitter', 'Pavel Performer']);
   });
@@ -105,4 +111,20 @@ test('a safety officer stops an area and counts heads, offline too', async ({ pl
     await expect(safety.button('Stop area')).toBeVisible();
     expect(await plant.stateOf(inArea)).toBe('suspended');
   });
+});
+
+test('the editor shows a location’s own hazards as given, since every permit there carries them', async ({
+  plant,
+  signedIn,
+}) => {
+  const pit = await plant.addLocation('Valve pit', { hazards: ['Standing water'] });
+  const issuer = await signedIn(plant.issuer, { viewport: DESK });
+  await issuer.visit('permit-editor');
+
+  await issuer.press('Location');
+  await expect(issuer.dialog.role('searchbox')).toBeFocused();
+  await issuer.dialog.select(new RegExp(`^${pit.name}`));
+
+  await expect(issuer.role('checkbox', /^Standing water/)).toBeChecked();
+  await expect(issuer.role('checkbox', /^Standing water/)).toBeDisabled();
 });

@@ -83,3 +83,40 @@ test('Back asks before it drops a half-filled form', async ({ plant, signedIn })
   await expect(admin.field('Name')).toHaveValue('Valve pit');
   await expect(admin.page).toHaveURL('/app/admin/location');
 });
+
+test('an address opens the signature sheet only for someone who may sign that step', async ({
+  plant,
+  signedIn,
+}) => {
+  const permit = await plant.submitted();
+  const [issuer, safety] = [await signedIn(plant.issuer), await signedIn(plant.safety)];
+
+  for (const tab of [issuer, safety]) await tab.visit(`permits/${permit.id}?sign=issue`);
+
+  await expect(issuer.pad).toBeVisible();
+  await safety.expectState('Awaiting signatures');
+  await expect(safety.pad).toBeHidden();
+});
+
+test('discarding kept text goes back to the draft as the server now has it', async ({ plant, signedIn }) => {
+  const draft = await plant.draft();
+  const issuer = await signedIn(plant.issuer);
+  await issuer.openPermit(draft);
+  await issuer.press('Edit');
+  await issuer.fill({ Description: 'Typed, and never saved.' });
+  await issuer.press('Back');
+  await issuer.press('Edit');
+  await expect(issuer.field('Description')).toHaveValue('Typed, and never saved.');
+  await issuer.untilKeptForOffline();
+
+  await issuer.device.goOffline();
+  await expect(issuer.text(/^Offline since/)).toBeVisible();
+  await plant.issuer.patch(`/permits/${draft.id}`, { description: 'Saved on another device.' });
+  const refreshed = issuer.page.waitForResponse(new RegExp(`/permits/${draft.id}$`));
+  await issuer.device.goOnline();
+  await (await refreshed).finished();
+  await issuer.press('Discard it');
+  await issuer.dialog.press('Discard');
+
+  await expect(issuer.field('Description')).toHaveValue('Saved on another device.');
+});

@@ -3,6 +3,7 @@ import { FaultWatch } from './faults.js';
 import { PHONE } from './settings.js';
 import { Tab } from './tab.js';
 
+const USUAL_FONT_SIZE = 16;
 const FINGERPRINT_READER = {
   protocol: 'ctap2',
   transport: 'internal',
@@ -13,13 +14,17 @@ const FINGERPRINT_READER = {
 
 /** One browser, with its own storage, position and network. */
 export class Device {
-  static async open(browser, url, options) {
+  /** `textScale` sets the browser's font size, which enlarges text and leaves the rest as it is. */
+  static async open(browser, url, { textScale = 1, ...options } = {}) {
     const context = await browser.newContext({ baseURL: url, viewport: PHONE, locale: 'en-GB', ...options });
-    return Object.assign(new Device(), { context, watch: new FaultWatch(context, url) });
+    return Object.assign(new Device(), { context, textScale, watch: new FaultWatch(context, url) });
   }
 
   async newTab() {
-    return new Tab(await this.context.newPage(), this);
+    const page = await this.context.newPage();
+    const session = await this.context.newCDPSession(page);
+    await session.send('Page.setFontSizes', { fontSizes: { standard: USUAL_FONT_SIZE * this.textScale } });
+    return new Tab(page, this);
   }
 
   /** A tab whose passkeys are kept by Chromium's virtual authenticator. */

@@ -1,8 +1,15 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
+import { cutText } from './cutText.js';
 import { DESK } from './settings.js';
 
-export const WIDTHS = { 'at 320 pt': { width: 320, height: 640 }, 'on a desk': DESK };
+const SMALL_PHONE = { width: 320, height: 640 };
+
+export const DISPLAYS = {
+  'at 320 pt': { viewport: SMALL_PHONE },
+  'at 320 pt with text at 150 %': { viewport: SMALL_PHONE, textScale: 1.5 },
+  'on a desk': { viewport: DESK },
+};
 
 async function seriousProblems(page, options) {
   // Legacy mode runs in the page itself, where the default opens another page for every check.
@@ -43,11 +50,15 @@ async function switchTheme(page, colorScheme) {
   await expect(heading).not.toHaveCSS('color', ink);
 }
 
-/** Notes what overflows sideways and what axe-core finds in either theme, without ending the test. */
+/** Notes what overflows, what text is cut off and what axe-core finds in either theme, without ending the test. */
 export async function inspect(tab, name) {
   const { page } = tab;
   await settled(tab);
   expect.soft(await page.evaluate(stickingOut), `Overflow on ${name}`).toEqual([]);
+  expect.soft(await page.evaluate(cutText), `Cut text on ${name}`).toEqual([]);
+  // Larger text changes no role or colour, and axe-core takes most of the time.
+  if (tab.device.textScale > 1) return;
+
   expect.soft(await seriousProblems(page), `Problems on ${name}`).toEqual([]);
 
   await switchTheme(page, 'dark');

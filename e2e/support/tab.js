@@ -36,6 +36,10 @@ export class Tab extends View {
     return this.role('alert', 'New alert');
   }
 
+  get signatureRequest() {
+    return this.role('status', 'Signature request');
+  }
+
   get pad() {
     return this.role('img', 'Signature pad');
   }

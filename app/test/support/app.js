@@ -17,6 +17,7 @@ function loadAfresh() {
       ...require('../../src/redux/signIn'),
       ...require('../../src/redux/signing'),
       ...require('../../src/redux/sync'),
+      ...require('../../src/redux/ticksSlice'),
     };
   });
   return code;
@@ -39,6 +40,7 @@ export async function launchApp() {
     refused: () => code.selectRefused(getState()),
     dismiss: (item) => dispatch(code.dismissItem(item.id)),
     sync: () => dispatch(code.sync()),
+    tick: (checkInId, at = code.serverNow()) => dispatch(code.ticked({ checkInId, counted: true, at })),
     enrol: () => dispatch(code.enrolKey()),
     simulate: (changes) => dispatch(code.changeSimulation(changes)),
     signOut: () => dispatch(code.signOut()),
