@@ -35,11 +35,11 @@ async function request({ headers, ...config }) {
     throw new NoAnswer();
   }
   if (token && answeredBy !== plantId) {
-    onSessionEnd('plant_replaced');
+    onSessionEnd?.('plant_replaced');
     throw new NoAnswer();
   }
   const wasTypedWrongly = response.data?.code === 'bad_credentials';
-  if (token && response.status === 401 && !wasTypedWrongly) onSessionEnd('expired');
+  if (token && response.status === 401 && !wasTypedWrongly) onSessionEnd?.('expired');
   if (response.data?.code === 'disk_full') throw new NoAnswer(response.data.message);
   if (response.status >= 500) throw new NoAnswer('The plant’s server had a fault. Try again in a moment.');
   if (response.status >= 400) throw new ServerRefusal(response.status, response.data);

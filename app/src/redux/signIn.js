@@ -1,6 +1,7 @@
 import auth from '../api/auth';
 import { connect } from '../api/client';
 import plantApi from '../api/plant';
+import settings from '../api/settings';
 import { setClock } from '../libs/clock';
 import deviceLabel from '../libs/deviceLabel';
 import secureStorage from '../libs/secureStorage';
@@ -85,7 +86,10 @@ const enter =
   async (dispatch, getState) => {
     const { server } = getState().session;
     // Asked again, since the demo may have been restarted, or the plant set up, while the form was open.
-    const plant = await dispatch(findPlant(server));
+    const found = await dispatch(findPlant(server));
+    // A link may open a screen that reads the settings before the first poll has brought them.
+    connect({ server, token, plantId: found.id });
+    const plant = { ...found, settings: await settings.get() };
     const stored = { server, token, plantId: plant.id, userId: user.id };
     await forgetOtherPlants(plant.id);
     const kept = await loadOwner(ownerPath(plant, user));
