@@ -13,12 +13,12 @@ const FOCUS = {
 };
 
 // A poll replaces only the rows that changed, so the costly text work is done once for each row.
-function onceForEachRow(compute) {
+function onceForEach(compute) {
   const results = new WeakMap();
   return (row) => results.get(row) ?? results.set(row, compute(row)).get(row);
 }
 
-const wordsOf = onceForEachRow((row) => {
+const wordsOf = onceForEach((row) => {
   const work = row.permits.flatMap((permit) => [
     permit.number,
     permit.typeName,
@@ -28,11 +28,14 @@ const wordsOf = onceForEachRow((row) => {
   return searchKey([row.name, row.tag, row.area, ...work].join(' '));
 });
 
-const nameOrder = onceForEachRow((row) =>
+// Looking up each row's words anew at every letter would cost more than searching them.
+const wordsOfAll = onceForEach((rows) => rows.map(wordsOf));
+
+const nameOrder = onceForEach((row) =>
   searchKey(`${row.area} ${row.name}`).replace(/\d+/g, (digits) => digits.padStart(8, '0')),
 );
 
-const urgencyOrder = onceForEachRow((row) => {
+const urgencyOrder = onceForEach((row) => {
   const rank = `${BOARD_STATUSES.indexOf(row.status)}${row.alerts.some(isCritical) ? 0 : 1}`;
   return `${rank} ${nameOrder(row)} ${row.id}`;
 });
@@ -50,8 +53,14 @@ const sortedBy = (orderOf) => (rows) =>
 export const exceptionsFirst = sortedBy(urgencyOrder);
 export const byName = sortedBy(nameOrder);
 
-export function matchingRows(rows, { search, focus, status, area, type, company, authorityId }) {
+function searchRows(rows, search) {
   const words = searchKey(search).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return rows;
+  const texts = wordsOfAll(rows);
+  return rows.filter((_row, index) => words.every((word) => texts[index].includes(word)));
+}
+
+export function matchingRows(rows, { search, focus, status, area, type, company, authorityId }) {
   const isWanted = (permit) =>
     (!type || permit.typeName === type) && (!company || permit.companyName === company);
   const tests = [
@@ -60,9 +69,8 @@ export function matchingRows(rows, { search, focus, status, area, type, company,
     authorityId && ((row) => row.areaAuthorityIds.includes(authorityId)),
     focus && FOCUS[focus],
     (type || company) && ((row) => row.permits.some(isWanted)),
-    ...words.map((word) => (row) => wordsOf(row).includes(word)),
   ];
-  return tests.filter(Boolean).reduce((left, test) => left.filter(test), rows);
+  return tests.filter(Boolean).reduce((left, test) => left.filter(test), searchRows(rows, search));
 }
 
 export function tally(rows) {

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RAIL_WIDTH, space } from '../../assets/theme/metrics';
 import { plural } from '../../helpers/text';
+import useDebounced from '../../hooks/ui/useDebounced';
 import usePullToRefresh from '../../hooks/ui/usePullToRefresh';
 import useWide from '../../hooks/ui/useWide';
 import SectionHeading from '../SectionHeading';
@@ -13,13 +14,14 @@ const CARD_WIDTH = 330;
 const HALF_GAP = space.md / 2;
 // The list's own default in a browser would draw three screens of cards ahead.
 const DRAW_DISTANCE = 250;
+const TYPING_PAUSE_MS = 600;
 // A new alert goes to the top, and must not be left scrolled out of sight above the first card.
 const SHOW_NEW_ROWS = { disabled: true };
 
 const isHeading = (item) => item.id === 'heading';
 const idOf = (item) => item.id;
 // The list reuses a cell only for an item of the same kind.
-const kindOf = (item) => (isHeading(item) ? 'heading' : item.permits.length > 0 ? 'work' : 'place');
+const kindOf = (item) => (isHeading(item) ? 'heading' : 'card');
 
 function useItems({ busy, idle, idleCount, foldable, unfolded, toggleIdle }) {
   return useMemo(() => {
@@ -35,6 +37,9 @@ export default function BoardGrid({ view, header, footer, onRefresh }) {
   const room = useWindowDimensions().width - (wide ? RAIL_WIDTH : 0);
   const columns = Math.max(1, Math.floor(room / CARD_WIDTH));
   const data = useItems(view);
+  // Cards that are drawn ahead would only be replaced by the next letter.
+  const isTyping = useDebounced(view.filters.search, TYPING_PAUSE_MS) !== view.filters.search;
+  const brief = view.searching;
   const open = useCallback((id) => navigation.navigate('Location', { id }), [navigation]);
   const list = useRef(null);
   useEffect(() => {
@@ -47,11 +52,11 @@ export default function BoardGrid({ view, header, footer, onRefresh }) {
         {isHeading(item) ? (
           <SectionHeading action={item.action}>{item.text}</SectionHeading>
         ) : (
-          <LocationCard row={item} onOpen={open} />
+          <LocationCard row={item} brief={brief} onOpen={open} />
         )}
       </View>
     ),
-    [open],
+    [brief, open],
   );
   return (
     <FlashList
@@ -59,7 +64,9 @@ export default function BoardGrid({ view, header, footer, onRefresh }) {
       ref={list}
       data={data}
       numColumns={columns}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={isTyping ? 0 : DRAW_DISTANCE}
+      // Spare cards are out of sight, yet each is drawn again whenever the rows change.
+      maxItemsInRecyclePool={columns}
       renderItem={renderItem}
       keyExtractor={idOf}
       getItemType={kindOf}

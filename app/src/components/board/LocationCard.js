@@ -27,7 +27,10 @@ function alertLines(alerts) {
   });
 }
 
-function LocationCard({ row, onOpen }) {
+const workLine = (permit) => joinParts(permit.number, permit.typeName, permit.companyName, crewOf(permit));
+
+/** A `brief` card has a line for each permit, so that more of a search's matches fit, and are drawn at once. */
+function LocationCard({ row, brief, onOpen }) {
   const { colours, tones } = useTheme();
   const status = BOARD_STATUS_LOOK[row.status];
   const alerts = alertLines(row.alerts);
@@ -60,11 +63,17 @@ function LocationCard({ row, onOpen }) {
           </AppText>
         </View>
       ))}
-      {shown.map((permit, index) => (
-        <View key={index} style={index > 0 && [styles.divided, { borderColor: colours.border }]}>
-          <WorkSummary permit={permit} />
-        </View>
-      ))}
+      {shown.map((permit, index) =>
+        brief ? (
+          <AppText key={index} variant="small">
+            {workLine(permit)}
+          </AppText>
+        ) : (
+          <View key={index} style={index > 0 && [styles.divided, { borderColor: colours.border }]}>
+            <WorkSummary permit={permit} />
+          </View>
+        ),
+      )}
       {row.permits.length > shown.length && (
         <AppText variant="strong" tone="brand">
           {plural(row.permits.length - shown.length, 'more permit')}

@@ -22,16 +22,16 @@ export default function useBoardView() {
   const glance = useCallback((changes) => setGlanced((current) => ({ ...current, ...changes })), []);
   const narrow = useCallback((changes) => keep({ ...kept, ...changes }), [keep, kept]);
 
+  const searching = Boolean(filters.search.trim());
   const busy = useMemo(() => matchingRows(busyRows, filters), [busyRows, filters]);
   const idleView = useMemo(() => {
     const matches = matchingRows(idleRows, filters);
-    const searching = Boolean(filters.search.trim());
     const foldable =
       matches.length > (searching ? MOST_IDLE_FOUND : FOLD_IDLE_ABOVE) && filters.status !== 'idle';
     const foldedTo = searching ? MOST_IDLE_FOUND : 0;
     const shown = foldable && !unfolded ? matches.slice(0, foldedTo) : matches;
     return { idle: exceptionsFirst(shown), idleCount: matches.length, foldable };
-  }, [idleRows, filters, unfolded]);
+  }, [idleRows, filters, searching, unfolded]);
 
   return {
     ...idleView,
@@ -39,6 +39,7 @@ export default function useBoardView() {
     busyRows,
     idleRows,
     filters,
+    searching,
     kept,
     unfolded,
     toggleIdle,
