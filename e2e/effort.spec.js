@@ -18,6 +18,8 @@ test('from the banner, signing takes three taps and the drawing', async ({ plant
 test('on opening the app, an accepted permit takes one tap to check in', async ({ plant, signedIn }) => {
   const permit = await plant.accepted();
   const performer = await signedIn(plant.performer, { at: plant.location });
+  await expect(performer.card('Pump house')).toBeVisible();
+  await expect(performer.role('tab', 'Board')).toHaveAttribute('aria-selected', 'true');
   await performer.openTab('My work');
   await expect(performer.button('Check in')).toBeVisible();
   await performer.visit('board');

@@ -1,10 +1,10 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { layout } from '../assets/theme/metrics';
 import useWide from '../hooks/ui/useWide';
 import routes from './routes';
 import SideRail from './SideRail';
-import useHomeTab from './useHomeTab';
 
 function currentTab({ routes: [bottom, above] }, home) {
   const linked = routes.find((route) => route.name === above?.name);
@@ -14,7 +14,7 @@ function currentTab({ routes: [bottom, above] }, home) {
 /** What stays in place around the stack of screens. */
 export default function AppFrame({ state, navigation, children }) {
   const wide = useWide();
-  const home = useHomeTab();
+  const home = useSelector(({ session }) => session.homeTab);
   const signedIn = state.routeNames.includes('Tabs');
   return (
     <View style={styles.frame}>

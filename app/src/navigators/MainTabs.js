@@ -1,15 +1,15 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSelector } from 'react-redux';
 import useWide from '../hooks/ui/useWide';
 import covering from './covering';
 import TabBar from './TabBar';
-import useHomeTab from './useHomeTab';
 import useTabs from './useTabs';
 
 const Tabs = createBottomTabNavigator();
 
 export default function MainTabs() {
   const tabs = useTabs();
-  const home = useHomeTab();
+  const home = useSelector(({ session }) => session.homeTab);
   const wide = useWide();
   return (
     <Tabs.Navigator

@@ -8,6 +8,7 @@ export const boardPolled = createAction('session/polled');
 const NOBODY = {
   user: null,
   inbox: { waiting: 0, toSign: [], work: [], alerts: [], notices: [] },
+  homeTab: 'Board',
   keys: {},
   firstRunDone: false,
   mustSetPassword: false,

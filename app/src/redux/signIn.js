@@ -1,3 +1,4 @@
+import { hasRole } from '@work-permit/rules';
 import auth from '../api/auth';
 import { connect } from '../api/client';
 import plantApi from '../api/plant';
@@ -50,6 +51,10 @@ const openSession =
     dispatch(sessionOpened({ ...kept, session: { ...kept.session, server } }));
   };
 
+/** Someone with a permit to work under comes back to the app to check in or out. */
+const homeTabOf = ({ user, inbox }) =>
+  inbox.work.length > 0 && hasRole(user, 'performer') ? 'MyWork' : 'Board';
+
 /** Picks up where the device left off. It needs no connection. */
 export const restoreSession = () => async (dispatch) => {
   try {
@@ -63,9 +68,8 @@ export const restoreSession = () => async (dispatch) => {
     const kept = stored && (await loadOwner(`${stored.plantId}/${stored.userId}`));
     if (kept?.session.user && kept.clock) {
       setClock(kept.clock.serverTime, kept.clock.deviceTime);
-      dispatch(
-        openSession(stored, { ...kept, session: { ...kept.session, syncedAt: kept.clock.serverTime } }),
-      );
+      const session = { ...kept.session, syncedAt: kept.clock.serverTime, homeTab: homeTabOf(kept.session) };
+      dispatch(openSession(stored, { ...kept, session }));
     }
   } finally {
     dispatch(restoreFinished());
