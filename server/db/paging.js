@@ -69,7 +69,8 @@ export async function* pagesOf(query, column, size = 500) {
 
 export const presentPage = async (page, present) => ({ ...page, items: await present(page.items) });
 
-export const searchTextOf = (...parts) => searchKey(parts.filter(Boolean).join(' '));
+/** Lists are also sorted by it. Two spaces put "Block 1" with its tag before "Block 1 roof". */
+export const searchTextOf = (...parts) => searchKey(parts.filter(Boolean).join('  '));
 
 export const searchWords = (text) => searchKey(text ?? '').match(/\S+/g) ?? [];
 
