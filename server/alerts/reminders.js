@@ -15,6 +15,7 @@ export async function sendReminders(tx, { permits, alerts }) {
     await notify(tx, permit.performerIds, {
       permitId: permit.id,
       urgent: true,
+      orderAboutId: permit.id,
       message: `${permit.number} at ${permit.place.name} ends at ${timeInWords(permit.plannedEnd, tx)}. Finish and sign off, or ask the issuer for more time.`,
     });
   }

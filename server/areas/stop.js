@@ -1,6 +1,6 @@
 import { hasRole, toIso } from '#rules';
 import { columnOf, updateRecord } from '../db/rows.js';
-import { notify } from '../notices/notify.js';
+import { endOrders, notify } from '../notices/notify.js';
 import { activeHoldersOf } from '../people/load.js';
 import { suspendAll } from '../permits/lifecycle.js';
 import { insideAt } from '../permits/live.js';
@@ -60,6 +60,7 @@ export async function stopArea(tx, area, reason) {
   const muster = area.musterPoint ? `the muster point: ${area.musterPoint}` : 'your muster point';
   await notify(tx, others, {
     urgent: true,
+    orderAboutId: area.id,
     message: `All work in ${area.name} is stopped. Anyone there must go to ${muster}.`,
   });
 }
@@ -67,6 +68,7 @@ export async function stopArea(tx, area, reason) {
 export async function giveAllClear(tx, area, reason) {
   await setStop(tx, area, null);
   tx.audit('area.cleared', { subjectId: area.id, reason });
+  await endOrders(tx, area.id);
   await notify(tx, await peopleOf(tx.db, area), {
     message: `All-clear in ${area.name}. Suspended permits stay suspended until each is resumed.`,
   });

@@ -3,8 +3,11 @@ import { toIso } from '#rules';
 import { insertRows } from '../db/rows.js';
 import { post } from '../mail/outbox.js';
 
-/** Tells people something that isn't an alert. Nobody is told what they did themselves, unless it is urgent, and what is urgent also goes by mail. */
-export async function notify(tx, userIds, { message, permitId = null, urgent = false }) {
+/**
+ * Tells people something that isn't an alert. Nobody is told what they did themselves, unless it is urgent, and
+ * what is urgent also goes by mail. An order to stop names its permit or area in `orderAboutId`.
+ */
+export async function notify(tx, userIds, { message, permitId = null, urgent = false, orderAboutId = null }) {
   const recipients = [...new Set(userIds)].filter((id) => id && (urgent || id !== tx.user?.id));
   if (urgent)
     await post(tx, recipients, {
@@ -22,8 +25,15 @@ export async function notify(tx, userIds, { message, permitId = null, urgent = f
       permitId,
       message,
       urgent,
+      orderAboutId,
       createdAt: toIso(tx.now),
       revision: tx.revision,
     })),
   );
 }
+
+/** Marks the orders about a permit or an area as read, so that no banner shows one that has ended. */
+export const endOrders = ({ db, now, revision }, orderAboutId) =>
+  db('notices')
+    .where({ orderAboutId, readAt: null })
+    .update({ readAt: toIso(now), revision });

@@ -1,7 +1,7 @@
-import { openCheckIns, raisesEpoch, STATE_PHRASES, toIso } from '#rules';
+import { openCheckIns, raisesEpoch, STATE_PHRASES, toIso, WORKABLE_STATES } from '#rules';
 import { announceConflicts } from '../conflicts/announce.js';
 import { columnOf, insertRows, updateRecord } from '../db/rows.js';
-import { notify } from '../notices/notify.js';
+import { endOrders, notify } from '../notices/notify.js';
 import { mailThoseAwaited } from './mail.js';
 
 export const auditPermit = (tx, type, permit, details) =>
@@ -22,6 +22,8 @@ export async function freezeVersion(tx, permit, details) {
 
 /** The states in which a permit starts to wait for somebody. */
 const AWAITING_STATES = ['draft', 'pending_signatures', 'approved', 'handback'];
+
+const ORDER_ENDING_STATES = [...WORKABLE_STATES, 'closed'];
 
 /** What the issuer and the crew hear after each move. */
 const NEWS = {
@@ -52,6 +54,7 @@ async function tellThoseConcerned(tx, permit, { event, state, reason }) {
   await notify(tx, toldToLeave, {
     permitId: permit.id,
     urgent: true,
+    orderAboutId: permit.id,
     message: `${order}: ${permit.number} is now ${STATE_PHRASES[state]}.${why}`,
   });
 
@@ -81,6 +84,7 @@ export async function movePermit(tx, permit, { event, state, reason = null, chan
   });
   // The conflicts that remain are touched when they are announced, but this move may end some.
   tx.touch(permit.locationId, ...columnOf(permit.conflicts ?? [], 'locationId'));
+  if (permit.startedAt && ORDER_ENDING_STATES.includes(state)) await endOrders(tx, permit.id);
   await tellThoseConcerned(tx, permit, { event, state, reason });
   if (AWAITING_STATES.includes(state)) await mailThoseAwaited(tx, row);
   await announceConflicts(tx, { ...row, place: permit.place });

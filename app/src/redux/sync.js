@@ -11,10 +11,11 @@ import { sharingTurns } from './turns';
 
 const inSharedTurn = sharingTurns();
 
-function deliverNews(before, { alerts, notices, toSign }) {
+function deliverNews({ session: { inbox: before }, board: { cursor } }, { alerts, notices, toSign }) {
   const wasDelivered = (alert) =>
     before.alerts.some(({ id, deliveredAt }) => id === alert.id && deliveredAt === alert.deliveredAt);
-  const isKnown = (notice) => before.notices.some(({ id }) => id === notice.id);
+  // A restart must not lose an urgent notice that nobody has dismissed.
+  const isKnown = (notice) => cursor !== null && before.notices.some(({ id }) => id === notice.id);
   const asked = new Set(before.toSign.map((permit) => signatureRequest(permit).id));
   [
     ...alerts.filter((alert) => alert.state === 'open' && !wasDelivered(alert)),
@@ -37,7 +38,7 @@ export const poll = () => (dispatch, getState) =>
     }
     setClock(Date.parse(answer.serverTime));
     dispatch(boardPolled(answer));
-    if (answer.inbox) deliverNews(before.session.inbox, answer.inbox);
+    if (answer.inbox) deliverNews(before, answer.inbox);
     return true;
   });
 

@@ -211,13 +211,15 @@ const TABLES = {
     text(table, 'step', 'role', 'name', 'forName', 'method', 'declared', 'at', 'receivedAt');
     text(table, 'hash', 'proof', 'picture', 'signed');
     optionalText(table, 'passkey');
-    link(table, 'permitId', 'permits').index();
+    link(table, 'permitId', 'permits');
     link(table, 'userId', 'users');
     link(table, 'forUserId', 'users');
     link(table, 'keyId', 'signingKeys');
     table.integer('version').notNullable();
     table.integer('distanceM');
     flag(table, 'queued');
+    // It tells who signed what without reading the strokes, which are most of the database.
+    table.index(['permitId', 'version', 'step', 'userId', 'forUserId', 'name'], 'signatures_signers');
   },
   checkIns(table) {
     key(table);
@@ -266,6 +268,7 @@ const TABLES = {
     key(table);
     text(table, 'message', 'createdAt');
     optionalText(table, 'readAt');
+    table.text('orderAboutId').index();
     link(table, 'userId', 'users');
     optionalLink(table, 'permitId', 'permits');
     flag(table, 'urgent');

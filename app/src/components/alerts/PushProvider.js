@@ -1,4 +1,5 @@
 import { createContext, useEffect, useMemo, useState } from 'react';
+import noticesApi from '../../api/notices';
 import refusalNotice from '../../helpers/refusalNotice';
 import signatureRequest from '../../helpers/signatureRequest';
 import useQueue from '../../hooks/queue/useQueue';
@@ -35,7 +36,13 @@ export default function PushProvider({ children }) {
     return {
       alarms: delivered(pending),
       requests: delivered(toSign.map(signatureRequest)),
-      dismiss: (pushes) => setIds((known) => known.filter((id) => !pushes.some((push) => push.id === id))),
+      dismiss(pushes) {
+        const dismissed = pushes.map(({ id }) => id);
+        setIds((known) => known.filter((id) => !dismissed.includes(id)));
+        const seen = dismissed.filter((id) => notices.some((notice) => notice.id === id));
+        // With no connection it stays unread, and shows again after a restart.
+        if (seen.length > 0) noticesApi.markRead(seen).catch(() => {});
+      },
     };
   }, [ids, alerts, notices, toSign, refused, userId]);
 
