@@ -8,7 +8,8 @@ export const isOnBoard = (permit) =>
 
 export function workStatus(permit) {
   if (!permit.startedAt || isFinished(permit)) return 'idle';
-  return [...WORKABLE_STATES, 'handback'].includes(permit.state) ? 'work_active' : 'suspended';
+  const isWorkable = WORKABLE_STATES.includes(permit.state) && !permit.place.stop;
+  return isWorkable || permit.state === 'handback' ? 'work_active' : 'suspended';
 }
 
 export function locationStatus(permits, unresolvedAlerts) {

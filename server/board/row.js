@@ -31,6 +31,7 @@ export function workOf(permit) {
     startedAt: permit.startedAt,
     headcount: people.length,
     people,
+    checkedOut: permit.checkedOut?.map((checkIn) => ({ ...personOf(checkIn), outAt: checkIn.outAt })),
   };
 }
 

@@ -4,6 +4,7 @@ import { chunksOf, columnOf, groupBy } from '../db/rows.js';
 import { loadPlaces, subtreesOf } from '../locations/places.js';
 import { insideAt, livePermitsAt } from '../permits/live.js';
 import { completePermits } from '../permits/load.js';
+import { withCheckOutsSinceStop } from '../presence/load.js';
 
 const SITES_PER_BATCH = 100;
 
@@ -34,7 +35,8 @@ async function loadBatch(scope, locationIds) {
   const { db } = scope;
   const places = await loadPlaces(db, locationIds);
   const rows = (await livePermitsAt(db, locationIds)).sort((a, b) => a.number.localeCompare(b.number));
-  const permitsAt = groupBy(await completePermits(scope, rows, places), 'locationId');
+  const permits = await withCheckOutsSinceStop(db, await completePermits(scope, rows, places));
+  const permitsAt = groupBy(permits, 'locationId');
   const alertsAt = groupBy(
     await alertsQuery(db).modify(unresolved).whereIn('alerts.locationId', locationIds),
     'locationId',

@@ -39,7 +39,7 @@ export async function overviewOf(scope, company, mirror) {
   const familyIds = await companyFamily(db, company.id);
   return {
     expiring: await expiringDocuments(db, today, company.id),
-    onSite: rollCallFor(mirror, user, { companyIds: familyIds }),
+    onSite: rollCallFor(mirror, user, { companyIds: familyIds }).people,
     weeks: await weeksOf(scope, company.id, today),
   };
 }

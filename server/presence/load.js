@@ -1,3 +1,5 @@
+import { columnOf, groupBy, rowsWhereIn } from '../db/rows.js';
+
 export const checkInsQuery = (db) =>
   db('checkIns')
     .join('users', 'users.id', 'checkIns.userId')
@@ -17,3 +19,14 @@ export const checkInsQuery = (db) =>
 export const openCheckInsQuery = (db) => checkInsQuery(db).whereNull('checkIns.outAt');
 
 export const loadCheckIn = (db, id) => checkInsQuery(db).where('checkIns.id', id).first();
+
+/** Adds `checkedOut` to each permit whose people have checked out since its area was stopped. */
+export async function withCheckOutsSinceStop(db, permits) {
+  const stopped = permits.filter(({ place }) => place.stop);
+  const ended = checkInsQuery(db).whereNotNull('checkIns.outAt');
+  const endedOn = groupBy(await rowsWhereIn(ended, 'checkIns.permitId', columnOf(stopped, 'id')), 'permitId');
+  return permits.map((permit) => {
+    const checkedOut = endedOn(permit.id).filter(({ outAt }) => outAt >= permit.place.stop.at);
+    return checkedOut.length > 0 ? { ...permit, checkedOut } : permit;
+  });
+}

@@ -2,17 +2,19 @@ import { enforce, onlyFor, rollCallOf, toIso } from '#rules';
 import { boardRowFor, found } from '../access/visibility.js';
 import { locationIdsIn } from '../areas/areas.js';
 import { boardRowOf } from '../board/row.js';
-import { updateRecord } from '../db/rows.js';
-import { insideAt } from '../permits/live.js';
+import { columnOf, rowsWhereIn, updateRecord } from '../db/rows.js';
+import { livePermitsAt } from '../permits/live.js';
 
-/** The people inside whom the user may see, in one area or of some companies if those are given. */
+/** The roll as the user may see it, in one area or of some companies if those are given. */
 export function rollCallFor(mirror, user, { areaId, companyIds }) {
   const isOfCompanies = ({ companyId }) => !companyIds || companyIds.includes(companyId);
+  const hasAny = ({ checkIns, checkedOut }) =>
+    checkIns.some(isOfCompanies) || checkedOut?.some(isOfCompanies);
   const sites = [...mirror.busySites()].filter(
-    ({ permits, place }) =>
-      (!areaId || place.areaId === areaId) && permits.some(({ checkIns }) => checkIns.some(isOfCompanies)),
+    ({ permits, place }) => (!areaId || place.areaId === areaId) && permits.some(hasAny),
   );
-  return rollCallOf(sites.map((site) => boardRowFor(user, boardRowOf(site)))).filter(isOfCompanies);
+  const roll = rollCallOf(sites.map((site) => boardRowFor(user, boardRowOf(site)))).filter(isOfCompanies);
+  return { people: roll.filter(({ outAt }) => !outAt), checkedOut: roll.filter(({ outAt }) => outAt) };
 }
 
 const checkInsWithPlace = (db) =>
@@ -41,9 +43,12 @@ export async function countPerson(tx, { checkInId, counted }) {
 export async function restartRollCall(tx, areaId) {
   const { db } = tx;
   const withTick = db('checkIns').whereNotNull('countedAt').select('id');
-  const ticked = await (areaId
-    ? insideAt(db, withTick, await locationIdsIn(db, areaId))
-    : withTick.whereNull('outAt'));
+  const locationIds = await (areaId ? locationIdsIn(db, areaId) : db('locations').pluck('id'));
+  const ticked = await rowsWhereIn(
+    withTick,
+    'permitId',
+    columnOf(await livePermitsAt(db, locationIds), 'id'),
+  );
   for (const { id } of ticked) await countPerson(tx, { checkInId: id, counted: false });
   return { cleared: ticked.length };
 }

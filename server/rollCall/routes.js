@@ -8,10 +8,10 @@ const countSchema = record({ checkInId: field.id('check-in'), counted: field.fla
 export default function rollCallRoutes(route, core) {
   route.get(
     '/muster',
-    { summary: 'Everyone who is checked in, by area and company', query: inOneArea },
+    { summary: 'Everyone who is checked in, and who checked out during a stop', query: inOneArea },
     ({ user, query }) => ({
       at: toIso(core.clock.now()),
-      people: rollCallFor(core.mirror, user, query),
+      ...rollCallFor(core.mirror, user, query),
     }),
   );
 

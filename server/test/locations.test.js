@@ -137,6 +137,66 @@ test('the roll call has everyone checked in with phone and muster point, and eac
   assert.equal((await roll())[1].countedAt, null);
 });
 
+test('someone who checks out during a stop stays on the roll until the all-clear', async (t) => {
+  const plant = await openPlant(t);
+  const { safety, performer, location } = plant;
+  const { worker } = await plant.addContractor('Alpha');
+  const early = await plant.addPerformer('Earl Early');
+  await plant.active({ crew: [performer, early] });
+  const muster = (person = safety) => person.get('/muster');
+  const checkInOf = async ({ id }) => (await muster()).people.find(({ userId }) => userId === id).checkInId;
+  const [checkInId, earlyId] = [await checkInOf(performer), await checkInOf(early)];
+  await early.checkOut({ id: earlyId });
+  await plant.wait(MINUTE);
+
+  await safety.post(`/areas/${location.areaId}/stop`, reason);
+  await performer.checkOut({ id: checkInId });
+
+  assert.deepEqual((await muster()).people, []);
+  assert.deepEqual(namesOf((await muster()).checkedOut), [performer.name]);
+  assert.doesNotMatch(JSON.stringify([await muster(worker), await worker.get('/board')]), /Pavel/);
+  await safety.post('/muster/count', { checkInId });
+  assert.ok((await muster()).checkedOut[0].countedAt);
+  await safety.post('/muster/restart', {});
+  assert.equal((await muster()).checkedOut[0].countedAt, null);
+
+  await safety.post(`/areas/${location.areaId}/all-clear`, reason);
+  assert.deepEqual((await muster()).checkedOut, []);
+});
+
+test('an order to stop is no longer news once the area is clear, or the permit resumed', async (t) => {
+  const plant = await openPlant(t);
+  const { safety, issuer, performer, location } = plant;
+  const permit = await plant.active();
+  const urgentFor = async (person) =>
+    (await person.get('/board')).inbox.notices.filter(({ urgent }) => urgent);
+  const counts = async () => [(await urgentFor(issuer)).length, (await urgentFor(performer)).length];
+
+  await safety.post(`/areas/${location.areaId}/stop`, reason);
+  assert.deepEqual(await counts(), [1, 1]);
+  await safety.post(`/areas/${location.areaId}/all-clear`, reason);
+  assert.deepEqual(await counts(), [0, 1]);
+  await safety.act('resume', permit);
+  assert.deepEqual(await counts(), [0, 0]);
+  assert.match(await performer.notices(), /Stop work/);
+});
+
+test('started work that is approved again shows as suspended while its area is stopped', async (t) => {
+  const plant = await openPlant(t);
+  const { safety, issuer, authority, location } = plant;
+  const permit = await plant.active();
+  await issuer.act('suspend', permit, reason.reason);
+  await issuer.act('new-version', permit, reason.reason);
+  await issuer.act('submit', permit);
+  await issuer.sign(permit, 'issue');
+  await authority.sign(permit, 'area');
+  const statusOfWork = async () => (await safety.get('/board')).locations[0].permits[0].status;
+  assert.equal(await statusOfWork(), 'work_active');
+
+  await safety.post(`/areas/${location.areaId}/stop`, reason);
+  assert.equal(await statusOfWork(), 'suspended');
+});
+
 test("the day plan has today's and tomorrow's permits in plant time, with their conflicts", async (t) => {
   const plant = await openPlant(t);
   await plant.admin.post('/conflict-rules', { typeIds: [plant.type.id, plant.type.id], level: 'warn' });

@@ -1,7 +1,10 @@
 import { BOARD_STATUSES, searchKey } from '@work-permit/rules';
 
+// People type "tk101" for TK-101.
+const TAG_SEPARATORS = /[\s./_-]/g;
+
 const isCritical = (alert) => alert.severity === 'critical';
-export const hasPeople = (row) => row.permits.some((permit) => permit.headcount > 0);
+const hasPeople = (row) => row.permits.some((permit) => permit.headcount > 0);
 const hasWork = (status) => (row) => row.permits.some((permit) => permit.status === status);
 
 /** What each figure above the board narrows it to. */
@@ -25,7 +28,7 @@ const wordsOf = onceForEach((row) => {
     permit.companyName,
     ...permit.people.map(({ name }) => name),
   ]);
-  return searchKey([row.name, row.tag, row.area, ...work].join(' '));
+  return searchKey([row.name, row.tag, row.tag?.replace(TAG_SEPARATORS, ''), row.area, ...work].join(' '));
 });
 
 // Looking up each row's words anew at every letter would cost more than searching them.
@@ -39,6 +42,8 @@ const urgencyOrder = onceForEach((row) => {
   const rank = `${BOARD_STATUSES.indexOf(row.status)}${row.alerts.some(isCritical) ? 0 : 1}`;
   return `${rank} ${nameOrder(row)} ${row.id}`;
 });
+
+export const isOnRoll = (row) => hasPeople(row) || row.permits.some((permit) => permit.checkedOut);
 
 export const isIdle = (row) => row.status === 'idle' && row.permits.length === 0;
 

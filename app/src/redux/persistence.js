@@ -1,4 +1,4 @@
-import { hasPeople } from '../helpers/board';
+import { isOnRoll } from '../helpers/board';
 import { clockReading } from '../libs/clock';
 import DeviceFault from '../libs/DeviceFault';
 import storage from '../libs/storage';
@@ -42,12 +42,12 @@ function fitting(values, characters) {
 
 function busyToKeep(state) {
   // The roll call is read from these rows, so those with people go first, and it is told if any is left out.
-  const manned = selectBusyRows(state).filter(hasPeople);
+  const manned = selectBusyRows(state).filter(isOnRoll);
   const rows = fitting(
-    [...manned, ...selectBusyRows(state).filter((row) => !hasPeople(row))],
+    [...manned, ...selectBusyRows(state).filter((row) => !isOnRoll(row))],
     BUSY_CHARACTERS,
   );
-  return { rows, lacksPeople: rows.filter(hasPeople).length < manned.length };
+  return { rows, lacksPeople: rows.filter(isOnRoll).length < manned.length };
 }
 
 // Idle rows are many and seldom change, so they are written apart from the busy ones.

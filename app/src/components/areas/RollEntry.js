@@ -3,15 +3,18 @@ import { layout, space } from '../../assets/theme/metrics';
 import useTheme from '../../assets/theme/useTheme';
 import call from '../../helpers/call';
 import { joinParts } from '../../helpers/text';
+import usePlantTime from '../../hooks/ui/usePlantTime';
 import Card from '../Card';
 import CheckRow from '../CheckRow';
 import IconButton from '../IconButton';
 
 export default function RollEntry({ person, onTick }) {
   const { tones } = useTheme();
+  const time = usePlantTime();
   const { name, phone, counted } = person;
   const description = [
     joinParts(person.locationName, person.unauthorised && 'Not authorised'),
+    person.outAt && `Checked out ${time.recent(person.outAt)}, after the stop`,
     person.musterPoint && `Muster: ${person.musterPoint}`,
     phone,
     person.unsent && 'Not sent yet',

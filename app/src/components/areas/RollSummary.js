@@ -34,7 +34,7 @@ export default function RollSummary({ roll: { people, syncedAt } }) {
         </Callout>
       )}
       <FigureRow>
-        <FigureTile icon="people" tone="info" label="Checked in" value={people.length} />
+        <FigureTile icon="people" tone="info" label="On the roll" value={people.length} />
         <FigureTile icon="checkmark-circle" tone="success" label="Counted" value={counted} />
         <FigureTile
           icon="help-circle"

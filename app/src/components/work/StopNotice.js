@@ -13,12 +13,19 @@ function reasonToStop({ permit, myCheckIn, isAtWork }, now) {
   return isLapsed(permit, now) ? 'This permit has run past its planned end.' : null;
 }
 
+function orderAt({ stop, musterPoint }) {
+  if (!stop) return 'Stop work, leave and check out';
+  return musterPoint
+    ? `Stop work and go to the muster point: ${musterPoint}`
+    : 'Stop work and go to the muster point';
+}
+
 /** Tells a performer that work may not go on, and tells one who is inside to leave. */
 export default function StopNotice({ presence }) {
   const reason = reasonToStop(presence, useNow(5_000));
   if (!reason) return null;
   return presence.myCheckIn ? (
-    <Callout tone="danger" title="Stop work, leave and check out">
+    <Callout tone="danger" title={orderAt(presence.permit.place)}>
       {reason}
     </Callout>
   ) : (
