@@ -57,3 +57,18 @@ test('a newcomer far from the plant takes a permit from draft to closed in tabs 
   await issuer.page.reload();
   await expect(issuer.role('navigation')).toContainText('Ivan Example');
 });
+
+test('the board opens again with the filter that was set, and no error', async ({ newDevice }) => {
+  const issuer = await (await newDevice({ viewport: DESK })).newTab();
+  await issuer.enterDemoAs('Issuer');
+  await issuer.press('Filters');
+  await issuer.dialog.button(/^Permit type/).click();
+  await issuer.dialog.select(/^Hot work/);
+  await issuer.dialog.press(/^Show \d/);
+  await issuer.untilKeptForOffline();
+
+  await issuer.page.reload();
+
+  await expect(issuer.button(/, Hot work,/).first()).toBeVisible();
+  await expect(issuer.card('Diesel tank')).toBeHidden();
+});

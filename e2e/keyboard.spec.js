@@ -49,3 +49,18 @@ test('an issuer signs in, drafts a permit and cancels it with the keyboard alone
   await reach(issuer.dialog.button('Cancel permit'));
   await issuer.expectState('Cancelled');
 });
+
+test('after a search, Tab goes through the board in the order shown', async ({ plant, signedIn }) => {
+  const names = ['Bund 1', 'Bund 2', 'Bund 3 by tank', 'Bund 4', 'Bund 5 by tank', 'Tank 1', 'Tank 2'];
+  for (const name of names) await plant.addLocation(name);
+  const issuer = await signedIn(plant.issuer, { viewport: DESK });
+  await issuer.role('searchbox').fill('tank');
+  await expect(issuer.card('Bund 1')).toBeHidden();
+  await issuer.role('searchbox').fill('bund');
+
+  await reach(issuer.card('Bund 1'), null);
+  for (const name of names.slice(1, 5)) {
+    await issuer.page.keyboard.press('Tab');
+    await expect(issuer.card(name)).toBeFocused();
+  }
+});

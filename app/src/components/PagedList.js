@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../assets/theme/metrics';
 import useBottomInset from '../hooks/ui/useBottomInset';
@@ -7,9 +6,7 @@ import EmptyState from './EmptyState';
 import ErrorState from './ErrorState';
 import LoadingState from './LoadingState';
 import StickyFooter from './StickyFooter';
-
-// FlashList would otherwise hold its place and leave a newly added first item scrolled out of sight.
-const SHOW_NEW_ITEMS = { disabled: true };
+import VirtualList from './VirtualList';
 
 function Placeholder({ list, empty }) {
   if (list.error) return <ErrorState error={list.error} onRetry={list.refresh} />;
@@ -21,7 +18,7 @@ export default function PagedList({ list, renderItem, header, empty, footer, gap
   const inset = useBottomInset();
   return (
     <>
-      <FlashList
+      <VirtualList
         data={list.items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (
@@ -34,8 +31,6 @@ export default function PagedList({ list, renderItem, header, empty, footer, gap
         ListFooterComponent={list.loadingMore ? <LoadingState /> : null}
         onEndReached={list.loadMore}
         refreshControl={usePullToRefresh(list.refresh)}
-        maintainVisibleContentPosition={SHOW_NEW_ITEMS}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingBottom: space.md + (footer ? 0 : inset) }}
       />
       {footer ? <StickyFooter>{footer}</StickyFooter> : null}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RAIL_WIDTH, space } from '../../assets/theme/metrics';
@@ -8,6 +7,7 @@ import useDebounced from '../../hooks/ui/useDebounced';
 import usePullToRefresh from '../../hooks/ui/usePullToRefresh';
 import useWide from '../../hooks/ui/useWide';
 import SectionHeading from '../SectionHeading';
+import VirtualList from '../VirtualList';
 import LocationCard from './LocationCard';
 
 const CARD_WIDTH = 330;
@@ -15,8 +15,6 @@ const HALF_GAP = space.md / 2;
 // The list's own default in a browser would draw three screens of cards ahead.
 const DRAW_DISTANCE = 250;
 const TYPING_PAUSE_MS = 600;
-// A new alert goes to the top, and must not be left scrolled out of sight above the first card.
-const SHOW_NEW_ROWS = { disabled: true };
 
 const isHeading = (item) => item.id === 'heading';
 const idOf = (item) => item.id;
@@ -59,7 +57,7 @@ export default function BoardGrid({ view, header, footer, onRefresh }) {
     [brief, open],
   );
   return (
-    <FlashList
+    <VirtualList
       key={columns}
       ref={list}
       data={data}
@@ -76,8 +74,6 @@ export default function BoardGrid({ view, header, footer, onRefresh }) {
       ListHeaderComponent={<View style={styles.block}>{header}</View>}
       ListFooterComponent={<View style={styles.block}>{footer}</View>}
       refreshControl={usePullToRefresh(onRefresh)}
-      maintainVisibleContentPosition={SHOW_NEW_ROWS}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{
         paddingHorizontal: (wide ? space.xl : space.lg) - HALF_GAP,
         paddingVertical: HALF_GAP,

@@ -1,14 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../assets/theme/metrics';
 import EmptyState from '../EmptyState';
+import VirtualList from '../VirtualList';
 import ChoiceRow from './ChoiceRow';
-
-const FROM_THE_TOP = { disabled: true };
 
 export default function ChoiceList({ options, onEndReached, placeholder, ...choice }) {
   return (
-    <FlashList
+    <VirtualList
       data={options}
       keyExtractor={(option) => String(option.value)}
       renderItem={({ item }) => (
@@ -27,8 +25,6 @@ export default function ChoiceList({ options, onEndReached, placeholder, ...choi
         )
       }
       onEndReached={onEndReached}
-      maintainVisibleContentPosition={FROM_THE_TOP}
-      keyboardShouldPersistTaps="handled"
     />
   );
 }
