@@ -9,7 +9,7 @@ import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
 import StatusPill from '../StatusPill';
-import WorkSummary, { crewOf } from './WorkSummary';
+import WorkSummary, { crewOf, stateOf } from './WorkSummary';
 
 const PERMITS_SHOWN = 3;
 
@@ -27,7 +27,8 @@ function alertLines(alerts) {
   });
 }
 
-const workLine = (permit) => joinParts(permit.number, permit.typeName, permit.companyName, crewOf(permit));
+const workLine = (permit) =>
+  joinParts(permit.number, stateOf(permit), permit.typeName, permit.companyName, crewOf(permit));
 
 /** A `brief` card has a line for each permit, so that more of a search's matches fit, and are drawn at once. */
 function LocationCard({ row, brief, onOpen }) {

@@ -57,15 +57,8 @@ function Pin({ row, at }) {
 
 function Plot({ busy, idleRows, width }) {
   const { colours, tones } = useTheme();
-  const idleBounds = useMemo(() => boundsOf(idleRows), [idleRows]);
-  const corners =
-    idleRows.length > 0
-      ? [
-          { lat: idleBounds.south, lng: idleBounds.west },
-          { lat: idleBounds.north, lng: idleBounds.east },
-        ]
-      : [];
-  const { south, north, west, east } = boundsOf([...corners, ...busy]);
+  // One far-off idle location would otherwise shrink all the work to a dot.
+  const { south, north, west, east } = boundsOf(busy.length > 0 ? busy : idleRows);
   const { place, metresPerPoint } = useMemo(
     () => projection({ south, north, west, east }, width, HEIGHT),
     [south, north, west, east, width],

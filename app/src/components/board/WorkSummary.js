@@ -18,9 +18,10 @@ export function crewOf({ people, headcount }) {
   return names.join(', ') + (people.length > NAMES_SHOWN ? ` and ${people.length - NAMES_SHOWN} more` : '');
 }
 
+export const stateOf = ({ state }) => state !== 'active' && PERMIT_STATE_LOOK[state].label;
+
 /** One permit of a board row: what the work is, who is doing it and for how long. */
 export default function WorkSummary({ permit }) {
-  const state = permit.state !== 'active' && PERMIT_STATE_LOOK[permit.state].label;
   const handedBack = permit.state === 'handback';
   const intruded = permit.people.some((person) => person.unauthorised);
   return (
@@ -28,7 +29,7 @@ export default function WorkSummary({ permit }) {
       <IconRow icon={typeIcon(permit.typeIcon)}>
         <AppText>{joinParts(permit.typeName, permit.companyName)}</AppText>
         <AppText variant="small" tone="muted">
-          {joinParts(permit.number, state)}
+          {joinParts(permit.number, stateOf(permit))}
         </AppText>
       </IconRow>
       <IconRow icon="people" tone={intruded ? 'danger' : 'info'}>

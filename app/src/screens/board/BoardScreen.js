@@ -3,15 +3,14 @@ import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import BoardChips from '../../components/board/BoardChips';
 import BoardFigures from '../../components/board/BoardFigures';
+import BoardFooter from '../../components/board/BoardFooter';
 import BoardGrid from '../../components/board/BoardGrid';
 import BoardSearch from '../../components/board/BoardSearch';
 import LiveMark from '../../components/board/LiveMark';
-import NextSteps from '../../components/board/NextSteps';
 import NoLocations from '../../components/board/NoLocations';
 import NotLoaded from '../../components/board/NotLoaded';
 import StoppedAreas from '../../components/board/StoppedAreas';
 import WorkPlot from '../../components/board/WorkPlot';
-import EmptyState from '../../components/EmptyState';
 import Screen from '../../components/Screen';
 import useBoardView from '../../hooks/board/useBoardView';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
@@ -59,22 +58,10 @@ export default function BoardScreen() {
       {wide && plotted && <WorkPlot busy={view.busy} idleRows={idleRows} />}
     </>
   );
-  const footer =
-    view.busy.length + view.idleCount === 0 ? (
-      <EmptyState
-        icon="search"
-        tone="neutral"
-        title="No location matches"
-        message="Try other words, or fewer filters."
-        action={{ label: 'Show all locations', kind: 'outlined', onPress: view.clear }}
-      />
-    ) : (
-      administrator && <NextSteps />
-    );
 
   return (
     <Screen fluid title={TITLE} actions={wide && deskActions}>
-      <BoardGrid view={view} header={header} footer={footer} onRefresh={refresh} />
+      <BoardGrid view={view} header={header} footer={<BoardFooter view={view} />} onRefresh={refresh} />
     </Screen>
   );
 }

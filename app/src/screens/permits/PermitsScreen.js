@@ -38,7 +38,7 @@ const EMPTY = {
   },
 };
 
-export default function PermitsScreen({ navigation }) {
+export default function PermitsScreen({ navigation, route: { params } }) {
   const user = useCurrentUser();
   const wide = useWide();
   const { waiting } = useInbox();
@@ -58,6 +58,15 @@ export default function PermitsScreen({ navigation }) {
     setView('all');
     setTyped(text);
   };
+
+  const [seenParams, setSeenParams] = useState();
+  if (params !== seenParams) {
+    setSeenParams(params);
+    if (params?.q) {
+      show('all');
+      setTyped(String(params.q));
+    }
+  }
 
   const tabs = [
     { key: 'waiting', label: 'Waiting for me', count: waiting },
