@@ -18,7 +18,7 @@ test('hot work is blocked by an entry into a connected tank, until a safety offi
     const authority = await signedIn(plant.authority, { at: plant.location });
     await authority.openPermit(welding);
     await authority.press('Sign');
-    await expect(authority.dialog.text(/may not run at the same time/)).toBeVisible();
+    await expect(authority.dialog.text(/Active.*may not run at the same time/s)).toBeVisible();
     await authority.drawSignature();
     await authority.press('Confirm with passkey');
     await expect(authority.dialog.text(/acknowledge|Confirm that you/i)).toBeVisible();
@@ -46,6 +46,7 @@ test('hot work is blocked by an entry into a connected tank, until a safety offi
     await safety.text('Override').click();
     await safety.giveReason('Record override', 'The line between them is blinded.');
     await expect(safety.text(/^Allowed together by Sana Safety.*blinded/)).toBeVisible();
+    await expect(welder.text('Not checked in')).toBeHidden();
 
     await welder.press('Check in');
     await safety.expectState('Active');
@@ -68,8 +69,10 @@ test('a safety officer stops an area and counts heads, offline too', async ({ pl
     await safety.giveReason('Stop work', 'Gas alarm.');
 
     await expect(performer.banner).toContainText(/All work in Process (is|was) stopped/);
+    await performer.page.reload();
+    await expect(performer.banner).toContainText('Stop work');
     await performer.openTab('My work');
-    await expect(performer.text('Stop work, leave and check out')).toBeVisible();
+    await expect(performer.text('Stop work and go to the muster point: North gate')).toBeVisible();
     await performer.press(/^Notices/);
     await expect(performer.role('main')).toContainText('go to the muster point (North gate)');
     expect(await plant.stateOf(inArea)).toBe('suspended');
@@ -104,6 +107,13 @@ test('a safety officer stops an area and counts heads, offline too', async ({ pl
     await expect.poll(countedNames).toEqual(['Fern Fitter', 'Pavel Performer']);
   });
 
+  await test.step('someone who checks out meanwhile stays on the roll', async () => {
+    await performer.visit('my-work');
+    await performer.press('Check out');
+    await safety.visit('roll-call');
+    await expect(safety.role('checkbox', /^Pavel Performer/)).toContainText(/Checked out .* after the stop/);
+  });
+
   await test.step('the all-clear resumes nothing', async () => {
     await safety.visit(`areas/${plant.location.areaId}`);
     await safety.press('All-clear');
@@ -111,6 +121,29 @@ test('a safety officer stops an area and counts heads, offline too', async ({ pl
     await expect(safety.button('Stop area')).toBeVisible();
     expect(await plant.stateOf(inArea)).toBe('suspended');
   });
+
+  await test.step('the order to stop leaves the screen when the permit is resumed', async () => {
+    await expect(performer.banner).toBeVisible();
+    await plant.safety.act('resume', inArea);
+    await expect(performer.banner).toBeHidden();
+  });
+});
+
+test('a search finds a tag without its hyphen, and carries on among the permits that have not started', async ({
+  plant,
+  signedIn,
+}) => {
+  await plant.addLocation('Diesel tank', { tag: 'TK-101' });
+  const permit = await plant.approved();
+  const issuer = await signedIn(plant.issuer);
+
+  await issuer.role('searchbox').fill('tk101');
+  await expect(issuer.card('Diesel tank')).toBeVisible();
+  await issuer.role('searchbox').fill(permit.number);
+  await issuer.press('Search all permits');
+
+  await expect(issuer.role('searchbox')).toHaveValue(permit.number);
+  await expect(issuer.button(new RegExp(permit.number))).toBeVisible();
 });
 
 test('the editor shows a location’s own hazards as given, since every permit there carries them', async ({

@@ -2,7 +2,7 @@ import { configure } from 'safe-stable-stringify';
 import { UNAPPROVED_STATES } from './permit.js';
 import { distanceM } from './position.js';
 import { requiredSteps } from './signers.js';
-import { nameKey } from './text.js';
+import { nameKey, uniqueNames } from './text.js';
 
 const withSortedKeys = configure({ strict: true });
 
@@ -42,6 +42,9 @@ export function permitContent({ permit, type, place, company, issuer, performers
     emergencyInstructions: settings.emergencyInstructions,
   };
 }
+
+/** The work's own hazards, and those of its location. */
+export const hazardsOf = (content) => uniqueNames([...content.hazards, ...content.location.hazards]);
 
 /** Closing from a later version that was never approved sets that version aside. */
 export const closesEarlierVersion = (permit) =>

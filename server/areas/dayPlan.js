@@ -11,6 +11,7 @@ import {
 } from '#rules';
 import { seesCompany, workFor } from '../access/visibility.js';
 import { workOf } from '../board/row.js';
+import { overridesOf } from '../conflicts/load.js';
 
 /** Those of `sites` that could be near any of the inner ones: in their box, or connected to one. */
 function sitesAround(inner, sites, settings) {
@@ -40,32 +41,34 @@ export async function dayPlanOf({ db, user, plant, now }, area, sites) {
   const inArea = sites.filter(({ place }) => place.areaId === area.id);
   const around = sitesAround(inArea, sites, plant.settings);
 
-  function entriesAt({ place, permits }) {
-    const planned = permits.filter(isOnPlan);
-    if (planned.length === 0) return [];
-    const nearby = around
-      .filter((site) => nearness(place, site.place, plant.settings))
-      .flatMap((site) => site.permits);
-    return planned.map((permit) => ({
+  async function conflictsOf(permit) {
+    const rivals = around
+      .filter((site) => nearness(permit.place, site.place, plant.settings))
+      .flatMap((site) => site.permits)
+      .map((other) => ({ other, level: conflictLevel(permit, other, rules) }))
+      .filter(({ level }) => level);
+    const overrideWith = rivals.some(({ level }) => level === 'block') ? await overridesOf(db, permit) : null;
+    return rivals.map(({ other, level }) => ({
+      permitId: other.id,
+      number: other.number,
+      level,
+      overridden: level === 'block' && Boolean(overrideWith(other)),
+    }));
+  }
+
+  const permits = [];
+  for (const permit of inArea.flatMap((site) => site.permits).filter(isOnPlan)) {
+    permits.push({
       ...workFor(user, workOf(permit)),
       plannedStart: permit.plannedStart,
       plannedEnd: permit.plannedEnd,
       lapsed: isLapsed(permit, now),
-      locationId: place.id,
-      locationName: place.name,
-      locationTag: place.tag,
-      conflicts: nearby
-        .map((other) => ({
-          permitId: other.id,
-          number: other.number,
-          level: conflictLevel(permit, other, rules),
-        }))
-        .filter(({ level }) => level),
-    }));
+      locationId: permit.place.id,
+      locationName: permit.place.name,
+      locationTag: permit.place.tag,
+      conflicts: await conflictsOf(permit),
+    });
   }
-
-  const permits = inArea
-    .flatMap(entriesAt)
-    .sort((a, b) => a.plannedStart.localeCompare(b.plannedStart) || a.number.localeCompare(b.number));
+  permits.sort((a, b) => a.plannedStart.localeCompare(b.plannedStart) || a.number.localeCompare(b.number));
   return { from, midnight, to, permits };
 }

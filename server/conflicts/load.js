@@ -10,7 +10,7 @@ async function locationsNear({ db, plant }, place) {
 }
 
 /** An override covers the two versions that the safety officer saw, from either side. */
-async function overridesOf(db, permit) {
+export async function overridesOf(db, permit) {
   const rows = await db('conflictOverrides')
     .join('users', 'users.id', 'conflictOverrides.byId')
     .where({ permitId: permit.id, version: permit.version })

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { addDays, startOfDay, toPlantTime } from '#rules';
+import { addDays, hazardsOf, startOfDay, toPlantTime } from '#rules';
 import { visibleRows } from '../access/visibility.js';
 import { pageOf, whereGiven } from '../db/paging.js';
 import { columnOf, groupBy } from '../db/rows.js';
@@ -36,7 +36,7 @@ export const COLUMNS = [
   ['Safety officer', 20, signer('safety')],
   ['Handed back to', 20, signer('handback')],
   ['Performers', 40, ({ content }) => names(content.performers)],
-  ['Hazards', 40, ({ permit }) => permit.hazards.join('; ')],
+  ['Hazards', 40, ({ content }) => hazardsOf(content).join('; ')],
   ['Precautions', 40, ({ permit }) => permit.precautions.join('; ')],
   ['Content hash', 66, ({ contentHash }) => contentHash],
 ];

@@ -70,6 +70,10 @@ test('under a block nothing starts or resumes beside active work, until a safety
   const welding = await plant.accepted(plant.welding);
   const override = (by) =>
     by.post(`/permits/${welding.id}/conflict-overrides`, { permitId: entry.id, reason: 'Blinded.' });
+  const overriddenOnPlan = async () =>
+    (await safety.get(`/areas/${plant.location.areaId}/plan`)).permits.map(
+      ({ conflicts }) => conflicts[0].overridden,
+    );
 
   await refused(welder.checkIn(welding), 'conflict');
   await issuer.act('suspend', entry);
@@ -77,7 +81,9 @@ test('under a block nothing starts or resumes beside active work, until a safety
   await refused(issuer.act('resume', entry), 'conflict');
 
   await refused(override(issuer), 'forbidden');
+  assert.deepEqual(await overriddenOnPlan(), [false, false]);
   await override(safety);
+  assert.deepEqual(await overriddenOnPlan(), [true, true]);
   await issuer.act('resume', entry);
 
   await issuer.act('suspend', welding);

@@ -102,3 +102,13 @@ test('the register filters by date, area, type, company and state', async (t) =>
     );
   }
 });
+
+test("the register lists a location's hazards with the work's own", async (t) => {
+  const plant = await openPlant(t);
+  const location = await plant.addLocation('Bund', { hazards: ['Flammable liquid'] });
+  await plant.submitted({ location, hazards: ['Sparks'] });
+
+  const [{ Hazards }] = await csvRegister(plant.issuer);
+
+  assert.equal(Hazards, 'Sparks; Flammable liquid');
+});

@@ -12,6 +12,7 @@ import StatusPill from '../StatusPill';
 
 const CONFLICT_LOOK = {
   block: { words: 'Cannot run with', tone: 'danger' },
+  overridden: { words: 'Allowed alongside', tone: 'warning' },
   warn: { words: 'Conflicts with', tone: 'warning' },
 };
 const QUARTERS = [0, 0.25, 0.5, 0.75, 1];
@@ -57,14 +58,10 @@ export default function PlanEntry({ permit, day, now }) {
           ))}
         </View>
       </View>
-      {permit.conflicts.map(({ permitId, number, level }) => (
-        <StatusPill
-          key={permitId}
-          icon="git-compare"
-          tone={CONFLICT_LOOK[level].tone}
-          label={`${CONFLICT_LOOK[level].words} ${number}`}
-        />
-      ))}
+      {permit.conflicts.map(({ permitId, number, level, overridden }) => {
+        const { tone, words } = CONFLICT_LOOK[overridden ? 'overridden' : level];
+        return <StatusPill key={permitId} icon="git-compare" tone={tone} label={`${words} ${number}`} />;
+      })}
     </Card>
   );
 }

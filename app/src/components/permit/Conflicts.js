@@ -3,7 +3,7 @@ import { hasRole } from '@work-permit/rules';
 import { StyleSheet, View } from 'react-native';
 import permits from '../../api/permits';
 import { space } from '../../assets/theme/metrics';
-import { PERMIT_STATE_LOOK } from '../../constants/permits';
+import conflictFacts from '../../helpers/conflictFacts';
 import { joinParts } from '../../helpers/text';
 import { toastSuccess } from '../../helpers/toast';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
@@ -44,12 +44,7 @@ function Conflict({ conflict, permitId }) {
   return (
     <Callout tone={tone} icon="git-compare" title={`${conflict.typeName} ${conflict.nearness}`}>
       <AppText variant="small" tone={tone}>
-        {joinParts(
-          number,
-          conflict.locationName,
-          PERMIT_STATE_LOOK[conflict.state].label,
-          time.span(conflict.plannedStart, conflict.plannedEnd),
-        )}
+        {conflictFacts(conflict, time)}
       </AppText>
       <AppText variant="small" tone={tone}>
         {consequenceOf(conflict, time)}

@@ -1,4 +1,4 @@
-import { uniqueNames } from '@work-permit/rules';
+import { hazardsOf } from '@work-permit/rules';
 import Bullets from '../Bullets';
 import Card from '../Card';
 import FileLink from '../files/FileLink';
@@ -13,7 +13,7 @@ export default function Safeguards({ content }) {
       <SectionHeading>Hazards and precautions</SectionHeading>
       <Card role="group" label="Hazards and precautions">
         <IconRow icon="warning" tone="warning" label="Hazards">
-          <Bullets items={uniqueNames([...content.hazards, ...location.hazards])} />
+          <Bullets items={hazardsOf(content)} />
         </IconRow>
         <IconRow icon="shield-checkmark" tone="success" label="Precautions">
           <Bullets items={content.precautions} />

@@ -1,4 +1,4 @@
-import { uniqueNames } from '@work-permit/rules';
+import { hazardsOf } from '@work-permit/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, space, TARGET } from '../../assets/theme/metrics';
@@ -16,7 +16,7 @@ function factsOf(content, step) {
   const isBeforeWork = step !== 'close' && step !== 'handback';
   const isVisitorGoingIn = step === 'accept' && content.company.type === 'external';
   const crew = performers.map(({ id, name }) => (id === crewLeadId ? `${name} (crew lead)` : name));
-  const hazards = uniqueNames([...content.hazards, ...location.hazards]).join(', ') || 'None listed';
+  const hazards = hazardsOf(content).join(', ') || 'None listed';
   const precautions = content.precautions.join(' · ') || 'None listed';
   const approvers = content.requiredSteps.map((each) => STEP_LOOK[each].label).join(', ');
   const emergency = { tone: 'danger', open: isVisitorGoingIn };

@@ -1,12 +1,12 @@
 import { APPROVAL_STEPS, closesEarlierVersion, isBlocking } from '@work-permit/rules';
-import { joinParts } from '../../helpers/text';
+import conflictFacts from '../../helpers/conflictFacts';
 import usePlantTime from '../../hooks/ui/usePlantTime';
 import Callout from '../Callout';
 
 function Conflict({ conflict }) {
   const time = usePlantTime();
-  const { number, typeName, nearness, locationName, plannedStart, plannedEnd, level, override } = conflict;
-  const facts = joinParts(number, locationName, time.span(plannedStart, plannedEnd));
+  const { typeName, nearness, level, override } = conflict;
+  const facts = conflictFacts(conflict, time);
   return (
     <Callout
       tone={isBlocking(conflict) ? 'danger' : 'warning'}
@@ -35,9 +35,20 @@ function Closing({ permit }) {
   );
 }
 
+function ClosingNotes({ permit }) {
+  return permit.signatures
+    .filter(({ step }) => step === 'close')
+    .map(({ id, forName, declared }) => (
+      <Callout key={id} icon="return-down-back" title={`How ${forName} left the work`}>
+        {declared.note}
+      </Callout>
+    ));
+}
+
 /** What a signer should know that the signed content itself doesn't say. */
 export default function SignerWarnings({ permit, step }) {
   if (step === 'close') return <Closing permit={permit} />;
+  if (step === 'handback') return <ClosingNotes permit={permit} />;
   if (step !== 'accept' && !APPROVAL_STEPS.includes(step)) return null;
   return (
     <>

@@ -1,4 +1,4 @@
-import { uniqueNames } from '@work-permit/rules';
+import { hazardsOf } from '@work-permit/rules';
 import { useState } from 'react';
 import { QUEUED } from '../../constants/signing';
 import { isLeading } from '../../helpers/crew';
@@ -33,7 +33,7 @@ function QueuedNotice({ permitId }) {
 }
 
 function Hazards({ content }) {
-  const hazards = uniqueNames([...content.hazards, ...content.location.hazards]);
+  const hazards = hazardsOf(content);
   return (
     <>
       <SectionHeading>The job</SectionHeading>

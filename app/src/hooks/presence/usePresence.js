@@ -29,6 +29,15 @@ export default function usePresence(permit) {
     toastOutcome(await dispatch(checkOut(permit, myCheckIn)), CHECK_OUT),
   );
 
+  // A refusal goes when its cause does, as after an override or a new gas test.
+  const obstacle = permit?.blocked.check_in?.code;
+  const [lastObstacle, setLastObstacle] = useState(obstacle);
+  const [outdated, setOutdated] = useState(null);
+  if (obstacle !== lastObstacle) {
+    setLastObstacle(obstacle);
+    if (entering.error?.code === lastObstacle) setOutdated(entering.error);
+  }
+
   async function checkOutOther(open, reason) {
     toastOutcome(await dispatch(checkOut(permit, open, reason)), {
       ...CHECK_OUT,
@@ -44,7 +53,7 @@ export default function usePresence(permit) {
     checkIn: () => entering.run(),
     checkOut: () => leaving.run(),
     checkOutOther,
-    refusal: entering.error,
+    refusal: entering.error === outdated ? null : entering.error,
     dismissRefusal: entering.reset,
     accepting,
     stopAccepting: () => setAccepting(false),
