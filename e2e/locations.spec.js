@@ -129,6 +129,21 @@ test('a safety officer stops an area and counts heads, offline too', async ({ pl
   });
 });
 
+test('a stop of the whole plant is one banner, which stays away once it is dismissed', async ({
+  plant,
+  signedIn,
+}) => {
+  await plant.addLocation('Jetty', { area: 'Harbour' });
+  const safety = await signedIn(plant.safety);
+  await plant.safety.post('/plant/stop', { reason: 'A drill.' });
+  await expect(safety.banner).toContainText('Urgent · 1 more');
+
+  await safety.press('Dismiss');
+
+  await expect(safety.banner).toBeHidden();
+  await expect.poll(async () => (await plant.safety.get('/board')).inbox.notices).toEqual([]);
+});
+
 test('a search finds a tag without its hyphen, and carries on among the permits that have not started', async ({
   plant,
   signedIn,

@@ -10,13 +10,21 @@ import { PushContext } from './PushProvider';
 const mostPressing = (pushes) =>
   pushes.find((push) => push.urgent) ?? pushes.find((push) => push.severity === 'critical') ?? pushes[0];
 
+/** Alerts share a banner, and so do the orders that a stop of the plant gives for each area. */
+function goTogether(push, other) {
+  if (!push.urgent) return !other.urgent;
+  const isOfSameStop =
+    !push.permitId && !other.permitId && other.urgent && other.createdAt === push.createdAt;
+  return other === push || isOfSameStop;
+}
+
 const othersIn = (pushes) => pushes.length > 1 && `${pushes.length - 1} more`;
 
 function Alarm({ pushes, dismiss }) {
   const { colours, tones } = useTheme();
   const navigation = useNavigation();
   const push = mostPressing(pushes);
-  const together = push.urgent ? [push] : pushes.filter((other) => !other.urgent);
+  const together = pushes.filter((other) => goTogether(push, other));
   const paint = push.severity === 'warning' ? tones.warning : { bg: colours.dangerFill, fg: colours.onFill };
   const kind = push.urgent ? 'Urgent' : ALERT_KIND_LOOK[push.kind].label;
 
