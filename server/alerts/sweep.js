@@ -1,3 +1,4 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { loadSites } from '../board/sites.js';
 import { repeat } from '../core/repeat.js';
 import { eachInTurn } from '../core/turns.js';
@@ -6,6 +7,10 @@ import { newFindingsAt } from './raise.js';
 import { hasRemindersDue, sendReminders } from './reminders.js';
 
 const SWEEP_EVERY_MS = 1000;
+const REST_MS = 5;
+
+// A request gives up the thread many times, and would pay for a turn of the sweep at each.
+const rest = () => delay(REST_MS);
 
 /** Does what comes due by the clock alone. It reads the mirror, and writes only when there is something to do. */
 export function startSweep({ mirror, clock, write, log }) {
@@ -13,9 +18,10 @@ export function startSweep({ mirror, clock, write, log }) {
     await mirror.catchUp({ recheck: true });
     const context = { plant: mirror.plant, now: clock.now() };
     const due = [];
-    await eachInTurn([...mirror.busySites()], (site) => {
+    const look = (site) => {
       if (newFindingsAt(site, context).length > 0 || hasRemindersDue(site, context)) due.push(site);
-    });
+    };
+    await eachInTurn([...mirror.busySites()], look, rest);
     if (due.length === 0) return;
 
     await write(null, async (tx) => {
