@@ -1,75 +1,77 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { radius } from '../../assets/theme/metrics';
-import useTheme from '../../assets/theme/useTheme';
+import { layout, space } from '../../assets/theme/metrics';
 import { permitLook } from '../../constants/permits';
 import { joinParts } from '../../helpers/text';
-import useCramped from '../../hooks/ui/useCramped';
 import usePlantTime from '../../hooks/ui/usePlantTime';
+import useWide from '../../hooks/ui/useWide';
 import AppText from '../AppText';
 import Card from '../Card';
+import RowText from '../RowText';
 import StatusPill from '../StatusPill';
+import DayBar from './DayBar';
+import DayHours from './DayHours';
 
 const CONFLICT_LOOK = {
   block: { words: 'Cannot run with', tone: 'danger' },
   overridden: { words: 'Allowed alongside', tone: 'warning' },
   warn: { words: 'Conflicts with', tone: 'warning' },
 };
-const QUARTERS = [0, 0.25, 0.5, 0.75, 1];
-const HALVES = [0, 0.5, 1];
+const LINE_WIDTH = 400;
 
-/** One permit on the day's time line. `day` holds its bounds and `now`, in epoch milliseconds. */
-export default function PlanEntry({ permit, day, now }) {
-  const navigation = useNavigation();
-  const { colours, tones } = useTheme();
-  const time = usePlantTime();
-  const marks = useCramped() ? HALVES : QUARTERS;
-  const look = permitLook(permit);
-  const length = day.to - day.from;
-  const percent = (ms) => Math.min(100, Math.max(0, (100 * (ms - day.from)) / length));
-  const stretch = (from, to, tone) => ({
-    left: `${percent(from)}%`,
-    right: `${100 - percent(to)}%`,
-    backgroundColor: tones[tone].fg,
-  });
-  const [start, end] = [permit.plannedStart, permit.plannedEnd].map(Date.parse);
-
+function ConflictPills({ conflicts }) {
+  if (conflicts.length === 0) return null;
   return (
-    <Card
-      title={permit.locationName}
-      subtitle={joinParts(permit.typeName, permit.number, permit.companyName)}
-      right={<StatusPill {...look} />}
-      onPress={permit.own ? () => navigation.navigate('Permit', { id: permit.id }) : undefined}
-    >
-      <AppText variant="strong">{time.span(permit.plannedStart, permit.plannedEnd)}</AppText>
-      <View aria-hidden style={styles.line}>
-        <View style={[styles.track, { backgroundColor: colours.sunken }]}>
-          <View style={[styles.bar, stretch(start, end, look.tone)]} />
-          {permit.startedAt && now > end && <View style={[styles.bar, stretch(end, now, 'danger')]} />}
-          {now >= day.from && now < day.to && (
-            <View style={[styles.now, { left: `${percent(now)}%`, backgroundColor: colours.text }]} />
-          )}
-        </View>
-        <View style={styles.hours}>
-          {marks.map((share) => (
-            <AppText key={share} variant="label" tone="muted">
-              {time.clock(day.from + share * length)}
-            </AppText>
-          ))}
-        </View>
-      </View>
-      {permit.conflicts.map(({ permitId, number, level, overridden }) => {
+    <View style={[layout.row, styles.wrapped]}>
+      {conflicts.map(({ permitId, number, level, overridden }) => {
         const { tone, words } = CONFLICT_LOOK[overridden ? 'overridden' : level];
         return <StatusPill key={permitId} icon="git-compare" tone={tone} label={`${words} ${number}`} />;
       })}
+    </View>
+  );
+}
+
+/** On a desk the entries are rows, which share these hours. */
+export const SharedHours = ({ day }) => useWide() && <DayHours day={day} style={styles.shared} />;
+
+/** One permit on the day's time line. */
+export default function PlanEntry({ permit, day, now }) {
+  const navigation = useNavigation();
+  const time = usePlantTime();
+  const wide = useWide();
+  const look = permitLook(permit);
+  const work = joinParts(permit.typeName, permit.number, permit.companyName);
+  const span = time.span(permit.plannedStart, permit.plannedEnd);
+  const bar = <DayBar permit={permit} tone={look.tone} day={day} now={now} />;
+  const open = permit.own ? () => navigation.navigate('Permit', { id: permit.id }) : undefined;
+
+  return wide ? (
+    <Card onPress={open} style={styles.row}>
+      <View style={layout.row}>
+        <RowText variant="strong" label={permit.locationName} description={work} />
+        <View style={styles.line}>
+          <View style={layout.row}>
+            <RowText variant="small" label={span} />
+            <StatusPill {...look} />
+          </View>
+          {bar}
+        </View>
+      </View>
+      <ConflictPills conflicts={permit.conflicts} />
+    </Card>
+  ) : (
+    <Card title={permit.locationName} subtitle={work} right={<StatusPill {...look} />} onPress={open}>
+      <AppText variant="strong">{span}</AppText>
+      {bar}
+      <DayHours day={day} />
+      <ConflictPills conflicts={permit.conflicts} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { gap: 6 },
-  track: { height: 12, borderRadius: radius.pill },
-  bar: { position: 'absolute', top: 0, bottom: 0, borderRadius: radius.pill },
-  now: { position: 'absolute', top: -4, bottom: -4, width: 2 },
-  hours: { flexDirection: 'row', justifyContent: 'space-between' },
+  wrapped: { flexWrap: 'wrap' },
+  row: { paddingVertical: space.sm, paddingHorizontal: space.lg },
+  line: { width: LINE_WIDTH, gap: space.xs },
+  shared: { width: LINE_WIDTH, alignSelf: 'flex-end', marginRight: space.lg },
 });

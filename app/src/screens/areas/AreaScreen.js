@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import areas from '../../api/areas';
+import { space } from '../../assets/theme/metrics';
 import AreaActions from '../../components/areas/AreaActions';
 import AreaSummary from '../../components/areas/AreaSummary';
-import PlanEntry from '../../components/areas/PlanEntry';
+import PlanEntry, { SharedHours } from '../../components/areas/PlanEntry';
 import PagedList from '../../components/PagedList';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
@@ -41,11 +42,13 @@ export default function AreaScreen({ route }) {
         {(area) => (
           <PagedList
             list={list}
+            gap={space.sm}
             header={
               <>
                 <AreaSummary area={area} />
                 <SectionHeading>Day plan</SectionHeading>
                 <UnderlinedTabs tabs={tabs} value={dayKey} onChange={setDayKey} />
+                {list.items.length > 0 && <SharedHours day={day} />}
               </>
             }
             renderItem={(permit) => <PlanEntry permit={permit} day={day} now={now} />}
