@@ -23,7 +23,9 @@ export async function freezeVersion(tx, permit, details) {
 /** The states in which a permit starts to wait for somebody. */
 const AWAITING_STATES = ['draft', 'pending_signatures', 'approved', 'handback'];
 
-const ORDER_ENDING_STATES = [...WORKABLE_STATES, 'closed'];
+/** An order to stop holds until the permit is closed, or may be worked under again. */
+const liftsOrders = ({ startedAt, place }, state) =>
+  startedAt && (state === 'closed' || (WORKABLE_STATES.includes(state) && !place.stop));
 
 /** What the issuer and the crew hear after each move. */
 const NEWS = {
@@ -84,7 +86,7 @@ export async function movePermit(tx, permit, { event, state, reason = null, chan
   });
   // The conflicts that remain are touched when they are announced, but this move may end some.
   tx.touch(permit.locationId, ...columnOf(permit.conflicts ?? [], 'locationId'));
-  if (permit.startedAt && ORDER_ENDING_STATES.includes(state)) await endOrders(tx, permit.id);
+  if (liftsOrders(permit, state)) await endOrders(tx, permit.id);
   await tellThoseConcerned(tx, permit, { event, state, reason });
   if (AWAITING_STATES.includes(state)) await mailThoseAwaited(tx, row);
   await announceConflicts(tx, { ...row, place: permit.place });

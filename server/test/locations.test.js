@@ -181,6 +181,20 @@ test('an order to stop is no longer news once the area is clear, or the permit r
   assert.match(await performer.notices(), /Stop work/);
 });
 
+test('approving a new version during a stop leaves the order to go to the muster point', async (t) => {
+  const plant = await openPlant(t);
+  const { safety, issuer, performer, location } = plant;
+  const permit = await plant.active();
+  await safety.post(`/areas/${location.areaId}/stop`, reason);
+
+  await issuer.act('new-version', permit);
+  await plant.approve(await issuer.act('submit', permit));
+
+  assert.equal(await plant.stateOf(permit), 'approved');
+  const { notices } = (await performer.get('/board')).inbox;
+  assert.match(notices.find(({ urgent }) => urgent).message, /muster point/);
+});
+
 test('started work that is approved again shows as suspended while its area is stopped', async (t) => {
   const plant = await openPlant(t);
   const { safety, issuer, authority, location } = plant;
