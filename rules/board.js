@@ -1,4 +1,4 @@
-import { isFinished, openCheckIns, WORKABLE_STATES } from './permit.js';
+import { isFinished, isWorkable, openCheckIns } from './permit.js';
 
 export const BOARD_STATUSES = ['alert', 'suspended', 'work_active', 'idle'];
 
@@ -8,8 +8,7 @@ export const isOnBoard = (permit) =>
 
 export function workStatus(permit) {
   if (!permit.startedAt || isFinished(permit)) return 'idle';
-  const isWorkable = WORKABLE_STATES.includes(permit.state) && !permit.place.stop;
-  return isWorkable || permit.state === 'handback' ? 'work_active' : 'suspended';
+  return isWorkable(permit) || permit.state === 'handback' ? 'work_active' : 'suspended';
 }
 
 export function locationStatus(permits, unresolvedAlerts) {

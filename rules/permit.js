@@ -23,6 +23,8 @@ export const UNAPPROVED_STATES = ['draft', 'pending_signatures'];
 
 export const isFinished = (permit) => FINISHED_STATES.includes(permit.state);
 
+export const isWorkable = ({ state, place }) => WORKABLE_STATES.includes(state) && !place.stop;
+
 export const isLapsed = (permit, at) =>
   !isFinished(permit) && permit.state !== 'handback' && at >= toMs(permit.plannedEnd);
 

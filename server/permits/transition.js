@@ -1,4 +1,4 @@
-import { openCheckIns, raisesEpoch, STATE_PHRASES, toIso, WORKABLE_STATES } from '#rules';
+import { isWorkable, openCheckIns, raisesEpoch, STATE_PHRASES, toIso } from '#rules';
 import { announceConflicts } from '../conflicts/announce.js';
 import { columnOf, insertRows, updateRecord } from '../db/rows.js';
 import { endOrders, notify } from '../notices/notify.js';
@@ -25,7 +25,7 @@ const AWAITING_STATES = ['draft', 'pending_signatures', 'approved', 'handback'];
 
 /** An order to stop holds until the permit is closed, or may be worked under again. */
 const liftsOrders = ({ startedAt, place }, state) =>
-  startedAt && (state === 'closed' || (WORKABLE_STATES.includes(state) && !place.stop));
+  startedAt && (state === 'closed' || isWorkable({ state, place }));
 
 /** What the issuer and the crew hear after each move. */
 const NEWS = {
