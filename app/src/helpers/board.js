@@ -47,8 +47,6 @@ export const isOnRoll = (row) => hasPeople(row) || row.permits.some((permit) => 
 
 export const isIdle = (row) => row.status === 'idle' && row.permits.length === 0;
 
-export const prepareSearch = (rows) => rows.forEach(wordsOf);
-
 const sortedBy = (orderOf) => (rows) =>
   rows
     .map((row) => ({ row, order: orderOf(row) }))
@@ -64,6 +62,9 @@ function searchRows(rows, search) {
   const texts = wordsOfAll(rows);
   return rows.filter((_row, index) => words.every((word) => texts[index].includes(word)));
 }
+
+/** A trial search leaves the rows' words ready, and its own code compiled. */
+export const prepareSearch = (rows) => searchRows(rows, 'any words');
 
 export function matchingRows(rows, { search, focus, status, area, type, company, authorityId }) {
   const isWanted = (permit) =>

@@ -9,8 +9,9 @@ const ROWS_PER_TASK = 200;
 function usePreparedSearch(rows) {
   useEffect(() => {
     const prepareFrom = (start) => {
+      if (start >= rows.length) return prepareSearch(rows);
       prepareSearch(rows.slice(start, start + ROWS_PER_TASK));
-      if (start + ROWS_PER_TASK < rows.length) timer = setTimeout(prepareFrom, 0, start + ROWS_PER_TASK);
+      timer = setTimeout(prepareFrom, 0, start + ROWS_PER_TASK);
     };
     let timer = setTimeout(prepareFrom, 0, 0);
     return () => clearTimeout(timer);
