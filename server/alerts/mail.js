@@ -15,7 +15,7 @@ export async function mailAlert(tx, alert, heading = `${capitalised(alert.severi
   const hearers = people.filter(
     (person) => seesCompany(person, alert.companyId) && hearsOf(person, alert, { place, permit }),
   );
-  await post(tx, columnOf(hearers, 'id'), {
+  post(tx, columnOf(hearers, 'id'), {
     subject: `${heading}: ${alert.kind.replace('_', ' ')} at ${place.name}`,
     text: alert.message,
     page: 'alerts',

@@ -12,7 +12,7 @@ export async function sendReminders(tx, { permits, alerts }) {
   const { db, now } = tx;
   for (const permit of permits.filter((live) => needsEndWarning(live, now))) {
     await updateRecord(db, 'permits', permit.id, { endWarnedVersion: permit.version });
-    await notify(tx, permit.performerIds, {
+    notify(tx, permit.performerIds, {
       permitId: permit.id,
       urgent: true,
       orderAboutId: permit.id,

@@ -58,14 +58,14 @@ async function announceStatus(tx, company, familyIds) {
   const why = company.statusReason ? ` Reason: ${company.statusReason}` : '';
   const safetyOfficers = suspended ? await activeHoldersOf(tx.db, 'safety_officer') : [];
 
-  await notify(tx, [company.sponsorId, ...columnOf([...own, ...safetyOfficers], 'id')], {
+  notify(tx, [company.sponsorId, ...columnOf([...own, ...safetyOfficers], 'id')], {
     urgent: suspended,
     message: suspended
       ? `${company.name} is suspended, and its work has stopped.${why}`
       : `${company.name} is now ${company.status}.`,
   });
   if (!suspended) return;
-  await notify(
+  notify(
     tx,
     columnOf(
       supervisors.filter((supervisor) => !own.includes(supervisor)),

@@ -1,24 +1,34 @@
 import { isPlannedWork } from '#rules';
-import { eachInTurn } from '../core/turns.js';
-import { columnOf } from '../db/rows.js';
-import { loadPlace, loadPlaces } from '../locations/places.js';
+import { columnOf, insertRows, rowsWhereIn } from '../db/rows.js';
+import { loadPlaces } from '../locations/places.js';
 import { notify } from '../notices/notify.js';
 import { unfinishedPermits } from '../permits/load.js';
-import { loadConflicts } from './load.js';
+import { withConflicts } from './load.js';
 
 export const pairKey = (...ids) => ids.sort().join(':');
 
-/** Tells the authorities on both sides of each conflict of this permit that they haven't heard of. */
-export async function announceConflicts(tx, permit) {
-  if (!isPlannedWork(permit)) return;
-  for (const conflict of await loadConflicts(tx, permit)) {
-    tx.touch(permit.locationId, conflict.locationId);
-    const id = pairKey(`${permit.id}/${permit.version}`, `${conflict.permitId}/${conflict.version}`);
-    const added = await tx.db('announcedConflicts').insert({ id }).onConflict().ignore().returning('id');
-    if (added.length === 0) continue;
+/** Tells the authorities on both sides of each conflict of these permits that they haven't heard of. */
+export async function announceConflicts(tx, permits) {
+  const { db } = tx;
+  const pairs = new Map();
+  for (const permit of await withConflicts(tx, permits.filter(isPlannedWork))) {
+    for (const conflict of permit.conflicts) {
+      tx.touch(permit.locationId, conflict.locationId);
+      const id = pairKey(`${permit.id}/${permit.version}`, `${conflict.permitId}/${conflict.version}`);
+      pairs.set(id, { id, permit, conflict });
+    }
+  }
+  for (const { id } of await rowsWhereIn(db('announcedConflicts'), 'id', pairs.keys())) pairs.delete(id);
 
-    const otherPlace = await loadPlace(tx.db, conflict.locationId);
-    await notify(tx, [...permit.place.areaAuthorityIds, ...otherPlace.areaAuthorityIds], {
+  const news = [...pairs.values()];
+  await insertRows(
+    db,
+    'announcedConflicts',
+    news.map(({ id }) => ({ id })),
+  );
+  const places = await loadPlaces(db, columnOf(columnOf(news, 'conflict'), 'locationId'));
+  for (const { permit, conflict } of news) {
+    notify(tx, [...permit.place.areaAuthorityIds, ...places.get(conflict.locationId).areaAuthorityIds], {
       permitId: permit.id,
       message: `Conflicting work: ${permit.number} at ${permit.place.name} overlaps ${conflict.number} (${conflict.typeName}) at ${conflict.locationName}.`,
     });
@@ -29,8 +39,9 @@ export async function announceConflicts(tx, permit) {
 export async function reviewConflicts(tx, where) {
   const permits = await unfinishedPermits(tx.db).modify(where);
   const places = await loadPlaces(tx.db, columnOf(permits, 'locationId'));
-  await eachInTurn(permits, async (permit) => {
-    tx.touch(permit.locationId);
-    await announceConflicts(tx, { ...permit, place: places.get(permit.locationId) });
-  });
+  for (const id of places.keys()) tx.touch(id);
+  await announceConflicts(
+    tx,
+    permits.map((permit) => ({ ...permit, place: places.get(permit.locationId) })),
+  );
 }

@@ -1,76 +1,93 @@
-import { boxAround, conflictLevel, isFinished, nearness, UNFINISHED_STATES } from '#rules';
-import { columnOf, rowsWhereIn } from '../db/rows.js';
-import { loadPlaces, subtreesOf } from '../locations/places.js';
+import { conflictLevel, isFinished, nearness, UNFINISHED_STATES } from '#rules';
+import { eachInTurn } from '../core/turns.js';
+import { chunksOf, columnOf, groupBy, rowsWhereIn } from '../db/rows.js';
+import { loadPlaces } from '../locations/places.js';
+import { neighboursOf } from './neighbours.js';
 
-async function locationsNear({ db, plant }, place) {
-  const { lat, lng } = boxAround(place, plant.settings.conflictDistanceM);
-  const inBox = await db('locations').whereBetween('lat', lat).whereBetween('lng', lng).pluck('id');
-  const below = await subtreesOf(db, [place.id]).pluck('id');
-  return [...inBox, ...below, ...columnOf(place.ancestors, 'id'), ...place.connectedIds];
-}
+const PERMITS_PER_BATCH = 100;
+
+const unfinishedWork = (db) =>
+  db('permits')
+    .join('permitTypes', 'permitTypes.id', 'permits.typeId')
+    .join('companies', 'companies.id', 'permits.companyId')
+    .whereIn('state', UNFINISHED_STATES)
+    .select('permits.id', 'typeId', 'number', 'version', 'state', 'companyId', 'locationId')
+    .select('plannedStart', 'plannedEnd', 'startedAt')
+    .select('permitTypes.name as typeName', 'icon as typeIcon', 'companies.name as companyName');
 
 /** An override covers the two versions that the safety officer saw, from either side. */
-export async function overridesOf(db, permit) {
+async function overridesOf(db, permitIds) {
   const rows = await db('conflictOverrides')
     .join('users', 'users.id', 'conflictOverrides.byId')
-    .where({ permitId: permit.id, version: permit.version })
-    .orWhere({ otherPermitId: permit.id, otherVersion: permit.version })
+    .whereIn('permitId', permitIds)
+    .orWhereIn('otherPermitId', permitIds)
     .select('conflictOverrides.*', 'users.name as byName');
-  return (other) => {
-    const row = rows.find(
-      (override) =>
-        (override.otherPermitId === other.id && override.otherVersion === other.version) ||
-        (override.permitId === other.id && override.version === other.version),
-    );
-    return row ? { reason: row.reason, byName: row.byName, at: row.createdAt } : null;
+  const covers = (row, permit, other) =>
+    row.permitId === permit.id &&
+    row.version === permit.version &&
+    row.otherPermitId === other.id &&
+    row.otherVersion === other.version;
+  return (permit, other) => {
+    const found = rows.find((row) => covers(row, permit, other) || covers(row, other, permit));
+    return found ? { reason: found.reason, byName: found.byName, at: found.createdAt } : null;
   };
 }
 
-/** The other work that conflicts with a permit, which needs its row's fields and its `place`. */
-export async function loadConflicts(scope, permit) {
-  const { db, plant } = scope;
-  if (isFinished(permit)) return [];
-  const rules = (await db('conflictRules')).filter(({ typeIds }) => typeIds.includes(permit.typeId));
-  if (rules.length === 0) return [];
-
-  const nearby = await rowsWhereIn(
-    db('permits')
-      .join('permitTypes', 'permitTypes.id', 'permits.typeId')
-      .join('companies', 'companies.id', 'permits.companyId')
-      .whereIn('permits.state', UNFINISHED_STATES)
-      .select(
-        'permits.*',
-        'permitTypes.name as typeName',
-        'permitTypes.icon',
-        'companies.name as companyName',
-      ),
-    'permits.locationId',
-    await locationsNear(scope, permit.place),
+/** Pairs of { permit, other, level } whose types and times conflict, at locations that could be near. */
+async function rivalriesOf(scope, permits, rules) {
+  const neighbours = await neighboursOf(scope, columnOf(permits, 'place'));
+  const workAt = groupBy(
+    await rowsWhereIn(unfinishedWork(scope.db), 'locationId', [...neighbours.values()].flat()),
+    'locationId',
   );
-  const rivals = nearby.filter((other) => conflictLevel(permit, other, rules));
-  if (rivals.length === 0) return [];
+  return permits.flatMap((permit) =>
+    neighbours
+      .get(permit.place.id)
+      .flatMap(workAt)
+      .map((other) => ({ permit, other, level: conflictLevel(permit, other, rules) }))
+      .filter(({ level }) => level),
+  );
+}
 
-  const places = await loadPlaces(db, columnOf(rivals, 'locationId'));
-  const overrideWith = await overridesOf(db, permit);
-  return rivals
-    .map((other) => ({
-      permitId: other.id,
-      level: conflictLevel(permit, other, rules),
-      number: other.number,
-      version: other.version,
-      state: other.state,
-      typeName: other.typeName,
-      typeIcon: other.icon,
-      companyId: other.companyId,
-      companyName: other.companyName,
-      locationId: other.locationId,
-      locationName: places.get(other.locationId).name,
-      nearness: nearness(permit.place, places.get(other.locationId), plant.settings),
-      plannedStart: other.plannedStart,
-      plannedEnd: other.plannedEnd,
-      startedAt: other.startedAt,
-      override: overrideWith(other),
-    }))
-    .filter((conflict) => conflict.nearness)
-    .sort((a, b) => a.number.localeCompare(b.number));
+async function loadBatch(scope, permits, rules) {
+  const { db, plant } = scope;
+  const rivalries = await rivalriesOf(scope, permits, rules);
+  if (rivalries.length === 0) return [];
+
+  const places = await loadPlaces(db, columnOf(columnOf(rivalries, 'other'), 'locationId'));
+  const overrideOf = await overridesOf(db, columnOf(permits, 'id'));
+  return rivalries
+    .map(({ permit, other, level }) => {
+      const { id, typeId, ...work } = other;
+      const place = places.get(other.locationId);
+      const conflict = {
+        permitId: id,
+        level,
+        ...work,
+        locationName: place.name,
+        nearness: nearness(permit.place, place, plant.settings),
+        override: overrideOf(permit, other),
+      };
+      return { permit, conflict };
+    })
+    .filter(({ conflict }) => conflict.nearness);
+}
+
+/** Adds to each permit its `conflicts` with other work. A permit needs its row's fields and its `place`. */
+export async function withConflicts(scope, permits) {
+  const rules = permits.every(isFinished) ? [] : await scope.db('conflictRules');
+  // Sorted so that a batch covers a narrow strip of the plant.
+  const ruled = permits
+    .filter((permit) => !isFinished(permit) && rules.some(({ typeIds }) => typeIds.includes(permit.typeId)))
+    .sort((a, b) => a.place.lat - b.place.lat);
+  const batches = [];
+  await eachInTurn(chunksOf(ruled, PERMITS_PER_BATCH), async (batch) =>
+    batches.push(await loadBatch(scope, batch, rules)),
+  );
+
+  const foundFor = groupBy(batches.flat(), 'permit');
+  return permits.map((permit) => ({
+    ...permit,
+    conflicts: columnOf(foundFor(permit), 'conflict').sort((a, b) => a.number.localeCompare(b.number)),
+  }));
 }

@@ -1,10 +1,17 @@
 import { raiseAlertsAt } from '../alerts/raise.js';
 import { snapshotOf } from '../db/connect.js';
-import { chunksOf } from '../db/rows.js';
+import { chunksOf, insertRows } from '../db/rows.js';
 import { describePlant } from '../plant/describe.js';
 import { appendEvents, headOf } from './audit.js';
 
 const LOCATIONS_PER_UPDATE = 5000;
+
+async function insertByTable(db, inserts) {
+  for (const name of new Set(inserts.map(({ table }) => table))) {
+    const rowsOf = ({ table, rows }) => (table === name ? rows : []);
+    await insertRows(db, name, inserts.flatMap(rowsOf));
+  }
+}
 
 /**
  * The only two doors to the database. Both hand their work a scope, { db, plant, user, now }, which is also
@@ -30,8 +37,9 @@ export function createTransactions({ db: database, clock, sendsMail, onCommit })
 
   /**
    * A write's scope adds `audit(type, details)`, and `touch(...locationIds)` for the locations that it affects.
-   * Those get their alerts raised before the commit, and go out with the next poll. `present`, if given, makes
-   * the answer from the command's result once that has happened.
+   * Those get their alerts raised before the commit, and go out with the next poll. `insertLater(table, rows)`
+   * gathers rows that the command won't read, to store them together. `present`, if given, makes the answer from
+   * the command's result once all that has happened.
    */
   async function write(user, command, present = (_tx, result) => result) {
     let sites;
@@ -40,18 +48,21 @@ export function createTransactions({ db: database, clock, sendsMail, onCommit })
       const [plantRow] = await db('plant').increment('revision', 1).returning('*');
       const events = [];
       const touched = new Set();
+      const inserts = [];
       const tx = {
         ...scopeOf(db, plantRow, user),
         sendsMail,
         audit: (type, details) => void events.push({ type, ...details }),
         touch: (...locationIds) => locationIds.forEach((id) => touched.add(id)),
+        insertLater: (table, rows) => void inserts.push({ table, rows }),
         /** Runs `work`, and undoes all of it if it throws, without ending the transaction. */
         async attempt(work) {
-          const eventCount = events.length;
+          const [eventCount, insertCount] = [events.length, inserts.length];
           try {
             return await db.transaction((savepoint) => work({ ...tx, db: savepoint }));
           } catch (error) {
             events.length = eventCount;
+            inserts.length = insertCount;
             throw error;
           }
         },
@@ -62,6 +73,7 @@ export function createTransactions({ db: database, clock, sendsMail, onCommit })
         await db('locations').whereIn('id', ids).update({ revision: tx.revision });
       }
       sites = await raiseAlertsAt(tx, [...touched]);
+      await insertByTable(db, inserts);
       await appendEvents(tx, headOf(plantRow), events);
       return present(tx, result);
     });

@@ -119,7 +119,7 @@ export async function reviewDocument(tx, type, document, returnReason = null) {
 
   await updateRecord(tx.db, type.table, document.id, { ...reviewOf(tx), status, returnReason });
   const outcome = returnReason ? `was sent back. Reason: ${returnReason}` : 'is verified.';
-  await notify(tx, [document.recordedById], {
+  notify(tx, [document.recordedById], {
     message: `${document.holderName}'s "${document.kind}" ${outcome}`,
   });
   return settle(tx, type, document, status, { reason: returnReason });

@@ -21,7 +21,7 @@ export async function reshapeLocations(tx, locationIds, change) {
     const place = after.get(locationId);
     const news = placeChanges(before.get(locationId), place);
     if (news.length === 0) continue;
-    await notify(tx, [issuerId, ...place.areaAuthorityIds], {
+    notify(tx, [issuerId, ...place.areaAuthorityIds], {
       permitId: id,
       urgent: true,
       message: `${news.join(' ')} Check that ${number} is still safe.`,

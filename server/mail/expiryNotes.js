@@ -24,7 +24,7 @@ export async function postExpiryNotes({ read, write }) {
     for (const keeper of await mailablePeople(tx, { roles: [...REGISTRAR_ROLES, 'contractor_supervisor'] })) {
       const theirs = expiring.filter(({ companyId }) => seesCompany(keeper, companyId));
       if (theirs.length === 0) continue;
-      await post(tx, [keeper.id], {
+      post(tx, [keeper.id], {
         subject: `Expiring within ${EXPIRY_NOTICE_DAYS} days: ${theirs.length}`,
         text: theirs
           .map(({ validUntil, holderName, kind }) => `${validUntil}  ${holderName}: ${kind}`)

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '#rules';
-import { insertRows } from '../db/rows.js';
 import { userOf, usersQuery, withRole } from '../people/load.js';
 
 /** The active people with an e-mail address who have one of these ids or one of these roles. */
@@ -15,11 +14,14 @@ export async function mailablePeople({ db }, { ids = [], roles }) {
 }
 
 /** Leaves a letter in the outbox, in the transaction that gave cause for it. `page` is the app's page for it. */
-export async function post({ db, now, sendsMail }, userIds, { subject, text, page = null, urgent = false }) {
+export function post(
+  { insertLater, now, sendsMail },
+  userIds,
+  { subject, text, page = null, urgent = false },
+) {
   if (!sendsMail) return;
   const letter = { subject, text, page, urgent, createdAt: toIso(now), dueAt: toIso(now), tries: 0 };
-  await insertRows(
-    db,
+  insertLater(
     'outbox',
     userIds.map((userId) => ({ ...letter, id: randomUUID(), userId })),
   );

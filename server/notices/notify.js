@@ -1,23 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '#rules';
-import { insertRows } from '../db/rows.js';
 import { post } from '../mail/outbox.js';
 
 /**
  * Tells people something that isn't an alert. Nobody is told what they did themselves, unless it is urgent, and
  * what is urgent also goes by mail. An order to stop names its permit or area in `orderAboutId`.
  */
-export async function notify(tx, userIds, { message, permitId = null, urgent = false, orderAboutId = null }) {
+export function notify(tx, userIds, { message, permitId = null, urgent = false, orderAboutId = null }) {
   const recipients = [...new Set(userIds)].filter((id) => id && (urgent || id !== tx.user?.id));
   if (urgent)
-    await post(tx, recipients, {
+    post(tx, recipients, {
       subject: `Urgent: ${message.split(/(?<=\.)\s/)[0]}`,
       text: message,
       page: permitId ? `permits/${permitId}` : 'notices',
       urgent,
     });
-  await insertRows(
-    tx.db,
+  tx.insertLater(
     'notices',
     recipients.map((userId) => ({
       id: randomUUID(),

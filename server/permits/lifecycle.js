@@ -4,7 +4,7 @@ import { columnOf, updateRecord } from '../db/rows.js';
 import { notify } from '../notices/notify.js';
 import { activeHoldersOf } from '../people/load.js';
 import { loadReferences, storeFields } from './drafting.js';
-import { completePermits, findPermit, loadPermit } from './load.js';
+import { findPermit, loadPermit, permitsOf } from './load.js';
 import { auditPermit, freezeVersion, movePermit } from './transition.js';
 
 export const noSignerRefusal = async ({ db }, permit) =>
@@ -14,7 +14,7 @@ async function take(tx, permit) {
   await updateRecord(tx.db, 'permits', permit.id, { issuerId: tx.user.id });
   auditPermit(tx, 'permit.taken', permit);
   tx.touch(permit.locationId);
-  await notify(tx, [permit.issuerId ?? permit.requestedById], {
+  notify(tx, [permit.issuerId ?? permit.requestedById], {
     permitId: permit.id,
     message: `${tx.user.name} is now the issuer of ${permit.number}.`,
   });
@@ -60,7 +60,7 @@ export const suspend = (tx, permit, reason, { safetyHold = false } = {}) =>
 
 /** Suspends the active permits matching `where`, and returns their ids. */
 export async function suspendAll(tx, where, reason, options) {
-  const permits = await completePermits(tx, await tx.db('permits').where({ state: 'active' }).modify(where));
+  const permits = await permitsOf(tx, await tx.db('permits').where({ state: 'active' }).modify(where));
   await eachInTurn(permits, (permit) => suspend(tx, permit, reason, options));
   return columnOf(permits, 'id');
 }

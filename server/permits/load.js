@@ -1,7 +1,7 @@
 import { failureFor, permitContent, permitShortfalls, statementsFor, UNFINISHED_STATES } from '#rules';
 import { visible } from '../access/visibility.js';
 import { loadStandings } from '../companies/standing.js';
-import { loadConflicts } from '../conflicts/load.js';
+import { withConflicts } from '../conflicts/load.js';
 import { hashOf } from '../core/hashes.js';
 import { columnOf, groupBy, recordsById, rowsWhereIn } from '../db/rows.js';
 import { loadPlaces } from '../locations/places.js';
@@ -94,10 +94,12 @@ export async function completePermits(scope, rows, knownPlaces) {
   });
 }
 
+export const permitsOf = async (scope, rows) => withConflicts(scope, await completePermits(scope, rows));
+
 /** One permit with its conflicts, whoever it belongs to. */
 export async function findPermit(scope, id) {
-  const [permit] = await completePermits(scope, await scope.db('permits').where({ id }));
-  return permit && { ...permit, conflicts: await loadConflicts(scope, permit) };
+  const [permit] = await permitsOf(scope, await scope.db('permits').where({ id }));
+  return permit;
 }
 
 export const loadPermit = async (scope, id) => visible(scope.user, await findPermit(scope, id), 'permit');

@@ -23,7 +23,7 @@ export async function mailThoseAwaited(tx, row) {
   for (const user of people.filter((person) => seesCompany(person, permit.companyId))) {
     const ask = ASKS[awaitedAction({ ...tx, permit, user })];
     if (!ask) continue;
-    await post(tx, [user.id], {
+    post(tx, [user.id], {
       subject: `${ask}: ${number}`,
       text: `${number}: ${content.type.name} at ${place.name}, by ${content.company.name}.`,
       page: `permits/${permit.id}`,

@@ -1,9 +1,8 @@
 import { HOUR, toIso } from '#rules';
 import { conflictFor, visible } from '../access/visibility.js';
-import { loadConflicts } from '../conflicts/load.js';
 import { draftRefusals, loadReferences } from './drafting.js';
 import { noSignerRefusal } from './lifecycle.js';
-import { completePermits } from './load.js';
+import { permitsOf } from './load.js';
 
 /** What would stand in the way of a draft, for the editor to show before anything is saved. */
 export async function previewPermit(scope, { permitId, ...fields }) {
@@ -25,11 +24,11 @@ export async function previewPermit(scope, { permitId, ...fields }) {
   if (!draft.typeId || !draft.locationId) return { shortfalls: [], problems: [], conflicts: [] };
 
   const references = await loadReferences(scope, draft);
-  const [permit] = await completePermits(scope, [draft]);
+  const [permit] = await permitsOf(scope, [draft]);
   const problems = [...draftRefusals(draft, references, before), await noSignerRefusal(scope, permit)];
   return {
     shortfalls: permit.shortfalls,
     problems: problems.filter(Boolean),
-    conflicts: (await loadConflicts(scope, permit)).map((conflict) => conflictFor(user, conflict)),
+    conflicts: permit.conflicts.map((conflict) => conflictFor(user, conflict)),
   };
 }

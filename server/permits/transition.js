@@ -39,7 +39,7 @@ const NEWS = {
   closed: 'is closed.',
 };
 
-async function tellThoseConcerned(tx, permit, { event, state, reason }) {
+function tellThoseConcerned(tx, permit, { event, state, reason }) {
   const why = reason ? ` Reason: ${reason}` : '';
   const stopsWork = permit.state === 'active';
   const inside = stopsWork
@@ -53,7 +53,7 @@ async function tellThoseConcerned(tx, permit, { event, state, reason }) {
   const order = stop
     ? `Stop work, leave ${name} and go to the muster point${musterPoint ? ` (${musterPoint})` : ''}`
     : `Stop work, leave ${name} and check out`;
-  await notify(tx, toldToLeave, {
+  notify(tx, toldToLeave, {
     permitId: permit.id,
     urgent: true,
     orderAboutId: permit.id,
@@ -63,7 +63,7 @@ async function tellThoseConcerned(tx, permit, { event, state, reason }) {
   if (!NEWS[event]) return;
   const crew = permit.approvedVersion || event === 'approved' ? permit.performerIds : [];
   const told = [permit.issuerId, permit.requestedById, ...crew].filter((id) => !inside.includes(id));
-  await notify(tx, told, {
+  notify(tx, told, {
     permitId: permit.id,
     message: `${permit.number} at ${permit.place.name} ${NEWS[event]}${why}`,
   });
@@ -84,10 +84,10 @@ export async function movePermit(tx, permit, { event, state, reason = null, chan
     reason,
     contentHash: permit.contentHash,
   });
-  // The conflicts that remain are touched when they are announced, but this move may end some.
-  tx.touch(permit.locationId, ...columnOf(permit.conflicts ?? [], 'locationId'));
+  tx.touch(permit.locationId, ...columnOf(permit.conflicts, 'locationId'));
   if (liftsOrders(permit, state)) await endOrders(tx, permit.id);
-  await tellThoseConcerned(tx, permit, { event, state, reason });
+  tellThoseConcerned(tx, permit, { event, state, reason });
   if (AWAITING_STATES.includes(state)) await mailThoseAwaited(tx, row);
-  await announceConflicts(tx, { ...row, place: permit.place });
+  // Suspended work runs on as it did, so it has no new conflict, and a stop need not wait for the search.
+  if (state !== 'suspended') await announceConflicts(tx, [{ ...row, place: permit.place }]);
 }
