@@ -129,19 +129,24 @@ test('a safety officer stops an area and counts heads, offline too', async ({ pl
   });
 });
 
-test('a stop of the whole plant is one banner, which stays away once it is dismissed', async ({
-  plant,
-  signedIn,
-}) => {
+test('a stop of the whole plant is one banner, and one all-clear lifts it', async ({ plant, signedIn }) => {
   await plant.addLocation('Jetty', { area: 'Harbour' });
+  const authority = await signedIn(plant.authority);
   const safety = await signedIn(plant.safety);
-  await plant.safety.post('/plant/stop', { reason: 'A drill.' });
-  await expect(safety.banner).toContainText('Urgent · 1 more');
+  await safety.press('Day plans');
+  await safety.press('Stop the plant');
+  await safety.giveReason('Stop all work', 'A drill.');
+  await expect(authority.banner).toContainText('Urgent · 1 more');
 
-  await safety.press('Dismiss');
+  await authority.press('Dismiss');
+  await expect(authority.banner).toBeHidden();
+  await expect.poll(async () => (await plant.authority.get('/board')).inbox.notices).toEqual([]);
+  await expect(authority.text('All work in 2 areas is stopped')).toBeVisible();
 
-  await expect(safety.banner).toBeHidden();
-  await expect.poll(async () => (await plant.safety.get('/board')).inbox.notices).toEqual([]);
+  await safety.press('Back');
+  await safety.press('All-clear everywhere');
+  await safety.giveReason('Give all-clear', 'The drill is over.');
+  await expect(authority.text('All work in 2 areas is stopped')).toBeHidden();
 });
 
 test('a search finds a tag without its hyphen, and carries on among the permits that have not started', async ({

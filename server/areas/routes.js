@@ -4,7 +4,7 @@ import { registryRoutes } from '../http/registry.js';
 import { contactsOf } from '../people/load.js';
 import { updateArea } from './areas.js';
 import { dayPlanOf } from './dayPlan.js';
-import { giveAllClear, stopArea } from './stop.js';
+import { clearArea, clearPlant, stopArea, stopPlant } from './stop.js';
 
 const find = async ({ db }, id) => found(await db('areas').where({ id }).first(), 'area');
 
@@ -54,16 +54,23 @@ export default function areaRoutes(route, core) {
   route.post(
     '/areas/:id/all-clear',
     { summary: "Lift an area's stop. It resumes nothing", body: reasonSchema },
-    actOnArea(allClearRefusal, giveAllClear),
+    actOnArea(allClearRefusal, clearArea),
   );
 
-  route.post(
-    '/plant/stop',
-    { summary: 'Stop all work in every area', roles: ['safety_officer'], body: reasonSchema },
+  const actOnPlant =
+    (command) =>
     ({ user, body }) =>
       core.write(user, async (tx) => {
-        for (const area of await tx.db('areas')) await stopArea(tx, area, body.reason);
+        await command(tx, body.reason);
         return { items: present(tx, await tx.db('areas').orderBy('searchText')), next: null };
-      }),
+      });
+  const bySafety = { roles: ['safety_officer'], body: reasonSchema };
+
+  route.post('/plant/stop', { summary: 'Stop all work in every area', ...bySafety }, actOnPlant(stopPlant));
+
+  route.post(
+    '/plant/all-clear',
+    { summary: "Lift every area's stop. It resumes nothing", ...bySafety },
+    actOnPlant(clearPlant),
   );
 }

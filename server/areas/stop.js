@@ -1,4 +1,5 @@
-import { hasRole, toIso } from '#rules';
+import { hasRole, Refusal, toIso } from '#rules';
+import { eachInTurn } from '../core/turns.js';
 import { columnOf, updateRecord } from '../db/rows.js';
 import { endOrders, notify } from '../notices/notify.js';
 import { activeHoldersOf } from '../people/load.js';
@@ -12,15 +13,22 @@ import { locationIdsIn } from './areas.js';
 const inArea = (db, area) => (permits) =>
   permits.whereIn('locationId', db('locations').where({ areaId: area.id }).select('id'));
 
-/** Everyone with a part in the area's work: its crews, their issuers, its authorities and the safety officers. */
+const stoppedAreas = (db) => db('areas').whereNotNull('stop');
+
+const safetyOfficerIds = async (db) => columnOf(await activeHoldersOf(db, 'safety_officer'), 'id');
+
+/** Everyone with a part in the area's work: its crews, their issuers and its authorities. */
 async function peopleOf(db, area) {
-  const permits = await unfinishedPermits(db).modify(inArea(db, area)).whereNotNull('approvedVersion');
-  const inside = await insideAt(db, db('checkIns').select('userId'), await locationIdsIn(db, area.id));
+  const permits = await unfinishedPermits(db)
+    .modify(inArea(db, area))
+    .whereNotNull('approvedVersion')
+    .select('performerIds', 'issuerId');
+  const locations = await db('locations').where({ areaId: area.id }).select('id', 'areaAuthorityIds');
+  const inside = await insideAt(db, db('checkIns').select('userId'), columnOf(locations, 'id'));
   return [
     ...permits.flatMap(({ performerIds, issuerId }) => [...performerIds, issuerId]),
     ...columnOf(inside, 'userId'),
-    ...area.areaAuthorityIds,
-    ...columnOf(await activeHoldersOf(db, 'safety_officer'), 'id'),
+    ...columnOf([area, ...locations], 'areaAuthorityIds').flat(),
   ];
 }
 
@@ -29,25 +37,25 @@ async function setStop(tx, area, stop) {
   for (const id of await locationIdsIn(tx.db, area.id)) tx.touch(id);
 }
 
-export async function stopArea(tx, area, reason) {
+/** A new epoch voids the check-ins that are waiting in a queue. */
+async function holdApproved(tx, area, reason) {
+  const { db } = tx;
+  const approved = db('permits').where({ state: 'approved' }).modify(inArea(db, area));
+  for (const permit of await approved.increment('epoch', 1).returning('*'))
+    auditPermit(tx, 'permit.held', permit, { reason });
+}
+
+async function haltWork(tx, area, reason, alsoTold = []) {
   const { db, user } = tx;
   const bySafety = hasRole(user, 'safety_officer');
-  await setStop(tx, area, { reason, bySafety, byName: user.name, at: toIso(tx.now) });
+  // The roll call has whoever checked out since the stop began, so a second stop must not move its beginning.
+  await setStop(tx, area, { reason, bySafety, byName: user.name, at: area.stop?.at ?? toIso(tx.now) });
   tx.audit('area.stopped', { subjectId: area.id, reason });
 
   // The reason can name a contractor, and every crew in the area reads what its own permit says.
-  const suspendedIds = await suspendAll(tx, inArea(db, area), `All work in ${area.name} was stopped.`, {
-    safetyHold: bySafety,
-  });
-  // A new epoch voids the check-ins that are waiting in a queue.
-  const waiting = await db('permits')
-    .where({ state: 'approved' })
-    .modify(inArea(db, area))
-    .increment('epoch', 1)
-    .returning('*');
-  for (const permit of waiting)
-    auditPermit(tx, 'permit.held', permit, { reason: `All work in ${area.name} was stopped.` });
-
+  const forCrews = `All work in ${area.name} was stopped.`;
+  const suspendedIds = await suspendAll(tx, inArea(db, area), forCrews, { safetyHold: bySafety });
+  await holdApproved(tx, area, forCrews);
   await restartRollCall(tx, area.id);
 
   // Suspension has already sent these people to their own location's muster point.
@@ -56,20 +64,44 @@ export async function stopArea(tx, area, reason) {
     .where({ unauthorised: false })
     .whereIn('permitId', suspendedIds)
     .pluck('userId');
-  const others = (await peopleOf(db, area)).filter((id) => !sentOut.includes(id));
-  const muster = area.musterPoint ? `the muster point: ${area.musterPoint}` : 'your muster point';
-  await notify(tx, others, {
+  const others = [...(await peopleOf(db, area)), ...alsoTold].filter((id) => !sentOut.includes(id));
+  const muster = area.musterPoint ? `the muster point: ${area.musterPoint}` : 'their muster point';
+  notify(tx, others, {
     urgent: true,
     orderAboutId: area.id,
     message: `All work in ${area.name} is stopped. Anyone there must go to ${muster}.`,
   });
 }
 
-export async function giveAllClear(tx, area, reason) {
+async function liftStop(tx, area, reason, alsoTold = []) {
   await setStop(tx, area, null);
   tx.audit('area.cleared', { subjectId: area.id, reason });
   await endOrders(tx, area.id);
-  await notify(tx, await peopleOf(tx.db, area), {
+  if (!(await stoppedAreas(tx.db).first('id'))) await endOrders(tx, tx.plant.id);
+  notify(tx, [...(await peopleOf(tx.db, area)), ...alsoTold], {
     message: `All-clear in ${area.name}. Suspended permits stay suspended until each is resumed.`,
+  });
+}
+
+export const stopArea = async (tx, area, reason) => haltWork(tx, area, reason, await safetyOfficerIds(tx.db));
+
+export const clearArea = async (tx, area, reason) =>
+  liftStop(tx, area, reason, await safetyOfficerIds(tx.db));
+
+export async function stopPlant(tx, reason) {
+  await eachInTurn(await tx.db('areas'), (area) => haltWork(tx, area, reason));
+  notify(tx, await safetyOfficerIds(tx.db), {
+    urgent: true,
+    orderAboutId: tx.plant.id,
+    message: 'All work in the plant is stopped. Every crew must go to its muster point.',
+  });
+}
+
+export async function clearPlant(tx, reason) {
+  const areas = await stoppedAreas(tx.db);
+  if (areas.length === 0) throw new Refusal('wrong_state', 'No area is stopped.');
+  await eachInTurn(areas, (area) => liftStop(tx, area, reason));
+  notify(tx, await safetyOfficerIds(tx.db), {
+    message: 'All-clear in the whole plant. Suspended permits stay suspended until each is resumed.',
   });
 }

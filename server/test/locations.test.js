@@ -112,6 +112,34 @@ test("an area's authority stops and clears it; only a safety officer stops the p
   await refused(authority.post(`${area}/all-clear`, reason), 'forbidden');
 });
 
+test('a stop reaches the authorities of single locations too', async (t) => {
+  const plant = await openPlant(t);
+
+  await plant.safety.post(`/areas/${plant.location.areaId}/stop`, reason);
+
+  assert.match(await plant.authority.notices(), /All work in Process is stopped/);
+});
+
+test("a safety officer hears once of the plant's stop, and can lift it everywhere at once", async (t) => {
+  const plant = await openPlant(t);
+  const { safety, authority, performer, location } = plant;
+  const permit = await plant.active({ location: await plant.addLocation('Boiler', { area: 'Utilities' }) });
+  await plant.addLocation('Jetty', { area: 'Harbour' });
+  const orders = async () => (await safety.get('/board')).inbox.notices.filter(({ urgent }) => urgent);
+
+  await safety.post('/plant/stop', reason);
+  await safety.post(`/areas/${location.areaId}/all-clear`, reason);
+  assert.equal((await orders()).length, 1);
+
+  await refused(authority.post('/plant/all-clear', reason), 'forbidden');
+  const { items } = await safety.post('/plant/all-clear', reason);
+
+  assert.deepEqual([items.map(({ stop }) => stop), await orders()], [[null, null, null], []]);
+  assert.equal(await plant.stateOf(permit), 'suspended');
+  assert.match(await performer.notices(), /All-clear in Utilities/);
+  await refused(safety.post('/plant/all-clear', reason), 'wrong_state');
+});
+
 test('the roll call has everyone checked in with phone and muster point, and each stop starts it afresh', async (t) => {
   const plant = await openPlant(t);
   const { admin, safety, performer, location } = plant;
@@ -159,6 +187,10 @@ test('someone who checks out during a stop stays on the roll until the all-clear
   assert.ok((await muster()).checkedOut[0].countedAt);
   await safety.post('/muster/restart', {});
   assert.equal((await muster()).checkedOut[0].countedAt, null);
+
+  await plant.wait(MINUTE);
+  await safety.post('/plant/stop', reason);
+  assert.deepEqual(namesOf((await muster()).checkedOut), [performer.name]);
 
   await safety.post(`/areas/${location.areaId}/all-clear`, reason);
   assert.deepEqual((await muster()).checkedOut, []);

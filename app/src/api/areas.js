@@ -7,4 +7,5 @@ export default {
   stop: (id, reason) => post(`/areas/${id}/stop`, { reason }),
   allClear: (id, reason) => post(`/areas/${id}/all-clear`, { reason }),
   stopAll: (reason) => postAndWait('/plant/stop', { reason }),
+  clearAll: (reason) => postAndWait('/plant/all-clear', { reason }),
 };

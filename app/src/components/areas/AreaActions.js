@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { allClearRefusal, isAuthorityAt, stopRefusal } from '@work-permit/rules';
 import areas from '../../api/areas';
-import { toastSuccess } from '../../helpers/toast';
+import useAllClear from '../../hooks/areas/useAllClear';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 import useDialogs from '../../hooks/ui/useDialogs';
 import AppText from '../AppText';
@@ -12,6 +12,7 @@ export default function AreaActions({ area }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const { askReason } = useDialogs();
+  const giveAllClear = useAllClear();
   const noAllClear = allClearRefusal(user, area);
   const callRoll = () => navigation.navigate('RollCall', { areaId: area.id });
 
@@ -27,15 +28,7 @@ export default function AreaActions({ area }) {
     if (stopped) callRoll();
   }
 
-  async function giveAllClear() {
-    const given = await askReason({
-      title: `Give the all-clear in ${area.name}?`,
-      message: 'This resumes nothing. Each suspended permit stays so until it is resumed.',
-      confirmLabel: 'Give all-clear',
-      onSubmit: (reason) => areas.allClear(area.id, reason),
-    });
-    if (given) toastSuccess('All-clear given');
-  }
+  const clear = () => giveAllClear(area.name, (reason) => areas.allClear(area.id, reason));
 
   return (
     <>
@@ -49,7 +42,7 @@ export default function AreaActions({ area }) {
         {!stopRefusal(user, area) && (
           <Button kind="danger" icon="hand-left" label="Stop area" onPress={stop} />
         )}
-        {!noAllClear && <Button icon="checkmark" label="All-clear" onPress={giveAllClear} />}
+        {!noAllClear && <Button icon="checkmark" label="All-clear" onPress={clear} />}
       </ButtonRow>
     </>
   );

@@ -1,7 +1,6 @@
 import { hasRole } from '@work-permit/rules';
 import { useMemo } from 'react';
-import areas from '../../api/areas';
-import Button from '../../components/Button';
+import PlantActions from '../../components/areas/PlantActions';
 import Card from '../../components/Card';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
@@ -11,7 +10,6 @@ import { areasOf } from '../../helpers/board';
 import { joinParts, plural } from '../../helpers/text';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 import useBoard from '../../hooks/sync/useBoard';
-import useDialogs from '../../hooks/ui/useDialogs';
 
 const NO_AREAS = { icon: 'map', title: 'No areas yet', message: 'An area appears when a location names it.' };
 
@@ -26,20 +24,7 @@ const countsOf = ({ locations, active, stopped, people }) =>
 export default function AreasScreen({ navigation }) {
   const { rows, loaded, refresh } = useBoard();
   const user = useCurrentUser();
-  const { askReason } = useDialogs();
   const items = useMemo(() => areasOf(rows), [rows]);
-
-  async function stopPlant() {
-    const stopped = await askReason({
-      title: 'Stop all work in the plant?',
-      message:
-        'Every active permit is suspended and every crew is sent to its muster point. Each area then needs its own all-clear.',
-      confirmLabel: 'Stop all work',
-      danger: true,
-      onSubmit: areas.stopAll,
-    });
-    if (stopped) navigation.navigate('RollCall');
-  }
 
   return (
     <Screen title="Day plans">
@@ -54,12 +39,7 @@ export default function AreasScreen({ navigation }) {
           />
         )}
         empty={NO_AREAS}
-        footer={
-          hasRole(user, 'safety_officer') &&
-          items.length > 0 && (
-            <Button kind="dangerOutlined" icon="hand-left" label="Stop the plant" onPress={stopPlant} />
-          )
-        }
+        footer={hasRole(user, 'safety_officer') && items.length > 0 && <PlantActions areas={items} />}
       />
     </Screen>
   );
