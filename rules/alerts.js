@@ -1,3 +1,4 @@
+import conflict from './conditions/conflict.js';
 import expiredQualification from './conditions/expiredQualification.js';
 import gasTest from './conditions/gasTest.js';
 import noPermit from './conditions/noPermit.js';
@@ -13,8 +14,8 @@ export { default as refusedCheckInFindings } from './conditions/refusedCheckIn.j
 export const ALERT_STATES = ['open', 'acknowledged', 'resolved'];
 export const UNRESOLVED_STATES = ['open', 'acknowledged'];
 
-const PERMIT_CONDITIONS = [overtime, outsideHours, expiredQualification, noPermit, gasTest];
-const HEARD_BY_CREW = ['overtime', 'gas_test'];
+const PERMIT_CONDITIONS = [overtime, outsideHours, expiredQualification, noPermit, gasTest, conflict];
+const HEARD_BY_CREW = ['overtime', 'gas_test', 'conflict'];
 
 /** Every broken condition at a site: one location with its live permits and its occupants. */
 export const findingsAt = (site, context) => [

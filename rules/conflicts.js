@@ -49,8 +49,12 @@ export const conflictLevel = (permit, other, conflictRules) =>
 const numbersOf = (conflicts) => inWords(conflicts.map(({ number }) => number));
 const idsOf = (conflicts) => conflicts.map(({ permitId }) => permitId);
 
-export const isBlocking = ({ level, state, override }) =>
-  level === 'block' && state === 'active' && !override;
+export const forbidsBoth = ({ level, override }) => level === 'block' && !override;
+
+const isBlocking = (conflict) => forbidsBoth(conflict) && conflict.state === 'active';
+
+export const isDangerNow = (conflict) =>
+  isBlocking(conflict) || (forbidsBoth(conflict) && conflict.headcount > 0);
 
 export function blockRefusal({ permit }) {
   const blocking = permit.conflicts.filter(isBlocking);

@@ -1,4 +1,5 @@
 import { alertsQuery, unresolved } from '../alerts/load.js';
+import { withConflicts } from '../conflicts/load.js';
 import { eachInTurn } from '../core/turns.js';
 import { chunksOf, columnOf, groupBy } from '../db/rows.js';
 import { loadPlaces, subtreesOf } from '../locations/places.js';
@@ -36,7 +37,7 @@ async function loadBatch(scope, locationIds) {
   const places = await loadPlaces(db, locationIds);
   const rows = (await livePermitsAt(db, locationIds)).sort((a, b) => a.number.localeCompare(b.number));
   const permits = await withCheckOutsSinceStop(db, await completePermits(scope, rows, places));
-  const permitsAt = groupBy(permits, 'locationId');
+  const permitsAt = groupBy(await withConflicts(scope, permits, { level: 'block' }), 'locationId');
   const alertsAt = groupBy(
     await alertsQuery(db).modify(unresolved).whereIn('alerts.locationId', locationIds),
     'locationId',
@@ -52,7 +53,10 @@ async function loadBatch(scope, locationIds) {
   }));
 }
 
-/** A site is a location with everything that is live there: unfinished permits, people and unresolved alerts. */
+/**
+ * A site is a location with everything that is live there: unfinished permits, people and unresolved alerts. Of
+ * their conflicts, its permits have only the blocks.
+ */
 export async function loadSites(scope, locationIds) {
   const batches = [];
   await eachInTurn(chunksOf([...new Set(locationIds)], SITES_PER_BATCH), async (ids) =>

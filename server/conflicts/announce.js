@@ -3,7 +3,7 @@ import { columnOf, insertRows, rowsWhereIn } from '../db/rows.js';
 import { loadPlaces } from '../locations/places.js';
 import { notify } from '../notices/notify.js';
 import { unfinishedPermits } from '../permits/load.js';
-import { withConflicts } from './load.js';
+import { touchWithConflicts, withConflicts } from './load.js';
 
 export const pairKey = (...ids) => ids.sort().join(':');
 
@@ -12,9 +12,13 @@ export async function announceConflicts(tx, permits) {
   const { db } = tx;
   const pairs = new Map();
   for (const permit of await withConflicts(tx, permits.filter(isPlannedWork))) {
+    touchWithConflicts(tx, permit);
     for (const conflict of permit.conflicts) {
-      tx.touch(permit.locationId, conflict.locationId);
-      const id = pairKey(`${permit.id}/${permit.version}`, `${conflict.permitId}/${conflict.version}`);
+      const id = pairKey(
+        `${permit.id}/${permit.version}`,
+        `${conflict.permitId}/${conflict.version}`,
+        conflict.level,
+      );
       pairs.set(id, { id, permit, conflict });
     }
   }
@@ -30,7 +34,7 @@ export async function announceConflicts(tx, permits) {
   for (const { permit, conflict } of news) {
     notify(tx, [...permit.place.areaAuthorityIds, ...places.get(conflict.locationId).areaAuthorityIds], {
       permitId: permit.id,
-      message: `Conflicting work: ${permit.number} at ${permit.place.name} overlaps ${conflict.number} (${conflict.typeName}) at ${conflict.locationName}.`,
+      message: `Conflicting work: ${permit.number} at ${permit.place.name} ${conflict.level === 'block' ? 'cannot run alongside' : 'overlaps'} ${conflict.number} (${conflict.typeName}) at ${conflict.locationName}.`,
     });
   }
 }

@@ -13,7 +13,12 @@ const unfinishedWork = (db) =>
     .whereIn('state', UNFINISHED_STATES)
     .select('permits.id', 'typeId', 'number', 'version', 'state', 'companyId', 'locationId')
     .select('plannedStart', 'plannedEnd', 'startedAt')
-    .select('permitTypes.name as typeName', 'icon as typeIcon', 'companies.name as companyName');
+    .select('permitTypes.name as typeName', 'icon as typeIcon', 'companies.name as companyName')
+    .select({
+      headcount: db('checkIns')
+        .where({ permitId: db.ref('permits.id'), outAt: null })
+        .count(),
+    });
 
 /** An override covers the two versions that the safety officer saw, from either side. */
 async function overridesOf(db, permitIds) {
@@ -64,6 +69,7 @@ async function loadBatch(scope, permits, rules) {
         permitId: id,
         level,
         ...work,
+        headcount: Number(work.headcount),
         locationName: place.name,
         nearness: nearness(permit.place, place, plant.settings),
         override: overrideOf(permit, other),
@@ -73,9 +79,12 @@ async function loadBatch(scope, permits, rules) {
     .filter(({ conflict }) => conflict.nearness);
 }
 
-/** Adds to each permit its `conflicts` with other work. A permit needs its row's fields and its `place`. */
-export async function withConflicts(scope, permits) {
-  const rules = permits.every(isFinished) ? [] : await scope.db('conflictRules');
+/**
+ * Adds to each permit its `conflicts` with other work, under the rules that match `where`. A permit needs its row's
+ * fields and its `place`.
+ */
+export async function withConflicts(scope, permits, where = {}) {
+  const rules = permits.every(isFinished) ? [] : await scope.db('conflictRules').where(where);
   // Sorted so that a batch covers a narrow strip of the plant.
   const ruled = permits
     .filter((permit) => !isFinished(permit) && rules.some(({ typeIds }) => typeIds.includes(permit.typeId)))
@@ -91,3 +100,7 @@ export async function withConflicts(scope, permits) {
     conflicts: columnOf(foundFor(permit), 'conflict').sort((a, b) => a.number.localeCompare(b.number)),
   }));
 }
+
+/** Marks a change to a permit, which the work that it conflicts with shows too. */
+export const touchWithConflicts = (tx, { locationId, conflicts }) =>
+  tx.touch(locationId, ...columnOf(conflicts, 'locationId'));

@@ -1,5 +1,6 @@
 import { isWorkable, openCheckIns, raisesEpoch, STATE_PHRASES, toIso } from '#rules';
 import { announceConflicts } from '../conflicts/announce.js';
+import { touchWithConflicts } from '../conflicts/load.js';
 import { columnOf, insertRows, updateRecord } from '../db/rows.js';
 import { endOrders, notify } from '../notices/notify.js';
 import { mailThoseAwaited } from './mail.js';
@@ -84,7 +85,7 @@ export async function movePermit(tx, permit, { event, state, reason = null, chan
     reason,
     contentHash: permit.contentHash,
   });
-  tx.touch(permit.locationId, ...columnOf(permit.conflicts, 'locationId'));
+  touchWithConflicts(tx, permit);
   if (liftsOrders(permit, state)) await endOrders(tx, permit.id);
   tellThoseConcerned(tx, permit, { event, state, reason });
   if (AWAITING_STATES.includes(state)) await mailThoseAwaited(tx, row);

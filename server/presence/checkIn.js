@@ -14,6 +14,7 @@ import {
 } from '#rules';
 import { notFound, seesCompany } from '../access/visibility.js';
 import { clearGeofenceWarnings, raise } from '../alerts/raise.js';
+import { touchWithConflicts } from '../conflicts/load.js';
 import { writeOnce } from '../core/receipts.js';
 import { insertRecord, updateRecord } from '../db/rows.js';
 import { touchOccupancy } from '../locations/places.js';
@@ -38,7 +39,7 @@ async function addCheckIn(tx, permit, person, attempt, { unauthorised = false } 
   const later = attempt.queued && (await laterOnes.first());
   const open = !later && (await theirs().whereNull('outAt').first());
   const reason = 'Checked in elsewhere';
-  if (open) await endCheckIn(tx, await permitOfCheckIn(db, open), open, { at: toMs(inAt), reason });
+  if (open) await endCheckIn(tx, await permitOfCheckIn(tx, open), open, { at: toMs(inAt), reason });
 
   const { id, lat, lng, accuracy, queued } = attempt;
   await insertRecord(db, 'checkIns', {
@@ -54,6 +55,7 @@ async function addCheckIn(tx, permit, person, attempt, { unauthorised = false } 
   });
   auditPermit(tx, 'check_in.added', permit, { subjectId: id, userId: person.id, inAt, unauthorised });
   await touchOccupancy(tx, permit.place);
+  touchWithConflicts(tx, permit);
   return id;
 }
 

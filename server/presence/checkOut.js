@@ -1,5 +1,6 @@
 import { checkOutRefusal, clampTime, enforce, judgedAt, toIso, toMs } from '#rules';
 import { found, visible } from '../access/visibility.js';
+import { touchWithConflicts, withConflicts } from '../conflicts/load.js';
 import { recordIdFor, writeOnce } from '../core/receipts.js';
 import { updateRecord } from '../db/rows.js';
 import { loadPlace, touchOccupancy } from '../locations/places.js';
@@ -7,9 +8,10 @@ import { auditPermit } from '../permits/transition.js';
 import { loadCheckIn } from './load.js';
 
 /** The permit that a check-in is on, with just enough to end the check-in. */
-export async function permitOfCheckIn(db, checkIn) {
-  const permit = await db('permits').where({ id: checkIn.permitId }).first();
-  return { ...permit, place: await loadPlace(db, permit.locationId) };
+export async function permitOfCheckIn(tx, checkIn) {
+  const row = await tx.db('permits').where({ id: checkIn.permitId }).first();
+  const [permit] = await withConflicts(tx, [{ ...row, place: await loadPlace(tx.db, row.locationId) }]);
+  return permit;
 }
 
 export async function endCheckIn(tx, permit, checkIn, { at, reason }) {
@@ -22,6 +24,7 @@ export async function endCheckIn(tx, permit, checkIn, { at, reason }) {
   });
   auditPermit(tx, 'check_in.ended', permit, { subjectId: checkIn.id, userId: checkIn.userId, outAt, reason });
   await touchOccupancy(tx, permit.place);
+  touchWithConflicts(tx, permit);
 }
 
 async function storeCheckOut(tx, request) {
@@ -29,7 +32,7 @@ async function storeCheckOut(tx, request) {
   const id = await recordIdFor(db, request.checkInId);
   const checkIn = found(id && (await loadCheckIn(db, id)), 'check-in');
   if (checkIn.userId !== user.id) visible(user, checkIn, 'check-in');
-  const permit = await permitOfCheckIn(db, checkIn);
+  const permit = await permitOfCheckIn(tx, checkIn);
   enforce(checkOutRefusal({ permit, user, checkIn, reason: request.reason }));
 
   if (checkIn.outAt) return checkIn;

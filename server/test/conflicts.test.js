@@ -102,3 +102,40 @@ test('two crews that check in at the same instant cannot both get through a bloc
 
   assert.deepEqual(refusals.map((refusal) => refusal?.code ?? 'admitted').sort(), ['admitted', 'conflict']);
 });
+
+test('blocked work that starts while people are still inside the other raises a critical alert', async (t) => {
+  const plant = await openWithRule(t, 'block');
+  const { safety, performer, welder } = plant;
+  const entry = await plant.active();
+  const welding = await plant.accepted({
+    ...plant.welding,
+    location: await plant.addLocation('Drain', { connectedIds: [entry.locationId] }),
+  });
+  await plant.issuer.act('suspend', entry);
+  assert.equal((await welder.read(welding)).conflicts[0].headcount, 1);
+
+  await welder.checkIn(welding);
+
+  const [alert] = (await welder.get('/board')).inbox.alerts;
+  assert.deepEqual([alert.kind, alert.severity], ['conflict', 'critical']);
+  assert.match(alert.message, /at Pump house, where people are still checked in/);
+  await refused(safety.post(`/alerts/${alert.id}/resolve`), 'condition_holds');
+  await performer.checkOut(entry.checkIns[0]);
+  assert.ok((await safety.get('/board')).inbox.alerts[0].actions.includes('resolve'));
+});
+
+test('a block that arises between two active permits is told, and raises an alert on each until overridden', async (t) => {
+  const plant = await openWithRule(t, 'warn');
+  const { safety } = plant;
+  const [entry, welding] = [await plant.active(), await plant.active(plant.welding)];
+  assert.deepEqual(await plant.alerts(), []);
+
+  await safety.post('/conflict-rules', { typeIds: [entry.typeId, welding.typeId], level: 'block' });
+
+  const alerts = await plant.alerts('conflict');
+  assert.deepEqual(alerts.map(({ permitId }) => permitId).sort(), [entry.id, welding.id].sort());
+  assert.match(await plant.authority.notices(), /cannot run alongside/);
+  await safety.post(`/permits/${welding.id}/conflict-overrides`, { permitId: entry.id, reason: 'Blinded.' });
+  for (const { id } of alerts) await safety.post(`/alerts/${id}/resolve`);
+  assert.deepEqual(await plant.alerts(), []);
+});

@@ -6,6 +6,7 @@ export const ALERT_KIND_LOOK = {
   no_permit: { label: 'No valid permit', icon: 'hand-left' },
   geofence: { label: 'Geofence', icon: 'navigate' },
   gas_test: { label: 'Gas test', icon: 'speedometer' },
+  conflict: { label: 'Conflicting work', icon: 'git-compare' },
 };
 
 export const ALERT_STATE_LOOK = {

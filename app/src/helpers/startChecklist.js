@@ -1,4 +1,10 @@
-import { eligibilityRefusal, gasTestRefusal, shortfallsBarring } from '@work-permit/rules';
+import {
+  blockRefusal,
+  eligibilityRefusal,
+  gasTestRefusal,
+  isDangerNow,
+  shortfallsBarring,
+} from '@work-permit/rules';
 import { QUEUED } from '../constants/signing';
 
 const done = (key, text) => ({ key, text, icon: 'checkmark', tone: 'success' });
@@ -27,6 +33,19 @@ function gas({ permit, plant, now, time }) {
   );
 }
 
+function otherWork({ permit }) {
+  const refusal = blockRefusal({ permit });
+  if (refusal) return barred('conflict', refusal.message);
+  const occupied = permit.conflicts.find(isDangerNow);
+  return (
+    occupied &&
+    barred(
+      'conflict',
+      `People are still checked in at ${occupied.locationName} under ${occupied.number}. Wait until they have left.`,
+    )
+  );
+}
+
 function acceptance({ permit, user, time }) {
   const signature = permit.signatures.find(
     ({ step, forUserId }) => step === 'accept' && forUserId === user.id,
@@ -39,5 +58,5 @@ function acceptance({ permit, user, time }) {
 
 /** What must hold before this performer starts, each line with its icon and tone. */
 export default function startChecklist(context) {
-  return [approval, eligibility, gas, acceptance].map((line) => line(context)).filter(Boolean);
+  return [approval, eligibility, gas, otherWork, acceptance].map((line) => line(context)).filter(Boolean);
 }

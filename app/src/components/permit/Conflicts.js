@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { hasRole } from '@work-permit/rules';
+import { forbidsBoth, hasRole } from '@work-permit/rules';
 import { StyleSheet, View } from 'react-native';
 import permits from '../../api/permits';
 import { space } from '../../assets/theme/metrics';
@@ -25,8 +25,8 @@ function Conflict({ conflict, permitId }) {
   const user = useCurrentUser();
   const time = usePlantTime();
   const { askReason } = useDialogs();
-  const { number, level, override } = conflict;
-  const blocks = level === 'block' && !override;
+  const { number } = conflict;
+  const blocks = forbidsBoth(conflict);
   const tone = blocks ? 'danger' : 'warning';
 
   async function askToOverride() {

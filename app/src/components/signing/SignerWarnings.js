@@ -1,4 +1,4 @@
-import { APPROVAL_STEPS, closesEarlierVersion, isBlocking } from '@work-permit/rules';
+import { APPROVAL_STEPS, closesEarlierVersion, isDangerNow } from '@work-permit/rules';
 import conflictFacts from '../../helpers/conflictFacts';
 import usePlantTime from '../../hooks/ui/usePlantTime';
 import Callout from '../Callout';
@@ -9,7 +9,7 @@ function Conflict({ conflict }) {
   const facts = conflictFacts(conflict, time);
   return (
     <Callout
-      tone={isBlocking(conflict) ? 'danger' : 'warning'}
+      tone={isDangerNow(conflict) ? 'danger' : 'warning'}
       icon="git-compare"
       title={`${typeName} ${nearness}`}
     >
