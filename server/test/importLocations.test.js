@@ -53,6 +53,20 @@ test('an import is audited, and a second one changes nothing', async (t) => {
   assert.deepEqual((await plant.admin.get('/board', { since: cursor })).locations, []);
 });
 
+test('coordinates that are both 0, or swapped since the last import, are refused', async (t) => {
+  const { admin } = await openEmptyPlant(t);
+  await store(admin, 'locations', BOILER_HOUSE);
+
+  const { errors } = await preview(
+    admin,
+    'locations',
+    csv(HEADINGS, '007,Boiler house,Boilers,,20.2,50.1', 'N,New,Yard,,0,0'),
+  );
+
+  assert.match(errors[0].message, /look swapped: the location is at 50.1, 20.2/);
+  assert.match(errors[1].message, /both 0/);
+});
+
 test('one bad row stops the whole file, unless bad rows are skipped along with what lies inside them', async (t) => {
   const { admin } = await openEmptyPlant(t);
   const file = csv(HEADINGS, 'A,Good,Yard,,50,20', '', 'B,Lost,Yard,,95,20', 'C,Inside lost,Yard,B,50,20');

@@ -1,4 +1,4 @@
-import { allowedHoursRefusal } from '#rules';
+import { allowedHoursRefusal, distanceM } from '#rules';
 import { eachInTurn } from '../../core/turns.js';
 import { changesFrom, describeChanges, isSound } from '../changes.js';
 import { mapInTurn } from '../inTurn.js';
@@ -7,6 +7,8 @@ import { LOCATION_COLUMNS } from './columns.js';
 import { loadKnownLocations } from './known.js';
 import { matchLocations } from './match.js';
 import { areaIn, findParents, settleTree } from './tree.js';
+
+const SAME_SITE_M = 10_000;
 
 /** An empty cell clears its field, except that a location never loses its tag. */
 function fieldsOf({ id, parentId, values: { parent, tag, ...values } }, tree) {
@@ -41,14 +43,29 @@ function itemOf(entry, tree) {
   };
 }
 
+/** Two slips that would put a location where nobody can check in. */
+function coordinateFault({ before, values: { lat, lng } }) {
+  if (before?.lat === lat && before?.lng === lng) return null;
+  if (lat === 0 && lng === 0) return 'Latitude and longitude are both 0. Enter where the location is.';
+  const isSwapped =
+    before &&
+    distanceM(before, { lat, lng }) > SAME_SITE_M &&
+    distanceM(before, { lat: lng, lng: lat }) < SAME_SITE_M;
+  return isSwapped && `Latitude and longitude look swapped: the location is at ${before.lat}, ${before.lng}.`;
+}
+
 /** What the rows would do to the plant's locations. Those that can't be taken get their faults. */
 export async function planLocations({ db }, rows) {
   const known = await loadKnownLocations(db);
   await matchLocations(rows, known);
   await eachInTurn(rows, (entry) => {
     entry.id = entry.before?.id ?? newId();
-    const refusal = isSound(entry) && allowedHoursRefusal({ ...entry.before, ...entry.values });
-    if (refusal) entry.faults.push(refusal.message);
+    if (!isSound(entry)) return;
+    const faults = [
+      allowedHoursRefusal({ ...entry.before, ...entry.values })?.message,
+      coordinateFault(entry),
+    ];
+    entry.faults.push(...faults.filter(Boolean));
   });
   await findParents(rows, known);
   const tree = await settleTree(rows, known);
