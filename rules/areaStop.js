@@ -22,3 +22,14 @@ export function allClearRefusal(user, area) {
     (area.stop ? null : new Refusal('wrong_state', `${area.name} is not stopped.`))
   );
 }
+
+/** A stop reaches the work that is in its area at that moment, so none may cross the boundary while it lasts. */
+export function stopEvasionRefusal(before, after) {
+  const stopped = before.areaId !== after.areaId && [before, after].find(({ stop }) => stop);
+  return stopped
+    ? new Refusal(
+        'in_use',
+        `${after.name} has unfinished permits, so it cannot change its area until the all-clear in ${stopped.area}.`,
+      )
+    : null;
+}

@@ -2,12 +2,17 @@ import { allowedHoursRefusal, enforce, hasRole, nameKey, Refusal } from '#rules'
 import { differences } from '../core/audit.js';
 import { referenced, requireUnique } from '../core/references.js';
 import { searchTextOf } from '../db/paging.js';
-import { insertRecord, updateRecord } from '../db/rows.js';
+import { columnOf, insertRecord, updateRecord } from '../db/rows.js';
 import { reshapeLocations } from '../locations/reshape.js';
 
 const keysOf = (name) => ({ nameKey: nameKey(name), searchText: searchTextOf(name) });
 
 export const locationIdsIn = (db, areaId) => db('locations').where({ areaId }).pluck('id');
+
+async function stopOfPlant(db) {
+  const stops = columnOf(await db('areas').select('stop'), 'stop');
+  return stops.every((stop) => stop?.ofPlant) ? stops[0] : null;
+}
 
 /** An area comes into being when a location names it. */
 export async function areaNamed(tx, name) {
@@ -21,6 +26,7 @@ export async function areaNamed(tx, name) {
     ...keysOf(name),
     hazards: [],
     areaAuthorityIds: [],
+    stop: await stopOfPlant(tx.db),
   });
   tx.audit('area.created', { subjectId: area.id, name });
   return area;

@@ -1,6 +1,6 @@
 import { hasRole, Refusal, toIso } from '#rules';
 import { eachInTurn } from '../core/turns.js';
-import { columnOf, updateRecord } from '../db/rows.js';
+import { columnOf, rowsWhereIn, updateRecord } from '../db/rows.js';
 import { endOrders, notify } from '../notices/notify.js';
 import { activeHoldersOf } from '../people/load.js';
 import { suspendAll } from '../permits/lifecycle.js';
@@ -17,16 +17,22 @@ const stoppedAreas = (db) => db('areas').whereNotNull('stop');
 
 const safetyOfficerIds = async (db) => columnOf(await activeHoldersOf(db, 'safety_officer'), 'id');
 
-/** Everyone with a part in the area's work: its crews, their issuers and its authorities. */
+/** Everyone with a part in the area's work: its crews, their issuers and supervisors, and its authorities. */
 async function peopleOf(db, area) {
   const permits = await unfinishedPermits(db)
     .modify(inArea(db, area))
     .whereNotNull('approvedVersion')
-    .select('performerIds', 'issuerId');
+    .select('performerIds', 'issuerId', 'companyId');
+  const supervisors = await rowsWhereIn(
+    activeHoldersOf(db, 'contractor_supervisor'),
+    'companyId',
+    columnOf(permits, 'companyId'),
+  );
   const locations = await db('locations').where({ areaId: area.id }).select('id', 'areaAuthorityIds');
   const inside = await insideAt(db, db('checkIns').select('userId'), columnOf(locations, 'id'));
   return [
     ...permits.flatMap(({ performerIds, issuerId }) => [...performerIds, issuerId]),
+    ...columnOf(supervisors, 'id'),
     ...columnOf(inside, 'userId'),
     ...columnOf([area, ...locations], 'areaAuthorityIds').flat(),
   ];
@@ -45,18 +51,24 @@ async function holdApproved(tx, area, reason) {
     auditPermit(tx, 'permit.held', permit, { reason });
 }
 
-async function haltWork(tx, area, reason, alsoTold = []) {
+async function haltWork(tx, area, { reason, ofPlant = false, alsoTold = [] }) {
   const { db, user } = tx;
   const bySafety = hasRole(user, 'safety_officer');
-  // The roll call has whoever checked out since the stop began, so a second stop must not move its beginning.
-  await setStop(tx, area, { reason, bySafety, byName: user.name, at: area.stop?.at ?? toIso(tx.now) });
+  // Where work is stopped already, the roll call that began then goes on.
+  await setStop(tx, area, {
+    reason,
+    bySafety,
+    ofPlant,
+    byName: user.name,
+    at: area.stop?.at ?? toIso(tx.now),
+  });
+  if (!area.stop) await restartRollCall(tx, area.id);
   tx.audit('area.stopped', { subjectId: area.id, reason });
 
   // The reason can name a contractor, and every crew in the area reads what its own permit says.
   const forCrews = `All work in ${area.name} was stopped.`;
   const suspendedIds = await suspendAll(tx, inArea(db, area), forCrews, { safetyHold: bySafety });
   await holdApproved(tx, area, forCrews);
-  await restartRollCall(tx, area.id);
 
   // Suspension has already sent these people to their own location's muster point.
   const sentOut = await db('checkIns')
@@ -83,13 +95,14 @@ async function liftStop(tx, area, reason, alsoTold = []) {
   });
 }
 
-export const stopArea = async (tx, area, reason) => haltWork(tx, area, reason, await safetyOfficerIds(tx.db));
+export const stopArea = async (tx, area, reason) =>
+  haltWork(tx, area, { reason, alsoTold: await safetyOfficerIds(tx.db) });
 
 export const clearArea = async (tx, area, reason) =>
   liftStop(tx, area, reason, await safetyOfficerIds(tx.db));
 
 export async function stopPlant(tx, reason) {
-  await eachInTurn(await tx.db('areas'), (area) => haltWork(tx, area, reason));
+  await eachInTurn(await tx.db('areas'), (area) => haltWork(tx, area, { reason, ofPlant: true }));
   notify(tx, await safetyOfficerIds(tx.db), {
     urgent: true,
     orderAboutId: tx.plant.id,

@@ -1,4 +1,4 @@
-import { placeChanges } from '#rules';
+import { enforce, placeChanges, stopEvasionRefusal } from '#rules';
 import { reviewConflicts } from '../conflicts/announce.js';
 import { columnOf, rowsWhereIn } from '../db/rows.js';
 import { notify } from '../notices/notify.js';
@@ -19,6 +19,7 @@ export async function reshapeLocations(tx, locationIds, change) {
 
   for (const { id, number, locationId, issuerId } of permits) {
     const place = after.get(locationId);
+    enforce(stopEvasionRefusal(before.get(locationId), place));
     const news = placeChanges(before.get(locationId), place);
     if (news.length === 0) continue;
     notify(tx, [issuerId, ...place.areaAuthorityIds], {

@@ -1,7 +1,8 @@
-import { enforce, onlyFor, rollCallOf, toIso } from '#rules';
+import { enforce, onlyFor, Refusal, rollCallOf, toIso, toMs } from '#rules';
 import { boardRowFor, found } from '../access/visibility.js';
 import { locationIdsIn } from '../areas/areas.js';
 import { boardRowOf } from '../board/row.js';
+import { whereGiven } from '../db/paging.js';
 import { columnOf, rowsWhereIn, updateRecord } from '../db/rows.js';
 import { livePermitsAt } from '../permits/live.js';
 
@@ -19,17 +20,25 @@ export function rollCallFor(mirror, user, { areaId, companyIds }) {
 
 const checkInsWithPlace = (db) =>
   db('checkIns')
+    .join('users', 'users.id', 'checkIns.userId')
     .join('permits', 'permits.id', 'checkIns.permitId')
-    .select('checkIns.id', 'checkIns.userId', 'permits.locationId');
+    .join('locations', 'locations.id', 'permits.locationId')
+    .join('areas', 'areas.id', 'locations.areaId')
+    .select('checkIns.id', 'userId', 'users.name', 'locationId', 'countedFrom');
 
-/** Ticks a person off at the muster point, or takes the tick back. It doesn't check them out. */
-export async function countPerson(tx, { checkInId, counted }) {
+/**
+ * Ticks a person off at the muster point, or takes the tick back. It doesn't check them out. `at` is when the tick
+ * was made, for one that may have waited on a device.
+ */
+export async function countPerson(tx, { checkInId, counted, at }) {
   const { db, user } = tx;
   enforce(user.external && onlyFor('plant staff'));
-  const { id, userId, locationId } = found(
+  const { id, userId, name, locationId, countedFrom } = found(
     await checkInsWithPlace(db).where('checkIns.id', checkInId).first(),
     'check-in',
   );
+  if (at && countedFrom && toMs(at) < toMs(countedFrom))
+    throw new Refusal('wrong_state', `The count has started again since your tick for ${name}.`);
   const tick = counted
     ? { countedAt: toIso(tx.now), countedByName: user.name }
     : { countedAt: null, countedByName: null };
@@ -42,6 +51,9 @@ export async function countPerson(tx, { checkInId, counted }) {
 /** Clears the ticks in one area or, without one, everywhere. */
 export async function restartRollCall(tx, areaId) {
   const { db } = tx;
+  await db('areas')
+    .modify(whereGiven, { id: areaId })
+    .update({ countedFrom: toIso(tx.now) });
   const withTick = db('checkIns').whereNotNull('countedAt').select('id');
   const locationIds = await (areaId ? locationIdsIn(db, areaId) : db('locations').pluck('id'));
   const ticked = await rowsWhereIn(

@@ -3,7 +3,11 @@ import { filter } from '../db/paging.js';
 import { countPerson, restartRollCall, rollCallFor } from './count.js';
 
 const inOneArea = record({ areaId: filter.id('area') });
-const countSchema = record({ checkInId: field.id('check-in'), counted: field.flag('counted').default(true) });
+const countSchema = record({
+  checkInId: field.id('check-in'),
+  counted: field.flag('counted').default(true),
+  at: field.optional(field.instant('at')),
+});
 
 export default function rollCallRoutes(route, core) {
   route.get(

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { idsOf, MINUTE, namesOf, northOf, openPlant, refused } from './support/index.js';
+import { idsOf, iso, MINUTE, namesOf, northOf, openPlant, refused } from './support/index.js';
 
 const reason = { reason: 'Gas leak.' };
 
@@ -112,12 +112,15 @@ test("an area's authority stops and clears it; only a safety officer stops the p
   await refused(authority.post(`${area}/all-clear`, reason), 'forbidden');
 });
 
-test('a stop reaches the authorities of single locations too', async (t) => {
+test("a stop reaches a single location's authority, and a crew's supervisor", async (t) => {
   const plant = await openPlant(t);
+  const { worker, supervisor } = await plant.addContractor('Alpha');
+  await plant.active({ crew: [worker] });
 
   await plant.safety.post(`/areas/${plant.location.areaId}/stop`, reason);
 
-  assert.match(await plant.authority.notices(), /All work in Process is stopped/);
+  for (const person of [plant.authority, supervisor])
+    assert.match(await person.notices(), /All work in Process is stopped/);
 });
 
 test("a safety officer hears once of the plant's stop, and can lift it everywhere at once", async (t) => {
@@ -163,6 +166,41 @@ test('the roll call has everyone checked in with phone and muster point, and eac
   await plant.wait(MINUTE);
   await safety.post(`/areas/${location.areaId}/stop`, reason);
   assert.equal((await roll())[1].countedAt, null);
+});
+
+test('a tick that was made before a stop counts nobody, and a wider stop keeps the count going', async (t) => {
+  const plant = await openPlant(t);
+  const { safety, location } = plant;
+  const [{ id: checkInId }] = (await plant.active()).checkIns;
+  const tickOfDrill = { checkInId, at: iso(plant.now()) };
+  await plant.wait(MINUTE);
+  await safety.post(`/areas/${location.areaId}/stop`, reason);
+
+  await refused(safety.post('/muster/count', tickOfDrill), 'wrong_state', /Pavel Performer/);
+  await safety.post('/muster/count', { checkInId, at: iso(plant.now()) });
+  await safety.post('/plant/stop', reason);
+
+  assert.ok((await safety.get('/muster')).people[0].countedAt);
+});
+
+test('no work gets round a stop by a change of area, or by a new one', async (t) => {
+  const plant = await openPlant(t);
+  const { admin, safety, location } = plant;
+  const boiler = await plant.addLocation('Boiler', { area: 'Utilities' });
+  await plant.approved();
+  await plant.active({ location: boiler });
+
+  await safety.post(`/areas/${location.areaId}/stop`, reason);
+  await refused(
+    admin.patch(`/locations/${boiler.id}`, { area: 'Process' }),
+    'in_use',
+    /all-clear in Process/,
+  );
+  await refused(admin.patch(`/locations/${location.id}`, { area: 'Utilities' }), 'in_use');
+
+  await safety.post('/plant/stop', reason);
+  const atJetty = await plant.accepted({ location: await plant.addLocation('Jetty', { area: 'Harbour' }) });
+  await refused(plant.performer.checkIn(atJetty), 'not_workable');
 });
 
 test('someone who checks out during a stop stays on the roll until the all-clear', async (t) => {

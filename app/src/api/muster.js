@@ -1,6 +1,6 @@
 import { post } from './client';
 
 export default {
-  count: (checkInId, counted) => post('/muster/count', { checkInId, counted }),
+  count: (tick) => post('/muster/count', tick),
   restart: (areaId) => post('/muster/restart', { areaId }),
 };

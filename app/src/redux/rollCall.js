@@ -1,4 +1,4 @@
-import { HOUR } from '@work-permit/rules';
+import { HOUR, toIso } from '@work-permit/rules';
 import { isWorthRetrying } from '../api/errors';
 import muster from '../api/muster';
 import { toastError } from '../helpers/toast';
@@ -17,7 +17,7 @@ export const sendTicks = (refresh) => (dispatch, getState) =>
     const answered = [];
     for (const [checkInId, { counted, at }] of Object.entries(selectTicks(getState()))) {
       try {
-        if (serverNow() - at < TICK_LIFE_MS) await muster.count(checkInId, counted);
+        if (serverNow() - at < TICK_LIFE_MS) await muster.count({ checkInId, counted, at: toIso(at) });
       } catch (failure) {
         if (isWorthRetrying(failure)) break;
         toastError(failure);

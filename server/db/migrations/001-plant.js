@@ -119,7 +119,7 @@ const TABLES = {
   areas(table) {
     key(table);
     text(table, 'name', 'nameKey', 'searchText', 'hazards', 'areaAuthorityIds');
-    optionalText(table, 'allowedFrom', 'allowedTo', 'musterPoint', 'stop');
+    optionalText(table, 'allowedFrom', 'allowedTo', 'musterPoint', 'stop', 'countedFrom');
     table.unique('nameKey');
   },
   locations(table) {
