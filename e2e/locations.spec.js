@@ -149,7 +149,7 @@ test('a stop of the whole plant is one banner, and one all-clear lifts it', asyn
   await expect(authority.text('All work in 2 areas is stopped')).toBeHidden();
 });
 
-test('a search finds a tag without its hyphen, and carries on among the permits that have not started', async ({
+test('a search finds a tag without its hyphen, or a permit that has not started, and carries on among all permits', async ({
   plant,
   signedIn,
 }) => {
@@ -160,6 +160,7 @@ test('a search finds a tag without its hyphen, and carries on among the permits 
   await issuer.role('searchbox').fill('tk101');
   await expect(issuer.card('Diesel tank')).toBeVisible();
   await issuer.role('searchbox').fill(permit.number);
+  await expect(issuer.card('Pump house')).toContainText(`${permit.number} · Approved`);
   await issuer.press('Search all permits');
 
   await expect(issuer.role('searchbox')).toHaveValue(permit.number);

@@ -1,5 +1,6 @@
 import { configure } from 'safe-stable-stringify';
 import { UNAPPROVED_STATES } from './permit.js';
+import { pathOf } from './place.js';
 import { distanceM } from './position.js';
 import { requiredSteps } from './signers.js';
 import { nameKey, uniqueNames } from './text.js';
@@ -29,6 +30,7 @@ export function permitContent({ permit, type, place, company, issuer, performers
       ...named(place),
       tag: place.tag,
       area: place.area,
+      within: place.within,
       lat: place.lat,
       lng: place.lng,
       hazards: place.hazards,
@@ -59,7 +61,7 @@ const names = (records) => records.map(({ name }) => name);
 
 const COMPARED_FIELDS = {
   type: (content) => content.type.name,
-  location: (content) => content.location.name,
+  location: ({ location }) => `${location.name} (${location.tag ?? pathOf(location)})`,
   description: (content) => content.description,
   plannedStart: (content) => content.plannedStart,
   plannedEnd: (content) => content.plannedEnd,

@@ -31,6 +31,8 @@ export function placeOf(location, ancestors, area) {
     area: area.name,
     areaId: area.id,
     ancestors: ancestors.map(({ id, name }) => ({ id, name })),
+    // Without a tag, only what it lies in tells one "Pump" from another.
+    within: location.tag ? [] : ancestors.map(({ name }) => name),
     connectedIds: location.connectedIds,
     lat: location.lat,
     lng: location.lng,
@@ -51,3 +53,6 @@ export function placeOf(location, ancestors, area) {
     },
   };
 }
+
+/** Where to find a location, such as "Tank farm › Unit 1 › Level 2". */
+export const pathOf = ({ area, within = [] }) => [area, ...within].join(' › ');

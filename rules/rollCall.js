@@ -9,6 +9,7 @@ const entriesOf = (boardRows, list) =>
         permitNumber: work.number,
         locationId: row.id,
         locationName: row.name,
+        locationTag: row.tag,
         areaId: row.areaId,
         area: row.area,
         musterPoint: row.musterPoint,

@@ -1,4 +1,12 @@
-import { areasOf, exceptionsFirst, filterChoices, matchingRows, tally } from '../src/helpers/board';
+import {
+  areasOf,
+  exceptionsFirst,
+  filterChoices,
+  matchingRows,
+  rowTagged,
+  tally,
+} from '../src/helpers/board';
+import { rowsBelow, treeLines } from '../src/helpers/locationTree';
 
 const work = (typeName, companyName, names, status = 'work_active') => ({
   number: 'PTW-2027-0001',
@@ -66,4 +74,29 @@ test('an area takes the worst status of its locations', () => {
 test('work whose company is hidden offers no company to filter by', () => {
   const hidden = row('Flare', 'Utilities', 'work_active', { permits: [work('General', undefined, [])] });
   expect(filterChoices([hidden])).toEqual({ area: ['Utilities'], type: ['General'], company: [] });
+});
+
+test('a search finds the very tag among longer ones, a permit that has not started, and what a location lies in', () => {
+  const rows = ['X-120', 'X-12'].map((tag) => ({ ...row(tag, 'Yard', 'idle'), tag }));
+  const pump = { ...row('Pump', 'Yard', 'idle'), within: ['Unit 2'], planned: [{ number: 'PTW-2027-0042' }] };
+
+  expect(rowTagged(rows, ' x12').tag).toBe('X-12');
+  for (const search of ['0042', 'unit 2 pump'])
+    expect(matchingRows([...rows, pump], { search })).toEqual([pump]);
+});
+
+test('the tree shows what lies in the areas and locations that are unfolded', () => {
+  const inYard = (name, parentId) => ({ ...row(name, 'Yard', 'idle'), areaId: 'yard', parentId });
+  const rows = [
+    inYard('Pump', 'Level'),
+    inYard('Level', 'Unit'),
+    inYard('Unit'),
+    inYard('Stray', 'Not kept'),
+  ];
+  const lines = (...open) =>
+    treeLines(rows, (id) => open.includes(id)).map(({ name, depth }) => `${depth} ${name}`);
+
+  expect(lines()).toEqual(['0 Yard']);
+  expect(lines('yard', 'Unit')).toEqual(['0 Yard', '1 Stray', '1 Unit', '2 Level']);
+  expect(names(rowsBelow(rows, 'Unit'))).toEqual(['Level', 'Pump']);
 });

@@ -111,10 +111,18 @@ export function permitFor(user, permit) {
 }
 
 /** A permit in brief, as the board and the day plan show it. */
-export function workFor(user, { companyId, companyName, people, checkedOut, ...work }) {
+export function workFor(user, { companyId, companyName, description, people, checkedOut, ...work }) {
   if (!seesCompany(user, companyId)) return { ...work, people: [], own: false };
   const known = (crew) => crew?.filter((person) => seesCompany(user, person.companyId));
-  return { ...work, companyId, companyName, people: known(people), checkedOut: known(checkedOut), own: true };
+  return {
+    ...work,
+    companyId,
+    companyName,
+    description,
+    people: known(people),
+    checkedOut: known(checkedOut),
+    own: true,
+  };
 }
 
 /** Users with the same view of some rows get the same rows, as do all contractors who have no part in them. */

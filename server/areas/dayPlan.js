@@ -4,7 +4,7 @@ import { workOf } from '../board/row.js';
 import { withConflicts } from '../conflicts/load.js';
 
 const entryOf = ({ user, now }, permit) => ({
-  ...workFor(user, workOf(permit)),
+  ...workFor(user, { ...workOf(permit), description: permit.description }),
   plannedStart: permit.plannedStart,
   plannedEnd: permit.plannedEnd,
   lapsed: isLapsed(permit, now),

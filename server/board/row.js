@@ -1,4 +1,4 @@
-import { contentInForce, isOnBoard, locationStatus, openCheckIns, workStatus } from '#rules';
+import { contentInForce, isOnBoard, isPlannedWork, locationStatus, openCheckIns, workStatus } from '#rules';
 
 const personOf = ({ id, userId, name, phone, companyId, companyName, inAt, unauthorised, countedAt }) => ({
   checkInId: id,
@@ -38,6 +38,13 @@ export function workOf(permit) {
 const mostUrgentFirst = (a, b) =>
   a.severity.localeCompare(b.severity) || b.createdAt.localeCompare(a.createdAt);
 
+const plannedAmong = (permits) =>
+  permits
+    .filter((permit) => isPlannedWork(permit) && !isOnBoard(permit))
+    .map(({ number, state }) => ({ number, state }));
+
+const unlessEmpty = (items) => (items.length > 0 ? items : undefined);
+
 const writeRow = ({ place, permits, alerts, revision }) => ({
   id: place.id,
   name: place.name,
@@ -55,8 +62,10 @@ const writeRow = ({ place, permits, alerts, revision }) => ({
     .toSorted(mostUrgentFirst)
     .map(({ id, kind, severity, message, companyId }) => ({ id, kind, severity, message, companyId })),
   permits: permits.filter(isOnBoard).map(workOf),
-  // Only a roll call needs it, so idle rows are spared the bytes.
-  ...(permits.some(isOnBoard) && { musterPoint: place.musterPoint }),
+  // Most rows have no use for the rest, and are spared the bytes.
+  within: unlessEmpty(place.within),
+  planned: unlessEmpty(plannedAmong(permits)),
+  musterPoint: permits.some(isOnBoard) ? place.musterPoint : undefined,
 });
 
 const rows = new WeakMap();

@@ -1,6 +1,7 @@
-import { Refusal } from '#rules';
+import { pathOf, Refusal } from '#rules';
 import { found } from '../access/visibility.js';
 import { inSideThread } from '../core/sideThread.js';
+import { columnOf } from '../db/rows.js';
 import { sendDownload } from '../http/download.js';
 import { pageLink } from '../http/links.js';
 import { loadPlace, placesOf } from '../locations/places.js';
@@ -11,13 +12,13 @@ const roles = ['administrator'];
 
 const inWalkingOrder = new Intl.Collator('en', { numeric: true }).compare;
 
-const pathOf = ({ ancestors, name }) => [...ancestors.map((above) => above.name), name].join('\t');
+const lineageOf = ({ ancestors, name }) => [...columnOf(ancestors, 'name'), name].join('\t');
 
 async function placesInArea({ db }, id) {
   const area = found(await db('areas').where({ id }).first(), 'area');
   const places = await placesOf(db, await db('locations').where({ areaId: id, archived: false }));
   if (places.size === 0) throw new Refusal('incomplete', `${area.name} has no locations to label.`);
-  return [...places.values()].sort((a, b) => inWalkingOrder(pathOf(a), pathOf(b)));
+  return [...places.values()].sort((a, b) => inWalkingOrder(lineageOf(a), lineageOf(b)));
 }
 
 export default function labelRoutes(route, core) {
@@ -27,7 +28,7 @@ export default function labelRoutes(route, core) {
       link: pageLink(core, request, `locations/${id}`).href,
       tag,
       name,
-      where: [area, ancestors.at(-1)?.name].filter(Boolean).join(' › '),
+      where: pathOf({ area, within: columnOf(ancestors, 'name') }),
     }));
     const bytes = await labelSheet({ title: `Labels for ${places[0].area}`, labels });
     return sendDownload(reply, { name: 'labels.pdf', mediaType: 'application/pdf', bytes });

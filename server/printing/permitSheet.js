@@ -5,6 +5,7 @@ import {
   hasAccepted,
   missingSteps,
   openCheckInOf,
+  pathOf,
   STATE_PHRASES,
   toPlantTime,
   WORKABLE_STATES,
@@ -67,7 +68,7 @@ function printTitle(pdf, permit, { plant, link }) {
 function printWork({ heading, row }, { content, place, placeChanges, conflicts, stateReason }, when) {
   const { location } = content;
   heading('The work');
-  row('Location', parts(location.name, location.tag, location.area));
+  row('Location', parts(location.name, location.tag, pathOf(location)));
   row('Valid', `${when(content.plannedStart)} to ${when(content.plannedEnd)}`);
   row('Allowed hours', place.allowedFrom && `${place.allowedFrom} to ${place.allowedTo}`);
   row('Company', content.company.name);

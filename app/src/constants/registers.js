@@ -1,3 +1,4 @@
+import { pathOf } from '@work-permit/rules';
 import areas from '../api/areas';
 import companies from '../api/companies';
 import locations from '../api/locations';
@@ -22,7 +23,7 @@ export default {
     nouns: 'locations',
     icon: 'location',
     form: 'AdminLocation',
-    describe: ({ tag, area }) => joinParts(tag, area),
+    describe: (location) => joinParts(location.tag, pathOf(location)),
     retire: { ...ARCHIVED, effect: 'It leaves the board and takes no new permits. Its history is kept.' },
   },
   areas: { api: areas, noun: 'area', nouns: 'areas', icon: 'map', form: 'AdminArea' },

@@ -1,4 +1,4 @@
-import { BOARD_STATUSES, searchKey } from '@work-permit/rules';
+import { BOARD_STATUSES, pathOf, searchKey } from '@work-permit/rules';
 
 // People type "tk101" for TK-101.
 const TAG_SEPARATORS = /[\s./_-]/g;
@@ -21,6 +21,9 @@ function onceForEach(compute) {
   return (row) => results.get(row) ?? results.set(row, compute(row)).get(row);
 }
 
+const bare = (tag) => searchKey(tag).replace(TAG_SEPARATORS, '');
+const bareTagOf = onceForEach((row) => row.tag && bare(row.tag));
+
 const wordsOf = onceForEach((row) => {
   const work = row.permits.flatMap((permit) => [
     permit.number,
@@ -28,14 +31,15 @@ const wordsOf = onceForEach((row) => {
     permit.companyName,
     ...permit.people.map(({ name }) => name),
   ]);
-  return searchKey([row.name, row.tag, row.tag?.replace(TAG_SEPARATORS, ''), row.area, ...work].join(' '));
+  const planned = row.planned?.map(({ number }) => number) ?? [];
+  return searchKey([row.name, row.tag, bareTagOf(row), pathOf(row), ...work, ...planned].join(' '));
 });
 
 // Looking up each row's words anew at every letter would cost more than searching them.
 const wordsOfAll = onceForEach((rows) => rows.map(wordsOf));
 
 const nameOrder = onceForEach((row) =>
-  searchKey(`${row.area} ${row.name}`).replace(/\d+/g, (digits) => digits.padStart(8, '0')),
+  searchKey(`${pathOf(row)} › ${row.name}`).replace(/\d+/g, (digits) => digits.padStart(8, '0')),
 );
 
 const urgencyOrder = onceForEach((row) => {
@@ -78,6 +82,16 @@ export function matchingRows(rows, { search, focus, status, area, type, company,
   ];
   return tests.filter(Boolean).reduce((left, test) => left.filter(test), searchRows(rows, search));
 }
+
+/** The row that has just this tag, which X-120 to X-129 would otherwise bury in a search for X-12. */
+export function rowTagged(rows, search) {
+  const wanted = bare(search);
+  return wanted ? rows.find((row) => bareTagOf(row) === wanted) : undefined;
+}
+
+export const without = (rows, row) => (row ? rows.filter((other) => other !== row) : rows);
+
+export const ledBy = (row, rows) => (row ? [row, ...without(rows, row)] : rows);
 
 export function tally(rows) {
   const permits = rows.flatMap((row) => row.permits);

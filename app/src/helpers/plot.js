@@ -32,3 +32,9 @@ export function projection({ south, north, west, east }, width, height) {
 
 /** One path for any number of dots. A round line cap gives each its size. */
 export const dotsPath = (points) => [...new Set(points.map(({ x, y }) => `M${x} ${y}h.01`))].join('');
+
+/** The longest of 1, 2 or 5 times a power of ten that is at most `metres`. */
+export function roundLength(metres) {
+  const power = 10 ** Math.floor(Math.log10(metres));
+  return power * [5, 2, 1].find((step) => step * power <= metres);
+}

@@ -31,6 +31,7 @@ const retiredTab = ({ nouns, retire }) => ({
 /**
  * The searchable list of a register. `tabs` come between its current records and its retired ones, each as
  * { key, label, params, empty }. `newRecord` holds the form's params, or is false for those who may not add.
+ * `overview`, as { list, renderItem }, stands in for the current records until something is searched for.
  */
 export default function RecordList({
   register,
@@ -41,6 +42,7 @@ export default function RecordList({
   emptyMessage,
   newRecord = {},
   actions,
+  overview,
   renderItem,
 }) {
   const { api, noun, nouns, icon, form, retire } = register;
@@ -56,7 +58,13 @@ export default function RecordList({
     ...(retire ? [retiredTab(register)] : []),
   ];
   const tab = allTabs.find(({ key }) => key === tabKey);
-  const list = usePagedList(nouns, api.list, { ...params, ...tab.params, q }, { live: true });
+  const shown = !q && tabKey === 'current' && overview;
+  const list = usePagedList(
+    nouns,
+    api.list,
+    { ...params, ...tab.params, q },
+    { live: true, enabled: !shown },
+  );
 
   const add = newRecord && (
     <Button
@@ -87,6 +95,7 @@ export default function RecordList({
         renderItem={renderItem}
         empty={q ? NO_MATCH : { icon, ...tab.empty }}
         footer={!wide && add}
+        {...shown}
       />
     </Screen>
   );

@@ -40,7 +40,13 @@ export default function PlanEntry({ permit, day, now }) {
   const time = usePlantTime();
   const wide = useWide();
   const look = permitLook(permit);
+  const place = joinParts(permit.locationName, permit.locationTag);
   const work = joinParts(permit.typeName, permit.number, permit.companyName);
+  const job = permit.description && (
+    <AppText variant="small" numberOfLines={2}>
+      {permit.description}
+    </AppText>
+  );
   const span = time.span(permit.plannedStart, permit.plannedEnd);
   const bar = <DayBar permit={permit} tone={look.tone} day={day} now={now} />;
   const open = permit.own ? () => navigation.navigate('Permit', { id: permit.id }) : undefined;
@@ -48,7 +54,7 @@ export default function PlanEntry({ permit, day, now }) {
   return wide ? (
     <Card onPress={open} style={styles.row}>
       <View style={layout.row}>
-        <RowText variant="strong" label={permit.locationName} description={work} />
+        <RowText variant="strong" label={place} description={work} />
         <View style={styles.line}>
           <View style={layout.row}>
             <RowText variant="small" label={span} />
@@ -57,10 +63,12 @@ export default function PlanEntry({ permit, day, now }) {
           {bar}
         </View>
       </View>
+      {job}
       <ConflictPills conflicts={permit.conflicts} />
     </Card>
   ) : (
-    <Card title={permit.locationName} subtitle={work} right={<StatusPill {...look} />} onPress={open}>
+    <Card title={place} subtitle={work} right={<StatusPill {...look} />} onPress={open}>
+      {job}
       <AppText variant="strong">{span}</AppText>
       {bar}
       <DayHours day={day} />

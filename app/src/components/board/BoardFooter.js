@@ -5,7 +5,7 @@ import Button from '../Button';
 import EmptyState from '../EmptyState';
 import NextSteps from './NextSteps';
 
-/** The board has only work that has started, so a search can be carried on among all the permits. */
+/** The board has no history and names only those who are checked in, so a search can be carried on among all the permits. */
 export default function BoardFooter({ view }) {
   const navigation = useNavigation();
   const administrator = hasRole(useCurrentUser(), 'administrator');
@@ -21,7 +21,7 @@ export default function BoardFooter({ view }) {
           icon="search"
           tone="neutral"
           title="No location matches"
-          message="The board has only work that has started. Try other words, or fewer filters."
+          message="The board names only people who are checked in. Try other words, or fewer filters."
           action={{ label: 'Show all locations', kind: 'outlined', onPress: view.clear }}
         />
       )}

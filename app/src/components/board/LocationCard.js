@@ -1,3 +1,4 @@
+import { pathOf } from '@work-permit/rules';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../assets/theme/metrics';
@@ -40,7 +41,7 @@ function LocationCard({ row, brief, onOpen }) {
   const label = [
     row.name,
     row.tag,
-    row.area,
+    pathOf(row),
     status.label,
     ...alerts.map(({ text }) => text),
     ...shown.flatMap((permit) => [permit.typeName, crewOf(permit)]),
@@ -49,7 +50,7 @@ function LocationCard({ row, brief, onOpen }) {
   return (
     <Card
       title={row.name}
-      subtitle={joinParts(row.tag, row.area, row.stopped && 'Area stopped')}
+      subtitle={joinParts(row.tag, pathOf(row), row.stopped && 'Area stopped')}
       right={<StatusPill {...status} />}
       label={label.filter(Boolean).join(', ')}
       onPress={() => onOpen(row.id)}
@@ -78,6 +79,11 @@ function LocationCard({ row, brief, onOpen }) {
       {row.permits.length > shown.length && (
         <AppText variant="strong" tone="brand">
           {plural(row.permits.length - shown.length, 'more permit')}
+        </AppText>
+      )}
+      {brief && row.planned && (
+        <AppText variant="small" tone="muted">
+          {row.planned.map((permit) => joinParts(permit.number, stateOf(permit))).join('\n')}
         </AppText>
       )}
     </Card>

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import Callout from '../Callout';
+import LinkRow from '../LinkRow';
+import TextLink from '../TextLink';
 
 const stoppedIn = (rows) => [
   ...new Map(rows.filter((row) => row.stopped).map((row) => [row.areaId, row.area])),
@@ -13,20 +15,28 @@ function StoppedAreas({ busyRows, idleRows }) {
   if (stopped.length === 0) return null;
 
   const [[id, name]] = stopped;
-  return stopped.length === 1 ? (
+  const isOne = stopped.length === 1;
+  return (
     <Callout
       tone="danger"
       icon="hand-left"
-      title={`All work in ${name} is stopped`}
-      action={{ label: 'Open the area', onPress: () => navigation.navigate('Area', { id }) }}
-    />
-  ) : (
-    <Callout
-      tone="danger"
-      icon="hand-left"
-      title={`All work in ${stopped.length} areas is stopped`}
-      action={{ label: 'Open the day plans', onPress: () => navigation.navigate('Areas') }}
-    />
+      title={`All work in ${isOne ? name : `${stopped.length} areas`} is stopped`}
+    >
+      <LinkRow>
+        <TextLink
+          tone="danger"
+          icon="list"
+          label="Call the roll"
+          onPress={() => navigation.navigate('RollCall', isOne ? { areaId: id } : {})}
+        />
+        <TextLink
+          tone="danger"
+          icon="map"
+          label={isOne ? 'Open the area' : 'Open the areas'}
+          onPress={() => (isOne ? navigation.navigate('Area', { id }) : navigation.navigate('Areas'))}
+        />
+      </LinkRow>
+    </Callout>
   );
 }
 

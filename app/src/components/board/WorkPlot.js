@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 import { layout, radius, space } from '../../assets/theme/metrics';
 import useTheme from '../../assets/theme/useTheme';
 import { BOARD_STATUS_LOOK } from '../../constants/board';
-import { boundsOf, dotsPath, projection } from '../../helpers/plot';
+import { boundsOf, dotsPath, projection, roundLength } from '../../helpers/plot';
 import { formatDistance } from '../../helpers/text';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -15,9 +15,19 @@ import StatusPill from '../StatusPill';
 const HEIGHT = 380;
 const PIN = 26;
 const MOST_PINS = 40;
-const SCALE_BAR = 100;
+const NAME_WIDTH = 170;
+const LONGEST_SCALE_BAR = 160;
 
-function Pin({ row, at }) {
+const hasRoomForName = (pin, pins) =>
+  !pins.some(
+    ({ at }) =>
+      at !== pin.at &&
+      Math.abs(at.y - pin.at.y) < PIN &&
+      at.x >= pin.at.x &&
+      at.x - pin.at.x < NAME_WIDTH + PIN,
+  );
+
+function Pin({ row, at, named }) {
   const navigation = useNavigation();
   const { colours, tones } = useTheme();
   const [pointedAt, setPointedAt] = useState(false);
@@ -42,11 +52,17 @@ function Pin({ row, at }) {
       >
         <Icon name={icon} tone={tone} size={14} />
       </Pressable>
-      {pointedAt && (
+      {(named || pointedAt) && (
         <AppText
+          aria-hidden
           variant="label"
-          colour={colours.onBar}
-          style={[styles.name, { left: at.x + PIN * 0.7, top: at.y - PIN / 2, backgroundColor: colours.bar }]}
+          numberOfLines={pointedAt ? undefined : 1}
+          colour={pointedAt ? colours.onBar : undefined}
+          style={[
+            styles.name,
+            { left: at.x + PIN / 2, top: at.y - PIN / 2 },
+            pointedAt && { zIndex: 1, backgroundColor: colours.bar },
+          ]}
         >
           {row.name}
         </AppText>
@@ -65,6 +81,8 @@ function Plot({ busy, idleRows, width }) {
   );
   const idlePath = useMemo(() => dotsPath(idleRows.map(place)), [idleRows, place]);
   const unpinned = busy.slice(MOST_PINS);
+  const scaleM = roundLength(LONGEST_SCALE_BAR * metresPerPoint);
+  const pins = busy.slice(0, MOST_PINS).map((row) => ({ row, at: place(row) }));
 
   return (
     <>
@@ -85,18 +103,15 @@ function Plot({ busy, idleRows, width }) {
             strokeLinecap="round"
           />
         ))}
-        <Path d={`M1 ${HEIGHT - 8}v6h${SCALE_BAR}v-6`} stroke={colours.muted} fill="none" />
+        <Path d={`M1 ${HEIGHT - 8}v6h${scaleM / metresPerPoint}v-6`} stroke={colours.muted} fill="none" />
       </Svg>
       <AppText variant="label" tone="muted" style={styles.scale}>
-        {formatDistance(SCALE_BAR * metresPerPoint)}
+        {formatDistance(scaleM)}
       </AppText>
       {/* The most pressing rows come first, and must be drawn last to lie on top. */}
-      {busy
-        .slice(0, MOST_PINS)
-        .reverse()
-        .map((row) => (
-          <Pin key={row.id} row={row} at={place(row)} />
-        ))}
+      {[...pins].reverse().map((pin) => (
+        <Pin key={pin.row.id} {...pin} named={hasRoomForName(pin, pins)} />
+      ))}
     </>
   );
 }
@@ -135,10 +150,10 @@ const styles = StyleSheet.create({
   },
   name: {
     position: 'absolute',
-    zIndex: 1,
+    maxWidth: NAME_WIDTH,
     paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     borderRadius: radius.sm,
   },
-  scale: { position: 'absolute', left: 0, bottom: space.sm, width: SCALE_BAR, textAlign: 'center' },
+  scale: { position: 'absolute', left: space.sm, bottom: space.sm },
 });

@@ -1,9 +1,9 @@
-import { distanceM } from '@work-permit/rules';
+import { distanceM, pathOf } from '@work-permit/rules';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { layout, space } from '../../assets/theme/metrics';
-import { byName, matchingRows } from '../../helpers/board';
+import { byName, ledBy, matchingRows, rowTagged } from '../../helpers/board';
 import { formatDistance, joinParts } from '../../helpers/text';
 import useBoard from '../../hooks/sync/useBoard';
 import useRemembered from '../../hooks/ui/useRemembered';
@@ -45,7 +45,8 @@ export default function LocationChoices({ except, onPick, ...choice }) {
 
   const found = useMemo(() => {
     const matches = matchingRows(offered, { search });
-    return here ? nearestFirst(matches, here) : recentFirst(matches, firstIds);
+    const sorted = here ? nearestFirst(matches, here) : recentFirst(matches, firstIds);
+    return ledBy(rowTagged(matches, search), sorted);
   }, [offered, search, here, firstIds]);
 
   const toOption = (row) => ({
@@ -54,7 +55,7 @@ export default function LocationChoices({ except, onPick, ...choice }) {
     description: joinParts(
       here ? formatDistance(distanceM(here, row)) : firstIds.includes(row.id) && 'Recent',
       row.tag,
-      row.area,
+      pathOf(row),
     ),
     record: row,
   });

@@ -1,3 +1,4 @@
+import { pathOf } from '@work-permit/rules';
 import { BOARD_STATUS_LOOK } from '../../constants/board';
 import { joinParts } from '../../helpers/text';
 import Callout from '../Callout';
@@ -9,7 +10,7 @@ const ARCHIVED_LOOK = { label: 'Archived', icon: 'archive', tone: 'neutral' };
 export default function LocationSummary({ place, status = 'idle' }) {
   return (
     <Card
-      title={joinParts(place.tag, place.area)}
+      title={joinParts(place.tag, pathOf(place))}
       right={<StatusPill {...(place.archived ? ARCHIVED_LOOK : BOARD_STATUS_LOOK[status])} />}
     >
       {place.stop && (

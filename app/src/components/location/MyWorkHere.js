@@ -5,11 +5,11 @@ import SectionHeading from '../SectionHeading';
 import CurrentWork from '../work/CurrentWork';
 import WorkCard from '../work/WorkCard';
 
-/** What someone who scans a location's label came for: their own permit there, ready for check-in. */
-export default function MyWorkHere({ locationId }) {
+/** What someone who scans a location's label came for: their own permit there or around it, ready for check-in. */
+export default function MyWorkHere({ place: { id: placeId, ancestors = [] } }) {
   const navigation = useNavigation();
   const { current, today, upcoming } = useMyWork();
-  const isHere = (permit) => permit?.locationId === locationId;
+  const isHere = (permit) => [placeId, ...ancestors.map(({ id }) => id)].includes(permit?.locationId);
   const [atHand, ...laterToday] = [current, ...today].filter(isHere);
   const later = [...laterToday, ...upcoming.filter(isHere)];
   if (!atHand && later.length === 0) return null;

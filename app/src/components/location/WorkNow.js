@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { tally } from '../../helpers/board';
+import { rowsBelow } from '../../helpers/locationTree';
 import { joinParts, plural } from '../../helpers/text';
+import useBoard from '../../hooks/sync/useBoard';
 import usePlantTime from '../../hooks/ui/usePlantTime';
 import WorkSummary from '../board/WorkSummary';
 import Card from '../Card';
@@ -9,12 +12,16 @@ import MenuRow from '../MenuRow';
 import SectionHeading from '../SectionHeading';
 import StatusPill from '../StatusPill';
 
-/** The work under way at a location and the people present, from its board row. */
+/** The work under way at a location, and the people who are at it or at a location inside it. */
 export default function WorkNow({ row, maxPersons }) {
   const navigation = useNavigation();
   const time = usePlantTime();
-  const present = tally([row]).people;
-  const named = row.permits.flatMap((permit) => permit.people.map((person) => ({ ...person, permit })));
+  const { rows } = useBoard();
+  const places = useMemo(() => [row, ...rowsBelow(rows, row.id)], [rows, row]);
+  const present = tally(places).people;
+  const named = places.flatMap((place) =>
+    place.permits.flatMap((permit) => permit.people.map((person) => ({ ...person, permit, place }))),
+  );
 
   return (
     <>
@@ -35,13 +42,17 @@ export default function WorkNow({ row, maxPersons }) {
           present > 0 && (maxPersons ? `${present} of ${maxPersons}` : present),
         )}
       >
-        {named.map(({ userId, name, inAt, unauthorised, permit }) => (
+        {named.map(({ userId, name, inAt, unauthorised, permit, place }) => (
           <MenuRow
             key={`${permit.id} ${userId}`}
             icon="person"
             tone={unauthorised ? 'danger' : 'info'}
             label={name}
-            description={joinParts(permit.companyName, `In since ${time.recent(inAt)}`)}
+            description={joinParts(
+              place !== row && place.name,
+              permit.companyName,
+              `In since ${time.recent(inAt)}`,
+            )}
             right={unauthorised && <StatusPill label="Not authorised" tone="danger" />}
           />
         ))}

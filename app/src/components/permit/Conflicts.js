@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { forbidsBoth, hasRole } from '@work-permit/rules';
-import { StyleSheet, View } from 'react-native';
 import permits from '../../api/permits';
-import { space } from '../../assets/theme/metrics';
 import conflictFacts from '../../helpers/conflictFacts';
 import { joinParts } from '../../helpers/text';
 import { toastSuccess } from '../../helpers/toast';
@@ -11,6 +9,7 @@ import useDialogs from '../../hooks/ui/useDialogs';
 import usePlantTime from '../../hooks/ui/usePlantTime';
 import AppText from '../AppText';
 import Callout from '../Callout';
+import LinkRow from '../LinkRow';
 import TextLink from '../TextLink';
 
 function consequenceOf({ level, override }, time) {
@@ -50,7 +49,7 @@ function Conflict({ conflict, permitId }) {
         {consequenceOf(conflict, time)}
       </AppText>
       {permitId && conflict.own && (
-        <View style={styles.links}>
+        <LinkRow>
           <TextLink
             tone={tone}
             icon="document-text"
@@ -60,7 +59,7 @@ function Conflict({ conflict, permitId }) {
           {blocks && hasRole(user, 'safety_officer') && (
             <TextLink tone={tone} icon="shield-checkmark" label="Override" onPress={askToOverride} />
           )}
-        </View>
+        </LinkRow>
       )}
     </Callout>
   );
@@ -72,7 +71,3 @@ export default function Conflicts({ conflicts, permitId }) {
     <Conflict key={conflict.permitId} conflict={conflict} permitId={permitId} />
   ));
 }
-
-const styles = StyleSheet.create({
-  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.lg, marginBottom: -space.md },
-});

@@ -1,3 +1,4 @@
+import { pathOf } from '@work-permit/rules';
 import { StyleSheet, View } from 'react-native';
 import { layout, space, TARGET } from '../../assets/theme/metrics';
 import { joinParts, plural } from '../../helpers/text';
@@ -10,7 +11,7 @@ import StatusPill from '../StatusPill';
 import Touchable from '../Touchable';
 
 function Place({ location, onOpen }) {
-  const row = <IconRow icon="location">{joinParts(location.name, location.tag, location.area)}</IconRow>;
+  const row = <IconRow icon="location">{joinParts(location.name, location.tag, pathOf(location))}</IconRow>;
   if (!onOpen) return row;
   return (
     <Touchable role="link" onPress={onOpen} style={[layout.row, styles.link]}>

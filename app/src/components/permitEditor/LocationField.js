@@ -1,3 +1,4 @@
+import { pathOf } from '@work-permit/rules';
 import { joinParts } from '../../helpers/text';
 import LocationPicker from '../location/LocationPicker';
 
@@ -7,7 +8,9 @@ export default function LocationField({ form, place, fixed }) {
       label="Location"
       placeholder="Search by name or tag"
       disabled={fixed}
-      hint={fixed ? 'Work has started, so the location is fixed.' : place && joinParts(place.tag, place.area)}
+      hint={
+        fixed ? 'Work has started, so the location is fixed.' : place && joinParts(place.tag, pathOf(place))
+      }
       {...form.field('locationId')}
     />
   );

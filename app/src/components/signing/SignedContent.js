@@ -1,4 +1,4 @@
-import { hazardsOf } from '@work-permit/rules';
+import { hazardsOf, pathOf } from '@work-permit/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, space, TARGET } from '../../assets/theme/metrics';
@@ -31,7 +31,7 @@ function factsOf(content, step) {
     },
     { label: 'In an emergency', text: content.emergencyInstructions, icon: 'megaphone', ...emergency },
     { label: 'Muster point', text: location.musterPoint, icon: 'walk', ...emergency },
-    { label: 'Location', text: joinParts(location.name, location.tag, location.area), icon: 'location' },
+    { label: 'Location', text: joinParts(location.name, location.tag, pathOf(location)), icon: 'location' },
     { label: 'Crew', text: crew.join(', '), icon: 'people' },
     { label: 'Gas test', text: content.gasTestRequired ? 'Required' : 'Not required', icon: 'speedometer' },
     { label: 'Qualifications', text: content.type.requiredQualIds.join(', '), icon: 'ribbon' },

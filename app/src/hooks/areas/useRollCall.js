@@ -1,6 +1,7 @@
 import { rollCallOf } from '@work-permit/rules';
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { areasOf, isOnRoll } from '../../helpers/board';
 import { serverNow } from '../../libs/clock';
 import { selectBusyRows } from '../../redux/boardSlice';
 import { sendTicks } from '../../redux/rollCall';
@@ -31,5 +32,6 @@ export default function useRollCall(areaId) {
     counted: ticks[person.checkInId]?.counted ?? Boolean(person.countedAt),
     unsent: !online && person.checkInId in ticks,
   }));
-  return { people, syncedAt, tick, refresh: () => dispatch(poll()) };
+  const areas = useMemo(() => areasOf(rows.filter(isOnRoll)), [rows]);
+  return { people, areas, syncedAt, tick, refresh: () => dispatch(poll()) };
 }

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState } from 'react';
-import { exceptionsFirst, matchingRows } from '../../helpers/board';
+import { exceptionsFirst, ledBy, matchingRows, rowTagged, without } from '../../helpers/board';
 import useRemembered from '../ui/useRemembered';
 import useSplitRows from './useSplitRows';
 
@@ -23,15 +23,21 @@ export default function useBoardView() {
   const narrow = useCallback((changes) => keep({ ...kept, ...changes }), [keep, kept]);
 
   const searching = Boolean(filters.search.trim());
-  const busy = useMemo(() => matchingRows(busyRows, filters), [busyRows, filters]);
+  const busyMatches = useMemo(() => matchingRows(busyRows, filters), [busyRows, filters]);
+  const idleMatches = useMemo(() => matchingRows(idleRows, filters), [idleRows, filters]);
+  const tagged = useMemo(
+    () => rowTagged(busyMatches, filters.search) ?? rowTagged(idleMatches, filters.search),
+    [busyMatches, idleMatches, filters],
+  );
+  const busy = useMemo(() => ledBy(tagged, busyMatches), [tagged, busyMatches]);
   const idleView = useMemo(() => {
-    const matches = matchingRows(idleRows, filters);
+    const matches = without(idleMatches, tagged);
     const foldable =
       matches.length > (searching ? MOST_IDLE_FOUND : FOLD_IDLE_ABOVE) && filters.status !== 'idle';
     const foldedTo = searching ? MOST_IDLE_FOUND : 0;
     const shown = foldable && !unfolded ? matches.slice(0, foldedTo) : matches;
     return { idle: exceptionsFirst(shown), idleCount: matches.length, foldable };
-  }, [idleRows, filters, searching, unfolded]);
+  }, [idleMatches, tagged, filters, searching, unfolded]);
 
   return {
     ...idleView,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import muster from '../../api/muster';
 import { layout, space } from '../../assets/theme/metrics';
+import RollAreaChoice from '../../components/areas/RollAreaChoice';
 import RollEntry from '../../components/areas/RollEntry';
 import RollSummary from '../../components/areas/RollSummary';
 import Button from '../../components/Button';
@@ -31,6 +32,8 @@ const NOBODY_FOUND = {
   message: 'Clear the search and the filter to see everyone.',
 };
 
+const wordsOf = ({ name, companyName, musterPoint }) => searchKey(joinParts(name, companyName, musterPoint));
+
 /** Puts a heading before each run of people from one company in one area. */
 function withHeadings(people) {
   const groupOf = (person) => person && joinParts(person.area, person.companyName);
@@ -40,7 +43,7 @@ function withHeadings(people) {
   });
 }
 
-export default function RollCallScreen({ route }) {
+export default function RollCallScreen({ navigation, route }) {
   const areaId = route.params?.areaId;
   const user = useCurrentUser();
   const roll = useRollCall(areaId);
@@ -52,7 +55,7 @@ export default function RollCallScreen({ route }) {
 
   const wanted = searchKey(search);
   const shown = roll.people.filter(
-    ({ name, counted }) => !(onlyMissing && counted) && (!wanted || searchKey(name).includes(wanted)),
+    (person) => !(onlyMissing && person.counted) && (!wanted || wordsOf(person).includes(wanted)),
   );
   const canRestart = hasRole(user, ...OVERSEER_ROLES) && roll.people.some((person) => person.countedAt);
 
@@ -70,13 +73,22 @@ export default function RollCallScreen({ route }) {
     <>
       <RollSummary roll={roll} />
       <View style={layout.row}>
-        <SearchBox placeholder="Name" value={search} onChange={setSearch} style={layout.fill} />
+        <SearchBox placeholder="Search" value={search} onChange={setSearch} style={layout.fill} />
         <Chip label="Not counted" selected={onlyMissing} onPress={() => setOnlyMissing(!onlyMissing)} />
       </View>
     </>
   );
   return (
-    <Screen title={areaId ? 'Area roll call' : 'Roll call'}>
+    <Screen
+      title={areaId ? 'Area roll call' : 'Roll call'}
+      actions={
+        <RollAreaChoice
+          areas={roll.areas}
+          areaId={areaId}
+          onChange={(id) => navigation.setParams({ areaId: id })}
+        />
+      }
+    >
       <PagedList
         list={{ items: withHeadings(shown), loading: !loaded, refresh: roll.refresh }}
         gap={space.sm}

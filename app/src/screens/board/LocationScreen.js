@@ -61,7 +61,7 @@ export default function LocationScreen({ navigation, route }) {
       {unresolved.items.map((alert) => (
         <AlertCard key={alert.id} alert={alert} />
       ))}
-      <MyWorkHere locationId={id} />
+      <MyWorkHere place={place} />
       {row && <WorkNow row={row} maxPersons={place.maxPersons} />}
       {location.data && <PlaceRules place={place} authorities={location.data.authorities} />}
       {location.data && <Surroundings place={place} />}
