@@ -19,6 +19,7 @@ export async function mailAlert(tx, alert, heading = `${capitalised(alert.severi
     subject: `${heading}: ${alert.kind.replace('_', ' ')} at ${place.name}`,
     text: alert.message,
     page: 'alerts',
+    matter: alert.id,
     urgent: alert.severity === 'critical',
   });
 }

@@ -1,6 +1,7 @@
 import { alertUpdate, findingsAt, toIso } from '#rules';
 import { loadSites } from '../board/sites.js';
 import { insertRecord, updateRecord } from '../db/rows.js';
+import { endMatter } from '../mail/outbox.js';
 import { alertsQuery, unresolved } from './load.js';
 import { mailAlert } from './mail.js';
 
@@ -61,6 +62,7 @@ export async function raiseAlertsAt(tx, locationIds) {
 export async function markResolved(tx, alert, resolvedBy) {
   await updateRecord(tx.db, 'alerts', alert.id, { state: 'resolved', resolvedBy, resolvedAt: toIso(tx.now) });
   auditAlert(tx, 'alert.resolved', alert, { actorId: resolvedBy });
+  await endMatter(tx, alert.id);
   tx.touch(alert.locationId);
 }
 

@@ -13,16 +13,27 @@ export async function mailablePeople({ db }, { ids = [], roles }) {
   return rows.map(userOf);
 }
 
-/** Leaves a letter in the outbox, in the transaction that gave cause for it. `page` is the app's page for it. */
+/**
+ * Leaves a letter in the outbox, in the transaction that gave cause for it. `page` is the app's page for it, and
+ * `matter` names what it is about, if that can end.
+ */
 export function post(
   { insertLater, now, sendsMail },
   userIds,
-  { subject, text, page = null, urgent = false },
+  { subject, text = '', page = null, matter = null, urgent = false },
 ) {
   if (!sendsMail) return;
-  const letter = { subject, text, page, urgent, createdAt: toIso(now), dueAt: toIso(now), tries: 0 };
+  const letter = { subject, text, page, matter, urgent, createdAt: toIso(now), dueAt: toIso(now), tries: 0 };
   insertLater(
     'outbox',
     userIds.map((userId) => ({ ...letter, id: randomUUID(), userId })),
   );
+}
+
+/** Letters that a dead mail server has held up still go out, but must not read as if their matter still stood. */
+export async function endMatter({ db, now, sendsMail }, matter) {
+  if (sendsMail)
+    await db('outbox')
+      .where({ matter, endedAt: null })
+      .update({ endedAt: toIso(now), urgent: false });
 }

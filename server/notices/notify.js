@@ -1,18 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '#rules';
-import { post } from '../mail/outbox.js';
+import { endMatter, post } from '../mail/outbox.js';
 
 /**
  * Tells people something that isn't an alert. Nobody is told what they did themselves, unless it is urgent, and
- * what is urgent also goes by mail. An order to stop names its permit or area in `orderAboutId`.
+ * what is urgent is also `mailed`. An order to stop names its permit or area in `orderAboutId`.
  */
-export function notify(tx, userIds, { message, permitId = null, urgent = false, orderAboutId = null }) {
+export function notify(
+  tx,
+  userIds,
+  { message, permitId = null, urgent = false, mailed = urgent, orderAboutId = null },
+) {
   const recipients = [...new Set(userIds)].filter((id) => id && (urgent || id !== tx.user?.id));
-  if (urgent)
+  if (mailed)
     post(tx, recipients, {
-      subject: `Urgent: ${message.split(/(?<=\.)\s/)[0]}`,
-      text: message,
+      subject: urgent ? `Urgent: ${message}` : message,
       page: permitId ? `permits/${permitId}` : 'notices',
+      matter: orderAboutId,
       urgent,
     });
   tx.insertLater(
@@ -31,7 +35,10 @@ export function notify(tx, userIds, { message, permitId = null, urgent = false, 
 }
 
 /** Marks the orders about a permit or an area as read, so that no banner shows one that has ended. */
-export const endOrders = ({ db, now, revision }, orderAboutId) =>
-  db('notices')
+export async function endOrders(tx, orderAboutId) {
+  const { db, now, revision } = tx;
+  await db('notices')
     .where({ orderAboutId, readAt: null })
     .update({ readAt: toIso(now), revision });
+  await endMatter(tx, orderAboutId);
+}

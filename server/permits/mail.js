@@ -1,6 +1,6 @@
 import { awaitedAction, rolesAwaitedBy } from '#rules';
 import { seesCompany } from '../access/visibility.js';
-import { mailablePeople, post } from '../mail/outbox.js';
+import { endMatter, mailablePeople, post } from '../mail/outbox.js';
 import { completePermits } from './load.js';
 
 const ASKS = {
@@ -11,9 +11,15 @@ const ASKS = {
   sign_handback: 'Waiting for your handback signature',
 };
 
-/** Writes to those for whom a permit has just begun to wait. */
+/** The states in which a permit starts to wait for somebody. */
+const AWAITING_STATES = ['draft', 'pending_signatures', 'approved', 'handback'];
+
+/** Writes to those for whom a permit has just begun to wait. What it waited for until now is over. */
 export async function mailThoseAwaited(tx, row) {
-  if (!tx.sendsMail) return;
+  const matter = `awaited on ${row.id}`;
+  // The rest of a crew may still accept once the first has started.
+  if (row.state !== 'active') await endMatter(tx, matter);
+  if (!tx.sendsMail || !AWAITING_STATES.includes(row.state)) return;
   const [permit] = await completePermits(tx, [row]);
   const { number, content, place } = permit;
   const people = await mailablePeople(tx, {
@@ -27,6 +33,7 @@ export async function mailThoseAwaited(tx, row) {
       subject: `${ask}: ${number}`,
       text: `${number}: ${content.type.name} at ${place.name}, by ${content.company.name}.`,
       page: `permits/${permit.id}`,
+      matter,
     });
   }
 }

@@ -51,9 +51,49 @@ test('mail outlasts a dead mail server and a restart, and then arrives once, as 
 
   const [message, ...others] = office.take(plant.authority);
   assert.deepEqual(others, []);
-  assert.equal(message.subject, 'Critical alert: overtime at Pump house, and 3 more');
+  assert.equal(message.subject, 'Critical alert: overtime at Pump house (and 3 more)');
   for (const { number } of permits) assert.ok(message.text.includes(`signature: ${number}`));
   assert.deepEqual(await plant.rowsOf('outbox'), []);
+});
+
+test('what has ended while the mail server was down says so, and comes last', async (t) => {
+  const { plant, office, mailOf } = await openMailingPlant(t);
+  const { authority, safety, issuer } = plant;
+  await office.stop();
+  const permit = await plant.active();
+  await authority.testGas(permit, { h2s: 50 });
+  await authority.testGas(permit);
+  await issuer.act('resume', permit);
+  await safety.post(`/alerts/${(await plant.alerts())[0].id}/resolve`);
+  await issuer.act('cancel', await plant.submitted());
+  await plant.core.sendMail();
+  await office.start();
+  await plant.wait(MINUTE);
+  assert.match(plant.takeFaults()[0], /^Mail was not sent/);
+
+  assert.match(
+    await mailOf(plant.performer),
+    /^PTW-2027-0001 at Pump house is resumed.*\[Ended [^\]]+\] Urgent: Stop work/s,
+  );
+  const authoritys = await mailOf(authority);
+  assert.match(authoritys, /\[Ended [^\]]+\] Critical alert: gas test/);
+  assert.match(authoritys, /\[Ended [^\]]+\] Waiting for your signature: PTW-2027-0002/);
+});
+
+test('a suspension reaches the whole crew by mail, inside or not, with its subject whole', async (t) => {
+  const { plant, mailOf } = await openMailingPlant(t);
+  const atLunch = await plant.addPerformer('Luna Lunch');
+  const permit = await plant.accepted({
+    crew: [plant.performer, atLunch],
+    location: await plant.addLocation('Tank No. 3'),
+  });
+  await plant.performer.checkIn(permit);
+  for (const person of [plant.performer, atLunch]) await mailOf(person);
+
+  await plant.safety.act('suspend', permit, 'A leak.');
+
+  assert.match(await mailOf(plant.performer), /^Urgent: Stop work, leave Tank No. 3 and check out/);
+  assert.match(await mailOf(atLunch), /^PTW-2027-0001 at Tank No. 3 is suspended. Reason: A leak./);
 });
 
 test('a mail server that never answers holds up no work', async (t) => {
@@ -126,7 +166,10 @@ test('the crew is warned once, fifteen minutes before the planned end', async (t
 
 test('each morning brings one note of what expires, and a supervisor reads only of their own', async (t) => {
   const { plant, mailOf } = await openMailingPlant(t);
-  const [alder, birch] = [await plant.addContractor('Alder'), await plant.addContractor('Birch')];
+  const [alder, birch] = [
+    await plant.addContractor('Alder'),
+    await plant.addContractor('Birch', { contractUntil: '2027-06-20' }),
+  ];
   await plant.qualify(alder.worker, 'welding', '2027-07-15');
   await plant.qualify(birch.worker, 'rigging', '2027-06-15');
   await plant.qualify(plant.performer, 'first aid', '2027-07-16');
@@ -136,7 +179,7 @@ test('each morning brings one note of what expires, and a supervisor reads only 
   await plant.wait(MINUTE);
   assert.match(
     await mailOf(plant.safety),
-    /^Expiring within 30 days: 2\n.*\n2027-06-15 {2}Birch Worker: rigging\n2027-07-15 {2}Alder Worker: welding\n\n/,
+    /^Expiring within 30 days: 3\n.*\n2027-06-20 {2}Birch: contract\n2027-06-15 {2}Birch Worker: rigging\n2027-07-15 {2}Alder Worker: welding\n\n/,
   );
   const supervisors = await mailOf(alder.supervisor);
   assert.match(supervisors, /Alder Worker: welding/);

@@ -279,7 +279,8 @@ const TABLES = {
   outbox(table) {
     key(table);
     text(table, 'subject', 'text', 'createdAt', 'dueAt');
-    optionalText(table, 'page');
+    optionalText(table, 'page', 'endedAt');
+    table.text('matter').index();
     link(table, 'userId', 'users').index();
     flag(table, 'urgent');
     table.integer('tries').notNullable();
