@@ -10,6 +10,8 @@ export const COLOURS = {
   ink: '#1E3A8A',
 };
 
+export const parts = (...texts) => texts.filter(Boolean).join(' · ');
+
 const LABEL_WIDTH = 34 * MM;
 const SIGNATURE = { width: 42 * MM, height: 11 * MM };
 

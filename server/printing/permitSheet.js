@@ -1,46 +1,14 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import {
-  capitalised,
-  hasAccepted,
-  missingSteps,
-  openCheckInOf,
-  pathOf,
-  STATE_PHRASES,
-  toPlantTime,
-  WORKABLE_STATES,
-} from '#rules';
-import { COLOURS, layoutOf, MARGIN } from './layout.js';
+import { capitalised, gasTestRefusal, STATE_PHRASES, toPlantTime } from '#rules';
+import { COLOURS, layoutOf, MARGIN, parts } from './layout.js';
 import { BOLD, drawQrCode, MM, REGULAR } from './pdfParts.js';
+import { SECTIONS } from './sections.js';
+import { whyNotValid } from './validity.js';
 
 const CODE_WIDTH = 27 * MM;
-const GAS_TESTS_SHOWN = 8;
 
-const STEP_NAMES = {
-  issue: 'Issued',
-  area: 'Area authority',
-  safety: 'Safety officer',
-  accept: 'Accepted',
-  close: 'Signed off',
-  handback: 'Handed back',
-};
-
-const METHOD_NAMES = {
-  device_biometrics: 'phone biometrics',
-  passkey: 'passkey',
-  simulated: 'simulated biometrics (demo)',
-};
-
-const parts = (...texts) => texts.filter(Boolean).join(' · ');
-const bullets = (items) => items.map((item) => `• ${item}`).join('\n');
-
-function whyNotValid({ state, lapsed, place }) {
-  if (!WORKABLE_STATES.includes(state)) return `This permit is ${STATE_PHRASES[state]}`;
-  if (lapsed) return 'This permit has run out';
-  return place.stop ? 'All work in this area is stopped' : null;
-}
-
-function printTitle(pdf, permit, { plant, link }) {
+function printTitle(pdf, permit, { plant, now, link }) {
   const codeLeft = pdf.page.width - MARGIN - CODE_WIDTH;
   const box = { width: codeLeft - MARGIN - 5 * MM };
   const why = whyNotValid(permit);
@@ -62,96 +30,9 @@ function printTitle(pdf, permit, { plant, link }) {
     why ? `Not valid for work. ${why}.` : `${capitalised(STATE_PHRASES[permit.state])} when printed.`,
     box,
   );
+  if (!why && gasTestRefusal({ permit, plant, at: now }))
+    pdf.fillColor(COLOURS.danger).text('Nobody may go in until a new gas test has passed.', box);
   pdf.y = Math.max(pdf.y, MARGIN + CODE_WIDTH + 3 * MM);
-}
-
-function printWork({ heading, row }, { content, place, placeChanges, conflicts, stateReason }, when) {
-  const { location } = content;
-  heading('The work');
-  row('Location', parts(location.name, location.tag, pathOf(location)));
-  row('Valid', `${when(content.plannedStart)} to ${when(content.plannedEnd)}`);
-  row('Allowed hours', place.allowedFrom && `${place.allowedFrom} to ${place.allowedTo}`);
-  row('Company', content.company.name);
-  row('Issuer', content.issuer?.name);
-  row('Description', content.description);
-  row('Attachments', content.attachments.map(({ name }) => name).join(', '));
-  row('Reason for state', stateReason);
-
-  heading('Hazards and precautions');
-  row('At the location', location.hazards.join(', '));
-  row('Since signing', placeChanges.join(' '));
-  row('Of the work', content.hazards.join(', ') || 'None listed');
-  row('Precautions', bullets(content.precautions) || 'None listed');
-  row(
-    'Conflicting work',
-    bullets(
-      conflicts.map((other) => `${other.number}, ${other.typeName}, ${other.nearness} (${other.level})`),
-    ),
-  );
-  row('Muster point', location.musterPoint);
-  row('In an emergency', content.emergencyInstructions);
-}
-
-function printCrew({ heading, row }, permit, when) {
-  const { performers, crewLeadId, gasTestRequired } = permit.content;
-  const lineOf = ({ id, name }) => {
-    const checkIn = openCheckInOf(permit, id);
-    return parts(
-      name,
-      id === crewLeadId && 'crew lead',
-      !hasAccepted(permit, id) && 'has not accepted',
-      checkIn && `checked in ${when(checkIn.inAt)}`,
-    );
-  };
-  heading('Crew');
-  row('Performers', performers.map(lineOf).join('\n') || 'None listed');
-
-  if (!gasTestRequired && permit.gasTests.length === 0) return;
-  heading('Gas tests');
-  row('Required', permit.gasTests.length === 0 && 'No test has been recorded yet.');
-  for (const { testedAt, passed, oxygen, lel, h2s, co, instrument, testedByName } of permit.gasTests.slice(
-    0,
-    GAS_TESTS_SHOWN,
-  )) {
-    const readings = parts(
-      passed ? 'Passed' : 'FAILED',
-      `O₂ ${oxygen} %`,
-      `LEL ${lel} %`,
-      `H₂S ${h2s} ppm`,
-      `CO ${co} ppm`,
-    );
-    row(when(testedAt), `${readings}\n${parts(testedByName, instrument)}`);
-  }
-  row(
-    'Earlier',
-    permit.gasTests.length > GAS_TESTS_SHOWN &&
-      `${permit.gasTests.length - GAS_TESTS_SHOWN} more in the live permit.`,
-  );
-}
-
-function printSignatures({ heading, row, signature }, permit, when) {
-  heading('Signatures');
-  for (const {
-    step,
-    name,
-    forName,
-    userId,
-    forUserId,
-    at,
-    method,
-    distanceM,
-    declared,
-    picture,
-  } of permit.signatures) {
-    const where = distanceM === null ? 'no position' : `${distanceM} m from the location`;
-    signature({
-      label: STEP_NAMES[step],
-      who: forUserId === userId ? name : `${forName}, witnessed by ${name}`,
-      facts: [parts(when(at), METHOD_NAMES[method], where), declared.note].filter(Boolean).join('\n'),
-      picture,
-    });
-  }
-  for (const step of missingSteps(permit)) row(STEP_NAMES[step], 'Not signed');
 }
 
 function stampPage(pdf, why) {
@@ -178,8 +59,8 @@ export function permitSheet({ permit, plant, now, link }) {
   const when = (instant) => Object.values(toPlantTime(instant, plant.utcOffsets)).join(' ');
   const layout = layoutOf(pdf);
 
-  printTitle(pdf, permit, { plant, link });
-  for (const print of [printWork, printCrew, printSignatures]) print(layout, permit, when);
+  printTitle(pdf, permit, { plant, now, link });
+  for (const print of SECTIONS) print(layout, permit, when);
 
   const { count } = pdf.bufferedPageRange();
   const why = whyNotValid(permit);

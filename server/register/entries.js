@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { addDays, hazardsOf, startOfDay, toPlantTime } from '#rules';
+import { addDays, hazardsOf, startOfDay, toIso, toPlantTime } from '#rules';
 import { visibleRows } from '../access/visibility.js';
 import { pageOf, whereGiven } from '../db/paging.js';
 import { columnOf, groupBy } from '../db/rows.js';
@@ -36,18 +36,29 @@ export const COLUMNS = [
   ['Safety officer', 20, signer('safety')],
   ['Handed back to', 20, signer('handback')],
   ['Performers', 40, ({ content }) => names(content.performers)],
+  ['Checked in, any version', 40, ({ entrants }) => names(entrants)],
   ['Hazards', 40, ({ content }) => hazardsOf(content).join('; ')],
   ['Precautions', 40, ({ permit }) => permit.precautions.join('; ')],
   ['Content hash', 66, ({ contentHash }) => contentHash],
 ];
 
-function filtered({ db, user, plant }, { from, to, areaId, typeId, companyId, state }) {
+/** A permit belongs to a period if any of its planned time falls in it, or any of the time from start to closing. */
+function inPeriod(query, { from, to }, { plant: { utcOffsets }, now }) {
+  const overlapping = (start, end) => (span) => {
+    span.whereNotNull(start);
+    if (from) span.whereRaw('coalesce(??, ?) > ?', [end, toIso(now), startOfDay(from, utcOffsets)]);
+    if (to) span.where(start, '<', startOfDay(addDays(to, 1), utcOffsets));
+  };
+  query.where((any) =>
+    any.where(overlapping('plannedStart', 'plannedEnd')).orWhere(overlapping('startedAt', 'closedAt')),
+  );
+}
+
+function filtered({ db, user, plant, now }, { areaId, typeId, companyId, state, ...period }) {
   const query = db('permits')
     .modify(visibleRows, user, 'companyId')
-    .modify(whereGiven, { typeId, companyId });
-  // A permit belongs to a period if any of its planned time falls in it.
-  if (from) query.where('plannedEnd', '>', startOfDay(from, plant.utcOffsets));
-  if (to) query.where('plannedStart', '<', startOfDay(addDays(to, 1), plant.utcOffsets));
+    .modify(whereGiven, { typeId, companyId })
+    .modify(inPeriod, period, { plant, now });
   if (state) query.whereIn('state', state);
   if (areaId) query.whereExists(db('locations').where({ areaId, id: db.ref('permits.locationId') }));
   return query;
@@ -60,6 +71,14 @@ async function entriesOf(scope, permits) {
     await ofPage('signatures').whereIn('step', SIGNER_STEPS).select('permitId', 'version', 'step', 'name'),
     'permitId',
   );
+  const entrantsOf = groupBy(
+    await ofPage('checkIns')
+      .join('users', 'users.id', 'checkIns.userId')
+      .modify(visibleRows, scope.user, 'checkIns.companyId')
+      .distinct('permitId', 'userId', 'name')
+      .orderBy('name'),
+    'permitId',
+  );
   const drafts = await completePermits(
     scope,
     permits.filter(({ state }) => state === 'draft'),
@@ -69,7 +88,13 @@ async function entriesOf(scope, permits) {
     const isCurrent = ({ version }) => version === permit.version;
     const { content, contentHash } =
       frozenOf(permit.id).find(isCurrent) ?? drafts.find(({ id }) => id === permit.id);
-    const entry = { permit, content, contentHash, signatures: signaturesOf(permit.id).filter(isCurrent) };
+    const entry = {
+      permit,
+      content,
+      contentHash,
+      signatures: signaturesOf(permit.id).filter(isCurrent),
+      entrants: entrantsOf(permit.id),
+    };
     return COLUMNS.map(([, , valueOf]) => valueOf(entry, scope.plant) ?? null);
   });
 }

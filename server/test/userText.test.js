@@ -20,7 +20,7 @@ const csvRegister = async (person, filters) =>
 
 test('the printed permit shows what was typed, in three scripts, with its signatures and hash', async (t) => {
   const plant = await openPlant(t);
-  const names = ['Łucja Żółć', 'Γιώργος Παράδειγμα', 'Ольга Примерова'];
+  const names = ['Łucja Żółć', 'Nguyễn Thị Huệ', 'Γιώργος Παράδειγμα', 'Ольга Примерова'];
   const crew = [];
   for (const name of names) crew.push(await plant.addPerformer(name));
   const permit = await plant.active({ crew, description: `${MARKUP}\r\n=1+1` });
@@ -42,6 +42,32 @@ test('a permit that is not valid for work says so on every page', async (t) => {
   assert.ok(pages.length > 1);
   for (const page of pages) assert.match(page, /NOT VALID FOR WORK/);
   assert.equal(pages.join().match(/A step\./g).length, 120);
+});
+
+test('an approved permit prints as not valid after a failed gas test nearby, a suspension or under a block', async (t) => {
+  const plant = await openPlant(t);
+  const { admin, authority, issuer } = plant;
+  const textOf = async (permit) => (await printed(issuer, permit)).join('\n');
+  const approvedElsewhere = async (fields) =>
+    plant.approved({ location: await plant.addLocation('Bay'), ...fields });
+
+  const [tested, beside] = [await plant.approved(), await plant.approved()];
+  await authority.testGas(tested, { h2s: 50 });
+  assert.match(
+    await textOf(beside),
+    /The last gas test here failed.*FAILED at .*H2S 50 ppm.*NOT VALID FOR WORK/s,
+  );
+
+  const contractor = await plant.addContractor('Alder');
+  const theirs = await approvedElsewhere({ crew: [contractor.worker] });
+  await admin.patch(`/companies/${contractor.id}`, { status: 'suspended' });
+  assert.match(await textOf(theirs), /NOT VALID FOR WORK\s+The company is not cleared/);
+
+  await admin.post('/conflict-rules', { typeIds: [plant.type.id, plant.type.id], level: 'block' });
+  const untested = await approvedElsewhere({ gasTestRequired: true });
+  assert.match(await textOf(untested), /Nobody may go in until a new gas test has passed/);
+  await plant.active({ locationId: untested.locationId });
+  assert.match(await textOf(untested), /NOT VALID FOR WORK\s+Conflicting work/);
 });
 
 test('names add no header, recipient or markup to a mail', async (t) => {
@@ -111,4 +137,23 @@ test("the register lists a location's hazards with the work's own", async (t) =>
   const [{ Hazards }] = await csvRegister(plant.issuer);
 
   assert.equal(Hazards, 'Sparks; Flammable liquid');
+});
+
+test('the register of a day holds the work done then, though a later version has other times and people', async (t) => {
+  const plant = await openPlant(t);
+  const { issuer } = plant;
+  const permit = await plant.active();
+  await issuer.act('suspend', permit);
+  await issuer.act('new-version', permit);
+  await issuer.edit(
+    permit,
+    await plant.permitFields({
+      plannedStart: iso(START, 3 * DAY),
+      crew: [await plant.addPerformer('Rita Relief')],
+    }),
+  );
+
+  const [row] = await csvRegister(plant.safety, { from: '2027-06-14', to: '2027-06-14' });
+
+  assert.deepEqual([row.Performers, row['Checked in, any version']], ['Rita Relief', 'Pavel Performer']);
 });
