@@ -19,7 +19,16 @@ export async function inspect({ url, file }, work) {
   }
 }
 
+const sequelLines = ({ number, events }) =>
+  events.length === 0
+    ? [`The given event is the last of ${number}.`]
+    : [`${number} has later events than the given one:`, ...events.map(({ at, type }) => `  ${at} ${type}`)];
+
 export async function checkDatabase(db, options) {
-  const { permits, signatures, head } = await verifyPlant(db, options);
-  return `Intact: ${permits} permits, ${signatures} signatures and ${head.seq} events.\nHead of the chain: ${head.hash}`;
+  const { permits, signatures, head, sequel } = await verifyPlant(db, options);
+  return [
+    `Intact: ${permits} permits, ${signatures} signatures and ${head.seq} events.`,
+    ...(sequel ? sequelLines(sequel) : []),
+    `Head of the chain: ${head.hash}`,
+  ].join('\n');
 }

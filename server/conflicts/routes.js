@@ -11,7 +11,7 @@ async function overrideConflict(tx, permitId, { permitId: otherPermitId, reason 
   const conflict = permit.conflicts.find((other) => other.permitId === otherPermitId);
   if (!conflict) throw Refusal.ofField('bad_reference', 'permitId', 'These two permits do not conflict.');
 
-  await insertRecord(tx.db, 'conflictOverrides', {
+  const { id } = await insertRecord(tx.db, 'conflictOverrides', {
     permitId,
     version: permit.version,
     otherPermitId,
@@ -21,7 +21,8 @@ async function overrideConflict(tx, permitId, { permitId: otherPermitId, reason 
     createdAt: toIso(tx.now),
   });
   // The reason speaks of two crews, so no contractor's history shows it.
-  auditPermit(tx, 'permit.conflict_overridden', permit, { otherPermitId, reason, companyId: null });
+  for (const side of [permit, { id: otherPermitId, version: conflict.version }])
+    auditPermit(tx, 'conflict_override.recorded', side, { subjectId: id, reason, companyId: null });
   tx.touch(permit.locationId, conflict.locationId);
   return permitId;
 }

@@ -1,6 +1,6 @@
 import { toIso } from '#rules';
 import { found } from '../access/visibility.js';
-import { columnOf, indexById } from '../db/rows.js';
+import { columnOf, indexById, rowsWhereIn } from '../db/rows.js';
 import {
   BadRecord,
   checkEventHash,
@@ -22,6 +22,10 @@ export async function evidenceOf({ db, plant, now }, permitId) {
   const permit = found(await sealedRows(db, 'permit').where({ id: permitId }).first(), 'permit');
   const signatures = await ofPermit('signature').orderBy('receivedAt');
   const keys = await sealedRows(db, 'signing_key').whereIn('id', columnOf(signatures, 'keyId'));
+  const events = await db('events')
+    .where({ permitId })
+    .orWhereIn('subjectId', columnOf(keys, 'id'))
+    .orderBy('seq');
   return {
     format: FORMAT,
     formatVersion: FORMAT_VERSION,
@@ -34,10 +38,15 @@ export async function evidenceOf({ db, plant, now }, permitId) {
     checkIns: await ofPermit('check_in').orderBy('inAt'),
     gasTests: await ofPermit('gas_test').orderBy('testedAt'),
     alerts: await ofPermit('alert').orderBy('createdAt'),
-    events: await db('events')
-      .where({ permitId })
-      .orWhereIn('subjectId', columnOf(keys, 'id'))
-      .orderBy('seq'),
+    conflictOverrides: await ofPermit('conflict_override')
+      .orWhere({ otherPermitId: permitId })
+      .orderBy('createdAt'),
+    events,
+    people: await rowsWhereIn(
+      db('users').select('id', 'name'),
+      'id',
+      events.flatMap(({ actorId, data }) => [actorId, data.userId]),
+    ),
   };
 }
 

@@ -36,6 +36,10 @@ export const SEALED_RECORDS = {
     `kind severity state message locationId permitId userId count note createdAt acknowledgedBy acknowledgedAt
     resolvedBy resolvedAt`,
   ),
+  conflict_override: sealed(
+    'conflictOverrides',
+    'permitId version otherPermitId otherVersion reason byId createdAt',
+  ),
   file: sealed('files', 'name mediaType size sha256 uploadedById createdAt'),
 };
 

@@ -17,16 +17,16 @@ export async function checkStretch(db, { after, upTo, earlierHead }) {
   expectThat(head, `Event ${after} is missing.`);
 
   const newRecords = Object.fromEntries(Object.keys(SEALED_RECORDS).map((kind) => [kind, 0]));
-  let passesEarlierHead = false;
+  let earlierEvent;
   for await (const events of pagesOf(query, 'seq')) {
     for (const event of events) {
       checkFollows(event, head);
-      passesEarlierHead ||= event.hash === earlierHead;
+      if (event.hash === earlierHead) earlierEvent = event;
       head = event;
     }
     for (const kind of Object.keys(newRecords)) newRecords[kind] += await checkRecordsOf(db, kind, events);
   }
-  return { newRecords, passesEarlierHead };
+  return { newRecords, earlierEvent };
 }
 
 /** The same for a thread, which needs a connection of its own. */

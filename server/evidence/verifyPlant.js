@@ -79,18 +79,33 @@ async function checkStretches(db, stretches) {
   }
 }
 
+/** An evidence file can't show that it reaches the end of its permit's story. The plant can. */
+async function sequelOf(db, { permitId, seq }) {
+  const { number } = await db('permits').where({ id: permitId }).first('number');
+  return {
+    number,
+    events: await db('events').where({ permitId }).where('seq', '>', seq).orderBy('seq').select('type', 'at'),
+  };
+}
+
 /** What has changed since the stretches were checked has an event in the rest of the chain, and is checked there. */
 async function checkRest(db, { after, earlierHead, outcomes }) {
   const head = await checkedHeadOf(db);
   const all = [...outcomes, await checkStretch(db, { after, earlierHead })];
+  const earlierEvent = columnOf(all, 'earlierEvent').find(Boolean);
   expectThat(
-    !earlierHead || all.some(({ passesEarlierHead }) => passesEarlierHead),
+    !earlierHead || earlierEvent,
     `The chain does not pass through ${earlierHead}: it was rewritten or cut short since then.`,
   );
   const countOf = (kind) => all.reduce((sum, { newRecords }) => sum + newRecords[kind], 0);
   for (const kind of Object.keys(SEALED_RECORDS)) await checkNoneIsUnsealed(db, kind, countOf(kind));
   await checkFiles(db);
-  return { permits: countOf('permit'), signatures: countOf('signature'), head };
+  return {
+    permits: countOf('permit'),
+    signatures: countOf('signature'),
+    head,
+    sequel: earlierEvent?.permitId && (await sequelOf(db, earlierEvent)),
+  };
 }
 
 /** Checks a whole plant, running or not. `earlierHead` is a hash that an earlier check printed. */

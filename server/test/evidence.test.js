@@ -16,6 +16,11 @@ async function workOnePermit(plant) {
     type: 'application/pdf',
   });
   const permit = await plant.active({ gasTestRequired: true, attachmentIds: [file.id] });
+  await plant.safety.post('/conflict-rules', { typeIds: [permit.typeId, permit.typeId], level: 'warn' });
+  await plant.safety.post(`/permits/${(await plant.draft()).id}/conflict-overrides`, {
+    permitId: permit.id,
+    reason: 'Blinded.',
+  });
   await plant.performer.sign(permit, 'close');
   await plant.authority.sign(permit, 'handback');
   return plant.safety.read(permit);
@@ -46,7 +51,7 @@ function rewriteChain(db) {
 
 test('verify names the record that was tampered with in a database', async (t) => {
   const plant = await servePlant(t);
-  const { number, signatures, checkIns, gasTests } = await workOnePermit(plant);
+  const { id, number, signatures, checkIns, gasTests } = await workOnePermit(plant);
   const { id: signature } = signatures.find(({ step }) => step === 'area');
   const backup = join(folderFor(t), 'backup.sqlite');
   const [, head] = /Head of the chain: (\w{64})/.exec(
@@ -63,8 +68,14 @@ test('verify names the record that was tampered with in a database', async (t) =
 
   const ofSignature = `where id = '${signature}'`;
   const cases = {
-    'a changed permit': [`update permits set description = 'Weld.'`, `Permit ${number} .* was changed`],
-    'a changed state': [`update permits set state = 'active'`, `Permit ${number} .* was changed`],
+    'a changed permit': [
+      `update permits set description = 'Weld.' where number = '${number}'`,
+      `Permit ${number} .* was changed`,
+    ],
+    'a changed state': [
+      `update permits set state = 'active' where number = '${number}'`,
+      `Permit ${number} .* was changed`,
+    ],
     'changed signed content': [
       `update permitVersions set content = json_set(content, '$.description', 'Weld.')`,
       `Permit ${number} .*version 1 was changed`,
@@ -89,6 +100,8 @@ test('verify names the record that was tampered with in a database', async (t) =
       'gas test forged has no event',
     ],
     'a changed reading': ['update gasTests set lel = 1', `gas test ${gasTests[0].id} was changed`],
+    'a changed override': [`update conflictOverrides set reason = 'No.'`, 'conflict override .* was changed'],
+    'a removed override': ['delete from conflictOverrides', 'conflict override .* was removed'],
     'a changed attachment': [`update files set bytes = x'00'`, 'plan.pdf.* was changed'],
     'a changed event': [`update events set at = '2020-01-01' where seq = 7`, 'Event 7 .* was changed'],
     'an unreadable event': [`update events set data = '{' where seq = 7`, 'seq 7 '],
@@ -116,7 +129,8 @@ test('verify names the record that was tampered with in a database', async (t) =
   await t.test('in stretches that are checked side by side', async () => {
     const inStretches = (database) =>
       inspect(database, (db) => checkDatabase(db, { stretchLength: 7, earlierHead: head }));
-    assert.equal(await inStretches({ file: backup }), await inspect({ file: backup }, checkDatabase));
+    const inOne = await inspect({ file: backup }, (db) => checkDatabase(db, { earlierHead: head }));
+    assert.equal(await inStretches({ file: backup }), inOne);
 
     for (const name of ['a removed event', 'an unreadable event', 'an altered stroke', 'a forged gas test']) {
       const [statement, saying] = cases[name];
@@ -124,6 +138,15 @@ test('verify names the record that was tampered with in a database', async (t) =
         message: new RegExp(`^Not intact\\. .*${saying}`),
       });
     }
+  });
+
+  await t.test('an evidence file that stops short of the last event, given its hash', async () => {
+    const { events, people } = await plant.safety.get(`/permits/${id}/evidence`);
+    const verdictOn = ({ hash }) =>
+      inspect({ file: backup }, (db) => checkDatabase(db, { earlierHead: hash }));
+    assert.match(await verdictOn(events.at(-1)), new RegExp(`is the last of ${number}`));
+    assert.match(await verdictOn(events.at(-2)), /has later events.*\n.* permit.closed/);
+    assert.ok(people.some(({ name }) => name === plant.safety.name));
   });
 
   await t.test('a rewritten chain, given an earlier head', async () => {
