@@ -1,9 +1,12 @@
 import { indexById } from '../db/rows.js';
 import { kindOf } from '../evidence/seals.js';
 
-/** Every event of a permit, oldest first. `subjectId` is the signature, check-in, gas test or alert concerned. */
-export async function historyOf(db, permitId, { checkIns, alerts }) {
-  const [checkInsById, alertsById] = [indexById(checkIns), indexById(alerts)];
+/**
+ * Every event of a permit, oldest first. `subjectId` is the signature, check-in, gas test or alert concerned. `at` is
+ * when the server learnt of it, and `doneAt` when it happened, which is earlier for what waited in a queue.
+ */
+export async function historyOf(db, permitId, { signatures, checkIns, alerts }) {
+  const [signaturesById, checkInsById, alertsById] = [signatures, checkIns, alerts].map(indexById);
   const events = await db('events')
     .leftJoin('users', 'users.id', 'events.actorId')
     .where({ permitId })
@@ -14,6 +17,7 @@ export async function historyOf(db, permitId, { checkIns, alerts }) {
     return {
       ...event,
       ...{ version, companyId, reason, step, unauthorised, message, note },
+      doneAt: signaturesById.get(event.subjectId)?.at ?? data.inAt ?? data.outAt ?? event.at,
       kind: kindOf(event),
       personName: checkInsById.get(event.subjectId)?.name,
       alertKind: alertsById.get(event.subjectId)?.kind,

@@ -30,6 +30,6 @@ export async function presentPermit(scope, id) {
     versions: others.map((version) => ({ ...version, signatures: signaturesOn(version.version) })),
     changes: previous ? contentChanges(previous.content, permit.content) : [],
     placeChanges: isFinished(permit) ? [] : placeChanges(permit.content.location, permit.place),
-    history: await historyOf(db, id, { checkIns, alerts }),
+    history: await historyOf(db, id, { signatures, checkIns, alerts }),
   });
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE, openPlant, refusalOf } from './support/index.js';
+import { iso, MINUTE, openPlant, refusalOf, START } from './support/index.js';
 
 const typesIn = (events) => events.map(({ type }) => type);
 
@@ -51,4 +51,16 @@ test("a contractor's history shows its own alerts, and a stranger's visit withou
   assert.deepEqual(typesIn(history.filter(({ kind }) => kind === 'alert')), ['alert.raised']);
   assert.doesNotMatch(JSON.stringify(history), /Beta/);
   assert.match(JSON.stringify((await plant.safety.read(permit)).history), /Beta Worker/);
+});
+
+test('what waited in a queue shows when it happened, as well as when it arrived', async (t) => {
+  const plant = await openPlant(t);
+  const permit = await plant.accepted();
+  const request = await plant.performer.checkInRequest(permit, { queued: true });
+  await plant.wait(40 * MINUTE);
+  await plant.performer.post('/checkins', request);
+
+  const { doneAt, at } = (await plant.issuer.read(permit)).history.find(({ kind }) => kind === 'check_in');
+
+  assert.deepEqual([doneAt, at], [START, iso(START, 40 * MINUTE)]);
 });

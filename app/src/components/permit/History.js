@@ -11,12 +11,13 @@ function Entry({ permit, event }) {
   const time = usePlantTime();
   const byName = event.byName !== event.personName && event.byName;
   const version = permit.versions.length > 0 && event.version && `version ${event.version}`;
+  const [done, received] = [time.moment(event.doneAt), time.moment(event.at)];
   const remark = event.reason ?? event.note;
   return (
     <View>
       <AppText>{titleOfEvent(event)}</AppText>
       <AppText variant="small" tone="muted">
-        {joinParts(time.moment(event.at), byName, version)}
+        {joinParts(done, received !== done && `sent ${time.recent(event.at)}`, byName, version)}
       </AppText>
       {event.message ? <AppText variant="small">{event.message}</AppText> : null}
       {remark ? <AppText variant="small">“{remark}”</AppText> : null}
