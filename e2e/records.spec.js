@@ -22,6 +22,9 @@ test('a copy keeps the place, work, hazards and crew, and its precautions are ti
   await issuer.card('Copy as new permit').click();
   await expect(issuer.role('checkbox', /^Hot oil/)).toBeChecked();
   await expect(issuer.role('checkbox', /^Lock the breaker/)).not.toBeChecked();
+  await issuer.press('Submit');
+  await expect(issuer.dialog.text('Submit with no precautions?')).toBeVisible();
+  await issuer.dialog.press('Keep editing');
   await issuer.tick(/^Drain the pump/);
   await issuer.press('Save draft');
   await issuer.expectState('Draft');

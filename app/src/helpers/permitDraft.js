@@ -72,18 +72,22 @@ export const valuesOf = ({ content }) => ({
   names: namesById([content.type, content.location, content.company, ...content.performers]),
 });
 
-/** The same job again. Its precautions are only offered, since each must be thought about afresh. */
-export function copyOf(permit, now) {
-  const values = valuesOf(permit);
-  return {
-    ...values,
-    draftId: newId(),
-    ...movedTo(startingNow(now), Math.min(plannedHours(values), USUAL_HOURS)),
-    precautions: [],
-    offeredPrecautions: values.precautions,
-    attachments: [],
-  };
-}
+/** The same job from now. Its precautions are only offered, since each must be thought about afresh. */
+const afresh = (values, now) => ({
+  ...values,
+  ...movedTo(startingNow(now), Math.min(plannedHours(values), USUAL_HOURS)),
+  precautions: [],
+  offeredPrecautions: uniqueNames([...(values.offeredPrecautions ?? []), ...values.precautions]),
+});
+
+export const copyOf = (permit, now) => ({
+  ...afresh(valuesOf(permit), now),
+  draftId: newId(),
+  attachments: [],
+});
+
+/** A copy that was left unsaved until its time had passed was ticked for another day. */
+export const resumedCopy = (kept, now) => (kept && toMs(kept.plannedEnd) <= now ? afresh(kept, now) : kept);
 
 export const withEntry = (entries, typed) => uniqueNames([...entries, typed.trim()].filter(Boolean));
 

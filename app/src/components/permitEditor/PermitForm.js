@@ -27,7 +27,7 @@ const DISCARD = {
 };
 
 /** An issuer's draft, or a contractor's request, which leaves hazards and precautions to the issuer. */
-export default function PermitForm({ permit, saved, keptDraft }) {
+export default function PermitForm({ permit, original, saved, keptDraft }) {
   const isIssuer = hasRole(useCurrentUser(), 'issuer');
   const wide = useWide();
   const { confirm } = useDialogs();
@@ -84,6 +84,11 @@ export default function PermitForm({ permit, saved, keptDraft }) {
           action={{ label: 'Discard it', onPress: askToDiscard }}
         >
           What you typed earlier was kept on this device. It has not been saved yet.
+        </Callout>
+      )}
+      {original && (
+        <Callout icon="copy" title={`Copied from ${original.number}`}>
+          {isIssuer ? 'Check the times, and tick the precautions afresh.' : 'Check the times.'}
         </Callout>
       )}
       {permit?.stateReason && (

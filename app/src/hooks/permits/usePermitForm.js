@@ -6,14 +6,23 @@ import permits from '../../api/permits';
 import { toInput, valuesOf } from '../../helpers/permitDraft';
 import { toastError, toastSuccess } from '../../helpers/toast';
 import { storePermit } from '../../redux/permitCache';
+import useDialogs from '../ui/useDialogs';
 import useForm from '../ui/useForm';
 
 const NOT_KEPT = 'This device has no room to keep what you type. Save the draft soon.';
+const NO_PRECAUTIONS = {
+  title: 'Submit with no precautions?',
+  message: 'The permit that you copied had some, and none is ticked on this one.',
+  confirmLabel: 'Submit anyway',
+  cancelLabel: 'Keep editing',
+  danger: true,
+};
 
 /** The editor's form, which is written to the device at every change until the server has it. */
 export default function usePermitForm({ permit, saved, keptDraft: { kept, keep, forget } }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
+  const { confirm } = useDialogs();
   const form = useForm(permitSchema, saved, { toInput, restored: kept });
   const [restored, setRestored] = useState(Boolean(kept));
   const [sending, setSending] = useState(null);
@@ -52,6 +61,8 @@ export default function usePermitForm({ permit, saved, keptDraft: { kept, keep, 
   }
 
   async function submit() {
+    const lostPrecautions = values.offeredPrecautions?.length > 0 && toInput(values).precautions.length === 0;
+    if (lostPrecautions && !(await confirm(NO_PRECAUTIONS))) return;
     setSending('submit');
     const submitted = await form.submit(storeAndSubmit)();
     if (submitted) leaveFor({ id: submitted.id, sign: 'issue' });

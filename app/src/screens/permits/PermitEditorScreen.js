@@ -5,7 +5,7 @@ import ErrorState from '../../components/ErrorState';
 import LoadingState from '../../components/LoadingState';
 import PermitForm from '../../components/permitEditor/PermitForm';
 import Screen from '../../components/Screen';
-import { blankValues, copyOf, valuesOf } from '../../helpers/permitDraft';
+import { blankValues, copyOf, resumedCopy, valuesOf } from '../../helpers/permitDraft';
 import useKeptDraft from '../../hooks/permits/useKeptDraft';
 import usePermit from '../../hooks/permits/usePermit';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
@@ -27,7 +27,10 @@ function Editor({ permit, original, locationId, onOpenPermit }) {
     const location = locationId && { id: locationId, name: row?.name };
     const fresh = original ? copyOf(original, context.now) : blankValues({ ...context, location });
     const saved = permit ? valuesOf(permit) : fresh;
-    return <PermitForm permit={permit} saved={saved} keptDraft={keptDraft} />;
+    const kept = original ? resumedCopy(keptDraft.kept, context.now) : keptDraft.kept;
+    return (
+      <PermitForm permit={permit} original={original} saved={saved} keptDraft={{ ...keptDraft, kept }} />
+    );
   }
   if (!refusal) return <LoadingState />;
   return (
