@@ -1,5 +1,5 @@
 import { MINUTE } from './limits.js';
-import { toMs } from './plantTime.js';
+import { timeInWords, toMs } from './plantTime.js';
 
 const END_WARNING_MINUTES = 15;
 const RESEND_MINUTES = 5;
@@ -14,6 +14,9 @@ export function needsEndWarning(permit, now) {
     leftMs <= END_WARNING_MINUTES * MINUTE
   );
 }
+
+export const endWarning = ({ number, place, plannedEnd }, context) =>
+  `${number} at ${place.name} ends at ${timeInWords(plannedEnd, context)}. Finish and sign off, or ask the issuer for more time.`;
 
 export const needsResending = (alert, now) =>
   alert.severity === 'critical' &&

@@ -120,6 +120,11 @@ test('whoever checked in on a permit that changed meanwhile is told, and can sti
   await reconnect(app, network);
 
   expect(app.refused().map(({ refusal }) => refusal.code)).toEqual(['permit_changed', 'permit_changed']);
+  expect(app.refused()[0]).toMatchObject({
+    kind: 'signature',
+    version: 1,
+    refusal: { message: expect.stringMatching(/has changed/) },
+  });
   expect(app.shown(permit).checkIns).toMatchObject([{ unauthorised: true, outAt: null }]);
   expect(await app.checkOut(permit)).toBe('confirmed');
 });

@@ -1,10 +1,12 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { HOUR, MINUTE } from '@work-permit/rules';
+import { Vibration } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { PATIENTLY, press, see, type } from './support/screens';
 import App from '../App';
 import { POSITION_TIMEOUT_MS } from '../src/libs/positionFaults';
-import { startShift } from './support/app';
+import { goOffline, startShift } from './support/app';
 import { FAR_AWAY, SITE } from './support/office';
 import { phone } from './support/phone';
 import plantForTests from './support/plant';
@@ -112,4 +114,18 @@ test('a position that never comes times out, and the retry signs what was drawn'
   phone.gpsHangs = false;
   await press('Confirm with biometrics');
   expect(await acceptedStrokes(shift)).toEqual([upwardStroke(100, 300, 20)]);
+});
+
+test('with no signal the phone itself vibrates and warns of the planned end', async () => {
+  const vibrate = jest.spyOn(Vibration, 'vibrate').mockClear();
+  const { app, permit } = await startShift(plant, { startsIn: 10 * MINUTE - 4 * HOUR });
+  await goOffline(app, plant.network);
+  await app.sign(permit, 'accept');
+  await app.checkIn(permit);
+
+  render(<App />);
+  await press('Skip for now');
+
+  expect(await see(/ends at .* Finish and sign off/)).toHaveLength(1);
+  expect(vibrate).toHaveBeenCalledTimes(1);
 });

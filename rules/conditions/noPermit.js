@@ -19,7 +19,7 @@ export const unauthorisedFinding = (permit, person, since) =>
     permit,
     person,
     since,
-    `${person.name} checked in at ${permit.place.name} while offline, and ${permit.number} did not allow it. They may be inside.`,
+    `${person.name} checked in at ${permit.place.name} while offline, and ${permit.number} did not allow it. They may be inside until they check out.`,
   );
 
 export default function noPermit(permit, { now }) {

@@ -1,4 +1,4 @@
-import { needsEndWarning, needsResending, timeInWords, toIso } from '#rules';
+import { endWarning, needsEndWarning, needsResending, toIso } from '#rules';
 import { updateRecord } from '../db/rows.js';
 import { notify } from '../notices/notify.js';
 import { mailAlert } from './mail.js';
@@ -16,7 +16,7 @@ export async function sendReminders(tx, { permits, alerts }) {
       permitId: permit.id,
       urgent: true,
       orderAboutId: permit.id,
-      message: `${permit.number} at ${permit.place.name} ends at ${timeInWords(permit.plannedEnd, tx)}. Finish and sign off, or ask the issuer for more time.`,
+      message: endWarning(permit, tx),
     });
   }
   for (const alert of alerts.filter((unresolved) => needsResending(unresolved, now))) {

@@ -1,7 +1,7 @@
 const getOut = ({ user, person }) =>
   person.id === user.id
-    ? 'Leave the location and check out: you are not authorised to work there.'
-    : `Bring ${person.name} out and check them out: they are not authorised to work there.`;
+    ? 'If you are still there, leave and check out: you are not authorised to work there.'
+    : `If ${person.name} is still there, bring them out and check them out: they are not authorised to work there.`;
 
 /** What a person is told when the server refuses something that they had queued, shaped as an urgent notice. */
 export default function refusalNotice({ id, kind, title, permitId, permitNumber, refusal, ...who }) {

@@ -2,6 +2,7 @@ import board from '../api/board';
 import signatureRequest from '../helpers/signatureRequest';
 import { setClock } from '../libs/clock';
 import PushChannel from '../libs/PushChannel';
+import { warnOfEnds } from './endWarnings';
 import { sendQueue } from './outbox';
 import { keepWorkOnDevice } from './permitCache';
 import { sendTicks } from './rollCall';
@@ -34,6 +35,7 @@ export const poll = () => (dispatch, getState) =>
     if (selectOwner(getState()) !== owner) return false;
     if (!answer) {
       dispatch(connectionLost());
+      dispatch(warnOfEnds());
       return false;
     }
     setClock(Date.parse(answer.serverTime));

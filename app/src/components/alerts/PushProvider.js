@@ -1,4 +1,5 @@
 import { createContext, useEffect, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
 import noticesApi from '../../api/notices';
 import refusalNotice from '../../helpers/refusalNotice';
 import signatureRequest from '../../helpers/signatureRequest';
@@ -7,21 +8,25 @@ import useCurrentUser from '../../hooks/session/useCurrentUser';
 import useInbox from '../../hooks/sync/useInbox';
 import callAttention from '../../libs/callAttention';
 import PushChannel from '../../libs/PushChannel';
+import { selectOnline } from '../../redux/sessionSlice';
 
 export const PushContext = createContext({ alarms: [], requests: [] });
 
 /** Holds what the push channel delivered, newest first, until it is dismissed or dealt with. */
 export default function PushProvider({ children }) {
   const [ids, setIds] = useState([]);
+  const [madeOffline, setMadeOffline] = useState([]);
+  const online = useSelector(selectOnline);
   const { alerts, notices, toSign } = useInbox();
   const { refused } = useQueue();
   const userId = useCurrentUser()?.id;
 
   useEffect(
     () =>
-      PushChannel.onAlert(({ id }) => {
+      PushChannel.onAlert((push) => {
         callAttention();
-        setIds((known) => [id, ...known.filter((other) => other !== id)]);
+        setIds((known) => [push.id, ...known.filter((id) => id !== push.id)]);
+        if (push.madeOffline) setMadeOffline((known) => [...known, push]);
       }),
     [],
   );
@@ -31,6 +36,7 @@ export default function PushProvider({ children }) {
     const pending = [
       ...alerts.filter((alert) => alert.state === 'open' || alert.acknowledgedBy !== userId),
       ...notices,
+      ...(online ? [] : madeOffline),
       ...refused.map(refusalNotice),
     ];
     return {
@@ -44,7 +50,7 @@ export default function PushProvider({ children }) {
         if (seen.length > 0) noticesApi.markRead(seen).catch(() => {});
       },
     };
-  }, [ids, alerts, notices, toSign, refused, userId]);
+  }, [ids, madeOffline, online, alerts, notices, toSign, refused, userId]);
 
   return <PushContext value={value}>{children}</PushContext>;
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import useMyWork from '../../hooks/work/useMyWork';
-import RefusedItems from '../queue/RefusedItems';
 import SectionHeading from '../SectionHeading';
 import CurrentWork from '../work/CurrentWork';
 import WorkCard from '../work/WorkCard';
@@ -18,12 +17,7 @@ export default function MyWorkHere({ place: { id: placeId, ancestors = [] } }) {
   return (
     <>
       <SectionHeading>Your work here</SectionHeading>
-      {atHand && (
-        <>
-          <RefusedItems permitId={atHand.id} />
-          <CurrentWork key={atHand.id} permitId={atHand.id} onOpen={() => open(atHand)} />
-        </>
-      )}
+      {atHand && <CurrentWork key={atHand.id} permitId={atHand.id} onOpen={() => open(atHand)} />}
       {later.map((permit) => (
         <WorkCard key={permit.id} permit={permit} onPress={() => open(permit)} />
       ))}

@@ -14,6 +14,7 @@ import Card from '../Card';
 import CrewList from '../crew/CrewList';
 import IconRow from '../IconRow';
 import PresenceFlow from '../presence/PresenceFlow';
+import RefusedItems from '../queue/RefusedItems';
 import SectionHeading from '../SectionHeading';
 import SignatureSheet from '../signing/SignatureSheet';
 import BeforeYouStart from './BeforeYouStart';
@@ -83,6 +84,7 @@ export default function CurrentWork({ permitId, onOpen }) {
           onPress={presence.checkOut}
         />
       </ButtonRow>
+      <RefusedItems permitId={permitId} />
       <QueuedNotice permitId={permitId} />
       <PresenceFlow presence={presence} />
       {permit.actions.includes('sign_close') && (

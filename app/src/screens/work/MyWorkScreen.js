@@ -31,7 +31,7 @@ export default function MyWorkScreen({ navigation }) {
   return (
     <Screen title="My work">
       <Body onRefresh={retry}>
-        <RefusedItems />
+        <RefusedItems except={current?.id} />
         {!isComplete && !online && (
           <Callout tone="warning" icon="cloud-offline" action={{ label: 'Try again', onPress: retry }}>
             Not all of your permits are on this device yet. They will arrive when the connection is back.
