@@ -1,8 +1,8 @@
 import { allowedHoursRefusal, enforce, hasRole, nameKey, Refusal } from '#rules';
 import { differences } from '../core/audit.js';
 import { referenced, requireUnique } from '../core/references.js';
-import { searchTextOf } from '../db/paging.js';
 import { columnOf, insertRecord, updateRecord } from '../db/rows.js';
+import { searchTextOf } from '../db/search.js';
 import { reshapeLocations } from '../locations/reshape.js';
 
 const keysOf = (name) => ({ nameKey: nameKey(name), searchText: searchTextOf(name) });

@@ -1,6 +1,6 @@
 import { hasRole, Refusal, toIso } from '#rules';
 import { eachInTurn } from '../core/turns.js';
-import { columnOf, rowsWhereIn, updateRecord } from '../db/rows.js';
+import { columnOf, updateRecord } from '../db/rows.js';
 import { endOrders, notify } from '../notices/notify.js';
 import { activeHoldersOf } from '../people/load.js';
 import { suspendAll } from '../permits/lifecycle.js';
@@ -23,10 +23,12 @@ async function peopleOf(db, area) {
     .modify(inArea(db, area))
     .whereNotNull('approvedVersion')
     .select('performerIds', 'issuerId', 'companyId');
-  const supervisors = await rowsWhereIn(
-    activeHoldersOf(db, 'contractor_supervisor'),
+  const contractors = db('companies')
+    .where({ type: 'external' })
+    .whereIn('id', [...new Set(columnOf(permits, 'companyId'))]);
+  const supervisors = await activeHoldersOf(db, 'contractor_supervisor').whereIn(
     'companyId',
-    columnOf(permits, 'companyId'),
+    contractors.select('id'),
   );
   const locations = await db('locations').where({ areaId: area.id }).select('id', 'areaAuthorityIds');
   const inside = await insideAt(db, db('checkIns').select('userId'), columnOf(locations, 'id'));
@@ -71,11 +73,14 @@ async function haltWork(tx, area, { reason, ofPlant = false, alsoTold = [] }) {
   await holdApproved(tx, area, forCrews);
 
   // Suspension has already sent these people to their own location's muster point.
-  const sentOut = await db('checkIns')
+  const inside = await db('checkIns')
     .whereNull('outAt')
-    .where({ unauthorised: false })
     .whereIn('permitId', suspendedIds)
-    .pluck('userId');
+    .select('userId', 'unauthorised');
+  const sentOut = columnOf(
+    inside.filter(({ unauthorised }) => !unauthorised),
+    'userId',
+  );
   const others = [...(await peopleOf(db, area)), ...alsoTold].filter((id) => !sentOut.includes(id));
   const muster = area.musterPoint ? `the muster point: ${area.musterPoint}` : 'their muster point';
   notify(tx, others, {

@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { z } from 'zod';
-import { field, LIMITS, Refusal, searchKey } from '#rules';
+import { field, LIMITS, Refusal } from '#rules';
 
 const LIMIT_RANGE = `Limit must be a whole number from 1 to ${LIMITS.page}.`;
 
@@ -68,18 +68,6 @@ export async function* pagesOf(query, column, size = 500) {
 }
 
 export const presentPage = async (page, present) => ({ ...page, items: await present(page.items) });
-
-/** Lists are also sorted by it. Two spaces put "Block 1" with its tag before "Block 1 roof". */
-export const searchTextOf = (...parts) => searchKey(parts.filter(Boolean).join('  '));
-
-export const searchWords = (text) => searchKey(text ?? '').match(/\S+/g) ?? [];
-
-/** Keeps the rows whose search text holds every word of `words`. */
-export function matching(query, column, words) {
-  for (const word of searchWords(words)) {
-    query.whereRaw("?? like ? escape '!'", [column, `%${word.replace(/[!%_]/g, '!$&')}%`]);
-  }
-}
 
 /** Applies those of the filters that were given. */
 export function whereGiven(query, filters) {

@@ -11,7 +11,7 @@ import {
   reviewDocument,
 } from './documents.js';
 import { renewalsOf } from './expiring.js';
-import { narrowBySearch } from './search.js';
+import { searchDocuments } from './search.js';
 
 const KEEPERS = [...REGISTRAR_ROLES, 'contractor_supervisor'];
 
@@ -73,7 +73,7 @@ function routesFor(route, core, type, { schema, filters, create }) {
     filters: { ...documentFilters, ...filters },
     order: { table: type.table, by: 'validUntil' },
     list: (scope, query) => listDocuments(scope, type, query),
-    search: ({ db }, rows, text) => narrowBySearch(db, rows, type, text),
+    search: ({ db }, rows, text) => searchDocuments(db, rows, type, text),
     find,
     present: (_scope, rows) => rows,
     create,

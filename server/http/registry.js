@@ -1,5 +1,6 @@
 import { changesTo } from '#rules';
-import { filter, listQuery, matching, pageOf, presentPage } from '../db/paging.js';
+import { filter, listQuery, pageOf, presentPage } from '../db/paging.js';
+import { narrowBySearch } from '../db/search.js';
 
 /**
  * The four routes of a kind of record that the plant keeps: list, show, create and change.
@@ -11,7 +12,7 @@ import { filter, listQuery, matching, pageOf, presentPage } from '../db/paging.j
  */
 export function registryRoutes(route, core, registry) {
   const { path, noun, schema, keepers, filters, order, list, find, present, create, update } = registry;
-  const { search = (_scope, rows, text) => matching(rows, `${order.table}.searchText`, text) } = registry;
+  const { search = ({ db }, rows, text) => narrowBySearch(db, rows, order.table, text) } = registry;
 
   async function listPage(scope, query) {
     const rows = list(scope, query);

@@ -1,6 +1,6 @@
 import { differences } from '../core/audit.js';
-import { searchTextOf } from '../db/paging.js';
 import { insertRecord, updateRecord } from '../db/rows.js';
+import { searchTextOf } from '../db/search.js';
 import { kindsNamed } from '../documents/kinds.js';
 import { touchPermits } from '../permits/load.js';
 

@@ -14,8 +14,8 @@ import {
 import { visibleRows } from '../access/visibility.js';
 import { differences } from '../core/audit.js';
 import { referenced } from '../core/references.js';
-import { searchTextOf } from '../db/paging.js';
 import { columnOf, insertRecord, insertRows, updateRecord } from '../db/rows.js';
+import { searchTextOf } from '../db/search.js';
 import { attachFiles } from '../files/files.js';
 import { loadPermit } from './load.js';
 import { mailThoseAwaited } from './mail.js';
@@ -119,7 +119,6 @@ export async function createPermit(tx, draft) {
   const permit = await insertRecord(tx.db, 'permits', {
     ...draft,
     number: await nextNumber(tx),
-    serial: tx.revision,
     state: 'draft',
     version: 1,
     epoch: 1,

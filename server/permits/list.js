@@ -2,7 +2,7 @@ import { isLapsed, UNFINISHED_STATES } from '#rules';
 import { visibleRows } from '../access/visibility.js';
 import { pageOf, whereGiven } from '../db/paging.js';
 import { columnOf, indexById } from '../db/rows.js';
-import { narrowBySearch } from './search.js';
+import { narrowBySearch } from '../db/search.js';
 
 const summariesQuery = (db) =>
   db('permits')
@@ -22,7 +22,6 @@ const summariesQuery = (db) =>
 
 const summaryOf = ({
   searchText,
-  serial,
   typeName,
   typeIcon,
   locationName,
@@ -47,7 +46,7 @@ export async function listPermits({ db, user, now }, filters, awaited) {
       'permits.companyId': filters.companyId,
       'permits.typeId': filters.typeId,
     });
-  await narrowBySearch(db, query, filters.q);
+  await narrowBySearch(db, query, 'permits', filters.q);
   if (filters.state) query.whereIn('permits.state', filters.state);
   if (filters.view === 'waiting') query.whereIn('permits.id', [...awaited.keys()]);
   if (filters.view === 'mine') {

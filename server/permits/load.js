@@ -50,7 +50,7 @@ export async function completePermits(scope, rows, knownPlaces) {
   const gasTestsOf = await ofPermits(db('gasTests').orderBy('revision', 'desc'));
   const latestTestsAt = await latestGasTestsAt(db, columnOf(rows, 'locationId'));
 
-  return rows.map(({ searchText, serial, ...row }) => {
+  return rows.map(({ searchText, ...row }) => {
     const place = places.get(row.locationId);
     const crew = {
       ...standings.get(row.companyId),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { namesOf, openPlant, refused } from './support/index.js';
+import { csv, store } from './support/sheets.js';
 
 test('being administrator gives no power to draft or sign', async (t) => {
   const plant = await openPlant(t);
@@ -107,6 +108,33 @@ test('names in any script are signed intact, and found without their accents', a
     assert.deepEqual(namesOf(await plant.issuer.list('/users', { q })), [name]);
     assert.equal((await plant.issuer.list('/permits', { q })).length, 1);
   }
+});
+
+test('search follows a new name, and finds a qualification by its holder and its kind', async (t) => {
+  const plant = await openPlant(t);
+  const { admin, performer, location } = plant;
+  const found = async (path, q, field = 'name') =>
+    (await admin.list(path, { q })).map((record) => record[field]);
+  for (const kind of ['welding', 'rigging']) await plant.qualify(performer, kind);
+  await plant.qualify(plant.issuer, 'welding');
+
+  await admin.patch(`/users/${performer.id}`, { name: 'Pavel Renamed' });
+  await admin.patch(`/locations/${location.id}`, { tag: 'PH-1' });
+  await store(
+    admin,
+    'locations',
+    csv('tag,name,lat,lng', `PH-1,Boiler room,${location.lat},${location.lng}`),
+  );
+
+  assert.deepEqual(
+    [await found('/users', 'renamed'), await found('/users', 'performer')],
+    [['Pavel Renamed'], []],
+  );
+  assert.deepEqual(
+    [await found('/locations', 'oiler'), await found('/locations', 'pump')],
+    [['Boiler room'], []],
+  );
+  assert.deepEqual(await found('/qualifications', 'weld renamed', 'kind'), ['welding']);
 });
 
 test('search takes % and _ as the characters that they are', async (t) => {

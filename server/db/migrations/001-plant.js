@@ -172,7 +172,6 @@ const TABLES = {
     link(table, 'companyId', 'companies');
     for (const person of ['issuerId', 'requestedById', 'crewLeadId']) optionalLink(table, person, 'users');
     table.integer('version').notNullable();
-    table.integer('serial').notNullable().unique();
     table.integer('approvedVersion');
     table.integer('endWarnedVersion');
     table.integer('epoch').notNullable();
@@ -313,20 +312,34 @@ async function makeEventsAppendOnly(db) {
   }
 }
 
-/** Lets a search for any part of a word skip the permits that lack it. */
-async function indexPermitsForSearch(db) {
+const SEARCHED_TABLES = ['permits', 'users', 'locations'];
+
+/** Lets a search for any part of a word skip the records that lack it. */
+async function indexForSearch(db) {
   if (db.client.dialect === 'postgresql') {
     await db.raw('create extension if not exists pg_trgm');
-    await db.raw('create index permits_search on permits using gin ("searchText" gin_trgm_ops)');
+    for (const table of SEARCHED_TABLES)
+      await db.raw(`create index ${table}_search on ${table} using gin ("searchText" gin_trgm_ops)`);
     return;
   }
-  await db.raw(
-    `create virtual table permitSearch using fts5(searchText, content='', contentless_delete=1, tokenize='trigram')`,
-  );
-  for (const change of ['insert', 'update of searchText']) {
+  // The index knows a record by a number, and a backup may change the rowid of a table with a text key.
+  await db.raw('create table searchedRecords (serial integer primary key, recordId text not null unique)');
+  const serial = '(select serial from searchedRecords where recordId = new.id)';
+  for (const table of SEARCHED_TABLES) {
     await db.raw(
-      `create trigger permits_search_${change.split(' ')[0]} after ${change} on permits
-       begin insert or replace into permitSearch (rowid, searchText) values (new.serial, new.searchText); end`,
+      `create virtual table ${table}Search using fts5(searchText, content='', contentless_delete=1, tokenize='trigram')`,
+    );
+    await db.raw(
+      `create trigger ${table}_search_insert after insert on ${table} begin
+         insert into searchedRecords (recordId) select new.id where ${serial} is null;
+         insert into ${table}Search (rowid, searchText) values (${serial}, new.searchText);
+       end`,
+    );
+    await db.raw(
+      `create trigger ${table}_search_update after update of searchText on ${table}
+       when new.searchText <> old.searchText begin
+         update ${table}Search set searchText = new.searchText where rowid = ${serial};
+       end`,
     );
   }
 }
@@ -339,7 +352,7 @@ export async function up(db) {
     'outAt',
   ]);
   await makeEventsAppendOnly(db);
-  await indexPermitsForSearch(db);
+  await indexForSearch(db);
 }
 
 export function down() {
