@@ -182,3 +182,26 @@ test('the editor shows a location’s own hazards as given, since every permit t
   await expect(issuer.role('checkbox', /^Standing water/)).toBeChecked();
   await expect(issuer.role('checkbox', /^Standing water/)).toBeDisabled();
 });
+
+test('locations of one name are told apart by the tree, and a unit shows the people inside it', async ({
+  plant,
+  signedIn,
+}) => {
+  const units = [await plant.addLocation('Unit 1'), await plant.addLocation('Unit 2', { maxPersons: 8 })];
+  await plant.addLocation('Filter', { parentId: units[0].id });
+  const permit = await plant.active({
+    location: await plant.addLocation('Filter', { parentId: units[1].id }),
+  });
+  const admin = await signedIn(plant.admin);
+
+  await expect(admin.card('Filter, Process › Unit 2, Work active')).toBeVisible();
+  await admin.openPermit(permit);
+  await expect(admin.summary.text('Filter · Process › Unit 2')).toBeVisible();
+  await admin.visit(`locations/${units[1].id}`);
+  await expect(admin.title('People present · 1 of 8')).toBeVisible();
+
+  await admin.visit('admin/locations');
+  await expect(admin.card('Filter')).toHaveCount(2);
+  await admin.press('Fold Unit 1');
+  await expect(admin.card('Filter')).toHaveCount(1);
+});

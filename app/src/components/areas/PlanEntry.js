@@ -40,7 +40,6 @@ export default function PlanEntry({ permit, day, now }) {
   const time = usePlantTime();
   const wide = useWide();
   const look = permitLook(permit);
-  const place = joinParts(permit.locationName, permit.locationTag);
   const work = joinParts(permit.typeName, permit.number, permit.companyName);
   const job = permit.description && (
     <AppText variant="small" numberOfLines={2}>
@@ -54,7 +53,11 @@ export default function PlanEntry({ permit, day, now }) {
   return wide ? (
     <Card onPress={open} style={styles.row}>
       <View style={layout.row}>
-        <RowText variant="strong" label={place} description={work} />
+        <RowText
+          variant="strong"
+          label={joinParts(permit.locationName, permit.locationTag)}
+          description={work}
+        />
         <View style={styles.line}>
           <View style={layout.row}>
             <RowText variant="small" label={span} />
@@ -67,7 +70,12 @@ export default function PlanEntry({ permit, day, now }) {
       <ConflictPills conflicts={permit.conflicts} />
     </Card>
   ) : (
-    <Card title={place} subtitle={work} right={<StatusPill {...look} />} onPress={open}>
+    <Card
+      title={permit.locationName}
+      subtitle={joinParts(permit.locationTag, work)}
+      right={<StatusPill {...look} />}
+      onPress={open}
+    >
       {job}
       <AppText variant="strong">{span}</AppText>
       {bar}

@@ -12,7 +12,7 @@ const AREAS_SHOWN = 8;
 
 const AreaChip = memo(function AreaChip({ name, status, active, stopped, narrow }) {
   const { icon, tone } = BOARD_STATUS_LOOK[status];
-  const label = joinParts(name, active && `${active} active`, stopped && `${stopped} stopped`);
+  const label = joinParts(name, active && `${active} active`, stopped && `${stopped} suspended`);
   return <Chip label={label} icon={icon} tone={tone} onPress={() => narrow({ area: name })} />;
 });
 

@@ -17,7 +17,7 @@ const countsOf = ({ locations, active, stopped, people }) =>
   joinParts(
     plural(locations, 'location'),
     active && `${active} active`,
-    stopped && `${stopped} stopped`,
+    stopped && `${stopped} suspended`,
     people && plural(people, 'person', 'people'),
   );
 
