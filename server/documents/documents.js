@@ -45,7 +45,7 @@ export const ownQualificationRefusal = (user, { userId }) =>
     : null;
 
 /** What plant staff enter is verified at once. What a contractor enters waits for review. */
-export const reviewOf = ({ user, now }) =>
+const reviewOf = ({ user, now }) =>
   isRegistrar(user)
     ? { status: 'verified', reviewedById: user.id, reviewedAt: toIso(now), returnReason: null }
     : { status: 'pending', reviewedById: null, reviewedAt: null, returnReason: null };
