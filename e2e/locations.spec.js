@@ -53,6 +53,29 @@ test('hot work is blocked by an entry into a connected tank, until a safety offi
   });
 });
 
+test('starting beside a suspended entry with people inside takes a question, and then an order to stop', async ({
+  plant,
+  signedIn,
+}) => {
+  await plant.safety.post('/conflict-rules', { typeIds: [plant.type.id, plant.type.id], level: 'block' });
+  const entry = await plant.active({ crew: [await plant.addPerformer('Carl Cleaner')] });
+  await plant.issuer.act('suspend', entry);
+  const welding = await plant.accepted();
+  const welder = await signedIn(plant.performer, { at: plant.location });
+  await welder.openTab('My work');
+
+  await welder.press('Check in');
+  await welder.dialog.press('Wait');
+  expect(await plant.stateOf(welding)).toBe('approved');
+  await welder.press('Check in');
+  await welder.dialog.press('Start anyway');
+
+  await expect(welder.text('Stop work, leave and check out')).toBeVisible();
+  await expect(welder.banner).toContainText('still has people checked in');
+  await welder.page.reload();
+  await expect(welder.banner).toContainText('still has people checked in');
+});
+
 test('a safety officer stops an area and counts heads, offline too', async ({ plant, signedIn }) => {
   const fitter = await plant.addPerformer('Fern Fitter', { phone: '+48 600 000 001' });
   const jetty = await plant.addLocation('Jetty', { area: 'Harbour' });

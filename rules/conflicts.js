@@ -1,4 +1,4 @@
-import { isFinished } from './permit.js';
+import { isFinished, openCheckIns } from './permit.js';
 import { toMs } from './plantTime.js';
 import { distanceM } from './position.js';
 import { Refusal } from './refusal.js';
@@ -55,6 +55,15 @@ const isBlocking = (conflict) => forbidsBoth(conflict) && conflict.state === 'ac
 
 export const isDangerNow = (conflict) =>
   isBlocking(conflict) || (forbidsBoth(conflict) && conflict.headcount > 0);
+
+/** The blocked work that is going on beside this permit's, while that is active or still has people inside. */
+export function clashesOf(permit) {
+  if (permit.state === 'active') return permit.conflicts.filter(isDangerNow);
+  return openCheckIns(permit).length > 0 ? permit.conflicts.filter(isBlocking) : [];
+}
+
+export const clashInWords = ({ number, typeName, locationName, state }) =>
+  `${number} (${typeName}) at ${locationName} ${state === 'active' ? 'is active' : 'still has people checked in'}`;
 
 export function blockRefusal({ permit }) {
   const blocking = permit.conflicts.filter(isBlocking);

@@ -118,7 +118,8 @@ test('blocked work that starts while people are still inside the other raises a 
 
   const [alert] = (await welder.get('/board')).inbox.alerts;
   assert.deepEqual([alert.kind, alert.severity], ['conflict', 'critical']);
-  assert.match(alert.message, /at Pump house, where people are still checked in/);
+  assert.match(alert.message, /at Pump house still has people checked in/);
+  assert.match((await performer.get('/board')).inbox.alerts[0].message, /Hot work\) at Drain is active/);
   await refused(safety.post(`/alerts/${alert.id}/resolve`), 'condition_holds');
   await performer.checkOut(entry.checkIns[0]);
   assert.ok((await safety.get('/board')).inbox.alerts[0].actions.includes('resolve'));

@@ -1,5 +1,6 @@
 import {
   blockRefusal,
+  clashInWords,
   eligibilityRefusal,
   gasTestRefusal,
   isDangerNow,
@@ -37,13 +38,7 @@ function otherWork({ permit }) {
   const refusal = blockRefusal({ permit });
   if (refusal) return barred('conflict', refusal.message);
   const occupied = permit.conflicts.find(isDangerNow);
-  return (
-    occupied &&
-    barred(
-      'conflict',
-      `People are still checked in at ${occupied.locationName} under ${occupied.number}. Wait until they have left.`,
-    )
-  );
+  return occupied && barred('conflict', `${clashInWords(occupied)}. Wait until they have left.`);
 }
 
 function acceptance({ permit, user, time }) {

@@ -13,10 +13,12 @@ import { sharingTurns } from './turns';
 const inSharedTurn = sharingTurns();
 
 function deliverNews({ session: { inbox: before }, board: { cursor } }, { alerts, notices, toSign }) {
+  // A restart must not lose a critical alert or an urgent notice that nobody has dealt with.
+  const isRestart = cursor === null;
   const wasDelivered = (alert) =>
+    !(isRestart && alert.severity === 'critical') &&
     before.alerts.some(({ id, deliveredAt }) => id === alert.id && deliveredAt === alert.deliveredAt);
-  // A restart must not lose an urgent notice that nobody has dismissed.
-  const isKnown = (notice) => cursor !== null && before.notices.some(({ id }) => id === notice.id);
+  const isKnown = (notice) => !isRestart && before.notices.some(({ id }) => id === notice.id);
   const asked = new Set(before.toSign.map((permit) => signatureRequest(permit).id));
   [
     ...alerts.filter((alert) => alert.state === 'open' && !wasDelivered(alert)),

@@ -1,4 +1,4 @@
-import { hazardsOf } from '@work-permit/rules';
+import { hazardsOf, isWorkable } from '@work-permit/rules';
 import { useState } from 'react';
 import { QUEUED } from '../../constants/signing';
 import { isLeading } from '../../helpers/crew';
@@ -70,6 +70,7 @@ export default function CurrentWork({ permitId, onOpen }) {
       <ButtonRow>
         {/* Never greyed for a hold-up: someone trying to start regardless is what an alert is for. */}
         <Button
+          kind={isWorkable(permit) ? undefined : 'outlined'}
           icon="log-in"
           label="Check in"
           disabled={isAtWork}

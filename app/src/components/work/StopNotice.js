@@ -1,4 +1,4 @@
-import { isLapsed, STATE_PHRASES, WORKABLE_STATES } from '@work-permit/rules';
+import { clashesOf, clashInWords, isLapsed, STATE_PHRASES, WORKABLE_STATES } from '@work-permit/rules';
 import useNow from '../../hooks/sync/useNow';
 import Callout from '../Callout';
 
@@ -8,6 +8,8 @@ function reasonToStop({ permit, myCheckIn, isAtWork }, now) {
     const reason = permit.stateReason ? ` The reason given: “${permit.stateReason}”` : '';
     return `This permit is ${STATE_PHRASES[permit.state]}.${reason}`;
   }
+  const [clash] = clashesOf(permit);
+  if (clash) return `This work must not go on while ${clashInWords(clash)}.`;
   if (!myCheckIn) return null;
   if (!isAtWork) return 'Your check-in does not count for the permit as it now stands.';
   return isLapsed(permit, now) ? 'This permit has run past its planned end.' : null;

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import permits from '../../api/permits';
 import actionOffers from '../../helpers/actionOffers';
 import { toastSuccess } from '../../helpers/toast';
+import useStartQuestion from '../presence/useStartQuestion';
 import useServerAction from '../server/useServerAction';
 import useCurrentUser from '../session/useCurrentUser';
 import usePlant from '../session/usePlant';
@@ -22,6 +23,7 @@ export default function usePermitActions({ permit, presence, now }) {
   const user = useCurrentUser();
   const plant = usePlant();
   const { confirm, askReason } = useDialogs();
+  const afterQuestion = useStartQuestion(permit);
   const [testingGas, setTestingGas] = useState(false);
   const { id, number } = permit;
 
@@ -52,7 +54,7 @@ export default function usePermitActions({ permit, presence, now }) {
     edit: openEditor,
     take: () => take.run(),
     submit: () => submit.run(),
-    resume: async () => (await confirm(RESUME)) && resume.run(),
+    resume: afterQuestion(async () => (await confirm(RESUME)) && resume.run()),
     check_in: presence.checkIn,
     check_out: presence.checkOut,
     gas_test: () => setTestingGas(true),

@@ -6,12 +6,14 @@ import { toastError } from '../../helpers/toast';
 import toastOutcome from '../../helpers/toastOutcome';
 import { checkInCrew, checkOut } from '../../redux/presence';
 import useServerAction from '../server/useServerAction';
+import useStartQuestion from './useStartQuestion';
 
 const overall = (outcomes) => (outcomes.includes('queued') ? 'queued' : 'confirmed');
 
 /** A crew lead's view of the crew. `refusal` on a member is why their last check-in failed. */
 export default function useCrew(permit) {
   const dispatch = useDispatch();
+  const afterQuestion = useStartQuestion(permit);
   const [refusals, setRefusals] = useState({});
 
   const entering = useServerAction(async (people) => {
@@ -31,7 +33,7 @@ export default function useCrew(permit) {
 
   return {
     members: crewOf(permit).map((member) => ({ ...member, refusal: refusals[member.id] })),
-    checkIn: entering.run,
+    checkIn: afterQuestion(entering.run),
     checkOut: leaving.run,
     forgetRefusal: ({ id }) => setRefusals((earlier) => ({ ...earlier, [id]: undefined })),
     busy: (entering.busy && 'in') || (leaving.busy && 'out') || null,

@@ -6,11 +6,13 @@ import toastOutcome from '../../helpers/toastOutcome';
 import { checkIn, checkOut } from '../../redux/presence';
 import useServerAction from '../server/useServerAction';
 import useCurrentUser from '../session/useCurrentUser';
+import useStartQuestion from './useStartQuestion';
 
 /** Checking in and out on one permit. Hand the result to `PresenceFlow`, which shows what comes of it. */
 export default function usePresence(permit) {
   const dispatch = useDispatch();
   const user = useCurrentUser();
+  const afterQuestion = useStartQuestion(permit);
   const [accepting, setAccepting] = useState(false);
   const myCheckIn = permit && openCheckInOf(permit, user.id);
 
@@ -50,7 +52,7 @@ export default function usePresence(permit) {
     myCheckIn,
     isAtWork: Boolean(myCheckIn) && isCheckedInProperly(permit, myCheckIn),
     busy: (entering.busy && 'in') || (leaving.busy && 'out') || null,
-    checkIn: () => entering.run(),
+    checkIn: afterQuestion(() => entering.run()),
     checkOut: () => leaving.run(),
     checkOutOther,
     refusal: entering.error === outdated ? null : entering.error,
