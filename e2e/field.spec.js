@@ -1,3 +1,4 @@
+import { iso, MINUTE } from '../server/test/support/measures.js';
 import { expect, test } from './support/test.js';
 
 test('the app reloads while offline, with its permits and its queue intact', async ({ plant, signedIn }) => {
@@ -102,4 +103,27 @@ test('what users type stays text, with its line breaks', async ({ plant, signedI
   expect(await shownIn(issuer.dialog)).toBe(description);
   await issuer.dialog.press('Close');
   expect(await shownIn(issuer.summary)).toBe(description);
+});
+
+test('a warning of the end that was given offline does not come back with the next loss of signal', async ({
+  plant,
+  signedIn,
+}) => {
+  const permit = await plant.accepted({ plannedEnd: iso(await plant.now(), 14 * MINUTE) });
+  const performer = await signedIn(plant.performer, { at: plant.location });
+  await performer.openTab('My work');
+  await expect(performer.button('Check in')).toBeVisible();
+  await performer.device.goOffline();
+  await performer.press('Check in');
+  await expect(performer.banner).toContainText('Finish and sign off');
+
+  await performer.device.goOnline();
+  await expect.poll(() => plant.stateOf(permit)).toBe('active');
+  await plant.performer.sign(permit, 'close');
+  await expect(performer.text('Handback')).toBeVisible();
+  await expect(performer.banner).toBeHidden();
+
+  await performer.device.goOffline();
+  await expect(performer.text(/^Offline since/)).toBeVisible();
+  await expect(performer.banner).toBeHidden();
 });

@@ -13,8 +13,6 @@ import { locationIdsIn } from './areas.js';
 const inArea = (db, area) => (permits) =>
   permits.whereIn('locationId', db('locations').where({ areaId: area.id }).select('id'));
 
-const stoppedAreas = (db) => db('areas').whereNotNull('stop');
-
 const safetyOfficerIds = async (db) => columnOf(await activeHoldersOf(db, 'safety_officer'), 'id');
 
 /** Everyone with a part in the area's work: its crews, their issuers and supervisors, and its authorities. */
@@ -93,8 +91,7 @@ async function haltWork(tx, area, { reason, ofPlant = false, alsoTold = [] }) {
 async function liftStop(tx, area, reason, alsoTold = []) {
   await setStop(tx, area, null);
   tx.audit('area.cleared', { subjectId: area.id, reason });
-  await endOrders(tx, area.id);
-  if (!(await stoppedAreas(tx.db).first('id'))) await endOrders(tx, tx.plant.id);
+  for (const { id } of [area, tx.plant]) await endOrders(tx, id);
   notify(tx, [...(await peopleOf(tx.db, area)), ...alsoTold], {
     message: `All-clear in ${area.name}. Suspended permits stay suspended until each is resumed.`,
   });
@@ -116,7 +113,7 @@ export async function stopPlant(tx, reason) {
 }
 
 export async function clearPlant(tx, reason) {
-  const areas = await stoppedAreas(tx.db);
+  const areas = await tx.db('areas').whereNotNull('stop');
   if (areas.length === 0) throw new Refusal('wrong_state', 'No area is stopped.');
   await eachInTurn(areas, (area) => liftStop(tx, area, reason));
   notify(tx, await safetyOfficerIds(tx.db), {

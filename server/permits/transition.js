@@ -22,9 +22,12 @@ export async function freezeVersion(tx, permit, details) {
   await insertRows(tx.db, 'permitVersions', [{ permitId, version, content, contentHash, ...details }]);
 }
 
-/** An order to stop holds until the permit is closed, or may be worked under again. */
-const liftsOrders = ({ startedAt, place }, state) =>
-  startedAt && (state === 'closed' || isWorkable({ state, place }));
+/**
+ * An order to stop holds until the permit is closed, or may be worked under again. The warning of its end holds only
+ * while it is active.
+ */
+const liftsOrders = ({ startedAt, place, state: from }, state) =>
+  startedAt && (from === 'active' || state === 'closed' || isWorkable({ state, place }));
 
 /** The one way in which a permit changes state. The caller has checked that it may. */
 export async function movePermit(tx, permit, { event, state, reason = null, changes }) {

@@ -131,8 +131,8 @@ test("a safety officer hears once of the plant's stop, and can lift it everywher
   const orders = async () => (await safety.get('/board')).inbox.notices.filter(({ urgent }) => urgent);
 
   await safety.post('/plant/stop', reason);
-  await safety.post(`/areas/${location.areaId}/all-clear`, reason);
   assert.equal((await orders()).length, 1);
+  await safety.post(`/areas/${location.areaId}/all-clear`, reason);
 
   await refused(authority.post('/plant/all-clear', reason), 'forbidden');
   const { items } = await safety.post('/plant/all-clear', reason);

@@ -8,13 +8,13 @@ const given = new Set();
 
 /** With no signal the server's warning of the planned end cannot arrive, so the device gives it. */
 export const warnOfEnds = () => (_dispatch, getState) => {
-  const { inbox, plant } = getState().session;
+  const { user, inbox, plant, syncedAt } = getState().session;
   const now = serverNow();
   for (const permit of inbox.work.flatMap(({ id }) => selectPermitWithQueue(getState(), id) ?? [])) {
-    const id = `end of ${permit.id}/${permit.version}`;
+    const id = `end of ${permit.id}/${permit.version} for ${user.id}`;
     if (given.has(id) || !needsEndWarning(asExpected(permit), now)) continue;
     given.add(id);
     const message = endWarning(permit, { now, plant });
-    PushChannel.deliver({ id, permitId: permit.id, urgent: true, madeOffline: true, message });
+    PushChannel.deliver({ id, permitId: permit.id, urgent: true, offlineSince: syncedAt, message });
   }
 };

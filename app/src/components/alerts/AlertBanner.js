@@ -2,13 +2,10 @@ import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native'
 import { useContext } from 'react';
 import useTheme from '../../assets/theme/useTheme';
 import { ALERT_KIND_LOOK } from '../../constants/alerts';
+import mostPressing from '../../helpers/mostPressing';
 import { joinParts } from '../../helpers/text';
 import Banner from './Banner';
 import { PushContext } from './PushProvider';
-
-/** An urgent notice tells its reader to act, so it goes before alerts, and a critical alert before a warning. */
-const mostPressing = (pushes) =>
-  pushes.find((push) => push.urgent) ?? pushes.find((push) => push.severity === 'critical') ?? pushes[0];
 
 /** Alerts share a banner, and so do the orders that a stop of the plant gives for each area. */
 function goTogether(push, other) {
@@ -39,7 +36,7 @@ function Alarm({ pushes, dismiss }) {
       role="alert"
       label="New alert"
       look={{ ...paint, icon: 'warning' }}
-      title={joinParts(kind, othersIn(together), push.locationName)}
+      title={joinParts(kind, push.locationName, othersIn(pushes))}
       message={push.message}
       lines={push.urgent ? 5 : 3}
       onOpen={open}

@@ -1,14 +1,13 @@
 import { createContext, useEffect, useMemo, useState } from 'react';
-import { useSelector } from 'react-redux';
 import noticesApi from '../../api/notices';
 import refusalNotice from '../../helpers/refusalNotice';
 import signatureRequest from '../../helpers/signatureRequest';
 import useQueue from '../../hooks/queue/useQueue';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
+import useConnection from '../../hooks/sync/useConnection';
 import useInbox from '../../hooks/sync/useInbox';
 import callAttention from '../../libs/callAttention';
 import PushChannel from '../../libs/PushChannel';
-import { selectOnline } from '../../redux/sessionSlice';
 
 export const PushContext = createContext({ alarms: [], requests: [] });
 
@@ -16,7 +15,7 @@ export const PushContext = createContext({ alarms: [], requests: [] });
 export default function PushProvider({ children }) {
   const [ids, setIds] = useState([]);
   const [madeOffline, setMadeOffline] = useState([]);
-  const online = useSelector(selectOnline);
+  const { offlineSince } = useConnection();
   const { alerts, notices, toSign } = useInbox();
   const { refused } = useQueue();
   const userId = useCurrentUser()?.id;
@@ -26,7 +25,7 @@ export default function PushProvider({ children }) {
       PushChannel.onAlert((push) => {
         callAttention();
         setIds((known) => [push.id, ...known.filter((id) => id !== push.id)]);
-        if (push.madeOffline) setMadeOffline((known) => [...known, push]);
+        if (push.offlineSince) setMadeOffline((known) => [...known, push]);
       }),
     [],
   );
@@ -36,7 +35,8 @@ export default function PushProvider({ children }) {
     const pending = [
       ...alerts.filter((alert) => alert.state === 'open' || alert.acknowledgedBy !== userId),
       ...notices,
-      ...(online ? [] : madeOffline),
+      // These stand in for the server's word, and so hold only until that can be heard again.
+      ...madeOffline.filter((push) => push.offlineSince === offlineSince),
       ...refused.map(refusalNotice),
     ];
     return {
@@ -50,7 +50,7 @@ export default function PushProvider({ children }) {
         if (seen.length > 0) noticesApi.markRead(seen).catch(() => {});
       },
     };
-  }, [ids, madeOffline, online, alerts, notices, toSign, refused, userId]);
+  }, [ids, madeOffline, offlineSince, alerts, notices, toSign, refused, userId]);
 
   return <PushContext value={value}>{children}</PushContext>;
 }
