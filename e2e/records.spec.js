@@ -23,7 +23,7 @@ test('a copy keeps the place, work, hazards and crew, and its precautions are ti
   await expect(issuer.role('checkbox', /^Hot oil/)).toBeChecked();
   await expect(issuer.role('checkbox', /^Lock the breaker/)).not.toBeChecked();
   await issuer.press('Submit');
-  await expect(issuer.dialog.text('Submit with no precautions?')).toBeVisible();
+  await expect(issuer.dialog.text('Go on with no precautions?')).toBeVisible();
   await issuer.dialog.press('Keep editing');
   await issuer.tick(/^Drain the pump/);
   await issuer.press('Save draft');
@@ -111,4 +111,16 @@ test('saving a draft again after its answer was lost makes no second draft', asy
 
   await issuer.expectState('Draft');
   expect(await plant.issuer.list('/permits', { state: 'draft' })).toHaveLength(1);
+});
+
+test('a draft drops the gas test of its type when it gets another type', async ({ plant, signedIn }) => {
+  const draft = await plant.draft({ type: await plant.addType('Hot work', { gasTestRequired: true }) });
+  const issuer = await signedIn(plant.issuer);
+  await issuer.visit(`permit-editor/${draft.id}`);
+
+  await issuer.select('General work');
+  await issuer.press('Save draft');
+
+  await issuer.expectState('Draft');
+  expect((await plant.issuer.read(draft)).gasTestRequired).toBe(false);
 });

@@ -74,6 +74,7 @@ export async function completePermits(scope, rows, knownPlaces) {
 
     return {
       ...row,
+      gasTestAsked: row.gasTestRequired,
       gasTestRequired: content.gasTestRequired,
       content,
       contentHash: frozen?.contentHash ?? hashOf(content),

@@ -55,7 +55,7 @@ export const blankValues = ({ user, now, location }) => ({
   names: namesById([{ id: user.companyId, name: user.companyName }, ...(location ? [location] : [])]),
 });
 
-export const valuesOf = ({ content }) => ({
+export const valuesOf = ({ content, gasTestAsked }) => ({
   typeId: content.type.id,
   locationId: content.location.id,
   description: content.description,
@@ -66,7 +66,7 @@ export const valuesOf = ({ content }) => ({
   crewLeadId: content.crewLeadId,
   hazards: content.hazards,
   precautions: content.precautions,
-  gasTestRequired: content.gasTestRequired,
+  gasTestRequired: gasTestAsked,
   attachments: content.attachments,
   ...NOTHING_TYPED,
   names: namesById([content.type, content.location, content.company, ...content.performers]),

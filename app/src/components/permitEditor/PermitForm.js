@@ -31,7 +31,7 @@ export default function PermitForm({ permit, original, saved, keptDraft }) {
   const isIssuer = hasRole(useCurrentUser(), 'issuer');
   const wide = useWide();
   const { confirm } = useDialogs();
-  const form = usePermitForm({ permit, saved, keptDraft });
+  const form = usePermitForm({ permit, saved, isIssuer, keptDraft });
   const facts = useDraftFacts(form.values, permit?.id);
   const started = Boolean(permit?.startedAt);
   const noSigner = isIssuer && facts.problems.find(({ code }) => code === 'no_signer');

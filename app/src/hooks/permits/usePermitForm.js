@@ -11,15 +11,15 @@ import useForm from '../ui/useForm';
 
 const NOT_KEPT = 'This device has no room to keep what you type. Save the draft soon.';
 const NO_PRECAUTIONS = {
-  title: 'Submit with no precautions?',
-  message: 'The permit that you copied had some, and none is ticked on this one.',
-  confirmLabel: 'Submit anyway',
+  title: 'Go on with no precautions?',
+  message: 'The permit that you copied had some, and none is ticked under Hazards and precautions.',
+  confirmLabel: 'Go on',
   cancelLabel: 'Keep editing',
   danger: true,
 };
 
 /** The editor's form, which is written to the device at every change until the server has it. */
-export default function usePermitForm({ permit, saved, keptDraft: { kept, keep, forget } }) {
+export default function usePermitForm({ permit, saved, isIssuer, keptDraft: { kept, keep, forget } }) {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { confirm } = useDialogs();
@@ -52,7 +52,11 @@ export default function usePermitForm({ permit, saved, keptDraft: { kept, keep, 
     return permits.submit(id);
   }
 
+  const mayGoOn = () =>
+    !values.offeredPrecautions?.length || toInput(values).precautions.length > 0 || confirm(NO_PRECAUTIONS);
+
   async function save(announcement) {
+    if (isIssuer && !(await mayGoOn())) return;
     setSending('save');
     const stored = await form.submit(store)();
     if (!stored) return;
@@ -61,8 +65,7 @@ export default function usePermitForm({ permit, saved, keptDraft: { kept, keep, 
   }
 
   async function submit() {
-    const lostPrecautions = values.offeredPrecautions?.length > 0 && toInput(values).precautions.length === 0;
-    if (lostPrecautions && !(await confirm(NO_PRECAUTIONS))) return;
+    if (!(await mayGoOn())) return;
     setSending('submit');
     const submitted = await form.submit(storeAndSubmit)();
     if (submitted) leaveFor({ id: submitted.id, sign: 'issue' });
