@@ -56,3 +56,6 @@ export function placeOf(location, ancestors, area) {
 
 /** Where to find a location, such as "Tank farm › Unit 1 › Level 2". */
 export const pathOf = ({ area, within = [] }) => [area, ...within].join(' › ');
+
+/** What tells a location from others of its name, where its area goes without saying. */
+export const markOf = ({ tag, within = [] }) => tag ?? within.join(' › ');

@@ -1,3 +1,5 @@
+import { markOf } from './place.js';
+
 const collator = new Intl.Collator();
 const compare = (a, b) => (a === b ? 0 : collator.compare(a, b));
 
@@ -9,7 +11,7 @@ const entriesOf = (boardRows, list) =>
         permitNumber: work.number,
         locationId: row.id,
         locationName: row.name,
-        locationTag: row.tag,
+        locationMark: markOf(row),
         areaId: row.areaId,
         area: row.area,
         musterPoint: row.musterPoint,

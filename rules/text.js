@@ -10,6 +10,9 @@ export const searchKey = (text) =>
     .replace(/[łđøßæœıς]/g, (letter) => PLAIN_LETTERS[letter])
     .trim();
 
+/** People type "tk101" for TK-101. */
+export const bareTag = (tag) => searchKey(tag).replace(/[\s./_-]/g, '');
+
 /** Two names with the same key are one name: letter case and spacing don't matter, accents do. */
 export const nameKey = (name) => name.normalize('NFC').trim().replace(/\s+/g, ' ').toLowerCase();
 

@@ -1,4 +1,4 @@
-import { addDays, isFinished, isLapsed, isPlannedWork, startOfDay, toPlantTime } from '#rules';
+import { addDays, isFinished, isLapsed, isPlannedWork, markOf, startOfDay, toPlantTime } from '#rules';
 import { seesCompany, workFor } from '../access/visibility.js';
 import { workOf } from '../board/row.js';
 import { withConflicts } from '../conflicts/load.js';
@@ -10,7 +10,7 @@ const entryOf = ({ user, now }, permit) => ({
   lapsed: isLapsed(permit, now),
   locationId: permit.place.id,
   locationName: permit.place.name,
-  locationTag: permit.place.tag,
+  locationMark: markOf(permit.place),
   conflicts: permit.conflicts.map(({ permitId, number, level, override }) => ({
     permitId,
     number,

@@ -1,4 +1,4 @@
-import { allowedHoursRefusal, enforce, LIMITS, nameKey, Refusal } from '#rules';
+import { allowedHoursRefusal, bareTag, enforce, LIMITS, nameKey, Refusal } from '#rules';
 import { areaNamed, checkAuthorities } from '../areas/areas.js';
 import { differences } from '../core/audit.js';
 import { referenced, requireUnique } from '../core/references.js';
@@ -12,7 +12,7 @@ export const locationRowOf = ({ area, ...location }, areaId) => ({
   ...location,
   areaId,
   tagKey: location.tag ? nameKey(location.tag) : null,
-  searchText: searchTextOf(location.name, location.tag),
+  searchText: searchTextOf(location.name, location.tag, location.tag && bareTag(location.tag)),
 });
 
 /** `levels` is how deep the tree would be where the location, with what lies below it, is put. */

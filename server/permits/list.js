@@ -3,6 +3,7 @@ import { visibleRows } from '../access/visibility.js';
 import { pageOf, whereGiven } from '../db/paging.js';
 import { columnOf, indexById } from '../db/rows.js';
 import { narrowBySearch } from '../db/search.js';
+import { loadPlaces } from '../locations/places.js';
 
 const summariesQuery = (db) =>
   db('permits')
@@ -20,19 +21,13 @@ const summariesQuery = (db) =>
       'companies.name as companyName',
     );
 
-const summaryOf = ({
-  searchText,
-  typeName,
-  typeIcon,
-  locationName,
-  locationTag,
-  areaName,
-  companyName,
-  ...permit
-}) => ({
+const summaryOf = (
+  { searchText, typeName, typeIcon, locationName, locationTag, areaName, companyName, ...permit },
+  within = [],
+) => ({
   ...permit,
   type: { id: permit.typeId, name: typeName, icon: typeIcon },
-  location: { id: permit.locationId, name: locationName, tag: locationTag, area: areaName },
+  location: { id: permit.locationId, name: locationName, tag: locationTag, area: areaName, within },
   company: { id: permit.companyId, name: companyName },
 });
 
@@ -61,11 +56,13 @@ export async function listPermits({ db, user, now }, filters, awaited) {
   });
   // The page is chosen from an index alone, and only its rows are read whole.
   const rows = indexById(await summariesQuery(db).whereIn('permits.id', columnOf(items, 'id')));
+  const untagged = [...rows.values()].filter(({ locationTag }) => !locationTag);
+  const places = await loadPlaces(db, columnOf(untagged, 'locationId'));
   return {
     items: items
       .map(({ id }) => rows.get(id))
       .map((row) => ({
-        ...summaryOf(row),
+        ...summaryOf(row, places.get(row.locationId)?.within),
         lapsed: isLapsed(row, now),
         waitingFor: awaited.get(row.id) ?? null,
       })),

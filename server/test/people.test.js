@@ -134,6 +134,7 @@ test('search follows a new name, and finds a qualification by its holder and its
     [await found('/locations', 'oiler'), await found('/locations', 'pump')],
     [['Boiler room'], []],
   );
+  assert.deepEqual(await found('/locations', 'ph1'), ['Boiler room']);
   assert.deepEqual(await found('/qualifications', 'weld renamed', 'kind'), ['welding']);
 });
 

@@ -1,7 +1,4 @@
-import { BOARD_STATUSES, pathOf, searchKey } from '@work-permit/rules';
-
-// People type "tk101" for TK-101.
-const TAG_SEPARATORS = /[\s./_-]/g;
+import { bareTag, BOARD_STATUSES, pathOf, searchKey } from '@work-permit/rules';
 
 const isCritical = (alert) => alert.severity === 'critical';
 const hasPeople = (row) => row.permits.some((permit) => permit.headcount > 0);
@@ -21,8 +18,7 @@ function onceForEach(compute) {
   return (row) => results.get(row) ?? results.set(row, compute(row)).get(row);
 }
 
-const bare = (tag) => searchKey(tag).replace(TAG_SEPARATORS, '');
-const bareTagOf = onceForEach((row) => row.tag && bare(row.tag));
+const bareTagOf = onceForEach((row) => row.tag && bareTag(row.tag));
 
 const wordsOf = onceForEach((row) => {
   const work = row.permits.flatMap((permit) => [
@@ -85,7 +81,7 @@ export function matchingRows(rows, { search, focus, status, area, type, company,
 
 /** The row that has just this tag, which would otherwise bury in a search for X-12. */
 export function rowTagged(rows, search) {
-  const wanted = bare(search);
+  const wanted = bareTag(search);
   return wanted ? rows.find((row) => bareTagOf(row) === wanted) : undefined;
 }
 

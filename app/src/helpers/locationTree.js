@@ -23,9 +23,9 @@ export function rowsBelow(rows, id) {
 /** The lines of the tree that are in sight, from the areas down. A location's line has its `row`. */
 export function treeLines(rows, isOpen) {
   const childrenOf = childrenAmong(rows);
-  function linesOf({ id, name }, depth, row) {
+  function linesOf({ id, name, locations }, depth, row) {
     const children = childrenOf(id);
-    const line = { id, name, depth, row, holds: children.length, open: isOpen(id) };
+    const line = { id, name, depth, row, locations, holds: children.length, open: isOpen(id) };
     return [
       line,
       ...(line.open ? byName(children) : []).flatMap((child) => linesOf(child, depth + 1, child)),

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { layout, space, TARGET } from '../../assets/theme/metrics';
 import registers from '../../constants/registers';
-import { joinParts } from '../../helpers/text';
+import { joinParts, plural } from '../../helpers/text';
 import Card from '../Card';
 import IconButton from '../IconButton';
 import Touchable from '../Touchable';
@@ -11,7 +11,7 @@ import RecordLine from './RecordLine';
 const DEEPEST_INDENT = 4;
 
 /** An area or a location, which opens its form, with a button that shows what lies inside it. */
-export default function TreeLine({ line: { id, name, depth, row, holds, open }, pill, onToggle }) {
+export default function TreeLine({ line: { id, name, depth, row, holds, locations, open }, pill, onToggle }) {
   const navigation = useNavigation();
   const { icon, form } = row ? registers.locations : registers.areas;
   return (
@@ -22,7 +22,9 @@ export default function TreeLine({ line: { id, name, depth, row, holds, open }, 
             icon={icon}
             tone={row ? undefined : 'info'}
             title={name}
-            subtitle={joinParts(row ? row.tag : 'Area', holds > 0 && `${holds} inside`)}
+            subtitle={
+              row ? joinParts(row.tag, holds > 0 && `${holds} inside`) : plural(locations, 'location')
+            }
             pill={pill}
           />
         </Touchable>

@@ -55,7 +55,7 @@ export default function PlanEntry({ permit, day, now }) {
       <View style={layout.row}>
         <RowText
           variant="strong"
-          label={joinParts(permit.locationName, permit.locationTag)}
+          label={joinParts(permit.locationName, permit.locationMark)}
           description={work}
         />
         <View style={styles.line}>
@@ -72,7 +72,7 @@ export default function PlanEntry({ permit, day, now }) {
   ) : (
     <Card
       title={permit.locationName}
-      subtitle={joinParts(permit.locationTag, work)}
+      subtitle={joinParts(permit.locationMark, work)}
       right={<StatusPill {...look} />}
       onPress={open}
     >

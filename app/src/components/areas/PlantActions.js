@@ -1,16 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { inWords } from '@work-permit/rules';
 import areasApi from '../../api/areas';
-import { plural } from '../../helpers/text';
 import useAllClear from '../../hooks/areas/useAllClear';
 import useDialogs from '../../hooks/ui/useDialogs';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 
+const MOST_NAMED = 3;
+
 export default function PlantActions({ areas }) {
   const navigation = useNavigation();
   const { askReason } = useDialogs();
   const giveAllClear = useAllClear();
-  const stoppedCount = areas.filter(({ isStopped }) => isStopped).length;
+  const names = areas.filter(({ isStopped }) => isStopped).map(({ name }) => name);
+  const where = names.length > MOST_NAMED ? `${names.length} areas` : inWords(names);
 
   async function stop() {
     const stopped = await askReason({
@@ -25,14 +28,14 @@ export default function PlantActions({ areas }) {
 
   return (
     <ButtonRow>
-      {stoppedCount < areas.length && (
+      {names.length < areas.length && (
         <Button kind="dangerOutlined" icon="hand-left" label="Stop the plant" onPress={stop} />
       )}
-      {stoppedCount > 0 && (
+      {names.length > 0 && (
         <Button
           icon="checkmark"
           label="All-clear everywhere"
-          onPress={() => giveAllClear(plural(stoppedCount, 'stopped area'), areasApi.clearAll)}
+          onPress={() => giveAllClear(where, areasApi.clearAll)}
         />
       )}
     </ButtonRow>

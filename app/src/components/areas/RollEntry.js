@@ -14,7 +14,7 @@ export default function RollEntry({ person, onTick }) {
   const time = usePlantTime();
   const { name, phone, counted } = person;
   const description = [
-    joinParts(person.locationName, person.locationTag, person.unauthorised && 'Not authorised'),
+    joinParts(person.locationName, person.locationMark, person.unauthorised && 'Not authorised'),
     person.outAt && `Checked out ${time.recent(person.outAt)}, after the stop`,
     person.musterPoint && `Muster: ${person.musterPoint}`,
     phone,

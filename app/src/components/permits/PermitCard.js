@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { markOf } from '@work-permit/rules';
 import { AWAITED_TASKS } from '../../constants/permitActions';
 import { permitLook, typeIcon } from '../../constants/permits';
 import { joinParts } from '../../helpers/text';
@@ -15,7 +16,7 @@ export default function PermitCard({ permit }) {
   return (
     <Card
       title={location.name}
-      subtitle={permit.number}
+      subtitle={joinParts(permit.number, markOf(location))}
       right={<StatusPill {...permitLook(permit)} />}
       onPress={() => navigation.navigate('Permit', { id: permit.id })}
     >

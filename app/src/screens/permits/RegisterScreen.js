@@ -30,7 +30,7 @@ export default function RegisterScreen() {
       <Body>
         <FormSection
           title="Which permits"
-          subtitle="A permit counts if any of its planned time lies in the period."
+          subtitle="A permit counts if it was planned for the period, or was under way in it."
         >
           <FieldPair>
             <DateField clearable label="From" {...field('from')} />
