@@ -9,6 +9,7 @@ export * from './eligibility.js';
 export * from './gas.js';
 export * from './lifecycle.js';
 export * from './limits.js';
+export * from './numbers.js';
 export * from './people.js';
 export * from './permit.js';
 export * from './place.js';
