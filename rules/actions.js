@@ -22,9 +22,7 @@ const withDefaults = (context) => ({ at: context.now, forUserId: context.user.id
 
 const fitsUser = (rule, { permit, user }) => rule.by.some((party) => party.includes(user, permit));
 
-const fitsState = (rule, { permit }) =>
-  rule.from.includes(permit.state) ||
-  Boolean(permit.startedAt && rule.fromOnceStarted?.includes(permit.state));
+const fitsState = (rule, { permit }) => rule.from.includes(permit.state) || Boolean(rule.orWhen?.(permit));
 
 const fits = (action, context) =>
   fitsState(LIFECYCLE[action], context) && fitsUser(LIFECYCLE[action], context);
@@ -60,14 +58,19 @@ function rejectRefusal(context) {
     : onlyFor('someone who could sign the permit now');
 }
 
+/** Whether an action is this user's to take at all, whatever the permit's state. */
+export function partyRefusal(action, context) {
+  const rule = LIFECYCLE[action];
+  const phrases = rule.by.map(({ phrase }) => phrase);
+  return fitsUser(rule, context) ? null : onlyFor(inWords(phrases, 'or'));
+}
+
 export function actionRefusal(action, context) {
   if (action === 'reject') return rejectRefusal(context);
-  const rule = LIFECYCLE[action];
-  if (!fitsUser(rule, context)) {
-    const phrases = rule.by.map(({ phrase }) => phrase);
-    return onlyFor(inWords(phrases, 'or'));
-  }
-  return fitsState(rule, context) ? holdUp(action, context) : wrongState(action, context.permit);
+  return (
+    partyRefusal(action, context) ??
+    (fitsState(LIFECYCLE[action], context) ? holdUp(action, context) : wrongState(action, context.permit))
+  );
 }
 
 /** What the user may do now, and what fits their role and the state but is held up, with the reason. */

@@ -1,70 +1,94 @@
-import conflict from './conditions/conflict.js';
-import expiredQualification from './conditions/expiredQualification.js';
-import gasTest from './conditions/gasTest.js';
-import noPermit from './conditions/noPermit.js';
-import outsideHours from './conditions/outsideHours.js';
-import overCapacity from './conditions/overCapacity.js';
-import overtime from './conditions/overtime.js';
+import { CAUSES, causeOf } from './conditions/index.js';
 import { hasRole, isAuthorityAt, onlyFor, roleRefusal, supervises } from './people.js';
+import { timeInWords } from './plantTime.js';
 import { Refusal } from './refusal.js';
+import { capitalised, inWords } from './text.js';
 
-export { unauthorisedFinding } from './conditions/noPermit.js';
-export { default as refusedCheckInFindings } from './conditions/refusedCheckIn.js';
+export { attemptFindings } from './conditions/refusedCheckIn.js';
 
 export const ALERT_STATES = ['open', 'acknowledged', 'resolved'];
 export const UNRESOLVED_STATES = ['open', 'acknowledged'];
 
-const PERMIT_CONDITIONS = [overtime, outsideHours, expiredQualification, noPermit, gasTest, conflict];
-const HEARD_BY_CREW = ['overtime', 'gas_test', 'conflict'];
+/** Every broken condition at a site: one location with its live permits, its occupants and its air. */
+export const findingsAt = (site, context) =>
+  CAUSES.flatMap(({ find, findAt }) =>
+    [findAt?.(site, context) ?? [], ...site.permits.map((permit) => find?.(permit, context) ?? [])].flat(),
+  );
 
-/** Every broken condition at a site: one location with its live permits and its occupants. */
-export const findingsAt = (site, context) => [
-  ...overCapacity(site),
-  ...site.permits.flatMap((permit) => PERMIT_CONDITIONS.flatMap((condition) => condition(permit, context))),
-];
+export const isAttempt = (alert) => Boolean(causeOf(alert).isAttempt);
 
-/** What a finding changes on the unresolved alert for its condition, or null if it is old news. An event never is. */
-export function alertUpdate(alert, found) {
-  const repeated = Boolean(found.isEvent) || found.since > alert.since;
-  const escalated = found.severity === 'critical' && alert.severity === 'warning';
-  if (!repeated && !escalated) return null;
-  const deliverAgain = found.severity === 'critical';
-  return {
-    message: found.message,
-    // An alert keeps its note, so one that has concerned two companies is for neither to read.
-    companyId: found.companyId === alert.companyId ? alert.companyId : null,
-    ...(repeated && { since: found.since, count: alert.count + 1 }),
-    ...(deliverAgain && { severity: 'critical', state: 'open' }),
-  };
+export const peopleOf = (alert) => alert.facts?.people ?? [];
+
+/** A trait of a cause may depend on the alert's facts, which those of the first release lack. */
+const traitOf = (alert, name) => {
+  const trait = causeOf(alert)[name];
+  return typeof trait === 'function' ? trait(alert.facts ?? { shortfalls: [] }) : trait;
+};
+
+function namesOf(people, isKnown) {
+  const known = people.filter(isKnown).map(({ name }) => name);
+  const others = people.length - known.length;
+  const strangers = others === 1 ? 'someone from another company' : `${others} people from other companies`;
+  return inWords(others > 0 ? [...known, strangers] : known);
 }
 
-// An alert's `scene` is { place, permit }: where it was raised, and the permit's issuerId and performerIds if it has one.
+/** An alert's title and its sentence as it reads now, naming only the people for whom `isKnown` holds. */
+export function alertInWords(alert, context, isKnown = () => true) {
+  const { facts, endedAt } = alert;
+  const cause = causeOf(alert);
+  const when = (instant) => timeInWords(instant, context);
+  const title = traitOf(alert, 'title');
+  if (facts?.isGroundless) {
+    const message = `A false alarm at ${facts.locationName}: records that arrived late show that it had no cause.`;
+    return { title, message };
+  }
+  const isOver = endedAt && !cause.isAttempt;
+  const people = peopleOf(alert);
+  const words = { who: namesOf(people, isKnown), are: people.length > 1 ? 'are' : 'is', when };
+  const sentence = facts ? capitalised((isOver ? cause.ended : cause.holds)(facts, words)) : alert.message;
+  return { title, message: isOver ? `${sentence} This ended at ${when(endedAt)}.` : sentence };
+}
 
-const isRecipient = (user, { place, permit }) =>
-  hasRole(user, 'safety_officer') || isAuthorityAt(place, user) || permit?.issuerId === user.id;
+// From here on an alert also has the `issuerId` of its permit, and `place` is where it was raised.
 
-export const hearsOf = (user, alert, scene) =>
-  isRecipient(user, scene) ||
-  supervises(user, alert.companyId) ||
-  (HEARD_BY_CREW.includes(alert.kind) && Boolean(scene.permit?.performerIds.includes(user.id)));
+export const issuerIdsOf = (alert) => [alert.issuerId, ...(alert.facts?.issuerIds ?? [])];
+
+const isInCharge = (user, alert, place) =>
+  hasRole(user, 'safety_officer') || isAuthorityAt(place, user) || issuerIdsOf(alert).includes(user.id);
+
+/** The contractors that an alert concerns. Each hears of it, without the names of the others' people. */
+export const companyIdsOf = (alert) => [
+  alert.companyId,
+  ...(isAttempt(alert) ? [] : peopleOf(alert).map(({ companyId }) => companyId)),
+];
+
+/** The performers who hear of an alert. Whoever was refused a check-in has been told already. */
+export function crewHearing(alert) {
+  if (isAttempt(alert) || !alert.facts) return [];
+  const { crewIds = [], crewLeadId } = alert.facts;
+  const crew = traitOf(alert, 'isHeardByCrew') ? crewIds : [crewLeadId];
+  return [...crew, ...peopleOf(alert).map(({ id }) => id)];
+}
+
+export const hearsOf = (user, alert, place) =>
+  isInCharge(user, alert, place) ||
+  companyIdsOf(alert).some((companyId) => supervises(user, companyId)) ||
+  crewHearing(alert).includes(user.id);
 
 const alreadyResolved = (alert) =>
   alert.state === 'resolved' ? new Refusal('wrong_state', 'This alert has been resolved already.') : null;
 
-export function acknowledgeRefusal(user, alert, scene) {
-  if (!isRecipient(user, scene))
-    return onlyFor("a safety officer, the location's authority or the permit's issuer");
+export function acknowledgeRefusal(user, alert, place) {
+  if (!isInCharge(user, alert, place))
+    return onlyFor("a safety officer, the location's authority or the issuer of work that it concerns");
   return alert.state === 'acknowledged'
     ? new Refusal('wrong_state', 'This alert has been acknowledged already.')
     : alreadyResolved(alert);
 }
 
-/** `findingsNow` gives the findings that hold now at the alert's location. */
-export function resolveRefusal(user, alert, findingsNow) {
-  const refusal = roleRefusal(user, 'safety_officer') ?? alreadyResolved(alert);
-  if (refusal) return refusal;
-  const holding = findingsNow().find(({ key }) => key === alert.key);
-  return holding
-    ? new Refusal('condition_holds', `The cause of this alert is still there. ${holding.remedy}`)
-    : null;
-}
+export const resolveRefusal = (user, alert) =>
+  roleRefusal(user, 'safety_officer') ??
+  alreadyResolved(alert) ??
+  (alert.endedAt || isAttempt(alert)
+    ? null
+    : new Refusal('condition_holds', `The cause of this alert is still there. ${causeOf(alert).remedy}`));

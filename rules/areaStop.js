@@ -6,9 +6,14 @@ const overseerRefusal = (user, area) =>
     ? null
     : onlyFor("a safety officer or the area's authority");
 
-export const stopRefusal = (user, area) =>
-  overseerRefusal(user, area) ??
-  (area.stop ? new Refusal('wrong_state', `${area.name} is stopped already.`) : null);
+/** A safety officer can take over an authority's stop. */
+export function stopRefusal(user, area) {
+  const addsNothing = area.stop && (area.stop.bySafety || !hasRole(user, 'safety_officer'));
+  return (
+    overseerRefusal(user, area) ??
+    (addsNothing ? new Refusal('wrong_state', `${area.name} is stopped already.`) : null)
+  );
+}
 
 export function allClearRefusal(user, area) {
   if (area.stop?.bySafety && !hasRole(user, 'safety_officer')) {

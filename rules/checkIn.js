@@ -1,7 +1,8 @@
 import { blockRefusal } from './conflicts.js';
 import { eligibilityRefusal, shortfallsBarring } from './eligibility.js';
 import { gasTestRefusal } from './gas.js';
-import { areaNotStopped, notLapsed } from './guards.js';
+import { areaNotStopped, notLapsed, witnessEligible } from './guards.js';
+import { obstacleThen, pastRefusal } from './obstacles.js';
 import { hasRole, onlyFor, OVERSEER_ROLES } from './people.js';
 import { hasAccepted, performerName, STATE_PHRASES, WORKABLE_STATES } from './permit.js';
 import { isWithinHours, timeInWords, toMs } from './plantTime.js';
@@ -19,10 +20,14 @@ const listed = ({ permit, forUserId }) =>
     ? null
     : new Refusal('not_listed', 'Only the performers listed on this permit may check in. Ask its issuer.');
 
-const workable = (context) =>
-  WORKABLE_STATES.includes(context.permit.state)
-    ? areaNotStopped(context)
-    : new Refusal('not_workable', `Do not start: this permit is ${STATE_PHRASES[context.permit.state]}.`);
+function workable({ permit }) {
+  const refuse = (why) => new Refusal('not_workable', `Do not start: ${why}.`);
+  if (!WORKABLE_STATES.includes(permit.state)) return refuse(`this permit is ${STATE_PHRASES[permit.state]}`);
+  return (
+    areaNotStopped({ permit }) ??
+    (permit.heldAt ? refuse('this work was stopped, and an issuer or a safety officer must resume it') : null)
+  );
+}
 
 const notTooEarly = (context) =>
   context.at >= toMs(context.permit.plannedStart)
@@ -74,8 +79,6 @@ const accepted = ({ permit, forUserId }) =>
         `${performerName(permit, forUserId)} must read and accept the permit first.`,
       );
 
-const unblocked = (context) => (context.permit.state === 'active' ? null : blockRefusal(context));
-
 const CHECKS_IN_ORDER = [
   sameEpoch,
   plausibleTime,
@@ -87,9 +90,11 @@ const CHECKS_IN_ORDER = [
   nearEnough,
   withinHours,
   eligible,
+  witnessEligible,
   accepted,
   gasTestRefusal,
-  unblocked,
+  blockRefusal,
+  pastRefusal,
 ];
 
 const NEEDING_AN_ATTEMPT = [sameEpoch, plausibleTime, positionKnown, nearEnough, accepted];
@@ -114,14 +119,24 @@ export const checkInOutlook = (context) =>
     { forUserId: context.user.id, ...context, at: context.now },
   );
 
-export const isTriedWithoutPermit = ({ permit, attempt, plant }, forUserId) =>
-  isUsableFix(attempt, plant.settings) &&
-  isInsideFence(attempt, permit.place) &&
-  Boolean(firstRefusal([listed, workable], { permit, forUserId }));
+/** An attempt from a queue is held against the permit as it was at the time. */
+export function isTriedWithoutPermit(context) {
+  const { permit, attempt, plant, past } = context;
+  const wasStopped = past ? obstacleThen(context) === 'not_workable' : workable(context);
+  return (
+    isUsableFix(attempt, plant.settings) &&
+    isInsideFence(attempt, permit.place) &&
+    Boolean(listed(context) || wasStopped)
+  );
+}
+
+/** What is wrong with where and when an attempt was made, whatever has become of the permit since. */
+export const conductRefusal = (context) =>
+  firstRefusal([listed, notTooEarly, notLapsed, positionKnown, nearEnough, withinHours], context);
 
 /** Leaving is never held up. Checking someone else out takes the right role, and a reason unless it is one's crew. */
 export function checkOutRefusal({ permit, user, checkIn, reason }) {
-  if (!proxyRefusal({ permit, user }, checkIn.userId)) return null;
+  if (checkIn.byId === user.id || !proxyRefusal({ permit, user }, checkIn.userId)) return null;
   if (!hasRole(user, ...OVERSEER_ROLES)) {
     return onlyFor('the person, their crew lead, an issuer, an area authority or a safety officer');
   }

@@ -1,15 +1,17 @@
-import { isFinished, openCheckIns } from './permit.js';
+import { isFinished, isUnderWay } from './permit.js';
+import { liesIn } from './place.js';
 import { toMs } from './plantTime.js';
 import { distanceM } from './position.js';
+import { permitChanged } from './queued.js';
 import { Refusal } from './refusal.js';
 import { inWords } from './text.js';
 
 export const CONFLICT_LEVELS = ['warn', 'block'];
 
-/** Work that has started and is not yet handed back runs on, whatever its planned end. */
-const spanOf = ({ plannedStart, plannedEnd, startedAt }) =>
-  startedAt
-    ? [Math.min(toMs(plannedStart), toMs(startedAt)), Infinity]
+/** Work that has started, or has people inside, runs on until it is handed back, whatever its planned end. */
+const spanOf = ({ plannedStart, plannedEnd, startedAt, enteredAt }) =>
+  startedAt || enteredAt
+    ? [Math.min(toMs(plannedStart), toMs(startedAt ?? enteredAt)), Infinity]
     : [toMs(plannedStart), toMs(plannedEnd)];
 
 function timesOverlap(a, b) {
@@ -20,13 +22,10 @@ function timesOverlap(a, b) {
 
 /** How `other` lies from `place`, in words, or null if work at one cannot affect the other. */
 export function nearness(place, other, settings) {
-  const contains = (outer, inner) => inner.ancestors.some(({ id }) => id === outer.id);
   if (place.id === other.id) return 'at the same location';
-  if (contains(place, other)) return 'inside this location';
-  if (contains(other, place)) return 'around this location';
-  if (place.connectedIds.includes(other.id) || other.connectedIds.includes(place.id)) {
-    return 'at a connected location';
-  }
+  if (liesIn(other, place.id)) return 'inside this location';
+  if (liesIn(place, other.id)) return 'around this location';
+  if (place.linkedIds.some((id) => liesIn(other, id))) return 'at a connected location';
   const apartM = distanceM(place, other);
   return apartM <= settings.conflictDistanceM ? `${Math.round(apartM)} m away` : null;
 }
@@ -40,10 +39,13 @@ export const ruleLevel = (conflictRules, typeId, otherTypeId) =>
 export const isPlannedWork = (permit) =>
   !isFinished(permit) && (permit.state !== 'draft' || Boolean(permit.startedAt));
 
-/** The level at which `other` conflicts with a permit if their places are near, or null if it can't. */
-export const conflictLevel = (permit, other, conflictRules) =>
-  other.id !== permit.id && isPlannedWork(other) && timesOverlap(permit, other)
-    ? ruleLevel(conflictRules, permit.typeId, other.typeId)
+// Conflicts are between versions. A permit can have several that count: the one in force, one that has been
+// submitted, and any under which somebody is still checked in.
+
+/** The level at which two versions conflict if their places are near, or null if they can't. */
+export const conflictLevel = (own, other, conflictRules) =>
+  other.id !== own.id && (isPlannedWork(other) || isUnderWay(other)) && timesOverlap(own, other)
+    ? ruleLevel(conflictRules, own.typeId, other.typeId)
     : null;
 
 const numbersOf = (conflicts) => inWords(conflicts.map(({ number }) => number));
@@ -51,28 +53,40 @@ const idsOf = (conflicts) => conflicts.map(({ permitId }) => permitId);
 
 export const forbidsBoth = ({ level, override }) => level === 'block' && !override;
 
-const isBlocking = (conflict) => forbidsBoth(conflict) && conflict.state === 'active';
+export const isDangerNow = (conflict) => forbidsBoth(conflict) && isUnderWay(conflict);
 
-export const isDangerNow = (conflict) =>
-  isBlocking(conflict) || (forbidsBoth(conflict) && conflict.headcount > 0);
-
-/** The blocked work that is going on beside this permit's, while that is active or still has people inside. */
-export function clashesOf(permit) {
-  if (permit.state === 'active') return permit.conflicts.filter(isDangerNow);
-  return openCheckIns(permit).length > 0 ? permit.conflicts.filter(isBlocking) : [];
-}
+/** The blocked work that is going on beside this permit's, while that is under way too. */
+export const clashesOf = (permit) =>
+  isUnderWay(permit)
+    ? permit.conflicts.filter(
+        (conflict) => isDangerNow(conflict) && conflict.ownVersion === (permit.inForce ?? permit).version,
+      )
+    : [];
 
 export const clashInWords = ({ number, typeName, locationName, state }) =>
   `${number} (${typeName}) at ${locationName} ${state === 'active' ? 'is active' : 'still has people checked in'}`;
 
 export function blockRefusal({ permit }) {
-  const blocking = permit.conflicts.filter(isBlocking);
+  const blocking = permit.conflicts.filter(isDangerNow);
   return blocking.length === 0
     ? null
     : new Refusal(
         'conflict',
-        `This work cannot run alongside ${numbersOf(blocking)}. Wait until that work stops, or ask a safety officer for an override.`,
+        `This work cannot go on while ${inWords(blocking.map(clashInWords))}. Wait until that work has stopped and its people are out, or ask a safety officer for an override.`,
         { permitIds: idsOf(blocking) },
+      );
+}
+
+/** An override is for two submitted contents. `seen` has the versions that the safety officer had on screen. */
+export function overrideRefusal(conflict, seen = {}) {
+  if (!conflict) return Refusal.ofField('bad_reference', 'permitId', 'These two permits do not conflict.');
+  const { version = conflict.ownVersion, otherVersion = conflict.version } = seen;
+  if (version !== conflict.ownVersion || otherVersion !== conflict.version) return permitChanged();
+  return conflict.areSubmitted
+    ? null
+    : new Refusal(
+        'wrong_state',
+        'A draft can still change, so it gets no override. Have it submitted first.',
       );
 }
 

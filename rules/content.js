@@ -1,5 +1,6 @@
 import { configure } from 'safe-stable-stringify';
-import { UNAPPROVED_STATES } from './permit.js';
+import { strictestLel } from './demands.js';
+import { isFinished } from './permit.js';
 import { pathOf } from './place.js';
 import { distanceM } from './position.js';
 import { requiredSteps } from './signers.js';
@@ -12,8 +13,13 @@ export const canonicalJson = (value) => withSortedKeys(value);
 
 const named = ({ id, name }) => ({ id, name });
 
-/** Everything that a signer sees and signs, with names as they read now. It is frozen at submit. */
-export function permitContent({ permit, type, place, company, issuer, performers, attachments, settings }) {
+/**
+ * Everything that a signer sees and signs, with names as they read now. It is frozen at submit. Started work keeps
+ * at least the signers and the gas test of its content that is `inForce`. This is the first format of a content: a
+ * later one must state its number, and leave stored contents as they are.
+ */
+export function permitContent({ permit, type, place, company, issuer, performers, attachments, ...rest }) {
+  const { settings, inForce } = rest;
   return {
     id: permit.id,
     number: permit.number,
@@ -23,9 +29,14 @@ export function permitContent({ permit, type, place, company, issuer, performers
     plannedEnd: permit.plannedEnd,
     hazards: permit.hazards,
     precautions: permit.precautions,
-    gasTestRequired: permit.gasTestRequired || type.gasTestRequired,
-    requiredSteps: requiredSteps(permit, type),
-    type: { ...named(type), icon: type.icon, requiredQualIds: type.requiredQualIds, maxLel: type.maxLel },
+    gasTestRequired: [permit, type, inForce].some((source) => source?.gasTestRequired),
+    requiredSteps: requiredSteps(permit, type, inForce),
+    type: {
+      ...named(type),
+      icon: type.icon,
+      requiredQualIds: type.requiredQualIds,
+      maxLel: strictestLel(type, inForce?.type),
+    },
     location: {
       ...named(place),
       tag: place.tag,
@@ -48,14 +59,28 @@ export function permitContent({ permit, type, place, company, issuer, performers
 /** The work's own hazards, and those of its location. */
 export const hazardsOf = (content) => uniqueNames([...content.hazards, ...content.location.hazards]);
 
-/** Closing from a later version that was never approved sets that version aside. */
-export const closesEarlierVersion = (permit) =>
-  Boolean(permit.startedAt) && UNAPPROVED_STATES.includes(permit.state);
+/** The fields of a permit that a content was made from. */
+export const termsOf = (content) => ({
+  typeId: content.type.id,
+  locationId: content.location.id,
+  companyId: content.company.id,
+  issuerId: content.issuer?.id ?? null,
+  description: content.description,
+  plannedStart: content.plannedStart,
+  plannedEnd: content.plannedEnd,
+  performerIds: content.performers.map(({ id }) => id),
+  crewLeadId: content.crewLeadId,
+  hazards: content.hazards,
+  precautions: content.precautions,
+  gasTestRequired: content.gasTestRequired,
+  attachmentIds: content.attachments.map(({ id }) => id),
+});
 
-export const contentToSign = (permit, step) =>
-  step === 'close' && closesEarlierVersion(permit)
-    ? { content: permit.approvedContent, contentHash: permit.approvedContentHash }
-    : { content: permit.content, contentHash: permit.contentHash };
+/** Closing from a later version that was never approved sets that version aside. */
+export const closesEarlierVersion = ({ inForce, proposed }) => Boolean(inForce && proposed);
+
+export const contentToSign = ({ inForce, proposed }, step) =>
+  step === 'close' ? (inForce ?? proposed) : (proposed ?? inForce);
 
 const names = (records) => records.map(({ name }) => name);
 
@@ -90,6 +115,23 @@ export function placeChanges(signed, place) {
   return [
     ...gained.map((hazard) => `${place.name} has a new hazard: ${hazard}.`),
     movedM > 0 && `${place.name} has moved by ${movedM} m.`,
+    signed.musterPoint !== place.musterPoint &&
+      `The muster point for ${place.name} is ${place.musterPoint ? `now ${place.musterPoint}` : 'no longer named'}.`,
     signed.area !== place.area && `${place.name} is now in ${place.area}, not ${signed.area}.`,
   ].filter(Boolean);
+}
+
+export const instructionChanges = (signed, { emergencyInstructions }) =>
+  signed.emergencyInstructions === emergencyInstructions
+    ? []
+    : [`The emergency instructions are now: ${emergencyInstructions}`];
+
+/** What a crew must know today. An open permit follows its location and the plant, and a finished one is a record. */
+export function safeguardsOf(permit, settings, content = permit.content) {
+  const [place, plant] = isFinished(permit) ? [content.location, content] : [permit.place, settings];
+  return {
+    hazards: uniqueNames([...hazardsOf(content), ...place.hazards]),
+    musterPoint: place.musterPoint,
+    emergencyInstructions: plant.emergencyInstructions,
+  };
 }

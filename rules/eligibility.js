@@ -1,10 +1,13 @@
+import { isAmong, precedesTightening } from './demands.js';
 import { hasRole } from './people.js';
+import { openCheckInOf } from './permit.js';
 import { toMs, toPlantTime } from './plantTime.js';
 import { Refusal } from './refusal.js';
+import { isOfQualification, shortfallInWords } from './shortfallWords.js';
 import { nameKey, uniqueNames } from './text.js';
 
 // A shortfall is one thing that stands between a person, a company or a location and the work:
-// { userId | companyId | locationId, name, item, message }.
+// { userId | companyId | locationId, name, item, reason, until?, what?, message }.
 
 /** The last plant day that papers must cover. Work that overruns needs them for today as well. */
 export const lastWorkDay = (plannedEnd, now, utcOffsets) =>
@@ -13,7 +16,7 @@ export const lastWorkDay = (plannedEnd, now, utcOffsets) =>
 /** The qualifications or papers that count: verified and not withdrawn. */
 export const counts = (document) => document.status === 'verified' && !document.archived;
 
-function documentGaps(holder, documents, kinds, lastDay) {
+function documentGaps(documents, kinds, lastDay) {
   return kinds.flatMap((kind) => {
     const ofKind = documents.filter(
       (document) => nameKey(document.kind) === nameKey(kind) && !document.archived,
@@ -25,16 +28,18 @@ function documentGaps(holder, documents, kinds, lastDay) {
       .at(-1);
     if (validUntil >= lastDay) return [];
     if (ofKind.some((document) => document.status === 'pending' && document.validUntil >= lastDay)) {
-      return [[kind, `${holder.name}'s "${kind}" has not been verified yet.`]];
+      return { item: kind, reason: 'unverified' };
     }
     return validUntil
-      ? [[kind, `${holder.name}'s "${kind}" is valid only until ${validUntil}.`]]
-      : [[kind, `${holder.name} lacks "${kind}".`]];
+      ? { item: kind, reason: 'expired', until: validUntil }
+      : { item: kind, reason: 'lacking' };
   });
 }
 
 const shortfallsOf = (subject, gaps) =>
-  gaps.filter(Boolean).map(([item, message]) => ({ ...subject, item, message }));
+  gaps
+    .filter(Boolean)
+    .map((gap) => ({ ...subject, ...gap, message: shortfallInWords({ ...subject, ...gap }) }));
 
 export const requiredKinds = (type, company, settings) =>
   uniqueNames([
@@ -42,68 +47,71 @@ export const requiredKinds = (type, company, settings) =>
     ...(company.type === 'external' ? settings.externalQualificationKinds : []),
   ]);
 
-export function personShortfalls(person, { company, kinds, lastDay }) {
-  const { name } = person;
-  return shortfallsOf({ userId: person.id, name }, [
-    !person.active && ['active account', `${name}'s account is deactivated.`],
-    person.barred && ['site access', `${name} is barred from the plant.`],
-    !hasRole(person, 'performer') && ['performer role', `${name} does not have the performer role.`],
-    person.companyId !== company.id && ['company', `${name} does not belong to ${company.name}.`],
-    ...documentGaps(person, person.qualifications, kinds, lastDay),
+export const personShortfalls = (person, { company, kinds, lastDay }) =>
+  shortfallsOf({ userId: person.id, name: person.name }, [
+    !person.active && { item: 'active account', reason: 'deactivated' },
+    person.barred && { item: 'site access', reason: 'barred' },
+    !hasRole(person, 'performer') && { item: 'performer role', reason: 'no_role' },
+    person.companyId !== company.id && { item: 'company', reason: 'other_company', what: company.name },
+    ...documentGaps(person.qualifications, kinds, lastDay),
   ]);
-}
 
 /** A company's own standing, whatever the work. */
 function standingGaps(company, lastDay, settings) {
-  const { name, contractUntil } = company;
+  const { contractUntil } = company;
   const paperKinds = company.type === 'external' ? settings.requiredPaperKinds : [];
   return [
-    !company.active && ['active company', `${name} is archived.`],
-    company.status === 'pending' && ['approval', `${name} has not been approved by the plant.`],
-    company.status === 'suspended' && ['approval', `${name} is suspended.`],
+    !company.active && { item: 'active company', reason: 'archived' },
+    company.status === 'pending' && { item: 'approval', reason: 'unapproved' },
+    company.status === 'suspended' && { item: 'approval', reason: 'suspended' },
     contractUntil &&
-      contractUntil < lastDay && ['contract', `${name}'s contract runs only until ${contractUntil}.`],
-    ...documentGaps(company, company.papers, paperKinds, lastDay),
+      contractUntil < lastDay && { item: 'contract', reason: 'contract_ended', until: contractUntil },
+    ...documentGaps(company.papers, paperKinds, lastDay),
   ];
 }
 
 /** `parents` are the contractors that `company` works under. `work`, if given, is { type, place }. */
 export function companyShortfalls(company, { parents, work, lastDay, settings }) {
-  const allows = (ids, id) => ids.length === 0 || ids.includes(id);
-  const { name } = company;
-  return shortfallsOf({ companyId: company.id, name }, [
+  const clearance = (item, ids, id, what) =>
+    ids.length > 0 && !ids.includes(id) && { item, reason: 'not_cleared', what };
+  return shortfallsOf({ companyId: company.id, name: company.name }, [
     ...standingGaps(company, lastDay, settings),
-    work &&
-      !allows(company.permitTypeIds, work.type.id) && [
-        'permit type',
-        `${name} is not cleared for ${work.type.name}.`,
-      ],
-    work &&
-      !allows(company.areaIds, work.place.areaId) && [
-        'area',
-        `${name} is not cleared for ${work.place.area}.`,
-      ],
-    // The subcontractor reads this sentence, and may not read another company's papers.
-    parents.some((parent) => standingGaps(parent, lastDay, settings).some(Boolean)) && [
-      'main contractor',
-      `${name} works under a main contractor that is not cleared to work.`,
-    ],
+    work && clearance('permit type', company.permitTypeIds, work.type.id, work.type.name),
+    work && clearance('area', company.areaIds, work.place.areaId, work.place.area),
+    parents.some((parent) => standingGaps(parent, lastDay, settings).some(Boolean)) && {
+      item: 'main contractor',
+      reason: 'main_contractor',
+    },
   ]);
 }
 
 /** The one eligibility rule. `crew` is { company, parents, performers }, each with its documents. */
-export function permitShortfalls({ content, place, crew }, { now, plant }) {
+export function permitShortfalls({ content, demands, place, crew }, { now, plant }) {
   const { company, parents, performers } = crew;
   const { settings } = plant;
   const lastDay = lastWorkDay(content.plannedEnd, now, plant.utcOffsets);
-  const kinds = requiredKinds(content.type, company, settings);
+  const kinds = requiredKinds(demands, company, settings);
   return [
     ...shortfallsOf({ locationId: place.id, name: place.name }, [
-      place.archived && ['location', `${place.name} is archived.`],
+      place.archived && { item: 'location', reason: 'archived' },
     ]),
     ...companyShortfalls(company, { parents, work: { type: content.type, place }, lastDay, settings }),
     ...performers.flatMap((person) => personShortfalls(person, { company, kinds, lastDay })),
   ];
+}
+
+/** What is amiss with work that is going on. A qualification that its type added later counts from the next check-in. */
+export function pressingShortfalls(permit, context) {
+  const { content, crew, plannedEnd } = permit;
+  // Until the planned end, time alone changes nothing: what was needed at the start covers it.
+  const shortfalls =
+    crew && context.now >= toMs(plannedEnd) ? permitShortfalls(permit, context) : permit.shortfalls;
+  return shortfalls.filter((shortfall) => {
+    const signedKinds = requiredKinds(content.type, content.company, context.plant.settings);
+    if (!isOfQualification(shortfall) || isAmong(signedKinds, shortfall.item)) return true;
+    const checkIn = openCheckInOf(permit, shortfall.userId);
+    return checkIn && !precedesTightening(permit, checkIn.serial);
+  });
 }
 
 export const eligibilityRefusal = (shortfalls) =>
@@ -111,6 +119,6 @@ export const eligibilityRefusal = (shortfalls) =>
     ? null
     : new Refusal('not_eligible', shortfalls.map(({ message }) => message).join(' '), { shortfalls });
 
-/** What bars one person: their own shortfalls, and those that bar everybody. Without a person, only the latter. */
-export const shortfallsBarring = (permit, userId) =>
-  permit.shortfalls.filter((shortfall) => !shortfall.userId || shortfall.userId === userId);
+/** What bars these people: their own shortfalls, and those that bar everybody. */
+export const shortfallsBarring = ({ shortfalls }, ...userIds) =>
+  shortfalls.filter(({ userId }) => !userId || userIds.includes(userId));

@@ -1,6 +1,6 @@
 import { eligibilityRefusal, shortfallsBarring } from './eligibility.js';
 import { hasRole } from './people.js';
-import { hasSigned, isLapsed, signatureAt } from './permit.js';
+import { hasSigned, isLapsed, openCheckIns, signatureAt } from './permit.js';
 import { timeInWords } from './plantTime.js';
 import { Refusal } from './refusal.js';
 import { independenceRefusal, missingSteps } from './signers.js';
@@ -28,7 +28,20 @@ export const hasPerformers = ({ permit }) =>
 
 export const everyoneEligible = ({ permit }) => eligibilityRefusal(permit.shortfalls);
 
-export const companyEligible = ({ permit }) => eligibilityRefusal(shortfallsBarring(permit));
+export const thoseInsideEligible = ({ permit }) =>
+  eligibilityRefusal(shortfallsBarring(permit, ...openCheckIns(permit).map(({ userId }) => userId)));
+
+/** Someone who may not work themselves vouches for nobody else. */
+export const witnessEligible = ({ permit, user, forUserId }) => {
+  const own = forUserId === user.id ? [] : permit.shortfalls.filter(({ userId }) => userId === user.id);
+  return own.length === 0
+    ? null
+    : new Refusal(
+        'not_eligible',
+        `${eligibilityRefusal(own).message} A crew lead who is not cleared to work can only check people out.`,
+        { shortfalls: own },
+      );
+};
 
 export const eligibleIfLastApproval = (context) =>
   missingSteps(context.permit).length === 1 ? everyoneEligible(context) : null;
@@ -43,10 +56,13 @@ export const workNotStarted = ({ permit }) =>
 
 export const releasedBySafety = ({ permit, user }) =>
   permit.safetyHold && !hasRole(user, 'safety_officer')
-    ? new Refusal(
-        'forbidden',
-        'A safety officer suspended this permit, so only a safety officer can resume it.',
-      )
+    ? new Refusal('forbidden', 'A safety officer stopped this work, so only a safety officer can resume it.')
+    : null;
+
+/** Of work that is stopped already, only a safety officer's hold is left to add. */
+export const notYetStopped = ({ permit, user }) =>
+  (permit.state === 'suspended' || permit.heldAt) && (permit.safetyHold || !hasRole(user, 'safety_officer'))
+    ? new Refusal('wrong_state', 'This work is stopped already.')
     : null;
 
 export const stepOpen =

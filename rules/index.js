@@ -1,15 +1,19 @@
 export * from './actions.js';
+export * from './alertChanges.js';
 export * from './alerts.js';
 export * from './areaStop.js';
 export * from './board.js';
 export * from './checkIn.js';
 export * from './conflicts.js';
 export * from './content.js';
+export * from './demands.js';
 export * from './eligibility.js';
 export * from './gas.js';
 export * from './lifecycle.js';
 export * from './limits.js';
 export * from './numbers.js';
+export * from './obstacles.js';
+export * from './orders.js';
 export * from './people.js';
 export * from './permit.js';
 export * from './place.js';
@@ -23,6 +27,7 @@ export * from './signature.js';
 export * from './signers.js';
 export * from './strokes.js';
 export * from './text.js';
+export * from './visits.js';
 
 // By name, because a star would make the app build every schema before its first screen.
 export {
@@ -34,7 +39,7 @@ export {
   signInSchema,
   signingKeySchema,
 } from './schemas/account.js';
-export { checkInSchema, checkOutSchema, signatureSchema } from './schemas/queueable.js';
+export { checkInSchema, checkOutSchema, signatureSchema, stopWorkSchema } from './schemas/queueable.js';
 export { changesTo, errorsByField, field, fieldErrors, record } from './schemas/fields.js';
 export {
   conflictOverrideSchema,
@@ -44,6 +49,7 @@ export {
   noteSchema,
   permitSchema,
   reasonSchema,
+  rejectionSchema,
 } from './schemas/permit.js';
 export {
   COMPANY_STATUSES,

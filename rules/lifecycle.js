@@ -1,8 +1,8 @@
 import { blockRefusal } from './conflicts.js';
-import { gasTestRefusal } from './gas.js';
+import { gasTesterRefusal, gasTestRefusal } from './gas.js';
 import * as guard from './guards.js';
 import { hasRole, isAuthorityAt, supervises } from './people.js';
-import { contentInForce, UNFINISHED_STATES, WORKABLE_STATES } from './permit.js';
+import { contentInForce, openCheckInOf, UNFINISHED_STATES, WORKABLE_STATES } from './permit.js';
 
 const party = (phrase, includes) => ({ phrase, includes });
 
@@ -33,6 +33,18 @@ const itsCrew = party('a performer who was approved for the work', (user, permit
   contentInForce(permit).performers.some(({ id }) => id === user.id),
 );
 
+const anyoneOnTheJob = party(
+  'a performer on the job',
+  (user, permit) =>
+    Boolean(openCheckInOf(permit, user.id)) ||
+    [permit, ...permit.versions].some(({ content }) => content.performers.some(({ id }) => id === user.id)),
+);
+const itsSupervisor = party("the crew's supervisor", (user, permit) => supervises(user, permit.companyId));
+const aGasTester = party(
+  "the location's area authority, a safety officer or an issuer",
+  (user, permit) => !gasTesterRefusal(user, permit.place),
+);
+
 export const isRequest = (permit) =>
   Boolean(permit.requestedById) && permit.state === 'draft' && permit.version === 1;
 
@@ -43,8 +55,10 @@ const approval = (step, by) => ({
 });
 
 /**
- * The life of a permit: who may do what (`by`), in which states (`from`, and once work has started also
- * `fromOnceStarted`), what must hold (`needs`), and where it leads (`to`).
+ * The life of a permit: who may do what (`by`), in which states (`from`, and also any in which `orWhen`
+ * holds), what must hold (`needs`), and where it leads (`to`).
+ *
+ * Stopping work suspends an active permit, and holds an approved one until it is resumed.
  *
  * Three moves have no row of their own. The last required signature leads to `approved`, the first check-in to
  * `active` (checkIn.js), and whoever could sign a step other than `close` may reject instead, back to `draft`.
@@ -62,17 +76,27 @@ export const LIFECYCLE = {
   sign_issue: approval('issue', itsIssuer),
   sign_area: approval('area', itsAuthority),
   sign_safety: approval('safety', aSafetyOfficer),
-  sign_accept: { by: [itsPerformer], from: WORKABLE_STATES, needs: [guard.notYetAccepted] },
-  gas_test: { by: [itsAuthority, aSafetyOfficer, anIssuer], from: UNFINISHED_STATES },
+  sign_accept: {
+    by: [itsPerformer],
+    from: WORKABLE_STATES,
+    needs: [guard.notYetAccepted, guard.notLapsed, guard.witnessEligible],
+  },
+  gas_test: { by: [aGasTester], from: UNFINISHED_STATES },
   suspend: { by: [anIssuer, aSafetyOfficer], from: ['active'], to: 'suspended' },
+  stop_work: {
+    by: [anyoneOnTheJob, itsSupervisor, itsAuthority, anIssuer, aSafetyOfficer],
+    from: ['approved', 'active', 'suspended'],
+    needs: [guard.notYetStopped],
+  },
   resume: {
     by: [anIssuer, aSafetyOfficer],
     from: ['suspended'],
+    orWhen: ({ heldAt }) => Boolean(heldAt),
     needs: [
       guard.releasedBySafety,
       guard.areaNotStopped,
       guard.notLapsed,
-      guard.companyEligible,
+      guard.thoseInsideEligible,
       gasTestRefusal,
       blockRefusal,
     ],
@@ -82,7 +106,7 @@ export const LIFECYCLE = {
   sign_close: {
     by: [itsCrew, anIssuer, aSafetyOfficer],
     from: ['active', 'suspended', 'handback'],
-    fromOnceStarted: ['draft', 'pending_signatures', 'approved'],
+    orWhen: ({ startedAt, state }) => Boolean(startedAt) && UNFINISHED_STATES.includes(state),
     needs: [guard.notYetSignedOff],
     to: 'handback',
   },
@@ -101,7 +125,7 @@ export const LIFECYCLE = {
 };
 
 /**
- * A queued action is void once the epoch has risen. It stays put for the two moves that the crew is waiting
- * for, so that the last signature or a colleague's check-in voids nothing.
+ * A queued action is void once the epoch has risen. It stays put for the moves that the crew is waiting
+ * for, so that the last signature, the end of a hold or a colleague's check-in voids nothing.
  */
 export const raisesEpoch = (from, to) => to !== 'approved' && !(from === 'approved' && to === 'active');

@@ -2,7 +2,8 @@ import { HOUR } from './limits.js';
 import { toMs } from './plantTime.js';
 import { Refusal } from './refusal.js';
 
-// Facts about a permit that the other rules are built from.
+// Facts about a permit that the other rules are built from. A permit has the version that is `inForce`, a
+// `proposed` one, or both, each as { version, content, contentHash }. Rules about the plant as it is read the first.
 
 export const STATE_PHRASES = {
   draft: 'a draft',
@@ -23,18 +24,28 @@ export const UNAPPROVED_STATES = ['draft', 'pending_signatures'];
 
 export const isFinished = (permit) => FINISHED_STATES.includes(permit.state);
 
-export const isWorkable = ({ state, place }) => WORKABLE_STATES.includes(state) && !place.stop;
+/** `heldAt` is when somebody stopped work that is approved and has yet to begin. */
+export const isWorkable = ({ state, heldAt, place }) =>
+  WORKABLE_STATES.includes(state) && !heldAt && !place.stop;
 
 export const isLapsed = (permit, at) =>
   !isFinished(permit) && permit.state !== 'handback' && at >= toMs(permit.plannedEnd);
 
-/** The content that work was authorised under, which a later draft doesn't alter. */
-export const contentInForce = (permit) => permit.approvedContent ?? permit.content;
+/** An approval lasts until the next version is opened or, once work has started, until that is approved too. */
+export const versionInForce = ({ version, approvedVersion, startedAt }) =>
+  approvedVersion === version || startedAt ? approvedVersion : null;
+
+/** Where no version is in force, the proposed one is all that there is. */
+export const contentInForce = ({ inForce, proposed }) => (inForce ?? proposed).content;
 
 export const openCheckIns = (permit) => permit.checkIns.filter((checkIn) => !checkIn.outAt);
 
 export const openCheckInOf = (permit, userId) =>
   openCheckIns(permit).find((checkIn) => checkIn.userId === userId);
+
+/** Work is a danger to others, and in danger from them, while it is active or has anybody checked in. */
+export const isUnderWay = ({ state, headcount, checkIns }) =>
+  state === 'active' || (headcount ?? openCheckIns({ checkIns }).length) > 0;
 
 export const isCheckedInProperly = (permit, checkIn) =>
   !checkIn.unauthorised && checkIn.version === permit.version;

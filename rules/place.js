@@ -34,6 +34,8 @@ export function placeOf(location, ancestors, area) {
     // Without a tag, only what it lies in tells one "Pump" from another.
     within: location.tag ? [] : ancestors.map(({ name }) => name),
     connectedIds: location.connectedIds,
+    // A connection reaches what lies inside both of its ends.
+    linkedIds: [...ancestors, location].flatMap(({ connectedIds }) => connectedIds),
     lat: location.lat,
     lng: location.lng,
     radiusM: location.radiusM ?? FENCE_M,
@@ -53,6 +55,9 @@ export function placeOf(location, ancestors, area) {
     },
   };
 }
+
+/** Whether a place is the location with this id, or lies inside it. */
+export const liesIn = (place, id) => place.id === id || place.ancestors.some((above) => above.id === id);
 
 /** Where to find a location, such as "Tank farm › Unit 1 › Level 2". */
 export const pathOf = ({ area, within = [] }) => [area, ...within].join(' › ');

@@ -14,9 +14,11 @@ export const permitChanged = () =>
   );
 
 /** `notBefore` is when the permit became ready for this action, if it has. */
+export const isBelievable = ({ at, now, notBefore }) =>
+  at <= now + CLOCK_SLACK_MS && (!notBefore || at >= toMs(notBefore) - CLOCK_SLACK_MS);
+
 export function clockRefusal({ at, now, notBefore }) {
-  const earliest = Math.max(now - DAY, notBefore ? toMs(notBefore) - CLOCK_SLACK_MS : -Infinity);
-  return at >= earliest && at <= now + CLOCK_SLACK_MS
+  return isBelievable({ at, now, notBefore }) && at >= now - DAY
     ? null
     : new Refusal(
         'bad_clock',

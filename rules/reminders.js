@@ -15,10 +15,15 @@ export function needsEndWarning(permit, now) {
   );
 }
 
+/** From the planned end on, the overtime alert speaks. */
+export const hasOutlivedWarning = (permit, now) =>
+  permit.endWarnedVersion != null && permit.state === 'active' && now >= toMs(permit.plannedEnd);
+
 export const endWarning = ({ number, place, plannedEnd }, context) =>
   `${number} at ${place.name} ends at ${timeInWords(plannedEnd, context)}. Finish and sign off, or ask the issuer for more time.`;
 
 export const needsResending = (alert, now) =>
   alert.severity === 'critical' &&
   alert.state === 'open' &&
+  !alert.endedAt &&
   now - toMs(alert.deliveredAt) >= RESEND_MINUTES * MINUTE;

@@ -14,8 +14,10 @@ export const STEP_ROLES = {
 export const STEPS = Object.keys(STEP_ROLES);
 export const APPROVAL_STEPS = ['issue', 'area', 'safety'];
 
-export const requiredSteps = (permit, type) =>
-  permit.safetyHold || type.requiredSignerRoles.includes('safety_officer')
+export const requiredSteps = (permit, type, inForce) =>
+  permit.safetyHold ||
+  type.requiredSignerRoles.includes('safety_officer') ||
+  inForce?.requiredSteps.includes('safety')
     ? APPROVAL_STEPS
     : ['issue', 'area'];
 

@@ -41,7 +41,8 @@ try {
 
   const fixture = join(FIXTURES, `${VERSION}.sqlite.gz`);
   mkdirSync(FIXTURES, { recursive: true });
-  writeFileSync(fixture, gzipSync(readFileSync(backup), { level: 9 }));
+  // A release's fixture never changes, so this fails until the version has been raised.
+  writeFileSync(fixture, gzipSync(readFileSync(backup), { level: 9 }), { flag: 'wx' });
   console.log(`Wrote ${fixture}`);
 } finally {
   for (const cleanUp of cleanUps) await cleanUp();

@@ -11,6 +11,7 @@ import conflictRoutes from './conflicts/routes.js';
 import documentRoutes from './documents/routes.js';
 import evidenceRoutes from './evidence/routes.js';
 import fileRoutes from './files/routes.js';
+import gasRoutes from './gas/routes.js';
 import { readBodies } from './http/bodies.js';
 import { answerError, validatorCompiler } from './http/errors.js';
 import { describeApi } from './http/openApi.js';
@@ -38,6 +39,7 @@ const ROUTES = [
   permitRoutes,
   signatureRoutes,
   presenceRoutes,
+  gasRoutes,
   alertRoutes,
   noticeRoutes,
   conflictRoutes,

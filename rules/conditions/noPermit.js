@@ -1,40 +1,52 @@
 import { MINUTE } from '../limits.js';
 import { isCheckedInProperly, openCheckIns } from '../permit.js';
 import { toMs } from '../plantTime.js';
-import { finding, personOf } from './finding.js';
+import { about, earliest, finding, personOf } from './finding.js';
 
 const MINUTES_TO_LEAVE = 10;
 
-const mustLeave = (permit, person, since, message) =>
-  finding('no_permit', 'critical', {
-    permit,
-    person,
-    since,
-    message,
-    remedy: `Make sure that ${person.name} has left, and check them out.`,
-  });
+const NO_PERMIT = {
+  kind: 'no_permit',
+  title: 'No valid permit',
+  restsOnPeople: true,
+  remedy: 'Make sure that they have left, and check them out.',
+};
 
-export const unauthorisedFinding = (permit, person, since) =>
-  mustLeave(
-    permit,
-    person,
-    since,
-    `${person.name} checked in at ${permit.place.name} while offline, and ${permit.number} did not allow it. They may be inside until they check out.`,
-  );
+export const unauthorised = {
+  ...NO_PERMIT,
+  name: 'unauthorised',
+  find(permit) {
+    const inside = openCheckIns(permit).filter((checkIn) => checkIn.unauthorised);
+    if (inside.length === 0) return [];
+    return finding(unauthorised, 'critical', {
+      ...about(permit),
+      people: inside.map(personOf),
+      since: earliest(inside.map(({ unauthorisedFrom, inAt }) => unauthorisedFrom ?? inAt)),
+    });
+  },
+  holds: (facts, words) => `${unauthorised.ended(facts, words)} They may be inside until they check out.`,
+  ended: ({ locationName, permitNumber }, { who }) =>
+    `${who} checked in at ${locationName} while offline, and ${permitNumber} did not allow it.`,
+};
 
-export default function noPermit(permit, { now }) {
-  const mustBeOutAt = toMs(permit.stoppedAt) + MINUTES_TO_LEAVE * MINUTE;
-  const mayStay = (checkIn) =>
-    permit.state === 'handback' || (permit.state === 'active' && isCheckedInProperly(permit, checkIn));
-
-  return openCheckIns(permit).flatMap((checkIn) => {
-    if (checkIn.unauthorised) return unauthorisedFinding(permit, personOf(checkIn), checkIn.receivedAt);
-    if (mayStay(checkIn) || now < mustBeOutAt) return [];
-    return mustLeave(
-      permit,
-      personOf(checkIn),
-      mustBeOutAt,
-      `${checkIn.name} is still checked in at ${permit.place.name}, more than ${MINUTES_TO_LEAVE} minutes after ${permit.number} was stopped.`,
-    );
-  });
-}
+export const overstayed = {
+  ...NO_PERMIT,
+  name: 'overstayed',
+  find(permit, { now }) {
+    const mustBeOutAt = toMs(permit.stoppedAt) + MINUTES_TO_LEAVE * MINUTE;
+    const mayStay = (checkIn) =>
+      permit.state === 'handback' || (permit.state === 'active' && isCheckedInProperly(permit, checkIn));
+    const inside = openCheckIns(permit).filter((checkIn) => !checkIn.unauthorised && !mayStay(checkIn));
+    return inside.length > 0 && now >= mustBeOutAt
+      ? finding(overstayed, 'critical', {
+          ...about(permit),
+          people: inside.map(personOf),
+          since: mustBeOutAt,
+        })
+      : [];
+  },
+  holds: ({ locationName, permitNumber }, { who, are }) =>
+    `${who} ${are} still checked in at ${locationName}, more than ${MINUTES_TO_LEAVE} minutes after ${permitNumber} was stopped.`,
+  ended: ({ locationName, permitNumber }, { who }) =>
+    `${who} stayed at ${locationName} for more than ${MINUTES_TO_LEAVE} minutes after ${permitNumber} was stopped.`,
+};

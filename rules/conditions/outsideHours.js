@@ -1,17 +1,26 @@
 import { openCheckIns } from '../permit.js';
 import { isWithinHours, lastTimeOfDay } from '../plantTime.js';
-import { finding, personOf } from './finding.js';
+import { about, finding, personOf } from './finding.js';
 
-export default function outsideHours(permit, { now, plant }) {
-  const { place } = permit;
-  if (isWithinHours(place, now, plant.utcOffsets)) return [];
-  return openCheckIns(permit).map((checkIn) =>
-    finding('outside_hours', 'warning', {
-      permit,
-      person: personOf(checkIn),
+export const pastHours = {
+  name: 'past_hours',
+  kind: 'outside_hours',
+  title: 'Outside allowed hours',
+  restsOnPeople: true,
+  find(permit, { now, plant }) {
+    const { place } = permit;
+    const inside = openCheckIns(permit);
+    if (inside.length === 0 || isWithinHours(place, now, plant.utcOffsets)) return [];
+    return finding(pastHours, 'warning', {
+      ...about(permit),
+      people: inside.map(personOf),
       since: lastTimeOfDay(place.allowedTo, now, plant.utcOffsets),
-      message: `${checkIn.name} is still checked in at ${place.name}, where work must end at ${place.allowedTo}.`,
-      remedy: `Check ${checkIn.name} out.`,
-    }),
-  );
-}
+      allowedTo: place.allowedTo,
+    });
+  },
+  holds: ({ locationName, allowedTo }, { who, are }) =>
+    `${who} ${are} still checked in at ${locationName}, where work must end at ${allowedTo}.`,
+  ended: ({ locationName, allowedTo }, { who }) =>
+    `${who} stayed at ${locationName} after ${allowedTo}, when work must end there.`,
+  remedy: 'Make sure that they have left, and check them out.',
+};

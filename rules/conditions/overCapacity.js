@@ -1,24 +1,30 @@
-import { inWords } from '../text.js';
+import { finding, personOf } from './finding.js';
 
-/** `occupants` are the open check-ins at the location and below it, oldest first. A person has only one. */
-export default function overCapacity({ place, occupants }) {
-  if (place.maxPersons == null || occupants.length <= place.maxPersons) return [];
-  const newest = occupants.at(-1);
-  const isOneCrew = occupants.every(
-    ({ companyId, permitCompanyId }) => companyId === newest.companyId && permitCompanyId === companyId,
-  );
-  return [
-    {
-      key: `over_capacity:${place.id}`,
-      kind: 'over_capacity',
-      severity: 'warning',
-      locationId: place.id,
+export const overCapacity = {
+  name: 'over_capacity',
+  kind: 'over_capacity',
+  title: 'Over capacity',
+  /** `occupants` are the open check-ins at the location and below it, oldest first. */
+  findAt({ place, occupants }) {
+    const { id, name, maxPersons } = place;
+    if (maxPersons == null || occupants.length <= maxPersons) return [];
+    const newest = occupants.at(-1);
+    const isOneCrew = occupants.every(({ permitCompanyId }) => permitCompanyId === newest.permitCompanyId);
+    return finding(overCapacity, 'warning', {
+      key: `${overCapacity.name}:${id}`,
+      locationId: id,
+      locationName: name,
       permitId: newest.permitId,
-      userId: newest.userId,
-      companyId: isOneCrew ? newest.companyId : null,
-      since: newest.receivedAt,
-      message: `${occupants.length} people are checked in at ${place.name}, where the limit is ${place.maxPersons}: ${inWords(occupants.map(({ name }) => name))}.`,
-      remedy: `Check people out until no more than ${place.maxPersons} remain.`,
-    },
-  ];
-}
+      companyId: isOneCrew ? newest.permitCompanyId : null,
+      people: occupants.map(personOf),
+      since: occupants[maxPersons].inAt,
+      issuerIds: [...new Set(occupants.map(({ issuerId }) => issuerId))],
+      maxPersons,
+    });
+  },
+  holds: ({ people, locationName, maxPersons }, { who }) =>
+    `${people.length} people are checked in at ${locationName}, where the limit is ${maxPersons}: ${who}.`,
+  ended: ({ people, locationName, maxPersons }, { who }) =>
+    `${locationName} held ${people.length} people, where the limit is ${maxPersons}: ${who}.`,
+  remedy: 'Check people out until the limit is kept.',
+};

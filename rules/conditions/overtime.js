@@ -1,26 +1,37 @@
 import { MINUTE } from '../limits.js';
 import { contentInForce, openCheckIns } from '../permit.js';
-import { timeInWords, toMs } from '../plantTime.js';
-import { inWords } from '../text.js';
-import { finding } from './finding.js';
+import { toMs } from '../plantTime.js';
+import { about, finding, personOf } from './finding.js';
 
 const CRITICAL_AFTER_MINUTES = 30;
 
-export default function overtime(permit, context) {
-  const { plannedEnd, company } = contentInForce(permit);
-  const overMs = context.now - toMs(plannedEnd);
-  const inside = openCheckIns(permit).filter((checkIn) => checkIn.companyId === permit.companyId);
-  if (overMs <= 0 || (permit.state !== 'active' && inside.length === 0)) return [];
+const overrun = (verb, { companyName, permitNumber, plannedEnd, isLong }, { when }) =>
+  `Work by ${companyName} under ${permitNumber} ${verb} ${isLong ? `more than ${CRITICAL_AFTER_MINUTES} minutes past` : 'past'} its planned end at ${when(plannedEnd)}.`;
 
-  const critical = overMs >= CRITICAL_AFTER_MINUTES * MINUTE;
-  const extent = critical ? `more than ${CRITICAL_AFTER_MINUTES} minutes past` : 'past';
-  const who = inside.length > 0 ? ` Checked in: ${inWords(inside.map(({ name }) => name))}.` : '';
-  return [
-    finding('overtime', critical ? 'critical' : 'warning', {
-      permit,
+export const overtime = {
+  name: 'overtime',
+  kind: 'overtime',
+  title: 'Overtime',
+  isHeardByCrew: true,
+  find(permit, { now }) {
+    const { plannedEnd, company } = contentInForce(permit);
+    const overMs = now - toMs(plannedEnd);
+    // Whoever is unauthorised has a critical alert of their own.
+    const inside = openCheckIns(permit).filter(({ unauthorised }) => !unauthorised);
+    if (overMs <= 0 || (permit.state !== 'active' && inside.length === 0)) return [];
+    const isLong = overMs >= CRITICAL_AFTER_MINUTES * MINUTE;
+    return finding(overtime, isLong ? 'critical' : 'warning', {
+      ...about(permit),
+      people: inside.map(personOf),
       since: plannedEnd,
-      message: `Work by ${company.name} under ${permit.number} has run ${extent} its planned end at ${timeInWords(plannedEnd, context)}.${who}`,
-      remedy: 'Suspend or close the permit, and check everyone out.',
-    }),
-  ];
-}
+      marks: [plannedEnd],
+      companyName: company.name,
+      plannedEnd,
+      isLong,
+    });
+  },
+  holds: (facts, words) =>
+    overrun('has run', facts, words) + (facts.people.length > 0 ? ` Checked in: ${words.who}.` : ''),
+  ended: (facts, words) => overrun('ran', facts, words),
+  remedy: 'Suspend or close the permit, and check everyone out.',
+};

@@ -1,35 +1,56 @@
 import { isTriedWithoutPermit } from '../checkIn.js';
-import { finding } from './finding.js';
+import { about, finding } from './finding.js';
 
-/** What a refused check-in by `person` gives away. These are events: they hold for no longer than the attempt. */
-export default function refusedCheckIn(context, person, refusal) {
-  const { permit, attempt, now } = context;
-  const { place } = permit;
-  const tried = (kind, severity, how, variant) =>
-    finding(kind, severity, {
-      permit,
-      person,
-      variant,
-      since: now,
-      message: `${person.name} tried to check in at ${place.name} on ${permit.number} ${how}.`,
+const attemptCause = (name, kind, title, how) => ({
+  name,
+  kind,
+  title,
+  isAttempt: true,
+  holds: (facts, { who }) =>
+    `${who} tried to check in at ${facts.locationName} on ${facts.permitNumber} ${how(facts)}.`,
+});
+
+export const mocked = attemptCause('mocked', 'geofence', 'Faked position', () => 'with a faked position');
+
+export const tooFar = attemptCause(
+  'too_far',
+  'geofence',
+  'Geofence',
+  ({ distanceM }) => `from ${distanceM} m away`,
+);
+
+export const triedOutsideHours = attemptCause(
+  'tried_outside_hours',
+  'outside_hours',
+  'Outside allowed hours',
+  ({ allowedFrom, allowedTo }) => `outside the allowed hours, ${allowedFrom} to ${allowedTo}`,
+);
+
+export const triedWithoutPermit = attemptCause(
+  'tried_without_permit',
+  'no_permit',
+  'No valid permit',
+  ({ isListed }) => (isListed ? 'while it did not allow work' : 'without being listed on it'),
+);
+
+/** What a refused check-in by `person` gives away. */
+export function attemptFindings(context, person, refusal) {
+  const { permit, attempt } = context;
+  const { allowedFrom, allowedTo } = permit.place;
+  const isListed = permit.performerIds.includes(person.id);
+  const tried = (cause, severity, facts) =>
+    finding(cause, severity, {
+      ...about(permit),
+      ...facts,
+      people: [person],
+      // One alert names a crew. Whoever isn't of it gets one of their own.
+      variant: isListed ? null : person.id,
     });
 
   return [
-    attempt.mocked && tried('geofence', 'critical', 'with a faked position', 'mocked'),
-    refusal.code === 'too_far' && tried('geofence', 'warning', `from ${refusal.details.distanceM} m away`),
-    refusal.code === 'outside_hours' &&
-      tried(
-        'outside_hours',
-        'warning',
-        `outside the allowed hours, ${place.allowedFrom} to ${place.allowedTo}`,
-      ),
-    isTriedWithoutPermit(context, person.id) &&
-      tried(
-        'no_permit',
-        'critical',
-        permit.performerIds.includes(person.id)
-          ? 'while it does not allow work'
-          : 'without being listed on it',
-      ),
+    attempt.mocked && tried(mocked, 'critical'),
+    refusal?.code === 'too_far' && tried(tooFar, 'warning', { distanceM: refusal.details.distanceM }),
+    refusal?.code === 'outside_hours' && tried(triedOutsideHours, 'warning', { allowedFrom, allowedTo }),
+    isTriedWithoutPermit(context) && tried(triedWithoutPermit, 'critical', { isListed }),
   ].filter(Boolean);
 }

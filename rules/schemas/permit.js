@@ -22,6 +22,11 @@ export const newPermitSchema = permitSchema.extend({ draftId: field.optional(fie
 
 export const reasonSchema = record({ reason: field.text('reason', LIMITS.note) });
 
+/** The version that was on screen. If it is given, the request is refused once another has taken its place. */
+const seenVersion = field.integer('version', 1, 1e6).optional();
+
+export const rejectionSchema = reasonSchema.extend({ version: seenVersion });
+
 export const noteSchema = record({ note: field.text('note', LIMITS.note) });
 
 export const gasTestSchema = record({
@@ -39,4 +44,8 @@ export const conflictRuleSchema = record({
   level: field.choice('level', CONFLICT_LEVELS),
 });
 
-export const conflictOverrideSchema = reasonSchema.extend({ permitId: field.id('the other permit') });
+export const conflictOverrideSchema = reasonSchema.extend({
+  permitId: field.id('the other permit'),
+  version: seenVersion,
+  otherVersion: seenVersion,
+});

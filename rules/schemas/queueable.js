@@ -28,6 +28,13 @@ export const checkOutSchema = record({
   reason: field.optional(field.text('reason', LIMITS.note)),
 });
 
+export const stopWorkSchema = record({
+  ...queueable,
+  id: queueable.id.optional(),
+  at: field.instantText('time').optional(),
+  reason: field.text('reason', LIMITS.note),
+});
+
 const isCoordinate = (value) => typeof value === 'number' && Math.abs(value) <= 1e6;
 // A pad may record more, such as pressure. All of it is signed, so it must be fit to hash.
 const isReading = ([name, value]) => /^\w+$/.test(name) && Number.isFinite(value);

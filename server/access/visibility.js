@@ -1,4 +1,4 @@
-import { hasRole, Refusal, REGISTRAR_ROLES, supervises } from '#rules';
+import { alertInWords, companyIdsOf, hasRole, Refusal, REGISTRAR_ROLES, supervises } from '#rules';
 
 // The one place that decides what a user may read. Plant staff see the whole plant. A contractor's people see
 // their own company in full, and of other work only where it is, what kind, its hazards, times and headcount.
@@ -64,6 +64,11 @@ export function conflictFor(user, conflict) {
   return { ...work, ...(own && { companyId, companyName }), override: override && { at: override.at }, own };
 }
 
+export const seesAlert = (user, alert) => companyIdsOf(alert).some((id) => seesCompany(user, id));
+
+export const alertWordsFor = (user, alert, context) =>
+  alertInWords(alert, context, ({ companyId }) => seesCompany(user, companyId));
+
 const A_STRANGER = 'Someone from another company';
 
 const seesCheckIn = (user, checkIn) => seesCompany(user, checkIn.companyId) || checkIn.userId === user.id;
@@ -83,7 +88,7 @@ const checkInFor = (user, checkIn) =>
 function historyFor(user, { history, checkIns, alerts }, seesVersion) {
   return history.flatMap((event) => {
     const subjectIn = (records) => records.find(({ id }) => id === event.subjectId);
-    if (event.kind === 'alert') return seesCompany(user, subjectIn(alerts).companyId) ? event : [];
+    if (event.kind === 'alert') return seesCompany(user, subjectIn(alerts)?.companyId) ? event : [];
     if (!seesVersion(event.version) || !seesCompany(user, event.companyId)) return [];
     const isAStrangers = event.kind === 'check_in' && !seesCheckIn(user, subjectIn(checkIns));
     return isAStrangers ? { ...event, personName: A_STRANGER, byName: null, reason: null } : event;
@@ -101,12 +106,11 @@ export function permitFor(user, permit) {
     ...permit,
     place: placeFor(user, permit.place),
     signatures: signaturesFor(permit.signatures),
-    checkIns: permit.checkIns.map((checkIn) => checkInFor(user, checkIn)),
-    alerts: permit.alerts.filter((alert) => seesCompany(user, alert.companyId)),
+    checkIns: permit.checkIns.filter(({ joinedId }) => !joinedId).map((checkIn) => checkInFor(user, checkIn)),
     conflicts: permit.conflicts.map((conflict) => conflictFor(user, conflict)),
     versions: versions.map((version) => ({ ...version, signatures: signaturesFor(version.signatures) })),
     history: historyFor(user, permit, seesVersion),
-    ...(!seesEarlier && { changes: [], approvedContent: null, stateReason: null }),
+    ...(!seesEarlier && { changes: [], changedSince: null, stateReason: null }),
   };
 }
 

@@ -11,15 +11,15 @@ export const alertsQuery = (db) =>
       'locations.name as locationName',
       'permits.number as permitNumber',
       'permits.issuerId',
-      'permits.performerIds',
+      'permits.locationId as permitLocationId',
       'acknowledger.name as acknowledgedByName',
       'resolver.name as resolvedByName',
     );
 
 export const unresolved = (query) => query.whereIn('alerts.state', UNRESOLVED_STATES);
 
-/** Where a row of `alertsQuery` was raised, as the rules on recipients take it. */
-export const sceneOf = (alert, place) => ({
-  place,
-  permit: alert.permitId && { issuerId: alert.issuerId, performerIds: alert.performerIds },
-});
+export const loadAlertRow = (db, id) => alertsQuery(db).where('alerts.id', id).first();
+
+/** Every acknowledgement of an alert, oldest first. The first release kept only the last. */
+export const notesOf = ({ notes, note, acknowledgedAt, acknowledgedByName }) =>
+  notes ?? (acknowledgedAt ? [{ note, at: acknowledgedAt, byName: acknowledgedByName }] : []);

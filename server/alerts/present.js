@@ -1,24 +1,38 @@
-import { acknowledgeRefusal, findingsAt, resolveRefusal } from '#rules';
-import { loadSites } from '../board/sites.js';
-import { columnOf, indexById } from '../db/rows.js';
-import { sceneOf } from './load.js';
+import { acknowledgeRefusal, resolveRefusal } from '#rules';
+import { alertWordsFor, seesAlert, seesCompany } from '../access/visibility.js';
+import { columnOf } from '../db/rows.js';
+import { loadPlaces } from '../locations/places.js';
+import { notesOf } from './load.js';
 
-/** An alert with what this user may do about it. An unresolved one needs its `site`. */
-export function alertOf(context, row, site) {
-  const { key, issuerId, performerIds, ...alert } = row;
+/** What staff wrote on an alert that concerns several companies may name any of them. */
+const WITHHELD = { userId: null, note: null, notes: [] };
+
+/** An alert as this user reads it, with what they may do about it. An unresolved one needs its `place`. */
+export function alertOf(context, row, place) {
+  const { user } = context;
+  const { key, facts, words, hadCause, issuerId, permitLocationId, ...stored } = row;
+  const alert = {
+    ...stored,
+    ...alertWordsFor(user, row, context),
+    notes: notesOf(row),
+    ...(!seesCompany(user, row.companyId) && WITHHELD),
+  };
   if (alert.state === 'resolved') return { ...alert, actions: [], blocked: {} };
 
-  const cannotResolve = resolveRefusal(context.user, row, () => findingsAt(site, context));
-  const cannotAcknowledge = acknowledgeRefusal(context.user, row, sceneOf(row, site.place));
+  const cannotResolve = resolveRefusal(user, row);
   return {
     ...alert,
-    actions: [!cannotAcknowledge && 'acknowledge', !cannotResolve && 'resolve'].filter(Boolean),
+    actions: [!acknowledgeRefusal(user, row, place) && 'acknowledge', !cannotResolve && 'resolve'].filter(
+      Boolean,
+    ),
     blocked: cannotResolve?.code === 'condition_holds' ? { resolve: cannotResolve.toJSON() } : {},
   };
 }
 
+/** Those of these rows that the user may see. */
 export async function presentAlerts(scope, rows) {
-  const live = rows.filter(({ state }) => state !== 'resolved');
-  const sites = indexById(await loadSites(scope, columnOf(live, 'locationId')));
-  return rows.map((row) => alertOf(scope, row, sites.get(row.locationId)));
+  const seen = rows.filter((row) => seesAlert(scope.user, row));
+  const live = seen.filter(({ state }) => state !== 'resolved');
+  const places = await loadPlaces(scope.db, columnOf(live, 'locationId'));
+  return seen.map((row) => alertOf(scope, row, places.get(row.locationId)));
 }

@@ -1,11 +1,11 @@
-import { endWarning, needsEndWarning, needsResending, toIso } from '#rules';
+import { endWarning, hasOutlivedWarning, needsEndWarning, needsResending, toIso } from '#rules';
 import { updateRecord } from '../db/rows.js';
-import { notify } from '../notices/notify.js';
+import { endOrders, notify } from '../notices/notify.js';
 import { mailAlert } from './mail.js';
-import { auditAlert } from './raise.js';
+import { auditAlert } from './store.js';
 
 export const hasRemindersDue = ({ permits, alerts }, { now }) =>
-  permits.some((permit) => needsEndWarning(permit, now)) ||
+  permits.some((permit) => needsEndWarning(permit, now) || hasOutlivedWarning(permit, now)) ||
   alerts.some((alert) => needsResending(alert, now));
 
 export async function sendReminders(tx, { permits, alerts }) {
@@ -18,6 +18,10 @@ export async function sendReminders(tx, { permits, alerts }) {
       orderAboutId: permit.id,
       message: endWarning(permit, tx),
     });
+  }
+  for (const { id } of permits.filter((live) => hasOutlivedWarning(live, now))) {
+    await updateRecord(db, 'permits', id, { endWarnedVersion: null });
+    await endOrders(tx, [id]);
   }
   for (const alert of alerts.filter((unresolved) => needsResending(unresolved, now))) {
     await updateRecord(db, 'alerts', alert.id, { deliveredAt: toIso(now) });

@@ -1,9 +1,9 @@
 import { setTimeout as delay } from 'node:timers/promises';
+import { needsReview } from '../board/review.js';
 import { loadSites } from '../board/sites.js';
 import { repeat } from '../core/repeat.js';
 import { eachInTurn } from '../core/turns.js';
 import { columnOf } from '../db/rows.js';
-import { newFindingsAt } from './raise.js';
 import { hasRemindersDue, sendReminders } from './reminders.js';
 
 const SWEEP_EVERY_MS = 1000;
@@ -19,7 +19,7 @@ export function startSweep({ mirror, clock, write, log }) {
     const context = { plant: mirror.plant, now: clock.now() };
     const due = [];
     const look = (site) => {
-      if (newFindingsAt(site, context).length > 0 || hasRemindersDue(site, context)) due.push(site);
+      if (needsReview(site, context) || hasRemindersDue(site, context)) due.push(site);
     };
     await eachInTurn([...mirror.busySites()], look, rest);
     if (due.length === 0) return;

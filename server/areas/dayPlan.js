@@ -26,6 +26,7 @@ export async function dayPlanOf(scope, area, sites) {
   const [from, midnight, to] = [0, 1, 2].map((days) => startOfDay(addDays(today, days), plant.utcOffsets));
   const isOnPlan = (permit) =>
     !isFinished(permit) &&
+    !permit.leftBehind &&
     (isPlannedWork(permit) || seesCompany(user, permit.companyId)) &&
     (permit.startedAt || (permit.plannedStart < to && permit.plannedEnd > from));
 

@@ -1,12 +1,12 @@
-import { hasRole, Refusal, toIso } from '#rules';
+import { hasRole, inWords, musterInWords, Refusal, toIso } from '#rules';
 import { eachInTurn } from '../core/turns.js';
-import { columnOf, updateRecord } from '../db/rows.js';
+import { columnOf, groupBy, updateRecord } from '../db/rows.js';
+import { loadPlaces } from '../locations/places.js';
 import { endOrders, notify } from '../notices/notify.js';
 import { activeHoldersOf } from '../people/load.js';
-import { suspendAll } from '../permits/lifecycle.js';
-import { insideAt } from '../permits/live.js';
+import { visitsAt } from '../permits/live.js';
 import { unfinishedPermits } from '../permits/load.js';
-import { auditPermit } from '../permits/transition.js';
+import { haltAll, holdForSafety } from '../permits/stopping.js';
 import { restartRollCall } from '../rollCall/count.js';
 import { locationIdsIn } from './areas.js';
 
@@ -15,12 +15,12 @@ const inArea = (db, area) => (permits) =>
 
 const safetyOfficerIds = async (db) => columnOf(await activeHoldersOf(db, 'safety_officer'), 'id');
 
-/** Everyone with a part in the area's work: its crews, their issuers and supervisors, and its authorities. */
+/** Everyone with a part in the area's work: who is inside, its crews with their places, and those in charge. */
 async function peopleOf(db, area) {
   const permits = await unfinishedPermits(db)
     .modify(inArea(db, area))
     .whereNotNull('approvedVersion')
-    .select('performerIds', 'issuerId', 'companyId');
+    .select('performerIds', 'issuerId', 'companyId', 'locationId');
   const contractors = db('companies')
     .where({ type: 'external' })
     .whereIn('id', [...new Set(columnOf(permits, 'companyId'))]);
@@ -29,13 +29,47 @@ async function peopleOf(db, area) {
     contractors.select('id'),
   );
   const locations = await db('locations').where({ areaId: area.id }).select('id', 'areaAuthorityIds');
-  const inside = await insideAt(db, db('checkIns').select('userId'), columnOf(locations, 'id'));
-  return [
-    ...permits.flatMap(({ performerIds, issuerId }) => [...performerIds, issuerId]),
-    ...columnOf(supervisors, 'id'),
-    ...columnOf(inside, 'userId'),
-    ...columnOf([area, ...locations], 'areaAuthorityIds').flat(),
-  ];
+  const places = await loadPlaces(db, columnOf(permits, 'locationId'));
+  return {
+    insideIds: columnOf(await visitsAt(db, columnOf(locations, 'id')), 'userId'),
+    crews: permits.flatMap(({ performerIds, locationId }) =>
+      performerIds.map((userId) => ({ userId, place: places.get(locationId) })),
+    ),
+    inChargeIds: [
+      ...columnOf(permits, 'issuerId'),
+      ...columnOf(supervisors, 'id'),
+      ...columnOf([area, ...locations], 'areaAuthorityIds').flat(),
+    ],
+  };
+}
+
+/** Whoever is checked in gets the order for their own visit. The rest are told here. */
+async function sendToMuster(tx, area, alsoTold) {
+  const { insideIds, crews, inChargeIds } = await peopleOf(tx.db, area);
+  const order = (userIds, advice) =>
+    notify(tx, userIds, {
+      urgent: true,
+      kind: 'muster',
+      orderAboutId: area.id,
+      message: `All work in ${area.name} is stopped. ${advice}`,
+    });
+  const told = new Set(insideIds);
+  const jobsOf = groupBy(crews, 'userId');
+  for (const { userId } of crews) {
+    if (told.has(userId)) continue;
+    told.add(userId);
+    const places = [...new Set(columnOf(jobsOf(userId), 'place'))];
+    const ways = [...new Set(places.map(musterInWords))].map((way) => {
+      const from = places.filter((place) => musterInWords(place) === way);
+      return `If you are at ${inWords(columnOf(from, 'name'), 'or')}, go to ${way}.`;
+    });
+    order([userId], ways.join(' '));
+  }
+  const usual = area.musterPoint ? ` Where a location names none, that is ${area.musterPoint}.` : '';
+  order(
+    [...inChargeIds, ...alsoTold].filter((id) => !told.has(id)),
+    `Anyone there must go to the muster point of their location.${usual}`,
+  );
 }
 
 async function setStop(tx, area, stop) {
@@ -43,58 +77,50 @@ async function setStop(tx, area, stop) {
   for (const id of await locationIdsIn(tx.db, area.id)) tx.touch(id);
 }
 
-/** A new epoch voids the check-ins that are waiting in a queue. */
-async function holdApproved(tx, area, reason) {
-  const { db } = tx;
-  const approved = db('permits').where({ state: 'approved' }).modify(inArea(db, area));
-  for (const permit of await approved.increment('epoch', 1).returning('*'))
-    auditPermit(tx, 'permit.held', permit, { reason });
-}
-
 async function haltWork(tx, area, { reason, ofPlant = false, alsoTold = [] }) {
   const { db, user } = tx;
   const bySafety = hasRole(user, 'safety_officer');
-  // Where work is stopped already, the roll call that began then goes on.
-  await setStop(tx, area, {
-    reason,
-    bySafety,
-    ofPlant,
-    byName: user.name,
-    at: area.stop?.at ?? toIso(tx.now),
-  });
-  if (!area.stop) await restartRollCall(tx, area.id);
+  const at = area.stop?.at ?? toIso(tx.now);
+  await setStop(tx, area, { reason, bySafety, ofPlant, byName: user.name, at });
   tx.audit('area.stopped', { subjectId: area.id, reason });
 
   // The reason can name a contractor, and every crew in the area reads what its own permit says.
   const forCrews = `All work in ${area.name} was stopped.`;
-  const suspendedIds = await suspendAll(tx, inArea(db, area), forCrews, { safetyHold: bySafety });
-  await holdApproved(tx, area, forCrews);
-
-  // Suspension has already sent these people to their own location's muster point.
-  const inside = await db('checkIns')
-    .whereNull('outAt')
-    .whereIn('permitId', suspendedIds)
-    .select('userId', 'unauthorised');
-  const sentOut = columnOf(
-    inside.filter(({ unauthorised }) => !unauthorised),
-    'userId',
-  );
-  const others = [...(await peopleOf(db, area)), ...alsoTold].filter((id) => !sentOut.includes(id));
-  const muster = area.musterPoint ? `the muster point: ${area.musterPoint}` : 'their muster point';
-  notify(tx, others, {
-    urgent: true,
-    orderAboutId: area.id,
-    message: `All work in ${area.name} is stopped. Anyone there must go to ${muster}.`,
-  });
+  if (area.stop) {
+    // A safety officer takes the stop over. Its orders and its roll call go on.
+    await holdForSafety(tx, (permits) => inArea(db, area)(permits).where('stoppedAt', '>=', at), forCrews);
+    return;
+  }
+  await endOrders(tx, [area.id]);
+  await restartRollCall(tx, area.id);
+  await haltAll(tx, inArea(db, area), forCrews, { safetyHold: bySafety });
+  await sendToMuster(tx, area, alsoTold);
 }
 
+const giveAllClear = (tx, userIds, { id, name }) =>
+  notify(tx, userIds, {
+    kind: 'all_clear',
+    mailed: true,
+    orderAboutId: id,
+    message: `All-clear in ${name}. Suspended permits stay suspended until each is resumed.`,
+  });
+
 async function liftStop(tx, area, reason, alsoTold = []) {
+  const { db } = tx;
+  const { insideIds, crews, inChargeIds } = await peopleOf(db, area);
+  const ordered = await db('notices')
+    .where({ orderAboutId: area.id, endedAt: null })
+    .whereNotNull('kind')
+    .pluck('userId');
   await setStop(tx, area, null);
   tx.audit('area.cleared', { subjectId: area.id, reason });
-  for (const { id } of [area, tx.plant]) await endOrders(tx, id);
-  notify(tx, [...(await peopleOf(tx.db, area)), ...alsoTold], {
-    message: `All-clear in ${area.name}. Suspended permits stay suspended until each is resumed.`,
-  });
+  await endOrders(tx, [area.id, tx.plant.id]);
+  await restartRollCall(tx, area.id);
+  giveAllClear(
+    tx,
+    [...ordered, ...insideIds, ...columnOf(crews, 'userId'), ...inChargeIds, ...alsoTold],
+    area,
+  );
 }
 
 export const stopArea = async (tx, area, reason) =>
@@ -105,8 +131,10 @@ export const clearArea = async (tx, area, reason) =>
 
 export async function stopPlant(tx, reason) {
   await eachInTurn(await tx.db('areas'), (area) => haltWork(tx, area, { reason, ofPlant: true }));
+  await endOrders(tx, [tx.plant.id]);
   notify(tx, await safetyOfficerIds(tx.db), {
     urgent: true,
+    kind: 'muster',
     orderAboutId: tx.plant.id,
     message: 'All work in the plant is stopped. Every crew must go to its muster point.',
   });
@@ -116,7 +144,5 @@ export async function clearPlant(tx, reason) {
   const areas = await tx.db('areas').whereNotNull('stop');
   if (areas.length === 0) throw new Refusal('wrong_state', 'No area is stopped.');
   await eachInTurn(areas, (area) => liftStop(tx, area, reason));
-  notify(tx, await safetyOfficerIds(tx.db), {
-    message: 'All-clear in the whole plant. Suspended permits stay suspended until each is resumed.',
-  });
+  giveAllClear(tx, await safetyOfficerIds(tx.db), { id: tx.plant.id, name: 'the whole plant' });
 }

@@ -1,5 +1,4 @@
-import { hasRole, REGISTRAR_ROLES, rolesAwaitedBy } from '#rules';
-import { columnOf } from '../db/rows.js';
+import { companyIdsOf, crewHearing, hasRole, issuerIdsOf, REGISTRAR_ROLES, rolesAwaitedBy } from '#rules';
 
 // News is filed under keys: a user's id, a role, a company for its supervisors, or one of those below.
 
@@ -34,12 +33,12 @@ export const audienceOf = ({ place, permits, alerts }) =>
           permit.issuerId,
           ...rolesAwaitedBy(permit),
           ...permit.performerIds,
-          ...columnOf(permit.checkIns, 'userId'),
+          ...permit.checkIns.flatMap(({ userId, byId }) => [userId, byId]),
         ]),
         ...alerts.flatMap((alert) => [
           'safety_officer',
-          alert.issuerId,
-          supervisorsOf(alert.companyId),
-          ...(alert.performerIds ?? []),
+          ...issuerIdsOf(alert),
+          ...companyIdsOf(alert).map(supervisorsOf),
+          ...crewHearing(alert),
         ]),
       ].filter(Boolean);

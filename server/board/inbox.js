@@ -1,6 +1,5 @@
-import { awaitedAction, hearsOf, openCheckInOf } from '#rules';
-import { seesCompany } from '../access/visibility.js';
-import { sceneOf } from '../alerts/load.js';
+import { awaitedAction, hearsOf, openCheckInOf, orderAt } from '#rules';
+import { seesAlert, seesCompany } from '../access/visibility.js';
 import { alertOf } from '../alerts/present.js';
 import { countToReview } from '../documents/documents.js';
 import { noticesOf } from '../notices/routes.js';
@@ -11,8 +10,26 @@ const NOTICES_IN_INBOX = 50;
 
 const sitesConcerning = (mirror, user) => mirror.sitesConcerning(audienceKeysOf(user));
 
+const isReadable = (permit, user) => !permit.leftBehind && seesCompany(user, permit.companyId);
+
 const permitsAt = (sites, user) =>
-  sites.flatMap(({ permits }) => permits).filter(({ companyId }) => seesCompany(user, companyId));
+  sites.flatMap(({ permits }) => permits).filter((permit) => isReadable(permit, user));
+
+/** The user's own visits, and those that they vouched for, which no permit on their device would show rightly. */
+const strayVisitsAt = (sites, user) =>
+  sites
+    .flatMap(({ permits }) => permits)
+    .filter((permit) => !isReadable(permit, user))
+    .flatMap(({ id: permitId, number, place, checkIns }) =>
+      checkIns
+        .filter(({ userId, byId }) => [userId, byId].includes(user.id))
+        .map(({ id, userId, name, byId, inAt }) => ({
+          ...{ id, userId, name, byId, inAt, permitId },
+          permitNumber: number,
+          locationName: place.name,
+          order: orderAt(place),
+        })),
+    );
 
 function awaitedAmong(permits, { user, plant, now }) {
   const awaited = new Map();
@@ -76,13 +93,12 @@ export async function inboxOf(core, user) {
     waiting: awaited.size,
     toSign: signaturesAsked(permits, awaited),
     work: permits.filter(isMine).map(({ id, place }) => ({ id, revision: place.revision })),
+    strayVisits: strayVisitsAt(sites, user),
     alerts: sites
       .flatMap((site) =>
         site.alerts
-          .filter(
-            (alert) => seesCompany(user, alert.companyId) && hearsOf(user, alert, sceneOf(alert, site.place)),
-          )
-          .map((alert) => alertOf({ user, plant, now }, alert, site)),
+          .filter((alert) => seesAlert(user, alert) && hearsOf(user, alert, site.place))
+          .map((alert) => alertOf({ user, plant, now }, alert, site.place)),
       )
       .sort((a, b) => b.deliveredAt.localeCompare(a.deliveredAt)),
     ...(await storedPartOf(core, user)),

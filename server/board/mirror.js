@@ -3,7 +3,7 @@ import { audienceOf, EVERYONE, noticesFor, REVIEWS } from './audience.js';
 import { createChangeLog } from './changeLog.js';
 import { loadSites } from './sites.js';
 
-const isBusy = (site) => site.permits.length + site.alerts.length > 0;
+const isBusy = (site) => site.permits.length + site.alerts.length > 0 || Boolean(site.failedGasTest);
 
 async function reviewNews(changedRowsOf) {
   const changed =

@@ -1,16 +1,14 @@
 import { contentInForce, isOnBoard, isPlannedWork, locationStatus, openCheckIns, workStatus } from '#rules';
 
-const personOf = ({ id, userId, name, phone, companyId, companyName, inAt, unauthorised, countedAt }) => ({
-  checkInId: id,
-  userId,
-  name,
-  phone,
-  companyId,
-  companyName,
-  inAt,
-  unauthorised,
-  countedAt,
-});
+function personOf({ id, userId, name, phone, companyId, companyName, inAt, unauthorised, ...checkIn }) {
+  const { countedAt, countedByName, tickedAt, leaveCause } = checkIn;
+  return {
+    ...{ checkInId: id, userId, name, phone, companyId, companyName, inAt, unauthorised, countedAt },
+    ...(tickedAt && { tickedAt }),
+    ...(countedAt && { countedByName }),
+    ...(leaveCause && { mustLeave: true }),
+  };
+}
 
 export function workOf(permit) {
   const { type, company, hazards, plannedStart, plannedEnd } = contentInForce(permit);
@@ -19,6 +17,7 @@ export function workOf(permit) {
     id: permit.id,
     number: permit.number,
     state: permit.state,
+    formerVersion: permit.leftBehind && permit.version,
     status: workStatus(permit),
     typeId: type.id,
     typeName: type.name,
@@ -36,7 +35,9 @@ export function workOf(permit) {
 }
 
 const mostUrgentFirst = (a, b) =>
-  a.severity.localeCompare(b.severity) || b.createdAt.localeCompare(a.createdAt);
+  Boolean(a.endedAt) - Boolean(b.endedAt) ||
+  a.severity.localeCompare(b.severity) ||
+  b.createdAt.localeCompare(a.createdAt);
 
 const plannedAmong = (permits) =>
   permits
@@ -60,7 +61,14 @@ const writeRow = ({ place, permits, alerts, revision }) => ({
   stopped: Boolean(place.stop),
   alerts: alerts
     .toSorted(mostUrgentFirst)
-    .map(({ id, kind, severity, message, companyId }) => ({ id, kind, severity, message, companyId })),
+    .map(({ id, kind, severity, endedAt, words, companyId }) => ({
+      id,
+      kind,
+      severity,
+      endedAt,
+      ...words,
+      companyId,
+    })),
   permits: permits.filter(isOnBoard).map(workOf),
   // Most rows have no use for the rest, and are spared the bytes.
   within: unlessEmpty(place.within),

@@ -2,13 +2,11 @@ import { enforce, hasRole, nameKey, onlyFor, Refusal } from '#rules';
 import { touchUsers } from '../auth/sessions.js';
 import { differences } from '../core/audit.js';
 import { referenced, requireUnique } from '../core/references.js';
-import { columnOf, insertRecord, updateRecord } from '../db/rows.js';
+import { insertRecord, updateRecord } from '../db/rows.js';
 import { searchTextOf } from '../db/search.js';
-import { notify } from '../notices/notify.js';
-import { activeHoldersOf } from '../people/load.js';
-import { suspendAll } from '../permits/lifecycle.js';
 import { touchPermits } from '../permits/load.js';
 import { companyFamily } from './standing.js';
+import { followStatus } from './status.js';
 
 /** What a safety officer may change. The rest of a company's record is the administrator's. */
 const STANDING_FIELDS = ['status', 'statusReason', 'permitTypeIds', 'areaIds'];
@@ -50,34 +48,6 @@ export async function createCompany(tx, fields) {
   return id;
 }
 
-/** Subcontractors are told only of their own position, since the reason concerns another company. */
-async function announceStatus(tx, company, familyIds) {
-  const supervisors = await activeHoldersOf(tx.db, 'contractor_supervisor').whereIn('companyId', familyIds);
-  const own = supervisors.filter(({ companyId }) => companyId === company.id);
-  const suspended = company.status === 'suspended';
-  const why = company.statusReason ? ` Reason: ${company.statusReason}` : '';
-  const safetyOfficers = suspended ? await activeHoldersOf(tx.db, 'safety_officer') : [];
-
-  notify(tx, [company.sponsorId, ...columnOf([...own, ...safetyOfficers], 'id')], {
-    urgent: suspended,
-    message: suspended
-      ? `${company.name} is suspended, and its work has stopped.${why}`
-      : `${company.name} is now ${company.status}.`,
-  });
-  if (!suspended) return;
-  notify(
-    tx,
-    columnOf(
-      supervisors.filter((supervisor) => !own.includes(supervisor)),
-      'id',
-    ),
-    {
-      urgent: true,
-      message: 'Your main contractor is suspended, so your work has stopped too.',
-    },
-  );
-}
-
 export async function updateCompany(tx, before, changes) {
   const { db, user } = tx;
   const changed = differences(before, changes);
@@ -102,10 +72,7 @@ export async function updateCompany(tx, before, changes) {
   if (changed.name) await touchUsers(tx, { companyId: before.id });
 
   const familyIds = await companyFamily(db, before.id);
-  const ofFamily = (permits) => permits.whereIn('companyId', familyIds);
-  await touchPermits(tx, ofFamily);
-  if (!changed.status) return;
-  if (after.status === 'suspended')
-    await suspendAll(tx, ofFamily, 'The company, or the contractor that it works under, was suspended.');
-  await announceStatus(tx, after, familyIds);
+  await touchPermits(tx, (permits) => permits.whereIn('companyId', familyIds));
+  if (changed.status)
+    await followStatus(tx, after, { familyIds, wasSuspended: before.status === 'suspended' });
 }

@@ -13,9 +13,9 @@ export async function announceConflicts(tx, permits) {
   const pairs = new Map();
   for (const permit of await withConflicts(tx, permits.filter(isPlannedWork))) {
     touchWithConflicts(tx, permit);
-    for (const conflict of permit.conflicts) {
+    for (const conflict of permit.conflicts.filter(({ areSubmitted }) => areSubmitted)) {
       const id = pairKey(
-        `${permit.id}/${permit.version}`,
+        `${permit.id}/${conflict.ownVersion}`,
         `${conflict.permitId}/${conflict.version}`,
         conflict.level,
       );

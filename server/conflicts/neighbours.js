@@ -1,6 +1,7 @@
 import { boxAround } from '#rules';
 import { columnOf, groupBy } from '../db/rows.js';
 import { subtreesOf } from '../locations/places.js';
+import { busyAmong } from '../permits/live.js';
 
 const isBetween = (value, [least, most]) => value >= least && value <= most;
 
@@ -14,17 +15,21 @@ export async function neighboursOf({ db, plant }, places) {
     .whereBetween('lng', spanOf(columnOf(boxes, 'lng')))
     .select('id', 'lat', 'lng');
   const within = (box) => around.filter(({ lat, lng }) => isBetween(lat, box.lat) && isBetween(lng, box.lng));
-  const below = groupBy(await subtreesOf(db, columnOf(places, 'id')), 'rootId');
+  const rootsOf = ({ id, linkedIds }) => [id, ...linkedIds];
+  const below = groupBy(await subtreesOf(db, [...new Set(places.flatMap(rootsOf))]), 'rootId');
 
   return new Map(
-    places.map(({ id, ancestors, connectedIds }, index) => [
-      id,
+    places.map((place, index) => [
+      place.id,
       [
-        ...new Set([
-          ...columnOf([...within(boxes[index]), ...below(id), ...ancestors], 'id'),
-          ...connectedIds,
-        ]),
+        ...new Set(
+          columnOf([...within(boxes[index]), ...rootsOf(place).flatMap(below), ...place.ancestors], 'id'),
+        ),
       ],
     ]),
   );
 }
+
+/** The ids of the locations that could be near these places and have live work. */
+export const busyNear = async (scope, places) =>
+  places.length === 0 ? [] : busyAmong(scope.db, [...(await neighboursOf(scope, places)).values()].flat());

@@ -1,4 +1,11 @@
-import { conflictOverrideSchema, conflictRuleSchema, Refusal, REGISTRAR_ROLES, toIso } from '#rules';
+import {
+  conflictOverrideSchema,
+  conflictRuleSchema,
+  enforce,
+  overrideRefusal,
+  REGISTRAR_ROLES,
+  toIso,
+} from '#rules';
 import { listQuery, pageOf } from '../db/paging.js';
 import { insertRecord } from '../db/rows.js';
 import { loadPermit } from '../permits/load.js';
@@ -6,14 +13,14 @@ import { presentPermit } from '../permits/present.js';
 import { auditPermit } from '../permits/transition.js';
 import { removeConflictRule, setConflictRule } from './rules.js';
 
-async function overrideConflict(tx, permitId, { permitId: otherPermitId, reason }) {
+async function overrideConflict(tx, permitId, { permitId: otherPermitId, reason, ...seen }) {
   const permit = await loadPermit(tx, permitId);
   const conflict = permit.conflicts.find((other) => other.permitId === otherPermitId);
-  if (!conflict) throw Refusal.ofField('bad_reference', 'permitId', 'These two permits do not conflict.');
+  enforce(overrideRefusal(conflict, seen));
 
   const { id } = await insertRecord(tx.db, 'conflictOverrides', {
     permitId,
-    version: permit.version,
+    version: conflict.ownVersion,
     otherPermitId,
     otherVersion: conflict.version,
     reason,
@@ -21,7 +28,10 @@ async function overrideConflict(tx, permitId, { permitId: otherPermitId, reason 
     createdAt: toIso(tx.now),
   });
   // The reason speaks of two crews, so no contractor's history shows it.
-  for (const side of [permit, { id: otherPermitId, version: conflict.version }])
+  for (const side of [
+    { id: permitId, version: conflict.ownVersion },
+    { id: otherPermitId, version: conflict.version },
+  ])
     auditPermit(tx, 'conflict_override.recorded', side, { subjectId: id, reason, companyId: null });
   tx.touch(permit.locationId, conflict.locationId);
   return permitId;

@@ -3,7 +3,11 @@ import { referenced } from '../core/references.js';
 import { insertRecord } from '../db/rows.js';
 import { pairKey, reviewConflicts } from './announce.js';
 
-const reviewPermitsOf = (tx, typeIds) => reviewConflicts(tx, (permits) => permits.whereIn('typeId', typeIds));
+/** The version that a revised permit has in force may be of another type than its latest. */
+const reviewPermitsOf = (tx, typeIds) =>
+  reviewConflicts(tx, (permits) =>
+    permits.where((any) => any.whereIn('typeId', typeIds).orWhere('version', '>', 1)),
+  );
 
 /** A pair of types has one rule, so setting it again changes its level. */
 export async function setConflictRule(tx, { typeIds, level }) {

@@ -45,7 +45,7 @@ async function appendBatch({ db, now, user }, head, events) {
     ({ type, subjectId = null, permitId = null, actorId = user?.id ?? null, ...details }) => {
       const data = {
         ...details,
-        seal: sealFor({ type, subjectId }),
+        ...sealFor({ type, subjectId }),
         previousOfPermit: lastOfPermit.get(permitId),
       };
       const event = {

@@ -1,4 +1,4 @@
-import { raiseAlertsAt } from '../alerts/raise.js';
+import { reviewSites } from '../board/review.js';
 import { snapshotOf } from '../db/connect.js';
 import { chunksOf, insertRows } from '../db/rows.js';
 import { describePlant } from '../plant/describe.js';
@@ -11,6 +11,11 @@ async function insertByTable(db, inserts) {
     const rowsOf = ({ table, rows }) => (table === name ? rows : []);
     await insertRows(db, name, inserts.flatMap(rowsOf));
   }
+}
+
+async function markChanged({ db, revision }, locationIds) {
+  for (const ids of chunksOf(locationIds, LOCATIONS_PER_UPDATE))
+    await db('locations').whereIn('id', ids).update({ revision });
 }
 
 /**
@@ -37,9 +42,10 @@ export function createTransactions({ db: database, clock, sendsMail, onCommit })
 
   /**
    * A write's scope adds `audit(type, details)`, and `touch(...locationIds)` for the locations that it affects.
-   * Those get their alerts raised before the commit, and go out with the next poll. `insertLater(table, rows)`
-   * gathers rows that the command won't read, to store them together. `present`, if given, makes the answer from
-   * the command's result once all that has happened.
+   * Those are reviewed before the commit, and go out with the next poll. `insertLater(table, rows)` gathers rows
+   * that the command won't read, to store them together. `noteLate({ at, userId })` tells the review that this
+   * happened earlier and waited in a queue. `present`, if given, makes the answer from the command's result once
+   * all that has happened.
    */
   async function write(user, command, present = (_tx, result) => result) {
     let sites;
@@ -55,6 +61,7 @@ export function createTransactions({ db: database, clock, sendsMail, onCommit })
         audit: (type, details) => void events.push({ type, ...details }),
         touch: (...locationIds) => locationIds.forEach((id) => touched.add(id)),
         insertLater: (table, rows) => void inserts.push({ table, rows }),
+        noteLate: (fact) => void (tx.late = fact),
         /** Runs `work`, and undoes all of it if it throws, without ending the transaction. */
         async attempt(work) {
           const [eventCount, insertCount] = [events.length, inserts.length];
@@ -69,10 +76,10 @@ export function createTransactions({ db: database, clock, sendsMail, onCommit })
       };
 
       const result = await command(tx);
-      for (const ids of chunksOf([...touched], LOCATIONS_PER_UPDATE)) {
-        await db('locations').whereIn('id', ids).update({ revision: tx.revision });
-      }
-      sites = await raiseAlertsAt(tx, [...touched]);
+      const reviewedIds = [...touched];
+      await markChanged(tx, reviewedIds);
+      sites = await reviewSites(tx, reviewedIds);
+      await markChanged(tx, [...touched].slice(reviewedIds.length));
       await insertByTable(db, inserts);
       await appendEvents(tx, headOf(plantRow), events);
       return present(tx, result);

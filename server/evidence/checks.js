@@ -2,7 +2,7 @@ import { CHAIN_START, eventHash } from '../core/audit.js';
 import { hashOf } from '../core/hashes.js';
 import { groupBy, indexById } from '../db/rows.js';
 import { proofHolds } from '../signatures/proof.js';
-import { sealOf } from './seals.js';
+import { fitsSeal } from './seals.js';
 
 // The checks that a whole plant and a single evidence file share. Each throws at the first record that fails.
 
@@ -44,7 +44,7 @@ export const checkFollowsInPermit = (event, previous = CHAIN_START) =>
 export function checkSeal(kind, record, lastEvent) {
   expectThat(lastEvent, `${recordName(kind, record)} has no event in the audit trail.`);
   expectThat(
-    lastEvent.data.seal === sealOf(kind, record),
+    fitsSeal(kind, record, lastEvent.data),
     `${recordName(kind, record)} was changed after event ${lastEvent.seq}, or a later event is missing.`,
   );
 }

@@ -1,6 +1,7 @@
 import { toIso } from '#rules';
 import { found } from '../access/visibility.js';
 import { columnOf, indexById, rowsWhereIn } from '../db/rows.js';
+import { gasTestIdsIn } from '../gas/load.js';
 import {
   BadRecord,
   checkEventHash,
@@ -11,17 +12,17 @@ import {
   eventName,
   expectThat,
 } from './checks.js';
-import { kindOf, SEALED_RECORDS, sealedRows } from './seals.js';
+import { kindOf, SEALED_RECORDS, sealedParts } from './seals.js';
 
 const FORMAT = 'work-permit-evidence';
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 /** A permit with all that is needed to check it without a server. */
 export async function evidenceOf({ db, plant, now }, permitId) {
-  const ofPermit = (kind) => sealedRows(db, kind).where({ permitId });
-  const permit = found(await sealedRows(db, 'permit').where({ id: permitId }).first(), 'permit');
+  const ofPermit = (kind) => sealedParts(db, kind).where({ permitId });
+  const permit = found(await sealedParts(db, 'permit').where({ id: permitId }).first(), 'permit');
   const signatures = await ofPermit('signature').orderBy('receivedAt');
-  const keys = await sealedRows(db, 'signing_key').whereIn('id', columnOf(signatures, 'keyId'));
+  const keys = await sealedParts(db, 'signing_key').whereIn('id', columnOf(signatures, 'keyId'));
   const events = await db('events')
     .where({ permitId })
     .orWhereIn('subjectId', columnOf(keys, 'id'))
@@ -36,7 +37,7 @@ export async function evidenceOf({ db, plant, now }, permitId) {
     signatures,
     signingKeys: keys,
     checkIns: await ofPermit('check_in').orderBy('inAt'),
-    gasTests: await ofPermit('gas_test').orderBy('testedAt'),
+    gasTests: await sealedParts(db, 'gas_test').whereIn('id', gasTestIdsIn(events)).orderBy('testedAt'),
     alerts: await ofPermit('alert').orderBy('createdAt'),
     conflictOverrides: await ofPermit('conflict_override')
       .orWhere({ otherPermitId: permitId })
@@ -78,7 +79,7 @@ export async function verifyEvidence(text) {
     const evidence = JSON.parse(text);
     expectThat(evidence.format === FORMAT, 'This is not an evidence file.');
     expectThat(
-      evidence.formatVersion === FORMAT_VERSION,
+      evidence.formatVersion <= FORMAT_VERSION,
       'This evidence file is from a newer release. Check it with that one.',
     );
 

@@ -1,28 +1,38 @@
 import { enforce, placeChanges, stopEvasionRefusal } from '#rules';
 import { reviewConflicts } from '../conflicts/announce.js';
+import { busyNear } from '../conflicts/neighbours.js';
 import { columnOf, rowsWhereIn } from '../db/rows.js';
+import { standingFailures } from '../gas/load.js';
 import { notify } from '../notices/notify.js';
 import { unfinishedPermits } from '../permits/load.js';
 import { loadPlaces } from './places.js';
 
 /**
- * Runs a change that can alter what these locations are or inherit. If one gains a hazard or moves while
- * permits are open there, their issuers and authorities are told.
+ * Runs a change that can alter what these locations are or inherit. If one gains a hazard, moves or gets another
+ * muster point while permits are open there, their crews, issuers and authorities are told.
  */
 export async function reshapeLocations(tx, locationIds, change) {
   const { db } = tx;
   const permits = await rowsWhereIn(unfinishedPermits(db), 'locationId', locationIds);
   const busyIds = columnOf(permits, 'locationId');
-  const before = await loadPlaces(db, busyIds);
+  const reshaped = new Set(locationIds);
+  const foulIds = columnOf(await standingFailures(db), 'locationId').filter((id) => reshaped.has(id));
+  // Work and bad air reach their neighbours, both the old ones and the new.
+  const loadAndTouchNear = async () => {
+    const places = await loadPlaces(db, [...busyIds, ...foulIds]);
+    for (const id of await busyNear(tx, [...places.values()])) tx.touch(id);
+    return places;
+  };
+  const before = await loadAndTouchNear();
   await change();
-  const after = await loadPlaces(db, busyIds);
+  const after = await loadAndTouchNear();
 
-  for (const { id, number, locationId, issuerId } of permits) {
+  for (const { id, number, locationId, issuerId, approvedVersion, performerIds } of permits) {
     const place = after.get(locationId);
     enforce(stopEvasionRefusal(before.get(locationId), place));
     const news = placeChanges(before.get(locationId), place);
     if (news.length === 0) continue;
-    notify(tx, [issuerId, ...place.areaAuthorityIds], {
+    notify(tx, [issuerId, ...place.areaAuthorityIds, ...(approvedVersion ? performerIds : [])], {
       permitId: id,
       urgent: true,
       message: `${news.join(' ')} Check that ${number} is still safe.`,

@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '#rules';
+import { chunksOf } from '../db/rows.js';
 import { userOf, usersQuery, withRole } from '../people/load.js';
+
+// A queued check-in is often followed at once by the check-out which shows that there is nothing to tell.
+const WAIT_FOR_REST_OF_QUEUE_MS = 5000;
+const MATTERS_PER_QUERY = 5000;
 
 /** The active people with an e-mail address who have one of these ids or one of these roles. */
 export async function mailablePeople({ db }, { ids = [], roles }) {
@@ -18,22 +23,27 @@ export async function mailablePeople({ db }, { ids = [], roles }) {
  * `matter` names what it is about, if that can end.
  */
 export function post(
-  { insertLater, now, sendsMail },
+  { insertLater, now, sendsMail, late },
   userIds,
   { subject, text = '', page = null, matter = null, urgent = false },
 ) {
   if (!sendsMail) return;
-  const letter = { subject, text, page, matter, urgent, createdAt: toIso(now), dueAt: toIso(now), tries: 0 };
+  const dueAt = toIso(late ? now + WAIT_FOR_REST_OF_QUEUE_MS : now);
+  const letter = { subject, text, page, matter, urgent, createdAt: toIso(now), dueAt, tries: 0 };
   insertLater(
     'outbox',
     userIds.map((userId) => ({ ...letter, id: randomUUID(), userId })),
   );
 }
 
-/** Letters that a dead mail server has held up still go out, but must not read as if their matter still stood. */
-export async function endMatter({ db, now, sendsMail }, matter) {
-  if (sendsMail)
-    await db('outbox')
-      .where({ matter, endedAt: null })
-      .update({ endedAt: toIso(now), urgent: false });
+async function changeWaitingLetters({ db, sendsMail }, matters, change) {
+  for (const chunk of chunksOf(sendsMail ? matters : [], MATTERS_PER_QUERY))
+    await change(db('outbox').whereIn('matter', chunk).whereNull('endedAt'));
 }
+
+/** Letters that a dead mail server has held up still go out, but must not read as if their matter still stood. */
+export const endMatters = (tx, matters) =>
+  changeWaitingLetters(tx, matters, (letters) => letters.update({ endedAt: toIso(tx.now), urgent: false }));
+
+export const withdrawLetters = (tx, matters) =>
+  changeWaitingLetters(tx, matters, (letters) => letters.delete());

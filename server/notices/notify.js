@@ -1,15 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { toIso } from '#rules';
-import { endMatter, post } from '../mail/outbox.js';
+import { chunksOf } from '../db/rows.js';
+import { endMatters, post } from '../mail/outbox.js';
+
+const SUBJECTS_PER_QUERY = 5000;
 
 /**
  * Tells people something that isn't an alert. Nobody is told what they did themselves, unless it is urgent, and
- * what is urgent is also `mailed`. An order to stop names its permit or area in `orderAboutId`.
+ * what is urgent is also `mailed`. One that holds only for a time names its visit, permit, area or company in
+ * `orderAboutId`. Its `kind` may be `muster`, `leave` or `all_clear`, which an app shows above everything else.
  */
 export function notify(
   tx,
   userIds,
-  { message, permitId = null, urgent = false, mailed = urgent, orderAboutId = null },
+  { message, permitId = null, urgent = false, mailed = urgent, orderAboutId = null, kind = null },
 ) {
   const recipients = [...new Set(userIds)].filter((id) => id && (urgent || id !== tx.user?.id));
   if (mailed)
@@ -27,6 +31,7 @@ export function notify(
       permitId,
       message,
       urgent,
+      kind,
       orderAboutId,
       createdAt: toIso(tx.now),
       revision: tx.revision,
@@ -34,11 +39,15 @@ export function notify(
   );
 }
 
-/** Marks the orders about a permit or an area as read, so that no banner shows one that has ended. */
-export async function endOrders(tx, orderAboutId) {
-  const { db, now, revision } = tx;
-  await db('notices')
-    .where({ orderAboutId, readAt: null })
-    .update({ readAt: toIso(now), revision });
-  await endMatter(tx, orderAboutId);
+/** Ends the notices about these subjects and marks them as read, so that no banner shows one that no longer holds. */
+export async function endOrders(tx, subjectIds) {
+  const { db, revision } = tx;
+  const endedAt = toIso(tx.now);
+  for (const ids of chunksOf(subjectIds, SUBJECTS_PER_QUERY)) {
+    await db('notices')
+      .whereIn('orderAboutId', ids)
+      .whereNull('endedAt')
+      .update({ endedAt, readAt: db.raw('coalesce(??, ?)', ['readAt', endedAt]), revision });
+  }
+  await endMatters(tx, subjectIds);
 }

@@ -4,7 +4,7 @@ import { listQuery, pageOf } from '../db/paging.js';
 export const noticesOf = (db, user) =>
   db('notices')
     .where({ userId: user.id })
-    .select('id', 'message', 'urgent', 'permitId', 'createdAt', 'readAt');
+    .select('id', 'message', 'urgent', 'kind', 'permitId', 'createdAt', 'readAt', 'endedAt');
 
 export default function noticeRoutes(route, core) {
   route.get(

@@ -1,3 +1,4 @@
+import { alertInWords } from '#rules';
 import { indexById } from '../db/rows.js';
 import { kindOf } from '../evidence/seals.js';
 
@@ -5,22 +6,27 @@ import { kindOf } from '../evidence/seals.js';
  * Every event of a permit, oldest first. `subjectId` is the signature, check-in, gas test or alert concerned. `at` is
  * when the server learnt of it, and `doneAt` when it happened, which is earlier for what waited in a queue.
  */
-export async function historyOf(db, permitId, { signatures, checkIns, alerts }) {
+export async function historyOf(scope, permitId, { signatures, checkIns, alerts }) {
   const [signaturesById, checkInsById, alertsById] = [signatures, checkIns, alerts].map(indexById);
-  const events = await db('events')
+  const events = await scope
+    .db('events')
     .leftJoin('users', 'users.id', 'events.actorId')
     .where({ permitId })
     .orderBy('seq')
     .select('seq', 'type', 'at', 'subjectId', 'data', 'users.name as byName');
   return events.map(({ data, ...event }) => {
-    const { version, companyId, reason = null, step, unauthorised, message, note } = data;
+    const { version, companyId, reason = null, step, unauthorised, facts, note } = data;
+    const alert = alertsById.get(event.subjectId);
+    const words = alert && alertInWords({ ...alert, facts: facts ?? alert.facts, endedAt: null }, scope);
     return {
       ...event,
-      ...{ version, companyId, reason, step, unauthorised, message, note },
-      doneAt: signaturesById.get(event.subjectId)?.at ?? data.inAt ?? data.outAt ?? event.at,
+      ...{ version, companyId, reason, step, unauthorised, note },
+      doneAt: signaturesById.get(event.subjectId)?.at ?? data.doneAt ?? data.inAt ?? data.outAt ?? event.at,
       kind: kindOf(event),
       personName: checkInsById.get(event.subjectId)?.name,
-      alertKind: alertsById.get(event.subjectId)?.kind,
+      alertKind: alert?.kind,
+      alertTitle: words?.title,
+      message: facts ? words.message : data.message,
     };
   });
 }

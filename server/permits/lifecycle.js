@@ -1,10 +1,20 @@
-import { actionRefusal, durationRefusal, enforce, hasRole, LIFECYCLE, signersRefusal, toIso } from '#rules';
-import { eachInTurn } from '../core/turns.js';
+import {
+  actionRefusal,
+  durationRefusal,
+  enforce,
+  hasRole,
+  LIFECYCLE,
+  permitChanged,
+  signersRefusal,
+  termsOf,
+  toIso,
+} from '#rules';
 import { columnOf, updateRecord } from '../db/rows.js';
 import { notify } from '../notices/notify.js';
 import { activeHoldersOf } from '../people/load.js';
 import { loadReferences, storeFields } from './drafting.js';
-import { findPermit, loadPermit, permitsOf } from './load.js';
+import { findPermit, loadPermit } from './load.js';
+import { suspend } from './stopping.js';
 import { auditPermit, freezeVersion, movePermit } from './transition.js';
 
 export const noSignerRefusal = async ({ db }, permit) =>
@@ -50,21 +60,6 @@ const startNextVersion = (tx, permit, { changes, ...move }) =>
     },
   });
 
-export const suspend = (tx, permit, reason, { safetyHold = false } = {}) =>
-  movePermit(tx, permit, {
-    event: 'suspended',
-    state: LIFECYCLE.suspend.to,
-    reason,
-    changes: { safetyHold },
-  });
-
-/** Suspends the active permits matching `where`, and returns their ids. */
-export async function suspendAll(tx, where, reason, options) {
-  const permits = await permitsOf(tx, await tx.db('permits').where({ state: 'active' }).modify(where));
-  await eachInTurn(permits, (permit) => suspend(tx, permit, reason, options));
-  return columnOf(permits, 'id');
-}
-
 const EFFECTS = {
   take,
   submit,
@@ -73,14 +68,20 @@ const EFFECTS = {
   suspend: (tx, permit, reason) =>
     suspend(tx, permit, reason, { safetyHold: hasRole(tx.user, 'safety_officer') }),
   resume: (tx, permit) =>
-    movePermit(tx, permit, { event: 'resumed', state: LIFECYCLE.resume.to, changes: { safetyHold: false } }),
+    movePermit(tx, permit, {
+      event: 'resumed',
+      state: permit.heldAt ? permit.state : LIFECYCLE.resume.to,
+      changes: { safetyHold: false, tightenedSerial: null },
+    }),
   reject: (tx, permit, reason) => startNextVersion(tx, permit, { event: 'rejected', reason }),
   new_version: (tx, permit, reason) =>
     startNextVersion(tx, permit, { event: 'new_version', reason, changes: { issuerId: tx.user.id } }),
 };
 
-export async function actOnPermit(tx, id, action, reason) {
+/** `version` is the one that the user had on screen, if the request says so. */
+export async function actOnPermit(tx, id, action, { reason, version } = {}) {
   const permit = await loadPermit(tx, id);
+  if (version && version !== permit.version) throw permitChanged();
   enforce(actionRefusal(action, { ...tx, permit }));
   await EFFECTS[action](tx, permit, reason);
 }
@@ -94,7 +95,7 @@ export async function approve(tx, permit) {
   await movePermit(tx, permit, {
     event: 'approved',
     state: 'approved',
-    changes: { approvedAt, approvedVersion: permit.version, safetyHold: false },
+    changes: { approvedAt, approvedVersion: permit.version, safetyHold: false, tightenedSerial: null },
   });
 }
 
@@ -106,15 +107,7 @@ export async function setVersionAside(tx, permit) {
   const { content, version, submittedAt, approvedAt } = permit.versions.find(
     (kept) => kept.version === permit.approvedVersion,
   );
-  const restored = {
-    ...permit,
-    ...content,
-    typeId: content.type.id,
-    issuerId: content.issuer.id,
-    performerIds: columnOf(content.performers, 'id'),
-    attachmentIds: columnOf(content.attachments, 'id'),
-  };
-  await storeFields(tx, restored, content);
+  await storeFields(tx, { ...permit, ...termsOf(content) }, content);
   await updateRecord(tx.db, 'permits', permit.id, { version, submittedAt, approvedAt });
   return findPermit(tx, permit.id);
 }

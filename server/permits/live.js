@@ -1,26 +1,60 @@
-import { isFinished } from '#rules';
 import { columnOf, indexById, rowsWhereIn } from '../db/rows.js';
 import { unfinishedPermits } from './load.js';
 
-/** A check-in that was refused from a queue can put someone inside under a permit that has already ended. */
-async function endedButOccupied(db) {
-  const rows = await db('checkIns')
-    .where({ unauthorised: true, outAt: null })
+// A check-in that was refused from a queue can put someone inside under a permit that has since ended or moved. Every
+// other visit is where its permit is, because started work can't move.
+
+/** Visits with their permit's row and, for such a one, the content that its person went in under. */
+const visitsWithPermits = (db) =>
+  db('checkIns')
     .join('permits', 'permits.id', 'checkIns.permitId')
-    .select('permits.*');
-  return [...indexById(rows.filter(isFinished)).values()];
+    .leftJoin('permitVersions', (on) =>
+      on
+        .on('permitVersions.permitId', 'checkIns.permitId')
+        .on('permitVersions.version', 'checkIns.version')
+        .onVal('checkIns.unauthorised', true),
+    )
+    .select('permits.locationId', 'permitVersions.content');
+
+const locate = ({ content, ...visit }) => ({
+  ...visit,
+  locationId: content?.location.id ?? visit.locationId,
+});
+
+export const locationIdOfVisit = async (db, id) =>
+  locate(await visitsWithPermits(db).where('checkIns.id', id).first()).locationId;
+
+/** The open visits without authorisation at these locations, as { permitId, locationId }. */
+export async function unauthorisedAt(db, locationIds) {
+  const visits = await visitsWithPermits(db)
+    .where({ unauthorised: true, outAt: null })
+    .select('checkIns.permitId');
+  return visits.map(locate).filter(({ locationId }) => locationIds.includes(locationId));
 }
 
-/** The rows of the permits at these locations that are unfinished, or that someone is still inside under. */
+/** Those of these locations that have an unfinished permit or somebody inside. */
+export async function busyAmong(db, locationIds) {
+  const permits = await rowsWhereIn(unfinishedPermits(db).distinct('locationId'), 'locationId', locationIds);
+  return [...new Set(columnOf([...permits, ...(await unauthorisedAt(db, locationIds))], 'locationId'))];
+}
+
+/** The rows of the permits that are unfinished at these locations, or under which someone is still there. */
 export const livePermitsAt = async (db, locationIds) => [
-  ...(await rowsWhereIn(unfinishedPermits(db), 'locationId', locationIds)),
-  ...(await endedButOccupied(db)).filter(({ locationId }) => locationIds.includes(locationId)),
+  ...indexById([
+    ...(await rowsWhereIn(unfinishedPermits(db), 'locationId', locationIds)),
+    ...(await rowsWhereIn(db('permits'), 'id', columnOf(await unauthorisedAt(db, locationIds), 'permitId'))),
+  ]).values(),
 ];
 
-/** The rows of a query on check-ins that are open at these locations. It reads no history and no other place. */
-export const insideAt = async (db, checkIns, locationIds) =>
-  rowsWhereIn(
-    checkIns.whereNull('checkIns.outAt'),
-    'checkIns.permitId',
-    columnOf(await livePermitsAt(db, locationIds), 'id'),
-  );
+/** The open visits at these locations. It reads no history and no other place. */
+export async function visitsAt(db, locationIds) {
+  const visits = visitsWithPermits(db)
+    .join('users', 'users.id', 'checkIns.userId')
+    .whereNull('checkIns.outAt')
+    .select('checkIns.*', 'users.name', 'permits.issuerId', 'permits.companyId as permitCompanyId');
+  const permitIds = columnOf(await livePermitsAt(db, locationIds), 'id');
+  const wanted = new Set(locationIds);
+  return (await rowsWhereIn(visits, 'checkIns.permitId', permitIds))
+    .map(locate)
+    .filter(({ locationId }) => wanted.has(locationId));
+}

@@ -1,28 +1,38 @@
-import { failureFor, permitContent, permitShortfalls, statementsFor, UNFINISHED_STATES } from '#rules';
+import {
+  contentInForce,
+  gasAround,
+  permitContent,
+  permitShortfalls,
+  signedDemands,
+  statementsFor,
+  stricterOf,
+  UNFINISHED_STATES,
+  versionInForce,
+} from '#rules';
 import { visible } from '../access/visibility.js';
 import { loadStandings } from '../companies/standing.js';
 import { withConflicts } from '../conflicts/load.js';
 import { hashOf } from '../core/hashes.js';
 import { columnOf, groupBy, recordsById, rowsWhereIn } from '../db/rows.js';
+import { gasTestsQuery, standingFailures, testsBearingOn } from '../gas/load.js';
 import { loadPlaces } from '../locations/places.js';
 import { loadWorkers } from '../people/load.js';
 import { openCheckInsQuery } from '../presence/load.js';
 
 export const unfinishedPermits = (db) => db('permits').whereIn('permits.state', UNFINISHED_STATES);
 
-async function latestGasTestsAt(db, locationIds) {
-  const latest = db('gasTests as later').max('revision').where('later.locationId', db.ref('locations.id'));
-  const tests = db('locations')
-    .join('gasTests', (on) => on.on('gasTests.locationId', 'locations.id').on('gasTests.revision', latest))
-    .select('locationId', 'permitId', 'testedAt', 'passed', 'faults', 'lel');
-  return groupBy(await rowsWhereIn(tests, 'locations.id', locationIds), 'locationId');
-}
+const versionOf = ({ version, content, contentHash }) => ({ version, content, contentHash });
+
+/** Someone checked in under a version for other work, another place or another company than the permit's now. */
+const isLeftBehind = (theirs, governing) =>
+  Boolean(theirs) && ['type', 'location', 'company'].some((part) => theirs[part].id !== governing[part].id);
 
 /**
  * Permit rows with all that the rules need to judge them, in a fixed number of queries. A row need not be
- * stored yet. Of signatures they get who signed what, and of check-ins the open ones.
+ * stored yet. Of signatures they get who signed what, and of check-ins the open ones. `content` is that of the
+ * latest version. `known` may have the `places` and the gas `failures`, if the caller has loaded them.
  */
-export async function completePermits(scope, rows, knownPlaces) {
+export async function completePermits(scope, rows, known = {}) {
   if (rows.length === 0) return [];
   const { db, plant } = scope;
   const ids = columnOf(rows, 'id');
@@ -30,25 +40,33 @@ export async function completePermits(scope, rows, knownPlaces) {
   const ofPermits = async (query, column = 'permitId') =>
     groupBy(await rowsWhereIn(query, column, ids), 'permitId');
 
-  const places = knownPlaces ?? (await loadPlaces(db, columnOf(rows, 'locationId')));
+  const places = known.places ?? (await loadPlaces(db, columnOf(rows, 'locationId')));
   const standings = await loadStandings(db, columnOf(rows, 'companyId'));
   const people = await loadWorkers(db, [
     ...rows.flatMap((row) => row.performerIds),
     ...columnOf(drafts, 'issuerId'),
   ]);
-  const types = await recordsById(db, 'permitTypes', columnOf(drafts, 'typeId'));
   const files = await rowsWhereIn(
     db('files').select('id', 'name', 'mediaType', 'sha256'),
     'id',
     drafts.flatMap((row) => row.attachmentIds),
   );
   const versionsOf = await ofPermits(db('permitVersions').orderBy('version'));
+  const types = await recordsById(db, 'permitTypes', [
+    ...columnOf(rows, 'typeId'),
+    ...ids.flatMap(versionsOf).map(({ content }) => content.type.id),
+  ]);
   const signaturesOf = await ofPermits(
     db('signatures').select('permitId', 'version', 'step', 'userId', 'forUserId'),
   );
   const checkInsOf = await ofPermits(openCheckInsQuery(db), 'checkIns.permitId');
-  const gasTestsOf = await ofPermits(db('gasTests').orderBy('revision', 'desc'));
-  const latestTestsAt = await latestGasTestsAt(db, columnOf(rows, 'locationId'));
+  const gasTestsOf = await ofPermits(gasTestsQuery(db));
+  const testsAt = await testsBearingOn(
+    db,
+    rows.map(({ locationId }) => places.get(locationId)),
+    known.failures ?? (await standingFailures(db)),
+  );
+  const demandsOf = (content) => stricterOf(signedDemands(content), types.get(content.type.id));
 
   return rows.map(({ searchText, ...row }) => {
     const place = places.get(row.locationId);
@@ -58,10 +76,9 @@ export async function completePermits(scope, rows, knownPlaces) {
     };
     const versions = versionsOf(row.id);
     const numbered = (number) => versions.find(({ version }) => version === number);
-    const frozen = numbered(row.version);
-    const approved = numbered(row.approvedVersion);
+    const inForce = numbered(versionInForce(row));
     const content =
-      frozen?.content ??
+      numbered(row.version)?.content ??
       permitContent({
         ...crew,
         permit: row,
@@ -70,27 +87,38 @@ export async function completePermits(scope, rows, knownPlaces) {
         issuer: people.get(row.issuerId),
         attachments: row.attachmentIds.map((id) => files.find((file) => file.id === id)),
         settings: plant.settings,
+        inForce: inForce?.content,
       });
+    const latest = numbered(row.version) ?? { version: row.version, content, contentHash: hashOf(content) };
+    const shape = {
+      inForce: inForce ? versionOf(inForce) : null,
+      proposed: latest === inForce ? null : versionOf(latest),
+    };
+    const governing = contentInForce(shape);
+    const demands = demandsOf(governing);
 
     return {
       ...row,
+      ...shape,
+      content,
+      contentHash: latest.contentHash,
       gasTestAsked: row.gasTestRequired,
       gasTestRequired: content.gasTestRequired,
-      content,
-      contentHash: frozen?.contentHash ?? hashOf(content),
-      approvedContent: approved?.content ?? null,
-      approvedContentHash: approved?.contentHash ?? null,
+      demands,
       statements: statementsFor(content),
       versions,
       place,
       crew,
       shortfalls: UNFINISHED_STATES.includes(row.state)
-        ? permitShortfalls({ content, place, crew }, scope)
+        ? permitShortfalls({ content, demands: demandsOf(content), place, crew }, scope)
         : [],
       signatures: signaturesOf(row.id).filter(({ version }) => version === row.version),
-      checkIns: checkInsOf(row.id),
+      checkIns: checkInsOf(row.id).map((checkIn) => ({
+        ...checkIn,
+        leftBehind: isLeftBehind(numbered(checkIn.version)?.content, governing),
+      })),
       gasTests: gasTestsOf(row.id).filter(({ locationId }) => locationId === row.locationId),
-      failedGasTest: failureFor(content.type, latestTestsAt(row.locationId)[0]),
+      ...gasAround({ place, demands }, testsAt(place), plant.settings),
     };
   });
 }

@@ -1,6 +1,6 @@
 import { awaitedAction, rolesAwaitedBy } from '#rules';
 import { seesCompany } from '../access/visibility.js';
-import { endMatter, mailablePeople, post } from '../mail/outbox.js';
+import { endMatters, mailablePeople, post } from '../mail/outbox.js';
 import { completePermits } from './load.js';
 
 const ASKS = {
@@ -18,7 +18,7 @@ const AWAITING_STATES = ['draft', 'pending_signatures', 'approved', 'handback'];
 export async function mailThoseAwaited(tx, row) {
   const matter = `awaited on ${row.id}`;
   // The rest of a crew may still accept once the first has started.
-  if (row.state !== 'active') await endMatter(tx, matter);
+  if (row.state !== 'active') await endMatters(tx, [matter]);
   if (!tx.sendsMail || !AWAITING_STATES.includes(row.state)) return;
   const [permit] = await completePermits(tx, [row]);
   const { number, content, place } = permit;

@@ -1,4 +1,4 @@
-import { openCheckIns, STATE_PHRASES } from '#rules';
+import { openCheckIns } from '#rules';
 import { columnOf } from '../db/rows.js';
 import { notify } from '../notices/notify.js';
 
@@ -6,6 +6,9 @@ import { notify } from '../notices/notify.js';
 const NEWS = {
   approved: 'is approved. Its crew can now accept it and check in.',
   suspended: 'is suspended.',
+  stopped: 'was stopped, and may not start until it is resumed.',
+  stopped_again: 'was stopped while no work was allowed under it.',
+  safety_hold: 'can now be resumed only by a safety officer.',
   resumed: 'is resumed. Work may go on.',
   rejected: 'was rejected, and is a draft again.',
   new_version: 'is being changed. It must be approved and accepted again.',
@@ -15,43 +18,27 @@ const NEWS = {
 };
 
 /** These change whether a crew may work, so they must also reach a phone that is locked. */
-const MAILED_TO_CREW = ['suspended', 'resumed', 'rejected', 'new_version', 'cancelled'];
+const MAILED_TO_CREW = ['suspended', 'stopped', 'resumed', 'rejected', 'new_version', 'cancelled'];
 
-export function tellThoseConcerned(tx, permit, { event, state, reason }) {
-  const why = reason ? ` Reason: ${reason}` : '';
-  const stopsWork = permit.state === 'active';
-  const inside = stopsWork
-    ? columnOf(
-        openCheckIns(permit).filter(({ companyId }) => companyId === permit.companyId),
-        'userId',
-      )
-    : [];
-  const toldToLeave = event === 'handed_back' ? inside.filter((id) => id !== tx.user.id) : inside;
-  const { name, stop, musterPoint } = permit.place;
-  const order = stop
-    ? `Stop work, leave ${name} and go to the muster point${musterPoint ? ` (${musterPoint})` : ''}`
-    : `Stop work, leave ${name} and check out`;
-  notify(tx, toldToLeave, {
-    permitId: permit.id,
-    urgent: true,
-    orderAboutId: permit.id,
-    message: `${order}: ${permit.number} is now ${STATE_PHRASES[state]}.${why}`,
-  });
-
+/** A stop that `isFromTheField` is news to those in charge of the work, who must look into it. */
+export function tellThoseConcerned(tx, permit, { event, reason, isFromTheField }) {
   if (!NEWS[event]) return;
+  const { id, number, place, issuerId, requestedById } = permit;
+  const why = reason ? ` ${isFromTheField ? `Reason given by ${tx.user.name}` : 'Reason'}: ${reason}` : '';
+  const news = { permitId: id, message: `${number} at ${place.name} ${NEWS[event]}${why}` };
   const crew = permit.approvedVersion || event === 'approved' ? permit.performerIds : [];
-  const news = {
-    permitId: permit.id,
-    message: `${permit.number} at ${permit.place.name} ${NEWS[event]}${why}`,
-  };
+  const inCharge = [issuerId, requestedById, ...(isFromTheField ? place.areaAuthorityIds : [])];
+  // Those who are inside when work stops are ordered out instead.
+  const ordered = permit.state === 'active' ? columnOf(openCheckIns(permit), 'userId') : [];
+
   notify(
     tx,
-    [permit.issuerId, permit.requestedById].filter((id) => !crew.includes(id)),
-    news,
+    inCharge.filter((userId) => !crew.includes(userId) && userId !== tx.user?.id),
+    isFromTheField ? { ...news, urgent: true, orderAboutId: id } : news,
   );
   notify(
     tx,
-    crew.filter((id) => !inside.includes(id)),
+    crew.filter((userId) => !ordered.includes(userId)),
     { ...news, mailed: MAILED_TO_CREW.includes(event) },
   );
 }

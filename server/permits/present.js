@@ -1,35 +1,82 @@
-import { contentChanges, isFinished, isLapsed, permitActions, placeChanges } from '#rules';
+import {
+  addedDemands,
+  contentChanges,
+  contentInForce,
+  instructionChanges,
+  isFinished,
+  isLapsed,
+  permitActions,
+  placeChanges,
+  signedDemands,
+} from '#rules';
 import { permitFor } from '../access/visibility.js';
 import { alertsQuery } from '../alerts/load.js';
 import { presentAlerts } from '../alerts/present.js';
-import { groupBy } from '../db/rows.js';
+import { groupBy, indexById } from '../db/rows.js';
+import { gasTestIdsIn, gasTestsQuery } from '../gas/load.js';
 import { checkInsQuery } from '../presence/load.js';
 import { signatureOf } from '../signatures/present.js';
 import { historyOf } from './history.js';
 import { loadPermit } from './load.js';
 
+/** A signer must see all that is new since the last approval, also what came with a version that was rejected. */
+function changesOf(permit) {
+  const earlier = permit.versions.filter(({ version }) => version < permit.version);
+  const baseline = earlier.findLast(({ approvedAt }) => approvedAt) ?? earlier.at(-1);
+  return {
+    changes: baseline ? contentChanges(baseline.content, permit.content) : [],
+    changedSince: baseline?.version ?? null,
+  };
+}
+
+/** What has changed around an open permit since its content was fixed, in sentences. */
+function newsOf(permit, { settings }) {
+  if (isFinished(permit)) return { placeChanges: [], typeChanges: [] };
+  const content = contentInForce(permit);
+  return {
+    placeChanges: [...placeChanges(content.location, permit.place), ...instructionChanges(content, settings)],
+    typeChanges: addedDemands(signedDemands(content), permit.demands),
+  };
+}
+
+/** Its own tests, and those taken for other work that have stopped it. */
+async function gasTestsOf(db, permit, history) {
+  const ids = [...gasTestIdsIn(history), permit.failedGasTest?.id].filter(Boolean);
+  const tests = await gasTestsQuery(db).whereIn('gasTests.id', ids);
+  // What was measured for it at another location doesn't count here.
+  return tests.filter(
+    ({ permitId, locationId }) => permitId !== permit.id || locationId === permit.locationId,
+  );
+}
+
 /** A permit as this user may see it, with what they may do. It holds all that the rules need offline. */
 export async function presentPermit(scope, id) {
-  const { db, user, now } = scope;
+  const { db, user, now, plant } = scope;
   const { crew, ...permit } = await loadPermit(scope, id);
   const signatures = await db('signatures').where({ permitId: id }).orderBy(['receivedAt', 'at']);
   const signaturesOn = groupBy(signatures.map(signatureOf), 'version');
-  const others = permit.versions.filter(({ version }) => version !== permit.version);
-  const previous = others.findLast(({ version }) => version < permit.version);
+  const open = indexById(permit.checkIns);
   const checkIns = await checkInsQuery(db).where('checkIns.permitId', id);
   const alerts = await alertsQuery(db).where('alerts.permitId', id).orderBy('alerts.createdAt', 'desc');
+  const history = await historyOf(scope, id, { signatures, checkIns, alerts });
+  const approved = permit.proposed && permit.inForce;
 
   return permitFor(user, {
     ...permit,
     ...permitActions({ ...scope, permit }),
+    ...changesOf(permit),
+    ...newsOf(permit, plant),
+    approvedContent: approved?.content ?? null,
+    approvedContentHash: approved?.contentHash ?? null,
     revision: permit.place.revision,
     lapsed: isLapsed(permit, now),
     signatures: signaturesOn(permit.version),
-    checkIns,
+    checkIns: checkIns.map((checkIn) => open.get(checkIn.id) ?? checkIn),
+    gasTests: await gasTestsOf(db, permit, history),
     alerts: await presentAlerts(scope, alerts),
-    versions: others.map((version) => ({ ...version, signatures: signaturesOn(version.version) })),
-    changes: previous ? contentChanges(previous.content, permit.content) : [],
-    placeChanges: isFinished(permit) ? [] : placeChanges(permit.content.location, permit.place),
-    history: await historyOf(db, id, { signatures, checkIns, alerts }),
+    versions: permit.versions
+      .filter(({ version }) => version !== permit.version)
+      .map((version) => ({ ...version, signatures: signaturesOn(version.version) })),
+    history,
   });
 }

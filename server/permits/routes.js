@@ -1,20 +1,21 @@
 import {
   changesTo,
   field,
-  gasTestSchema,
   newPermitSchema,
   PERMIT_STATES,
   permitSchema,
   reasonSchema,
+  rejectionSchema,
+  stopWorkSchema,
 } from '#rules';
 import { awaitedActions } from '../board/inbox.js';
 import { filter, listQuery } from '../db/paging.js';
 import { editPermit, saveNewPermit } from './drafting.js';
-import { recordGasTest } from './gasTests.js';
 import { actOnPermit } from './lifecycle.js';
 import { countPermits, listPermits } from './list.js';
 import { presentPermit } from './present.js';
 import { previewPermit } from './preview.js';
+import { stopWork } from './stopping.js';
 
 const DRAFTER_ROLES = ['issuer', 'contractor_supervisor'];
 
@@ -22,10 +23,10 @@ const ACTIONS = {
   submit: { summary: 'Freeze a draft and send it for signatures' },
   take: { summary: "Become the issuer of a contractor's request or a colleague's draft" },
   decline: { summary: "Decline a contractor's request", body: reasonSchema },
-  suspend: { summary: 'Stop the work', body: reasonSchema },
-  resume: { summary: 'Let suspended work go on' },
+  suspend: { summary: 'Suspend active work', body: reasonSchema },
+  resume: { summary: 'Let stopped work go on' },
   cancel: { summary: 'Cancel a permit under which no work has started', body: reasonSchema },
-  reject: { summary: 'Refuse to sign, which returns the permit to draft', body: reasonSchema },
+  reject: { summary: 'Refuse to sign, which returns the permit to draft', body: rejectionSchema },
   new_version: { summary: 'Reopen a permit as a draft with no signatures', body: reasonSchema },
 };
 
@@ -91,19 +92,16 @@ export default function permitRoutes(route, core) {
 
   for (const [action, description] of Object.entries(ACTIONS)) {
     route.post(`/permits/:id/${action.replace('_', '-')}`, description, (request) =>
-      change(request, (tx) =>
-        actOnPermit(tx, request.params.id, action, description.body && request.body.reason),
-      ),
+      change(request, (tx) => actOnPermit(tx, request.params.id, action, description.body && request.body)),
     );
   }
 
   route.post(
-    '/permits/:id/gas-tests',
-    {
-      summary: 'Record a gas test. A failed one suspends all work at the location',
-      body: gasTestSchema,
-      status: 201,
+    '/permits/:id/stop-work',
+    { summary: 'Stop the work, as anyone on the job may. No epoch voids it', body: stopWorkSchema },
+    async ({ user, params, body }) => {
+      await stopWork(core, user, params.id, body);
+      return core.read(user, (scope) => presentPermit(scope, params.id));
     },
-    ({ user, params, body }) => core.write(user, (tx) => recordGasTest(tx, params.id, body)),
   );
 }

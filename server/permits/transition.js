@@ -1,4 +1,4 @@
-import { isWorkable, raisesEpoch, toIso } from '#rules';
+import { raisesEpoch, toIso } from '#rules';
 import { announceConflicts } from '../conflicts/announce.js';
 import { touchWithConflicts } from '../conflicts/load.js';
 import { insertRows, updateRecord } from '../db/rows.js';
@@ -22,18 +22,13 @@ export async function freezeVersion(tx, permit, details) {
   await insertRows(tx.db, 'permitVersions', [{ permitId, version, content, contentHash, ...details }]);
 }
 
-/**
- * An order to stop holds until the permit is closed, or may be worked under again. The warning of its end holds only
- * while it is active.
- */
-const liftsOrders = ({ startedAt, place, state: from }, state) =>
-  startedAt && (from === 'active' || state === 'closed' || isWorkable({ state, place }));
-
 /** The one way in which a permit changes state. The caller has checked that it may. */
-export async function movePermit(tx, permit, { event, state, reason = null, changes }) {
+export async function movePermit(tx, permit, { state, changes, ...move }) {
+  const { event, reason = null, doneAt } = move;
   const row = await updateRecord(tx.db, 'permits', permit.id, {
     state,
     stateReason: reason,
+    heldAt: null,
     epoch: permit.epoch + Number(raisesEpoch(permit.state, state)),
     ...(permit.state === 'active' && { stoppedAt: toIso(tx.now) }),
     ...changes,
@@ -41,12 +36,15 @@ export async function movePermit(tx, permit, { event, state, reason = null, chan
   auditPermit(tx, `permit.${event}`, permit, {
     from: permit.state,
     to: state,
+    epoch: permit.epoch,
     reason,
+    doneAt,
     contentHash: permit.contentHash,
   });
   touchWithConflicts(tx, permit);
-  if (liftsOrders(permit, state)) await endOrders(tx, permit.id);
-  tellThoseConcerned(tx, permit, { event, state, reason });
+  await endOrders(tx, [permit.id]);
+  tellThoseConcerned(tx, permit, move);
+  if (state === permit.state) return;
   await mailThoseAwaited(tx, row);
   // Suspended work runs on as it did, so it has no new conflict, and a stop need not wait for the search.
   if (state !== 'suspended') await announceConflicts(tx, [{ ...row, place: permit.place }]);

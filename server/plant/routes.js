@@ -1,8 +1,10 @@
-import { changesTo, settingsSchema, setUpSchema } from '#rules';
+import { changesTo, instructionChanges, settingsSchema, setUpSchema } from '#rules';
 import { reviewConflicts } from '../conflicts/announce.js';
 import { differences } from '../core/audit.js';
 import { updateRecord } from '../db/rows.js';
 import { kindsNamed } from '../documents/kinds.js';
+import { notify } from '../notices/notify.js';
+import { unfinishedPermits } from '../permits/load.js';
 import { demoPeople } from '../standIn/demoPeople.js';
 import { VERSION } from '../version.js';
 import { publicPlant } from './describe.js';
@@ -11,6 +13,14 @@ import { setUpPlant } from './setUp.js';
 
 const settingsOf = ({ name, timeZone, settings }) => ({ name, timeZone, ...settings });
 
+async function tellCrews(tx, message) {
+  const permits = await unfinishedPermits(tx.db)
+    .whereNotNull('approvedVersion')
+    .select('issuerId', 'performerIds');
+  const userIds = permits.flatMap(({ issuerId, performerIds }) => [issuerId, ...performerIds]);
+  notify(tx, userIds, { message, mailed: true });
+}
+
 async function changeSettings(tx, changes) {
   const { db, plant } = tx;
   const { name = plant.name, ...changed } = changes;
@@ -18,6 +28,7 @@ async function changeSettings(tx, changes) {
   await kindsNamed(tx, settings.externalQualificationKinds);
   await updateRecord(db, 'plant', plant.id, { name, settings, settingsRevision: tx.revision });
   tx.audit('plant.changed', { subjectId: plant.id, changes: differences(settingsOf(plant), changes) });
+  for (const message of instructionChanges(plant.settings, settings)) await tellCrews(tx, message);
 
   // The rest of this write judges every open permit anew, and must do so by the new settings.
   Object.assign(plant, { name, settings });

@@ -1,118 +1,121 @@
 import {
+  attemptFindings,
   checkInRefusal,
-  clampTime,
-  clockRefusal,
+  conductRefusal,
   DAY,
   enforce,
+  isBelievable,
   judgedAt,
-  openCheckInOf,
   proxyRefusal,
-  refusedCheckInFindings,
+  Refusal,
+  termsOf,
   toIso,
-  toMs,
-  unauthorisedFinding,
+  unauthorisedFrom,
 } from '#rules';
-import { notFound, seesCompany } from '../access/visibility.js';
-import { clearGeofenceWarnings, raise } from '../alerts/raise.js';
-import { touchWithConflicts } from '../conflicts/load.js';
+import { notFound, seesCompany, visible } from '../access/visibility.js';
+import { countAttempt, noteArrival } from '../alerts/store.js';
 import { writeOnce } from '../core/receipts.js';
-import { insertRecord, updateRecord } from '../db/rows.js';
-import { touchOccupancy } from '../locations/places.js';
-import { findPermit, loadPermit } from '../permits/load.js';
-import { auditPermit, movePermit } from '../permits/transition.js';
-import { endCheckIn, permitOfCheckIn } from './checkOut.js';
-import { loadCheckIn } from './load.js';
+import { loadPlace } from '../locations/places.js';
+import { findPermit } from '../permits/load.js';
+import { movePermit } from '../permits/transition.js';
+import { loadVisit } from './load.js';
+import { pastOf } from './obstacles.js';
+import { addCheckIn } from './visits.js';
 
-const timeOf = (attempt, now) => clampTime(judgedAt(attempt, attempt.at, now), now - DAY, now);
+/** What the rules need to judge an attempt, and the `person` whom it is for. Either may be unknown. */
+async function contextOf(tx, attempt) {
+  const { db, user, now } = tx;
+  const forUserId = attempt.forUserId ?? user.id;
+  const permit = await findPermit(tx, attempt.permitId);
+  const person = await db('users').where({ id: forUserId }).first('id', 'name', 'companyId');
+  const past = permit && attempt.queued ? await pastOf(db, permit, forUserId) : undefined;
+  return { ...tx, attempt, permit, person, forUserId, past, at: judgedAt(attempt, attempt.at, now) };
+}
 
-const findPerson = (db, id) => db('users').where({ id }).first('id', 'name', 'companyId');
-
-/** A person is in one place at a time, and check-ins can arrive out of order: the latest one is the open one. */
-async function addCheckIn(tx, permit, person, attempt, { unauthorised = false } = {}) {
-  const { db, now } = tx;
-  const hasBadClock = clockRefusal({ at: toMs(attempt.at), now, notBefore: permit.approvedAt });
-  const inAt = toIso(timeOf(attempt, now));
-  const theirs = () => db('checkIns').where({ userId: person.id });
-  const laterOnes = theirs().where('inAt', '>', inAt).orderBy('inAt');
-  // By a wrong clock this may be the latest after all, so a visit that has ended proves nothing.
-  if (hasBadClock) laterOnes.whereNull('outAt');
-  const later = attempt.queued && (await laterOnes.first());
-  const open = !later && (await theirs().whereNull('outAt').first());
-  const reason = 'Checked in elsewhere';
-  if (open) await endCheckIn(tx, await permitOfCheckIn(tx, open), open, { at: toMs(inAt), reason });
-
+function storeCheckIn(tx, { attempt, permit, person }, { at, ...fields }) {
   const { id, lat, lng, accuracy, queued } = attempt;
-  await insertRecord(db, 'checkIns', {
-    ...{ id, lat, lng, accuracy, queued, inAt, unauthorised },
+  if (at < tx.now) tx.noteLate({ at, userId: person.id });
+  return addCheckIn(tx, {
+    ...{ id, lat, lng, accuracy, queued, ...fields },
     permitId: permit.id,
     version: permit.version,
     userId: person.id,
     companyId: person.companyId,
-    byId: tx.user.id,
+    inAt: toIso(at),
     claimedAt: attempt.at,
-    receivedAt: toIso(now),
-    ...(later && { outAt: later.inAt, outReason: reason }),
   });
-  auditPermit(tx, 'check_in.added', permit, { subjectId: id, userId: person.id, inAt, unauthorised });
-  await touchOccupancy(tx, permit.place);
-  touchWithConflicts(tx, permit);
-  return id;
-}
-
-/** Someone who is checked in already stays so, now under the permit's present version. */
-async function renewCheckIn(tx, permit, checkIn) {
-  if (checkIn.version !== permit.version || checkIn.unauthorised) {
-    await updateRecord(tx.db, 'checkIns', checkIn.id, { version: permit.version, unauthorised: false });
-    auditPermit(tx, 'check_in.renewed', permit, { subjectId: checkIn.id, userId: checkIn.userId });
-    tx.touch(permit.locationId);
-  }
-  return checkIn.id;
 }
 
 async function admit(tx, attempt) {
-  const permit = await loadPermit(tx, attempt.permitId);
-  enforce(checkInRefusal({ ...tx, permit, attempt }));
+  const context = await contextOf(tx, attempt);
+  const { permit, user, now } = context;
+  if (
+    permit &&
+    !seesCompany(user, permit.companyId) &&
+    permit.versions.some(({ content }) => seesCompany(user, content.company.id))
+  )
+    throw new Refusal('not_found', 'This permit has been given to another company.');
+  visible(user, permit, 'permit');
+  enforce(checkInRefusal(context));
 
-  const person = await findPerson(tx.db, attempt.forUserId ?? tx.user.id);
-  const open = openCheckInOf(permit, person.id);
-  const id = open ? await renewCheckIn(tx, permit, open) : await addCheckIn(tx, permit, person, attempt);
+  const at = Math.min(context.at, now);
+  await storeCheckIn(tx, context, { at });
   if (permit.state === 'approved') {
-    const startedAt = permit.startedAt ?? toIso(timeOf(attempt, tx.now));
-    await movePermit(tx, permit, { event: 'started', state: 'active', changes: { startedAt } });
+    const changes = { startedAt: permit.startedAt ?? toIso(at) };
+    await movePermit(tx, permit, { event: 'started', state: 'active', changes });
   }
-  await clearGeofenceWarnings(tx, person);
-  return loadCheckIn(tx.db, id);
+  await noteArrival(tx, context.forUserId);
+  return loadVisit(tx.db, attempt.id);
 }
 
-/** The permit and the person that a refused attempt was about, if the sender may speak for that person. */
-async function sceneOf(tx, attempt) {
-  const permit = await findPermit(tx, attempt.permitId);
-  const person = await findPerson(tx.db, attempt.forUserId ?? tx.user.id);
-  if (!permit || !person || !seesCompany(tx.user, person.companyId)) return null;
+/** A device that was offline acted on the version that it last saw, which may be for another place or crew. */
+async function permitAsSeen({ db, permit, past, attempt }) {
+  const isOutdated = attempt.epoch !== permit.epoch;
+  const number = isOutdated
+    ? past.moves.findLast(({ epoch }) => epoch === attempt.epoch)?.version
+    : permit.version;
+  const seen =
+    permit.versions.find(({ version }) => version === number) ??
+    permit.versions.findLast(({ approvedAt }) => approvedAt);
+  if (!seen || seen.version === permit.version) return permit;
+  const { content } = seen;
+  const place = await loadPlace(db, content.location.id);
+  return { ...permit, ...seen, ...termsOf(content), inForce: seen, proposed: null, place };
+}
+
+/** The context of an attempt that didn't succeed, or null unless its sender may speak for its person. */
+async function contextOfRefused(tx, attempt) {
+  const context = await contextOf(tx, attempt);
+  const { permit, person, user } = context;
+  if (!permit || !person || !seesCompany(user, person.companyId)) return null;
   // A lead who has been replaced since the attempt was queued still knows who went in.
   const leads = [permit, ...permit.versions.map(({ content }) => content)];
-  return leads.some((led) => !proxyRefusal({ permit: led, user: tx.user }, person.id))
-    ? { permit, person }
-    : null;
+  if (leads.every((led) => proxyRefusal({ permit: led, user }, person.id))) return null;
+  return attempt.queued ? { ...context, permit: await permitAsSeen(context) } : context;
 }
 
-async function raiseAlertsFor(tx, { permit, person }, attempt, refusal, { except } = {}) {
-  const findings = refusedCheckInFindings({ ...tx, permit, attempt }, person, refusal);
-  for (const found of findings.filter(({ kind }) => kind !== except))
-    await raise(tx, { ...found, isEvent: true });
+async function raiseAlertsFor(context, refusal, { except } = {}) {
+  for (const found of attemptFindings(context, context.person, refusal))
+    if (found.kind !== except) await countAttempt(context, found);
 }
 
 /** A device that queued a check-in showed no refusal, so that person may be inside, and must be counted. */
 async function recordRefusal(tx, attempt, refusal, { isRepeat }) {
-  const scene = await sceneOf(tx, attempt);
-  if (!scene) return null;
-  const open = openCheckInOf(scene.permit, scene.person.id);
-  if (!isRepeat) await raiseAlertsFor(tx, scene, attempt, refusal, { except: attempt.queued && 'no_permit' });
+  const context = await contextOfRefused(tx, attempt);
+  if (!context) return null;
+  if (!isRepeat) await raiseAlertsFor(context, refusal, { except: attempt.queued && 'no_permit' });
   if (!attempt.queued) return null;
 
-  const id = open?.id ?? (await addCheckIn(tx, scene.permit, scene.person, attempt, { unauthorised: true }));
-  await raise(tx, { ...unauthorisedFinding(scene.permit, scene.person, tx.now), isEvent: true });
-  return id;
+  const { permit, now } = context;
+  const hasOwnTime = isBelievable({ ...context, notBefore: permit.approvedAt ?? permit.createdAt });
+  const at = hasOwnTime ? Math.min(context.at, now) : now;
+  await storeCheckIn(tx, context, {
+    at,
+    unauthorised: true,
+    unauthorisedFrom: toIso(unauthorisedFrom({ ...context, at }, refusal)),
+    timeUnconfirmed: !hasOwnTime || at < now - DAY,
+  });
+  return attempt.id;
 }
 
 export const checkIn = (core, user, attempt) =>
@@ -129,11 +132,9 @@ export const reportAttempt = (core, user, report) =>
     kind: 'attempt',
     request: report,
     async apply(tx) {
-      const scene = await sceneOf(tx, report);
-      if (!scene) throw notFound('permit');
-      const attempt = { ...report, queued: true, epoch: scene.permit.epoch };
-      const refusal = checkInRefusal({ ...tx, permit: scene.permit, attempt });
-      if (refusal) await raiseAlertsFor(tx, scene, attempt, refusal);
+      const context = await contextOfRefused(tx, { ...report, queued: true });
+      if (!context) throw notFound('permit');
+      await raiseAlertsFor(context, conductRefusal(context));
       return { id: report.id };
     },
   });

@@ -1,46 +1,33 @@
-import { checkOutRefusal, clampTime, enforce, judgedAt, toIso, toMs } from '#rules';
-import { found, visible } from '../access/visibility.js';
-import { touchWithConflicts, withConflicts } from '../conflicts/load.js';
+import { checkOutRefusal, enforce, isTimed, judgedAt, toIso } from '#rules';
+import { notFound, visible } from '../access/visibility.js';
 import { recordIdFor, writeOnce } from '../core/receipts.js';
-import { updateRecord } from '../db/rows.js';
-import { loadPlace, touchOccupancy } from '../locations/places.js';
-import { auditPermit } from '../permits/transition.js';
-import { loadCheckIn } from './load.js';
+import { loadVisit } from './load.js';
+import { addCheckOut } from './visits.js';
 
-/** The permit that a check-in is on, with just enough to end the check-in. */
-export async function permitOfCheckIn(tx, checkIn) {
-  const row = await tx.db('permits').where({ id: checkIn.permitId }).first();
-  const [permit] = await withConflicts(tx, [{ ...row, place: await loadPlace(tx.db, row.locationId) }]);
-  return permit;
-}
-
-export async function endCheckIn(tx, permit, checkIn, { at, reason }) {
-  const outAt = toIso(clampTime(at, toMs(checkIn.inAt), tx.now));
-  await updateRecord(tx.db, 'checkIns', checkIn.id, {
-    outAt,
-    outReceivedAt: toIso(tx.now),
-    outById: tx.user.id,
-    outReason: reason,
-  });
-  auditPermit(tx, 'check_in.ended', permit, { subjectId: checkIn.id, userId: checkIn.userId, outAt, reason });
-  await touchOccupancy(tx, permit.place);
-  touchWithConflicts(tx, permit);
+async function findCheckIn(db, id) {
+  const withId = (checkInId) => db('checkIns').where({ id: checkInId }).first();
+  // The first release stored nothing under the id of a check-in that joined a visit.
+  return (await withId(id)) ?? withId((await recordIdFor(db, id)) ?? id);
 }
 
 async function storeCheckOut(tx, request) {
-  const { db, user } = tx;
-  const id = await recordIdFor(db, request.checkInId);
-  const checkIn = found(id && (await loadCheckIn(db, id)), 'check-in');
-  if (checkIn.userId !== user.id) visible(user, checkIn, 'check-in');
-  const permit = await permitOfCheckIn(tx, checkIn);
-  enforce(checkOutRefusal({ permit, user, checkIn, reason: request.reason }));
+  const { db, user, now } = tx;
+  const { id, checkInId, queued, reason } = request;
+  const at = judgedAt(request, request.at, now);
+  const checkIn = await findCheckIn(db, checkInId);
+  if (!checkIn) {
+    if (!queued) throw notFound('check-in');
+    await addCheckOut(tx, { id, checkInId, at, reason });
+    return { id: checkInId, outAt: toIso(at) };
+  }
 
-  if (checkIn.outAt) return checkIn;
-  await endCheckIn(tx, permit, checkIn, {
-    at: judgedAt(request, request.at, tx.now),
-    reason: request.reason,
-  });
-  return loadCheckIn(db, id);
+  if (![checkIn.userId, checkIn.byId].includes(user.id)) visible(user, checkIn, 'check-in');
+  const permit = await db('permits').where({ id: checkIn.permitId }).first();
+  enforce(checkOutRefusal({ permit, user, checkIn, reason }));
+  if (at < now && isTimed({ at, checkedInAt: checkIn.inAt, receivedAt: now }))
+    tx.noteLate({ at, userId: checkIn.userId });
+  await addCheckOut(tx, { id, checkIn, at, reason });
+  return loadVisit(db, checkIn.id);
 }
 
 export const checkOut = (core, user, request) =>

@@ -14,16 +14,20 @@ export const checkInsQuery = (db) =>
       'witness.name as byName',
       'closer.name as outByName',
     )
-    .orderBy(['checkIns.inAt', 'checkIns.receivedAt']);
+    .orderBy(['checkIns.inAt', 'checkIns.receivedAt', 'checkIns.serial']);
 
 export const openCheckInsQuery = (db) => checkInsQuery(db).whereNull('checkIns.outAt');
 
-export const loadCheckIn = (db, id) => checkInsQuery(db).where('checkIns.id', id).first();
+/** The visit that a check-in began or joined. */
+export async function loadVisit(db, id) {
+  const checkIn = await checkInsQuery(db).where('checkIns.id', id).first();
+  return checkIn?.joinedId ? loadVisit(db, checkIn.joinedId) : checkIn;
+}
 
 /** Adds `checkedOut` to each permit whose people have checked out since its area was stopped. */
 export async function withCheckOutsSinceStop(db, permits) {
   const stopped = permits.filter(({ place }) => place.stop);
-  const ended = checkInsQuery(db).whereNotNull('checkIns.outAt');
+  const ended = checkInsQuery(db).whereNotNull('checkIns.outAt').whereNull('checkIns.joinedId');
   const endedOn = groupBy(await rowsWhereIn(ended, 'checkIns.permitId', columnOf(stopped, 'id')), 'permitId');
   return permits.map((permit) => {
     const checkedOut = endedOn(permit.id).filter(({ outAt }) => outAt >= permit.place.stop.at);

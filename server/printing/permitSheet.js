@@ -60,7 +60,7 @@ export function permitSheet({ permit, plant, now, link }) {
   const layout = layoutOf(pdf);
 
   printTitle(pdf, permit, { plant, now, link });
-  for (const print of SECTIONS) print(layout, permit, when);
+  for (const print of SECTIONS) print(layout, permit, when, plant.settings);
 
   const { count } = pdf.bufferedPageRange();
   const why = whyNotValid(permit);

@@ -1,4 +1,4 @@
-import { hasAccepted, missingSteps, openCheckInOf, openCheckIns, pathOf } from '#rules';
+import { hasAccepted, missingSteps, openCheckInOf, openCheckIns, pathOf, safeguardsOf } from '#rules';
 import { parts } from './layout.js';
 
 const GAS_TESTS_SHOWN = 8;
@@ -25,8 +25,10 @@ function conflictLine({ number, typeName, nearness, level, override }) {
   return `${number}, ${typeName}, ${nearness}${level === 'block' ? `: ${ruling}` : ''}`;
 }
 
-function printWork({ heading, row }, { content, place, placeChanges, conflicts, stateReason }, when) {
+function printWork({ heading, row }, permit, when, settings) {
+  const { content, place, placeChanges, typeChanges, conflicts, stateReason } = permit;
   const { location } = content;
+  const { musterPoint, emergencyInstructions } = safeguardsOf(permit, settings);
   heading('The work');
   row('Location', parts(location.name, location.tag, pathOf(location)));
   row('Valid', `${when(content.plannedStart)} to ${when(content.plannedEnd)}`);
@@ -39,12 +41,12 @@ function printWork({ heading, row }, { content, place, placeChanges, conflicts, 
 
   heading('Hazards and precautions');
   row('At the location', location.hazards.join(', '));
-  row('Since signing', placeChanges.join(' '));
+  row('Since signing', [...placeChanges, ...typeChanges].join(' '));
   row('Of the work', content.hazards.join(', ') || 'None listed');
   row('Precautions', bullets(content.precautions) || 'None listed');
   row('Conflicting work', bullets(conflicts.map(conflictLine)));
-  row('Muster point', location.musterPoint);
-  row('In an emergency', content.emergencyInstructions);
+  row('Muster point', musterPoint);
+  row('In an emergency', emergencyInstructions);
 }
 
 function printCrew({ heading, row }, permit, when) {
@@ -65,18 +67,26 @@ function printCrew({ heading, row }, permit, when) {
   row('Not cleared', permit.shortfalls.map(({ message }) => message).join('\n'));
 }
 
-function printGasTests({ heading, row }, { content: { gasTestRequired }, gasTests, failedGasTest }, when) {
+function printGasTests({ heading, row }, { demands: { gasTestRequired }, gasTests, failedGasTest }, when) {
   if (!gasTestRequired && gasTests.length === 0 && !failedGasTest) return;
   heading('Gas tests');
   row(
-    'Last test here',
-    failedGasTest && `FAILED at ${when(failedGasTest.testedAt)}: ${failedGasTest.faults.join(', ')}`,
+    'Stopped by',
+    failedGasTest &&
+      `FAILED at ${failedGasTest.locationName}, ${when(failedGasTest.testedAt)}: ${failedGasTest.faults.join(', ')}`,
   );
   row('Required', gasTestRequired && gasTests.length === 0 && 'No test has been recorded yet.');
-  for (const { testedAt, passed, oxygen, lel, h2s, co, instrument, testedByName } of gasTests.slice(
-    0,
-    GAS_TESTS_SHOWN,
-  )) {
+  for (const {
+    testedAt,
+    passed,
+    oxygen,
+    lel,
+    h2s,
+    co,
+    instrument,
+    testedByName,
+    locationName,
+  } of gasTests.slice(0, GAS_TESTS_SHOWN)) {
     const readings = parts(
       passed ? 'Passed' : 'FAILED',
       `O₂ ${oxygen} %`,
@@ -84,7 +94,7 @@ function printGasTests({ heading, row }, { content: { gasTestRequired }, gasTest
       `H₂S ${h2s} ppm`,
       `CO ${co} ppm`,
     );
-    row(when(testedAt), `${readings}\n${parts(testedByName, instrument)}`);
+    row(when(testedAt), `${readings}\n${parts(locationName, testedByName, instrument)}`);
   }
   row(
     'Earlier',
@@ -117,5 +127,5 @@ function printSignatures({ heading, row, signature }, permit, when) {
   for (const step of missingSteps(permit)) row(STEP_NAMES[step], 'Not signed');
 }
 
-/** The body of a printed permit. Each takes the layout, the permit and a function that writes an instant. */
+/** The body of a printed permit. Each takes the layout, the permit, a function that writes an instant, and the plant's settings. */
 export const SECTIONS = [printWork, printCrew, printGasTests, printSignatures];

@@ -6,7 +6,8 @@ export function whyNotValid(permit) {
   if (!WORKABLE_STATES.includes(state)) return `This permit is ${STATE_PHRASES[state]}`;
   if (lapsed) return 'This permit has run out';
   if (place.stop) return 'All work in this area is stopped';
-  if (failedGasTest) return 'The last gas test here failed';
+  if (permit.heldAt) return 'This work has been stopped';
+  if (failedGasTest) return 'A gas test here or nearby failed';
   if (shortfallsBarring(permit).length > 0) return 'The company is not cleared for this work';
   return conflicts.some(isDangerNow) ? 'Conflicting work is under way' : null;
 }

@@ -1,6 +1,7 @@
 import {
   APPROVAL_STEPS,
   badProof,
+  CLOCK_SLACK_MS,
   closesEarlierVersion,
   distanceM,
   enforce,
@@ -23,14 +24,19 @@ import { insertRecord } from '../db/rows.js';
 import { approve, setVersionAside } from '../permits/lifecycle.js';
 import { loadPermit } from '../permits/load.js';
 import { auditPermit, movePermit } from '../permits/transition.js';
-import { endCheckIn } from '../presence/checkOut.js';
+import { addCheckOut } from '../presence/visits.js';
 import { keyFor } from './keys.js';
 import { signatureOf } from './present.js';
 import { proofHolds } from './proof.js';
 
 async function afterClose(tx, permit, signature) {
-  const own = openCheckInOf(permit, tx.user.id);
-  if (own) await endCheckIn(tx, permit, own, { at: toMs(signature.at), reason: 'Signed off' });
+  const { userId } = signature;
+  const at = toMs(signature.at);
+  const own = openCheckInOf(permit, userId);
+  if (at < tx.now) tx.noteLate({ at, userId });
+  // A visit that began after a queued sign-off is not ended by it.
+  const checkIn = own && toMs(own.inAt) <= at + CLOCK_SLACK_MS ? own : undefined;
+  await addCheckOut(tx, { checkIn, permitId: permit.id, userId, at, reason: 'Signed off' });
   if (permit.state !== LIFECYCLE.sign_close.to) {
     await movePermit(tx, permit, { event: 'handed_back', state: LIFECYCLE.sign_close.to });
   }
@@ -38,7 +44,7 @@ async function afterClose(tx, permit, signature) {
 
 async function afterHandback(tx, permit) {
   for (const checkIn of openCheckIns(permit)) {
-    await endCheckIn(tx, permit, checkIn, { at: tx.now, reason: 'Confirmed out at handback' });
+    await addCheckOut(tx, { checkIn, at: tx.now, reason: 'Confirmed out at handback' });
   }
   await movePermit(tx, permit, {
     event: 'closed',

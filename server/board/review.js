@@ -1,0 +1,23 @@
+import { alertChangesAt } from '#rules';
+import { storeAlertChange } from '../alerts/store.js';
+import { eachInTurn } from '../core/turns.js';
+import { noteObstacles } from '../presence/obstacles.js';
+import { giveOrders, orderChangesAt } from '../presence/orders.js';
+import { alertsAt, loadSites } from './sites.js';
+
+/** Whether the clock alone has changed what holds at a site. */
+export const needsReview = (site, context) =>
+  alertChangesAt(site, context).length > 0 || orderChangesAt(site, context).length > 0;
+
+/** Makes the alerts, orders and obstacles at these locations follow what holds there, and returns their sites. */
+export async function reviewSites(tx, locationIds) {
+  const sites = await loadSites(tx, locationIds);
+  await eachInTurn(sites, async (site) => {
+    const changes = alertChangesAt(site, tx);
+    for (const change of changes) await storeAlertChange(tx, change);
+    if (changes.length > 0) site.alerts = await alertsAt(tx, [site.id]);
+  });
+  await giveOrders(tx, sites);
+  await noteObstacles(tx, sites);
+  return sites;
+}

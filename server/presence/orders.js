@@ -1,0 +1,49 @@
+import { orderAt, reasonToLeave } from '#rules';
+import { chunksOf, columnOf, groupBy } from '../db/rows.js';
+import { endOrders, notify } from '../notices/notify.js';
+
+const VISITS_PER_UPDATE = 5000;
+
+/** For these, the alert that the person hears is the order. */
+const TOLD_BY_ALERT = ['unauthorised', 'conflict', 'overtime'];
+
+/** The open visits at a site whose reason to leave has come, gone or changed. */
+export const orderChangesAt = ({ permits }, context) =>
+  permits.flatMap((permit) =>
+    permit.checkIns.flatMap((checkIn) => {
+      const { cause = null, why } = reasonToLeave(permit, checkIn, context) ?? {};
+      return cause === checkIn.leaveCause ? [] : { permit, checkIn, cause, why };
+    }),
+  );
+
+function giveOrder(tx, { permit, checkIn, cause, why }) {
+  // The all-clear says itself that suspended work stays so.
+  const followsAllClear = checkIn.leaveCause === 'area_stop' && cause === 'stopped';
+  if (!cause || TOLD_BY_ALERT.includes(cause) || followsAllClear) return;
+  const { place } = permit;
+  notify(tx, [checkIn.userId], {
+    permitId: checkIn.companyId === permit.companyId && !permit.leftBehind ? permit.id : null,
+    urgent: true,
+    // A check-out doesn't show that somebody reached the muster point, so only the all-clear ends that order.
+    ...(place.stop
+      ? { kind: 'muster', orderAboutId: place.areaId }
+      : { kind: 'leave', orderAboutId: checkIn.id }),
+    message: `${orderAt(place)}. ${why}`,
+  });
+}
+
+/** Tells whoever is inside when they must leave, and takes the order back when its cause has gone. */
+export async function giveOrders(tx, sites) {
+  const changes = sites.flatMap((site) => orderChangesAt(site, tx));
+  const idsOf = (some) => columnOf(columnOf(some, 'checkIn'), 'id');
+  await endOrders(tx, idsOf(changes.filter(({ checkIn }) => checkIn.leaveCause)));
+  const withCause = groupBy(changes, 'cause');
+  for (const leaveCause of new Set(columnOf(changes, 'cause'))) {
+    for (const ids of chunksOf(idsOf(withCause(leaveCause)), VISITS_PER_UPDATE))
+      await tx.db('checkIns').whereIn('id', ids).update({ leaveCause });
+  }
+  for (const change of changes) {
+    giveOrder(tx, change);
+    change.checkIn.leaveCause = change.cause;
+  }
+}
