@@ -35,7 +35,7 @@ export async function loadFile({ db, user }, id) {
 
 /**
  * Ties uploads to what they belong to, { companyId, permitId?, holderId? }, which decides who may read them.
- * A file belongs to one thing only, and only its uploader can give it away.
+ * A file belongs to one thing of one company only, and only its uploader can give it away.
  */
 export async function attachFiles({ db, user }, ids, owner, fieldName) {
   const { companyId, permitId = null, holderId = null } = owner;
@@ -46,9 +46,7 @@ export async function attachFiles({ db, user }, ids, owner, fieldName) {
   );
   const isFree = (file) => !file.companyId && file.uploadedById === user.id;
   const isOurs = (file) =>
-    file.permitId === permitId &&
-    file.holderId === holderId &&
-    (permitId !== null || file.companyId === companyId);
+    file.permitId === permitId && file.holderId === holderId && file.companyId === companyId;
   if (files.length < ids.length || !files.every((file) => isFree(file) || isOurs(file))) {
     throw Refusal.ofField('bad_reference', fieldName, 'That file is not available. Attach it again.');
   }

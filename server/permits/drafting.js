@@ -48,6 +48,13 @@ export function draftRefusals(draft, { type, location, company, performers }, be
   return [
     fixedOnceStarted('locationId', 'location'),
     fixedOnceStarted('companyId', 'company'),
+    before?.requestedById &&
+      isNewly('companyId') &&
+      Refusal.ofField(
+        'company_fixed',
+        'companyId',
+        'A contractor requested this permit, so its company cannot change. Decline or cancel it, and draft another.',
+      ),
     isNewly('locationId') &&
       location.archived &&
       Refusal.ofField('archived', 'locationId', `${location.name} is archived and takes no new permits.`),
@@ -148,14 +155,13 @@ export async function editPermit(tx, id, changes) {
   const draft = { ...before, ...changes, issuerId: hasRole(tx.user, 'issuer') ? tx.user.id : null };
   if (changes.crewLeadId === undefined && !draft.performerIds.includes(draft.crewLeadId))
     draft.crewLeadId = null;
+  if (draft.companyId !== before.companyId) draft.attachmentIds = changes.attachmentIds ?? [];
 
   const references = await loadReferences(tx, draft);
   enforce(draftRefusals(draft, references, before)[0] ?? moveRefusal(permit, draft));
   await storeFields(tx, draft, references);
-  // The new company must not read why the last one's version ended, nor the last one hear any more of it.
-  if (draft.companyId !== before.companyId) {
-    await updateRecord(tx.db, 'permits', id, { stateReason: null, requestedById: null });
-  }
+  // The new company must not read why the last one's version ended.
+  if (draft.companyId !== before.companyId) await updateRecord(tx.db, 'permits', id, { stateReason: null });
   tx.touch(before.locationId);
   auditPermit(tx, 'permit.edited', draft, { changes: differences(before, changes) });
 }

@@ -55,8 +55,13 @@ async function entangle(plant, own, rival, afterEachStep) {
     async () => handOver(await issuer.act('new-version', await plant.approved(rivalsWork), `Not ${RIVAL}.`)),
     async () => {
       const request = await own.supervisor.post('/permits', await plant.permitFields({ crew: [own.worker] }));
-      await issuer.edit(request, { companyId: rival.id, performerIds: [rival.worker.id] });
-      await issuer.act('cancel', request, `${RIVAL} is busy.`);
+      await refused(
+        issuer.edit(request, { companyId: rival.id, performerIds: [rival.worker.id] }),
+        'company_fixed',
+      );
+      const draft = await plant.draft({ crew: [own.worker] });
+      await issuer.edit(draft, { companyId: rival.id, performerIds: [rival.worker.id] });
+      await issuer.act('cancel', draft, `${RIVAL} is busy.`);
     },
     acknowledgeAll,
     async () => {
@@ -191,4 +196,35 @@ test('a person who changes company takes the scans of their certificates along',
   await plant.admin.patch(`/users/${rival.worker.id}`, { companyId: alpha.id });
 
   assert.match(String(await alpha.supervisor.get(scan)), /^%PDF/);
+});
+
+test("a request's company is fixed, also once it is taken and in a later version", async (t) => {
+  const plant = await openPlant(t);
+  const [rival, alpha] = [await addRival(plant), await plant.addContractor('Alpha')];
+  const [request] = await rival.supervisor.list('/permits');
+  const move = () => plant.issuer.edit(request, { companyId: alpha.id, performerIds: [alpha.worker.id] });
+
+  await refused(move(), 'company_fixed');
+  await plant.issuer.act('submit', request);
+  await plant.issuer.act('new-version', request);
+  await refused(move(), 'company_fixed');
+
+  await refused(alpha.supervisor.get(`/files/${rival.files[2].id}`), 'not_found');
+});
+
+test('no file follows a permit to another company', async (t) => {
+  const plant = await openPlant(t);
+  const [rival, alpha] = [await addRival(plant), await plant.addContractor('Alpha')];
+  const { issuer } = plant;
+  const [theirs, fresh] = [await uploadFor({ supervisor: issuer }), await uploadFor({ supervisor: issuer })];
+  const draft = await plant.draft({ crew: [rival.worker], attachmentIds: [theirs.id] });
+  const toAlpha = { companyId: alpha.id, performerIds: [alpha.worker.id] };
+
+  await refused(issuer.edit(draft, { ...toAlpha, attachmentIds: [theirs.id] }), 'bad_reference');
+  assert.deepEqual((await issuer.edit(draft, toAlpha)).content.attachments, []);
+  await refused(issuer.edit(draft, { attachmentIds: [theirs.id] }), 'bad_reference');
+  await issuer.edit(draft, { attachmentIds: [fresh.id] });
+
+  await refused(alpha.supervisor.get(`/files/${theirs.id}`), 'not_found');
+  assert.match(String(await alpha.supervisor.get(`/files/${fresh.id}`)), /^%PDF/);
 });

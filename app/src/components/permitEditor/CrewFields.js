@@ -3,12 +3,20 @@ import companies from '../../api/companies';
 import users from '../../api/users';
 import usePlant from '../../hooks/session/usePlant';
 import useNow from '../../hooks/sync/useNow';
+import useDialogs from '../../hooks/ui/useDialogs';
 import ChoiceField from '../ChoiceField';
 import Shortfalls from '../permit/Shortfalls';
 import FormSection from '../FormSection';
 
 const CLEARED = { icon: 'checkmark-circle', tone: 'success' };
 const NOT_CLEARED = { icon: 'alert-circle', tone: 'danger' };
+
+const FILES_STAY = {
+  title: 'Change the company?',
+  message: 'The saved attachments may belong to the present company, so they are taken off this permit.',
+  confirmLabel: 'Change company',
+  danger: true,
+};
 
 const inSentences = (shortfalls) => shortfalls.map(({ message }) => message).join(' ');
 
@@ -47,12 +55,18 @@ function usePerformers({ companyId, plannedEnd }, { type, company }) {
   };
 }
 
-export default function CrewFields({ form, facts, companyFixed }) {
+export default function CrewFields({ form, facts, permit, companyFixed }) {
   const { values, known } = form;
+  const { confirm } = useDialogs();
+  const isRequested = Boolean(permit?.requestedById);
   const performers = usePerformers(values, facts);
 
-  const chooseCompany = (companyId, option) =>
-    companyId !== values.companyId && form.pick({ companyId, performerIds: [], crewLeadId: null }, option);
+  async function chooseCompany(companyId, option) {
+    if (companyId === values.companyId) return;
+    const attachments = values.attachments.filter(({ id }) => !permit?.attachmentIds.includes(id));
+    if (attachments.length < values.attachments.length && !(await confirm(FILES_STAY))) return;
+    form.pick({ companyId, performerIds: [], crewLeadId: null, attachments }, option);
+  }
   const choosePerformers = (performerIds, option) =>
     form.pick(
       { performerIds, crewLeadId: performerIds.includes(values.crewLeadId) ? values.crewLeadId : null },
@@ -65,7 +79,12 @@ export default function CrewFields({ form, facts, companyFixed }) {
         label="Company"
         source={COMPANIES}
         known={known}
-        disabled={companyFixed}
+        disabled={companyFixed || isRequested}
+        hint={
+          isRequested && !companyFixed
+            ? 'It requested this permit. For another company, draft a new one.'
+            : undefined
+        }
         {...form.field('companyId')}
         onChange={chooseCompany}
       />

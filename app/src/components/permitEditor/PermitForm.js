@@ -57,7 +57,7 @@ export default function PermitForm({ permit, original, saved, keptDraft }) {
   );
   const safeguards = (
     <>
-      <CrewFields form={form} facts={facts} companyFixed={started || !isIssuer} />
+      <CrewFields form={form} facts={facts} permit={permit} companyFixed={started || !isIssuer} />
       {noSigner && (
         <Callout tone="danger" icon="create" title="Nobody could sign this permit">
           {noSigner.message}
