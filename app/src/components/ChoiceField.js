@@ -18,10 +18,17 @@ export default function ChoiceField({
 }) {
   const [open, setOpen] = useState(false);
   const [picked, setPicked] = useState([]);
+  // What was chosen when the sheet opened keeps its row, so that dropping it moves nothing under the finger.
+  const [heldValues, hold] = useState([]);
+  const chosen = chosenValues(choice.value).filter((value) => value !== '');
   const named = [...(choice.options ?? []), ...known, ...picked].map(asOption);
   const nameOf = (value) =>
     named.find((option) => option.value === value)?.label ?? (choice.source ? '…' : value);
 
+  const show = () => {
+    hold(chosen);
+    setOpen(true);
+  };
   const change = (value, option) => {
     setPicked([...picked, option]);
     onChange(value, option);
@@ -30,15 +37,12 @@ export default function ChoiceField({
     <Field label={label} error={error} hint={hint}>
       <PickerButton
         label={label}
-        text={chosenValues(choice.value)
-          .filter((value) => value !== '')
-          .map(nameOf)
-          .join(', ')}
+        text={chosen.map(nameOf).join(', ')}
         placeholder={placeholder}
         icon="chevron-down"
         error={error}
         disabled={disabled}
-        onPress={() => setOpen(true)}
+        onPress={show}
         onClear={clearable ? () => onChange(choice.multiple ? [] : null) : undefined}
       />
       <ChoiceSheet
@@ -46,6 +50,7 @@ export default function ChoiceField({
         visible={open}
         onClose={() => setOpen(false)}
         title={label}
+        held={heldValues.map((value) => ({ value, label: nameOf(value) }))}
         onChange={change}
       />
     </Field>

@@ -2,7 +2,7 @@ import { searchKey } from '@work-permit/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../assets/theme/metrics';
-import { asOption, chosenValues, toggled } from '../helpers/choices';
+import { asOption, chosenValues, toggled, withHeld } from '../helpers/choices';
 import { joinParts } from '../helpers/text';
 import Button from './Button';
 import ChoiceList from './choices/ChoiceList';
@@ -15,12 +15,10 @@ const SEARCH_FROM = 8;
 
 function matching(options, search) {
   const key = searchKey(search);
-  return options
-    .map(asOption)
-    .filter(({ label, description }) => searchKey(joinParts(label, description)).includes(key));
+  return options.filter(({ label, description }) => searchKey(joinParts(label, description)).includes(key));
 }
 
-/** Picks one or several of `options`, or of the pages that `source` fetches from the server. */
+/** Picks one or several of `options`, or of the pages that `source` fetches from the server. `held` are earlier choices. */
 export default function ChoiceSheet({
   visible,
   onClose,
@@ -30,18 +28,21 @@ export default function ChoiceSheet({
   multiple,
   options,
   source,
+  held = [],
   onCreate,
 }) {
   const [typed, setTyped] = useState('');
   const search = typed.trim();
   const chosen = chosenValues(value);
+  const listed = options && withHeld(options.map(asOption), held);
 
   const close = () => {
     setTyped('');
     onClose();
   };
   const pick = (option) => {
-    onChange(multiple ? toggled(chosen, option.value) : option.value, option);
+    if (multiple || option.value !== value)
+      onChange(multiple ? toggled(chosen, option.value) : option.value, option);
     if (!multiple) close();
   };
   const create = () => {
@@ -57,11 +58,11 @@ export default function ChoiceSheet({
     footer: multiple && <Button label="Done" onPress={close} />,
   };
 
-  if (!onCreate && options?.length > 0 && options.length < SEARCH_FROM) {
+  if (!onCreate && listed?.length > 0 && listed.length < SEARCH_FROM) {
     return (
       <Sheet {...sheet}>
         <View>
-          {options.map(asOption).map((option) => (
+          {listed.map((option) => (
             <ChoiceRow key={option.value} option={option} {...choices} />
           ))}
         </View>
@@ -77,9 +78,9 @@ export default function ChoiceSheet({
         ) : null}
       </View>
       {source ? (
-        <ServerChoices {...choices} source={source} search={search} />
+        <ServerChoices {...choices} source={source} held={held} search={search} />
       ) : (
-        visible && <ChoiceList {...choices} options={matching(options, search)} />
+        visible && <ChoiceList {...choices} options={matching(listed, search)} />
       )}
     </Sheet>
   );

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { layout, space } from '../../assets/theme/metrics';
 import { byName, ledBy, matchingRows, rowTagged } from '../../helpers/board';
+import { withHeld } from '../../helpers/choices';
 import { formatDistance, joinParts } from '../../helpers/text';
 import useBoard from '../../hooks/sync/useBoard';
 import useRemembered from '../../hooks/ui/useRemembered';
@@ -29,7 +30,7 @@ const recentFirst = (rows, recentIds) => [
   ...byName(rows.filter((row) => !recentIds.includes(row.id))),
 ];
 
-export default function LocationChoices({ except, onPick, ...choice }) {
+export default function LocationChoices({ except, held, onPick, ...choice }) {
   const dispatch = useDispatch();
   const wide = useWide();
   const { rows } = useBoard();
@@ -95,7 +96,7 @@ export default function LocationChoices({ except, onPick, ...choice }) {
       <ChoiceList
         {...choice}
         key={Boolean(here)}
-        options={found.slice(0, shown).map(toOption)}
+        options={withHeld(found.slice(0, shown).map(toOption), search ? NONE : held)}
         onPick={pick}
         onEndReached={() => shown < found.length && setShown(shown + PAGE)}
       />

@@ -1,6 +1,8 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
+import registers from '../../constants/registers';
 import { chosenValues, toggled } from '../../helpers/choices';
+import useRecords from '../../hooks/admin/useRecords';
 import { selectRow } from '../../redux/boardSlice';
 import Button from '../Button';
 import Field from '../Field';
@@ -24,12 +26,26 @@ export default function LocationPicker({
   const [open, setOpen] = useState(false);
   const chosen = chosenValues(value).filter(Boolean);
   const loaded = useSelector(({ board }) => board.loaded);
-  const unknown = loaded ? 'An archived location' : '…';
-  const text = useSelector((state) => chosen.map((id) => selectRow(state, id)?.name ?? unknown).join(', '));
+  const [heldIds, hold] = useState([]);
+  const offBoardIds = useSelector(
+    (state) => [...new Set([...chosen, ...heldIds])].filter((id) => loaded && !selectRow(state, id)),
+    shallowEqual,
+  );
+  const archived = useRecords(registers.locations, offBoardIds);
+  const offBoardName = (id) =>
+    archived.find((location) => location.id === id)?.name ?? (loaded ? 'An archived location' : '…');
+  const text = useSelector((state) =>
+    chosen.map((id) => selectRow(state, id)?.name ?? offBoardName(id)).join(', '),
+  );
 
+  const show = () => {
+    hold(chosen);
+    setOpen(true);
+  };
   const close = () => setOpen(false);
   const pick = (option) => {
-    onChange(multiple ? toggled(chosen, option.value) : option.value, option);
+    if (multiple || option.value !== value)
+      onChange(multiple ? toggled(chosen, option.value) : option.value, option);
     if (!multiple) close();
   };
   return (
@@ -41,7 +57,7 @@ export default function LocationPicker({
         icon="chevron-down"
         error={error}
         disabled={disabled}
-        onPress={() => setOpen(true)}
+        onPress={show}
         onClear={clearable ? () => onChange(multiple ? [] : null) : undefined}
       />
       <Sheet
@@ -51,7 +67,14 @@ export default function LocationPicker({
         onClose={close}
         footer={multiple && <Button label="Done" onPress={close} />}
       >
-        <LocationChoices key={loaded} chosen={chosen} multiple={multiple} except={except} onPick={pick} />
+        <LocationChoices
+          key={loaded}
+          chosen={chosen}
+          held={offBoardIds.map((id) => ({ value: id, label: offBoardName(id) }))}
+          multiple={multiple}
+          except={except}
+          onPick={pick}
+        />
       </Sheet>
     </Field>
   );
