@@ -20,6 +20,7 @@ const row = (name, area, status, { permits = [], severity } = {}) => ({
   id: name,
   name,
   area,
+  areaId: `id of ${area}`,
   status,
   permits,
   alerts: severity ? [{ severity }] : [],
@@ -60,7 +61,7 @@ test('a permit type and a company must meet on one permit', () => {
 test('each figure narrows the board to what it counts', () => {
   expect(tally(ROWS)).toEqual({ active: 2, people: 2, stopped: 1, alerts: 2 });
   expect(found({ focus: 'stopped' })).toEqual(['Ramp']);
-  expect(found({ focus: 'alerts', area: 'Synthesis' })).toEqual(['Cooler']);
+  expect(found({ focus: 'alerts', areaId: 'id of Synthesis' })).toEqual(['Cooler']);
 });
 
 test('an area takes the worst status of its locations', () => {
@@ -73,7 +74,11 @@ test('an area takes the worst status of its locations', () => {
 
 test('work whose company is hidden offers no company to filter by', () => {
   const hidden = row('Flare', 'Utilities', 'work_active', { permits: [work('General', undefined, [])] });
-  expect(filterChoices([hidden])).toEqual({ area: ['Utilities'], type: ['General'], company: [] });
+  expect(filterChoices([hidden])).toEqual({
+    areaId: [{ value: 'id of Utilities', label: 'Utilities' }],
+    type: ['General'],
+    company: [],
+  });
 });
 
 test('a search finds the very tag among longer ones, a permit that has not started, and what a location lies in', () => {

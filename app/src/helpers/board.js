@@ -66,11 +66,11 @@ function searchRows(rows, search) {
 /** A trial search leaves the rows' words ready, and its own code compiled. */
 export const prepareSearch = (rows) => searchRows(rows, 'any words');
 
-export function matchingRows(rows, { search, focus, status, area, type, company, authorityId }) {
+export function matchingRows(rows, { search, focus, status, areaId, type, company, authorityId }) {
   const isWanted = (permit) =>
     (!type || permit.typeName === type) && (!company || permit.companyName === company);
   const tests = [
-    area && ((row) => row.area === area),
+    areaId && ((row) => row.areaId === areaId),
     status && ((row) => row.status === status),
     authorityId && ((row) => row.areaAuthorityIds.includes(authorityId)),
     focus && FOCUS[focus],
@@ -121,7 +121,9 @@ export function filterChoices(rows) {
   const permits = rows.flatMap((row) => row.permits);
   const distinct = (names) => [...new Set(names)].filter(Boolean).sort((a, b) => a.localeCompare(b));
   return {
-    area: distinct(rows.map((row) => row.area)),
+    areaId: [...new Map(rows.map((row) => [row.areaId, row.area]))]
+      .map(([value, label]) => ({ value, label }))
+      .sort((a, b) => a.label.localeCompare(b.label)),
     type: distinct(permits.map((permit) => permit.typeName)),
     company: distinct(permits.map((permit) => permit.companyName)),
   };

@@ -2,7 +2,7 @@ import { hasRole } from '@work-permit/rules';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../assets/theme/metrics';
-import { BOARD_FILTERS, BOARD_STATUS_LOOK } from '../../constants/board';
+import { BOARD_FILTERS, BOARD_STATUS_LOOK, EMPTY_AREA } from '../../constants/board';
 import { filterChoices } from '../../helpers/board';
 import { plural } from '../../helpers/text';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
@@ -42,6 +42,7 @@ function FilterSheet({ view, onClose }) {
           label={label}
           placeholder={any}
           options={choices[key]}
+          known={[{ value: view.filters.areaId, label: EMPTY_AREA }]}
           disabled={choices[key].length === 0 && !view.filters[key]}
           value={view.filters[key]}
           onChange={(value) => view.narrow({ [key]: value })}

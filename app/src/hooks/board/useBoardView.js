@@ -3,7 +3,7 @@ import { exceptionsFirst, ledBy, matchingRows, rowTagged, without } from '../../
 import useRemembered from '../ui/useRemembered';
 import useSplitRows from './useSplitRows';
 
-const NO_FILTERS = { status: null, area: null, type: null, company: null, authorityId: null };
+const NO_FILTERS = { status: null, areaId: null, type: null, company: null, authorityId: null };
 const NO_GLANCE = { search: '', focus: null };
 const FOLD_IDLE_ABOVE = 30;
 const MOST_IDLE_FOUND = 60;
