@@ -19,6 +19,9 @@ export const OVERSEER_ROLES = ['issuer', 'area_authority', 'safety_officer'];
 
 export const hasRole = (user, ...roles) => roles.some((role) => user.roles.includes(role));
 
+/** Those who organise work, and so need more than their own jobs show. */
+export const ORGANISER_ROLES = ROLES.filter((role) => role !== 'performer');
+
 export const onlyFor = (who) => new Refusal('forbidden', `Only ${who} can do this.`);
 
 export function roleRefusal(user, ...roles) {

@@ -44,7 +44,11 @@ export function allowedHoursRefusal({ allowedFrom, allowedTo }) {
     : null;
 }
 
-export const areaSchema = record({ name: field.text('name'), ...handedDown });
+export const areaSchema = record({
+  name: field.text('name'),
+  ...handedDown,
+  archived: field.flag('archived').default(false),
+});
 
 export const locationSchema = record({
   name: field.text('name'),

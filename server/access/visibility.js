@@ -1,7 +1,16 @@
-import { hasRole, Refusal, REGISTRAR_ROLES, supervises } from '#rules';
+import {
+  distanceM,
+  hasCoordinates,
+  hasRole,
+  ORGANISER_ROLES,
+  Refusal,
+  REGISTRAR_ROLES,
+  supervises,
+} from '#rules';
 
 // The one place that decides what a user may read. Plant staff see the whole plant. A contractor's people see
 // their own company in full, and of other work only where it is, what kind, its hazards, times and headcount.
+// A plain performer, of either, gets no positions but their own, and only the contacts of colleagues.js.
 
 export const notFound = (what) => new Refusal('not_found', `There is no such ${what}.`);
 
@@ -26,13 +35,26 @@ export const visible = (user, record, what, companyField = 'companyId') =>
 
 const isRegistrar = (user) => hasRole(user, ...REGISTRAR_ROLES);
 
+export const isOrganiser = (user) => hasRole(user, ...ORGANISER_ROLES);
+
+/** A signature or check-in, without its position if that is someone else's and the user doesn't run the plant. */
+export function positionFor(user, record) {
+  const { lat, lng, ...withoutPosition } = record;
+  const isOwn = [record.userId, record.byId].includes(user.id);
+  return isOwn || (!user.external && isOrganiser(user)) ? record : withoutPosition;
+}
+
 /** Timed strokes are biometric data. */
 function signatureFor(user, signature) {
   const { strokes, ...shapeOnly } = signature;
-  return signature.userId === user.id || isRegistrar(user) ? signature : shapeOnly;
+  return positionFor(user, signature.userId === user.id || isRegistrar(user) ? signature : shapeOnly);
 }
 
 export function personFor(user, person) {
+  if (!isOrganiser(user) && user.id !== person.id) {
+    const { id, name, companyId, companyName, roles, phone, email } = person;
+    return { id, name, companyId, companyName, roles, phone, email };
+  }
   const { barredReason, ...withoutReason } = person;
   return isRegistrar(user) || supervises(user, person.companyId) || user.id === person.id
     ? person
@@ -55,7 +77,10 @@ export const areaFor = (user, area) => ({ ...area, stop: stopFor(user, area.stop
 
 export const placeFor = areaFor;
 
-export const contactsFor = (user, people) => (user.external ? [] : people);
+export const companyFor = (user, company) =>
+  isOrganiser(user) || user.companyId === company.id
+    ? company
+    : { ...company, contactName: null, contactPhone: null, contactEmail: null, sponsor: null };
 
 export function conflictFor(user, conflict) {
   if (!user.external) return { ...conflict, own: true };
@@ -68,16 +93,17 @@ const A_STRANGER = 'Someone from another company';
 
 const seesCheckIn = (user, checkIn) => seesCompany(user, checkIn.companyId) || checkIn.userId === user.id;
 
-const checkInFor = (user, checkIn) =>
-  seesCheckIn(user, checkIn)
-    ? checkIn
-    : {
-        id: checkIn.id,
-        name: A_STRANGER,
-        inAt: checkIn.inAt,
-        outAt: checkIn.outAt,
-        unauthorised: checkIn.unauthorised,
-      };
+function checkInFor(user, checkIn, permit) {
+  const { id, inAt, outAt, unauthorised } = checkIn;
+  if (!seesCheckIn(user, checkIn)) return { id, name: A_STRANGER, inAt, outAt, unauthorised };
+  const { content } = permit.versions.find(({ version }) => version === checkIn.version) ?? permit;
+  const seesPhone = isOrganiser(user) || [checkIn.userId, ...permit.performerIds].includes(user.id);
+  return positionFor(user, {
+    ...checkIn,
+    phone: seesPhone ? checkIn.phone : null,
+    distanceM: hasCoordinates(checkIn) ? Math.round(distanceM(checkIn, content.location)) : null,
+  });
+}
 
 /** An event shows no more than its record does. */
 function historyFor(user, { history, checkIns, alerts }, seesVersion) {
@@ -101,7 +127,7 @@ export function permitFor(user, permit) {
     ...permit,
     place: placeFor(user, permit.place),
     signatures: signaturesFor(permit.signatures),
-    checkIns: permit.checkIns.map((checkIn) => checkInFor(user, checkIn)),
+    checkIns: permit.checkIns.map((checkIn) => checkInFor(user, checkIn, permit)),
     alerts: permit.alerts.filter((alert) => seesCompany(user, alert.companyId)),
     conflicts: permit.conflicts.map((conflict) => conflictFor(user, conflict)),
     versions: versions.map((version) => ({ ...version, signatures: signaturesFor(version.signatures) })),

@@ -14,12 +14,13 @@ async function stopOfPlant(db) {
   return stops.every((stop) => stop?.ofPlant) ? stops[0] : null;
 }
 
-/** An area comes into being when a location names it. */
+/** An area comes into being, or back from the archive, when a location names it. */
 export async function areaNamed(tx, name) {
   const known = await tx
     .db('areas')
     .where({ nameKey: nameKey(name) })
     .first();
+  if (known?.archived) await updateArea(tx, known, { archived: false });
   if (known) return known;
   const area = await insertRecord(tx.db, 'areas', {
     name,
@@ -45,11 +46,22 @@ export async function checkAuthorities(db, { areaAuthorityIds }, before) {
     );
 }
 
+async function checkArchivable(db, { id, name, stop }) {
+  if (stop) throw new Refusal('in_use', `${name} cannot be archived until its all-clear.`);
+  const location = await db('locations').where({ areaId: id, archived: false }).first('name');
+  if (location)
+    throw new Refusal(
+      'in_use',
+      `${name} cannot be archived while ${location.name} lies in it. Archive or move that first.`,
+    );
+}
+
 export async function updateArea(tx, before, changes) {
   const { db } = tx;
   const after = { ...before, ...changes };
   enforce(allowedHoursRefusal(after));
   await checkAuthorities(db, after, before);
+  if (after.archived && !before.archived) await checkArchivable(db, before);
   await requireUnique(db('areas'), {
     where: { nameKey: nameKey(after.name) },
     ownId: before.id,

@@ -1,7 +1,7 @@
 import { allClearRefusal, areaSchema, enforce, reasonSchema, stopRefusal } from '#rules';
-import { areaFor, contactsFor, found } from '../access/visibility.js';
-import { registryRoutes } from '../http/registry.js';
-import { contactsOf } from '../people/load.js';
+import { authoritiesFor } from '../access/colleagues.js';
+import { areaFor, found } from '../access/visibility.js';
+import { archivedFilter, registryRoutes } from '../http/registry.js';
 import { updateArea } from './areas.js';
 import { dayPlanOf } from './dayPlan.js';
 import { clearArea, clearPlant, stopArea, stopPlant } from './stop.js';
@@ -16,13 +16,12 @@ export default function areaRoutes(route, core) {
     noun: 'an area',
     schema: areaSchema,
     keepers: ['administrator'],
+    filters: archivedFilter,
     order: { table: 'areas', by: 'searchText' },
-    list: ({ db }) => db('areas'),
+    list: ({ db }, { archived = false }) => db('areas').where({ archived }),
     find,
     present,
-    detail: async ({ db, user }, area) => ({
-      authorities: contactsFor(user, await contactsOf(db, area.areaAuthorityIds)),
-    }),
+    detail: async (scope, area) => ({ authorities: await authoritiesFor(scope, area) }),
     update: updateArea,
   });
 
@@ -62,7 +61,10 @@ export default function areaRoutes(route, core) {
     ({ user, body }) =>
       core.write(user, async (tx) => {
         await command(tx, body.reason);
-        return { items: present(tx, await tx.db('areas').orderBy('searchText')), next: null };
+        return {
+          items: present(tx, await tx.db('areas').where({ archived: false }).orderBy('searchText')),
+          next: null,
+        };
       });
   const bySafety = { roles: ['safety_officer'], body: reasonSchema };
 

@@ -31,12 +31,13 @@ export async function mailCode(core, email) {
   const codeHash = await hashSecret(code);
   const { user, plant } = await core.write(null, async (tx) => {
     await countTry(tx, 'codeRequest', email);
-    const account = await activeAccount(tx.db, email);
+    const account = await activeAccount(tx.db, email).whereNull('cutOffAt');
     if (account)
       await replaceCode(tx, account.id, { kind: 'mailed', codeHash, lifeMs: MAILED_MINUTES * MINUTE });
     return { user: account, plant: tx.plant };
   });
   if (!user) return;
+  // Nobody waits for it, so that the answer doesn't reveal whether one was sent.
   core.mailer.sendSecret({
     to: user,
     subject: `Your sign-in code for ${plant.name}`,
@@ -44,7 +45,10 @@ export async function mailCode(core, email) {
   });
 }
 
-/** A one-time code with which a person signs in and sets a password. It also serves when one is forgotten. */
+/**
+ * A one-time code with which a person signs in and sets a password. It also serves when one is forgotten. After a
+ * cut-off it is not mailed, since the lost phone may read their mail.
+ */
 export async function invite(core, inviter, findInvitee) {
   const code = newInvitationCode();
   const codeHash = await hashSecret(plainCode(code));
@@ -63,10 +67,10 @@ export async function invite(core, inviter, findInvitee) {
     return { user: invitee, plant: tx.plant, expiresAt: stored.expiresAt };
   });
   const where = core.publicUrl ? ` at ${new URL('/app/', core.publicUrl)}` : '';
-  core.mailer?.sendSecret({
+  const mail = {
     to: user,
     subject: `Your invitation to ${plant.name}`,
     text: `Sign in to Work Permit${where} with this e-mail address and the invitation code ${code}\n\nIt works once, for ${INVITATION_DAYS} days.\n`,
-  });
-  return { code, expiresAt, mailed: Boolean(core.mailer) };
+  };
+  return { code, expiresAt, mailed: Boolean(!user.cutOffAt && (await core.mailer?.sendSecret(mail))) };
 }

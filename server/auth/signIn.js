@@ -1,6 +1,7 @@
 import { MINUTE, Refusal, toMs } from '#rules';
 import { updateRecord } from '../db/rows.js';
 import { loadUser } from '../people/load.js';
+import { readmit } from './cutOff.js';
 import { activeAccount, tryCode } from './codes.js';
 import { hashSecret, matchesHash, plainCode } from './secrets.js';
 import { endSessions, openSession } from './sessions.js';
@@ -34,7 +35,12 @@ export async function signIn(core, { email, code, password, label }) {
 
   return core.write(null, async (tx) => {
     const isSpent = storedCode && (await tx.db('signInCodes').where({ id: storedCode.id }).delete()) === 0;
-    if (isSpent) throw refusal;
+    // The person may have been cut off, or have changed the password, during the slow check.
+    const current = await activeAccount(tx.db, email).where({ id: account.id });
+    const isOutdated =
+      !current || (!code && (current.cutOffAt || current.passwordHash !== account.passwordHash));
+    if (isSpent || isOutdated) throw refusal;
+    if (current.cutOffAt) await readmit(tx, account.id);
     await forgetTries(tx, email);
     return openSession(tx, account.id, { label, openedByCode: Boolean(code) });
   });

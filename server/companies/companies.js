@@ -90,6 +90,13 @@ export async function updateCompany(tx, before, changes) {
       'A company that has people cannot change between internal and external.',
     );
   }
+  const staff = db('users').where({ companyId: before.id, active: true });
+  if (changed.active?.to === false && before.type === 'internal' && (await staff.first())) {
+    throw new Refusal(
+      'in_use',
+      `${before.name} is the plant's own company, and cannot be archived while it has active people.`,
+    );
+  }
 
   const after = { ...before, ...(changed.status && { statusReason: null }), ...changes };
   await checkCompany(db, after);

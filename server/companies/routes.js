@@ -3,10 +3,11 @@ import {
   companySchema,
   companyShortfalls,
   field,
+  ORGANISER_ROLES,
   REGISTRAR_ROLES,
   toPlantTime,
 } from '#rules';
-import { seesCompany, visible, visibleRows } from '../access/visibility.js';
+import { companyFor, seesCompany, visible, visibleRows } from '../access/visibility.js';
 import { filter, whereGiven } from '../db/paging.js';
 import { columnOf, indexById } from '../db/rows.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
@@ -23,13 +24,13 @@ async function present({ db, user, plant, now }, rows) {
   return rows.map(({ nameKey, searchText, ...row }) => {
     const { company, parents } = standings.get(row.id);
     const shortfalls = companyShortfalls(company, { parents, lastDay, settings: plant.settings });
-    return {
+    return companyFor(user, {
       ...row,
       parentName: row.parentId && seesCompany(user, row.parentId) ? parents[0].name : null,
       sponsor: sponsors.get(row.sponsorId) ?? null,
       shortfalls,
       ready: shortfalls.length === 0,
-    };
+    });
   });
 }
 
@@ -62,7 +63,10 @@ export default function companyRoutes(route, core) {
 
   route.get(
     '/companies/:id/overview',
-    { summary: 'What a company has expiring, who it has on site, and its hours and alerts by week' },
+    {
+      summary: 'What a company has expiring, who it has on site, and its hours and alerts by week',
+      roles: ORGANISER_ROLES,
+    },
     ({ user, params }) =>
       core.read(user, async (scope) => overviewOf(scope, await find(scope, params.id), core.mirror)),
   );

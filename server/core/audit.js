@@ -82,6 +82,9 @@ export async function appendEvents(tx, head, events) {
 
 export const headOf = ({ headSeq, headHash }) => (headSeq ? { seq: headSeq, hash: headHash } : CHAIN_START);
 
+// Nothing can be erased from the chain, so it says only that these changed.
+const CONTACT_FIELDS = ['email', 'phone', 'contactEmail', 'contactPhone'];
+
 /** The fields of `changes` that differ from `before`, as { field: { from, to } }. */
 export const differences = (before, changes) =>
   Object.fromEntries(
@@ -90,5 +93,8 @@ export const differences = (before, changes) =>
         ([name, value]) =>
           value !== undefined && JSON.stringify(value) !== JSON.stringify(before[name] ?? null),
       )
-      .map(([name, value]) => [name, { from: before[name] ?? null, to: value }]),
+      .map(([name, value]) => [
+        name,
+        CONTACT_FIELDS.includes(name) ? {} : { from: before[name] ?? null, to: value },
+      ]),
   );

@@ -109,6 +109,13 @@ export async function changeDocument(tx, type, before, { userId, ...changes }) {
   return settle(tx, type, document, 'changed', { changes: changed, status: document.status });
 }
 
+/** Sends a person's verified qualifications back to review, as if the supervisor had just submitted them. */
+export async function reviewAgain(tx, userId) {
+  const verified = tx.db('qualifications').where({ userId, status: 'verified', archived: false });
+  for (const document of await verified.update(reviewOf(tx)).returning('*'))
+    await settle(tx, QUALIFICATIONS, document, 'changed', { changes: {}, status: document.status });
+}
+
 /** Verifies a submitted document, or with a `returnReason` sends it back. */
 export async function reviewDocument(tx, type, document, returnReason = null) {
   enforce(ownQualificationRefusal(tx.user, document));

@@ -1,5 +1,5 @@
 import { field, paperSchema, qualificationSchema, reasonSchema, REGISTRAR_ROLES } from '#rules';
-import { visible, visibleRows } from '../access/visibility.js';
+import { isOrganiser, visible, visibleRows } from '../access/visibility.js';
 import { filter, listQuery, pageOf, whereGiven } from '../db/paging.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
 import {
@@ -59,7 +59,7 @@ function listDocuments(
   return query;
 }
 
-function routesFor(route, core, type, { schema, filters, create }) {
+function routesFor(route, core, type, { schema, filters, create, onlyIds }) {
   const path = `/${type.table}`;
   const find = (scope, id) => findDocument(scope, type, id);
   const review = ({ user, params }, reason) =>
@@ -74,6 +74,7 @@ function routesFor(route, core, type, { schema, filters, create }) {
     order: { table: type.table, by: 'validUntil' },
     list: (scope, query) => listDocuments(scope, type, query),
     search: ({ db }, rows, text) => searchDocuments(db, rows, type, text),
+    onlyIds,
     find,
     present: (_scope, rows) => rows,
     create,
@@ -98,6 +99,8 @@ export default function documentRoutes(route, core) {
     schema: qualificationSchema,
     filters: { userId: filter.id('person') },
     create: addQualification,
+    onlyIds: ({ db, user }) =>
+      !isOrganiser(user) && db('qualifications').where({ userId: user.id }).pluck('id'),
   });
   routesFor(route, core, PAPERS, { schema: paperSchema });
 

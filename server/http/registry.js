@@ -8,7 +8,7 @@ import { narrowBySearch } from '../db/search.js';
  * A registry has `list(scope, filters)` for a query of the rows that the user may see, ordered by `order`;
  * `find(scope, id)` for one such row; `present(scope, rows)`; and `create(tx, fields)` and
  * `update(tx, row, changes)`. `detail(scope, record)` may add to a record that is shown alone, and
- * `search(scope, rows, text)` replaces the search of its `searchText`.
+ * `search(scope, rows, text)` replaces the search of its `searchText`. `onlyIds(scope)` may limit a user to some records.
  */
 export function registryRoutes(route, core, registry) {
   const { path, noun, schema, keepers, filters, order, list, find, present, create, update } = registry;
@@ -16,6 +16,8 @@ export function registryRoutes(route, core, registry) {
 
   async function listPage(scope, query) {
     const rows = list(scope, query);
+    const ids = await registry.onlyIds?.(scope);
+    if (ids) rows.whereIn(`${order.table}.id`, ids);
     await search(scope, rows, query.q);
     return presentPage(await pageOf(rows, query, order), (page) => present(scope, page));
   }
@@ -35,7 +37,11 @@ export function registryRoutes(route, core, registry) {
   );
 
   route.get(`${path}/:id`, { summary: `Show ${noun}` }, ({ user, params }) =>
-    core.read(user, (scope) => show(scope, params.id)),
+    core.read(user, async (scope) => {
+      const ids = await registry.onlyIds?.(scope);
+      // A record that is out of bounds is answered like one that doesn't exist.
+      return show(scope, !ids || ids.includes(params.id) ? params.id : '');
+    }),
   );
 
   if (create) {

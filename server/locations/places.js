@@ -52,3 +52,12 @@ export async function touchOccupancy(tx, place) {
   const limited = tx.db('locations').whereNotNull('maxPersons').select('id');
   tx.touch(place.id, ...columnOf(await rowsWhereIn(limited, 'id', columnOf(place.ancestors, 'id')), 'id'));
 }
+
+/** A location as it was signed, under its area's present name if the area has only been renamed since. */
+export async function allowingForRename(db, signed, place) {
+  if (signed.area === place.area) return signed;
+  const events = await db('events').where({ subjectId: place.areaId, type: 'area.changed' }).select('data');
+  return events.some(({ data }) => data.changes.name?.from === signed.area)
+    ? { ...signed, area: place.area }
+    : signed;
+}

@@ -19,8 +19,9 @@ export async function reshapeLocations(tx, locationIds, change) {
 
   for (const { id, number, locationId, issuerId } of permits) {
     const place = after.get(locationId);
-    enforce(stopEvasionRefusal(before.get(locationId), place));
-    const news = placeChanges(before.get(locationId), place);
+    const was = before.get(locationId);
+    enforce(stopEvasionRefusal(was, place));
+    const news = placeChanges(was.areaId === place.areaId ? { ...was, area: place.area } : was, place);
     if (news.length === 0) continue;
     notify(tx, [issuerId, ...place.areaAuthorityIds], {
       permitId: id,

@@ -15,9 +15,16 @@ export function createMailer({ smtpUrl, mailFrom, publicUrl, log }) {
 
   return {
     send,
-    /** For a code, which must not rest in the outbox. Nobody waits, so no answer reveals whether one was sent. */
-    sendSecret: (message) =>
-      void send(message).catch((error) => log.error(`Mail was not sent: ${error.message}`)),
+    /** For a code, which must not rest in the outbox. Resolves to whether the mail server took it. */
+    async sendSecret(message) {
+      try {
+        await send(message);
+        return true;
+      } catch (error) {
+        log.error(`Mail was not sent: ${error.message}`);
+        return false;
+      }
+    },
     close: () => transport.close(),
   };
 }

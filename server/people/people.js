@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { enforce, hasRole, inWords, onlyFor, Refusal, rolesOpenTo, supervises } from '#rules';
+import { enforce, hasRole, inWords, nameKey, onlyFor, Refusal, rolesOpenTo, supervises } from '#rules';
 import { visibleRows } from '../access/visibility.js';
+import { cutOff, endAccess } from '../auth/cutOff.js';
 import { endSessions } from '../auth/sessions.js';
 import { differences } from '../core/audit.js';
 import { referenced, requireUnique } from '../core/references.js';
 import { insertRows, updateRecord } from '../db/rows.js';
 import { searchTextOf } from '../db/search.js';
-import { touchPermitsOfPeople } from '../permits/load.js';
-import { keysInUse, revokeKeys } from '../signatures/keys.js';
+import { reviewAgain } from '../documents/documents.js';
+import { touchPermitsOfPeople, unfinishedPermitsOf } from '../permits/load.js';
 import { activeHoldersOf } from './load.js';
 
 const userSearchText = ({ name, email, badge }) => searchTextOf(name, email, badge);
@@ -82,8 +83,23 @@ export async function createUser(tx, person) {
   return insertUser(tx, person);
 }
 
+/** A new name may mean a new person, who must inherit neither a place on a permit nor what the plant verified. */
+async function guardRename(tx, person) {
+  const permit = await unfinishedPermitsOf(tx.db, person.id).first('number');
+  if (permit) {
+    throw Refusal.ofField(
+      'in_use',
+      'name',
+      `${person.name} is on ${permit.number}, so the name cannot change until that is closed or cancelled. Add a new worker as a new person.`,
+    );
+  }
+  await reviewAgain(tx, person.id);
+}
+
 export async function storeUserChanges(tx, before, changes) {
   const after = { ...before, ...changes };
+  if (nameKey(after.name) !== nameKey(before.name) && !hasRole(tx.user, 'administrator'))
+    await guardRename(tx, before);
   const searchText = userSearchText(after);
   await updateRecord(tx.db, 'users', before.id, { ...changes, searchText, revision: tx.revision });
   if (!after.active || after.email !== before.email)
@@ -92,27 +108,43 @@ export async function storeUserChanges(tx, before, changes) {
   await touchPermitsOfPeople(tx, [before.id]);
 }
 
+/** Run after a change to a person. Someone must be left who can sign in and undo it. */
+async function refuseLockOut({ db, user }, before) {
+  const whoCanSignIn = (role) => activeHoldersOf(db, role).whereNotNull('email').whereNull('cutOffAt');
+  if (hasRole(before, 'administrator') && !(await whoCanSignIn('administrator').first())) {
+    throw new Refusal(
+      'last_administrator',
+      'This is the last administrator who can sign in. Give someone else that role first.',
+    );
+  }
+  const { companyId } = before;
+  if (
+    supervises(user, companyId) &&
+    !(await whoCanSignIn('contractor_supervisor').where({ companyId }).first())
+  ) {
+    throw new Refusal(
+      'last_supervisor',
+      "You are your company's only supervisor who can sign in. Give someone else that role first.",
+    );
+  }
+}
+
 export async function updateUser(tx, before, changes) {
   const after = { ...before, ...changes };
   await checkPerson(tx, after);
   enforce(emailChangeRefusal(tx.user, before, changes));
   await storeUserChanges(tx, before, changes);
+  await refuseLockOut(tx, before);
 
-  if (!(await activeHoldersOf(tx.db, 'administrator').first())) {
-    throw new Refusal(
-      'last_administrator',
-      'This is the last administrator. Give someone else that role first.',
-    );
-  }
   if (after.companyId !== before.companyId) {
     await tx.db('qualifications').where({ userId: before.id }).update({ companyId: after.companyId });
     await tx.db('files').where({ holderId: before.id }).update({ companyId: after.companyId });
   }
+  if (before.email && !after.email) await endAccess(tx, before.id);
   if (!after.active) await endSessions(tx, before.id);
 }
 
-/** For a lost phone: nothing that the person was signed in on can read or sign any more. */
-export async function cutOffDevices(tx, userId) {
-  await revokeKeys(tx, keysInUse(tx.db, userId));
-  await endSessions(tx, userId);
+export async function cutOffDevices(tx, person) {
+  await cutOff(tx, person.id);
+  await refuseLockOut(tx, person);
 }

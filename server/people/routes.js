@@ -1,4 +1,5 @@
 import { field, reasonSchema, REGISTRAR_ROLES, ROLES, userSchema } from '#rules';
+import { colleagueIdsOf } from '../access/colleagues.js';
 import { personFor, visible, visibleRows } from '../access/visibility.js';
 import { invite } from '../auth/codes.js';
 import { filter, whereGiven } from '../db/paging.js';
@@ -6,6 +7,7 @@ import { columnOf } from '../db/rows.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
 import { qualificationsOf, userOf, usersQuery, withRole } from './load.js';
 import { createUser, cutOffDevices, ROSTER_KEEPERS, storeUserChanges, updateUser } from './people.js';
+import { soleAuthorityOf } from './soleAuthority.js';
 
 const find = async ({ db, user }, id) =>
   visible(user, await usersQuery(db).where('users.id', id).first(), 'person');
@@ -36,6 +38,7 @@ export default function peopleRoutes(route, core) {
       external: filter.flag('External'),
     },
     order: { table: 'users', by: 'searchText' },
+    onlyIds: colleagueIdsOf,
     list,
     find,
     present,
@@ -65,8 +68,18 @@ export default function peopleRoutes(route, core) {
 
   route.post(
     '/users/:id/cut-off',
-    { summary: "End a person's sessions and revoke their keys", roles: ['administrator'] },
-    (request) => actOnPerson(request, (tx, person) => cutOffDevices(tx, person.id)),
+    { summary: "End a person's access until they use a new invitation", roles: ['administrator'] },
+    (request) => actOnPerson(request, cutOffDevices),
+  );
+
+  route.get(
+    '/users/:id/sole-authority',
+    {
+      summary: 'The locations that have no authority but this person, and their unfinished permits',
+      roles: ['administrator'],
+    },
+    ({ user, params }) =>
+      core.read(user, async (scope) => soleAuthorityOf(scope.db, await find(scope, params.id))),
   );
 
   route.post(

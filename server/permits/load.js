@@ -10,6 +10,16 @@ import { openCheckInsQuery } from '../presence/load.js';
 
 export const unfinishedPermits = (db) => db('permits').whereIn('permits.state', UNFINISHED_STATES);
 
+/** Those that list the person, or that they are checked in on. */
+export const unfinishedPermitsOf = (db, userId) =>
+  unfinishedPermits(db).whereIn(
+    'permits.id',
+    db('permitPerformers')
+      .where({ userId })
+      .select('permitId')
+      .union(db('checkIns').where({ userId, outAt: null }).select('permitId')),
+  );
+
 async function latestGasTestsAt(db, locationIds) {
   const latest = db('gasTests as later').max('revision').where('later.locationId', db.ref('locations.id'));
   const tests = db('locations')

@@ -3,6 +3,7 @@ import { permitFor } from '../access/visibility.js';
 import { alertsQuery } from '../alerts/load.js';
 import { presentAlerts } from '../alerts/present.js';
 import { groupBy } from '../db/rows.js';
+import { allowingForRename } from '../locations/places.js';
 import { checkInsQuery } from '../presence/load.js';
 import { signatureOf } from '../signatures/present.js';
 import { historyOf } from './history.js';
@@ -29,7 +30,9 @@ export async function presentPermit(scope, id) {
     alerts: await presentAlerts(scope, alerts),
     versions: others.map((version) => ({ ...version, signatures: signaturesOn(version.version) })),
     changes: previous ? contentChanges(previous.content, permit.content) : [],
-    placeChanges: isFinished(permit) ? [] : placeChanges(permit.content.location, permit.place),
+    placeChanges: isFinished(permit)
+      ? []
+      : placeChanges(await allowingForRename(db, permit.content.location, permit.place), permit.place),
     history: await historyOf(db, id, { signatures, checkIns, alerts }),
   });
 }

@@ -1,4 +1,5 @@
 import { checkInSchema, checkOutSchema } from '#rules';
+import { positionFor } from '../access/visibility.js';
 import { checkIn, reportAttempt } from './checkIn.js';
 import { checkOut } from './checkOut.js';
 
@@ -10,7 +11,7 @@ export default function presenceRoutes(route, core) {
       body: checkInSchema,
       status: 201,
     },
-    ({ user, body }) => checkIn(core, user, body),
+    async ({ user, body }) => positionFor(user, await checkIn(core, user, body)),
   );
 
   route.post(
@@ -22,6 +23,6 @@ export default function presenceRoutes(route, core) {
   route.post(
     '/checkouts',
     { summary: 'Check myself or someone else out', body: checkOutSchema },
-    ({ user, body }) => checkOut(core, user, body),
+    async ({ user, body }) => positionFor(user, await checkOut(core, user, body)),
   );
 }

@@ -1,4 +1,4 @@
-import { field, PERMIT_STATES, record } from '#rules';
+import { field, ORGANISER_ROLES, PERMIT_STATES, record } from '#rules';
 import { filter } from '../db/paging.js';
 import { sendDownload } from '../http/download.js';
 import { MEDIA_TYPES } from '../imports/sheets/sheets.js';
@@ -19,7 +19,11 @@ export default function registerRoutes(route, core) {
     const name = `register.${format}`;
     route.get(
       `/${name}`,
-      { summary: 'The register of permits, oldest first, in plant time', query: registerFilters },
+      {
+        summary: 'The register of permits, oldest first, in plant time',
+        roles: ORGANISER_ROLES,
+        query: registerFilters,
+      },
       ({ user, query }, reply) =>
         sendDownload(reply, {
           name,

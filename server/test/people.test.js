@@ -35,16 +35,102 @@ test('nobody records or extends their own qualification', async (t) => {
   assert.equal((await record(safety, performer)).status, 'verified');
 });
 
-test('the last administrator can be neither demoted nor deactivated', async (t) => {
+test('the last administrator can be neither demoted nor locked out', async (t) => {
   const plant = await openPlant(t);
   const { admin } = plant;
 
   await refused(admin.patch(`/users/${admin.id}`, { roles: ['issuer'] }), 'last_administrator');
   await refused(admin.patch(`/users/${admin.id}`, { active: false }), 'last_administrator');
+  await plant.addPerson('Paper Administrator', ['administrator'], { email: undefined });
+  await refused(admin.patch(`/users/${admin.id}`, { email: null }), 'last_administrator');
+  await refused(admin.post(`/users/${admin.id}/cut-off`), 'last_administrator');
   assert.deepEqual((await admin.get('/me')).roles, ['administrator']);
 
   await plant.addPerson('Second Administrator', ['administrator']);
   assert.deepEqual((await admin.patch(`/users/${admin.id}`, { roles: ['issuer'] })).roles, ['issuer']);
+});
+
+test("a company's only supervisor cannot lock it out, though the plant can remove them", async (t) => {
+  const plant = await openPlant(t);
+  const { supervisor, worker } = await plant.addContractor('Alpha');
+  await plant.addContractor('Beta');
+  const change = (by, person, changes) => by.patch(`/users/${person.id}`, changes);
+
+  await refused(change(supervisor, supervisor, { roles: ['performer'] }), 'last_supervisor');
+  await refused(change(supervisor, supervisor, { active: false }), 'last_supervisor');
+
+  await change(supervisor, worker, { roles: ['contractor_supervisor'] });
+  await change(supervisor, supervisor, { roles: ['performer'] });
+  assert.equal((await change(plant.admin, worker, { active: false })).active, false);
+});
+
+test("the plant's own company cannot be archived, and a contractor can", async (t) => {
+  const plant = await openPlant(t);
+  const archive = (id) => plant.admin.patch(`/companies/${id}`, { active: false });
+
+  await refused(archive(plant.admin.companyId), 'in_use', /own company/);
+  assert.equal((await archive((await plant.addContractor('Alpha')).id)).active, false);
+});
+
+test('a permit type cannot take the name of another, archived or not', async (t) => {
+  const plant = await openPlant(t);
+  const change = ({ id }, changes) => plant.admin.patch(`/permit-types/${id}`, changes);
+  const other = await plant.addType('Digging');
+
+  await refused(plant.addType('general  WORK'), 'duplicate');
+  await refused(change(other, { name: 'General work' }), 'duplicate');
+  await change(other, { name: 'DIGGING', archived: true });
+  await refused(plant.addType('Digging'), 'duplicate', /Restore it/);
+});
+
+test("a supervisor's rename sends qualifications back to review, and waits for the person's permits", async (t) => {
+  const plant = await openPlant(t);
+  const { supervisor, worker } = await plant.addContractor('Alpha');
+  const rename = async (by, name) =>
+    (await by.patch(`/users/${worker.id}`, { name })).qualifications[0].status;
+  const permit = await plant.approved({ crew: [worker] });
+
+  await refused(rename(supervisor, 'New Man'), 'in_use', new RegExp(permit.number));
+  assert.equal(await rename(supervisor, 'ALPHA Worker'), 'verified');
+  assert.equal(await rename(plant.admin, 'Alfa Worker'), 'verified');
+  await plant.issuer.act('cancel', permit);
+
+  assert.equal(await rename(supervisor, 'New Man'), 'pending');
+  assert.equal((await plant.safety.inbox()).toReview, 1);
+  await refused(plant.submitted({ crew: [worker] }), 'not_eligible', /not been verified/);
+});
+
+test('a rename by import is held to the same rule', async (t) => {
+  const plant = await openPlant(t);
+  const { supervisor, worker } = await plant.addContractor('Alpha');
+
+  await store(supervisor, 'people', csv('name,email', `New Man,${worker.email}`));
+
+  assert.equal((await supervisor.get(`/users/${worker.id}`)).qualifications[0].status, 'pending');
+});
+
+test('an administrator is told where a person is the only authority, and which permits depend on them', async (t) => {
+  const plant = await openPlant(t);
+  const { admin, authority } = plant;
+  const deputy = await plant.addPerson('Dana Deputy', ['area_authority']);
+  await plant.addLocation('Sump', { parentId: plant.location.id, areaAuthorityIds: [] });
+  const shared = await plant.addLocation('Yard', { areaAuthorityIds: [authority.id, deputy.id] });
+  const [alone, covered] = [await plant.active(), await plant.submitted({ location: shared })];
+  const dependants = async () => {
+    const { locations, permits } = await admin.get(`/users/${authority.id}/sole-authority`);
+    return [namesOf(locations), permits.map(({ number }) => number).sort()];
+  };
+
+  assert.deepEqual(await dependants(), [['Pump house', 'Sump'], [alone.number]]);
+  for (const { id } of [deputy, authority]) await admin.patch(`/users/${id}`, { active: false });
+  assert.deepEqual(await dependants(), [
+    ['Pump house', 'Sump', 'Yard'],
+    [alone.number, covered.number],
+  ]);
+
+  await admin.patch(`/users/${deputy.id}`, { active: true });
+  await admin.patch(`/areas/${shared.areaId}`, { areaAuthorityIds: [deputy.id] });
+  assert.deepEqual(await dependants(), [[], []]);
 });
 
 test('two administrators who demote each other at once leave one in place', async (t) => {

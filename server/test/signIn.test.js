@@ -133,6 +133,74 @@ test('with no mail server, an invitation signs a person in once, to set a passwo
   await refused(ina.post(`/users/${admin.id}/invitation`), 'forbidden');
 });
 
+test('after a cut-off, only a new invitation lets the person in, and it is not mailed', async (t) => {
+  const plant = await openWithMail(t);
+  const { admin, anyone, mailbox } = plant;
+  const ina = await plant.addPerformer('Ina');
+  const invite = () => admin.post(`/users/${ina.id}/invitation`);
+  const askForHers = () => anyone.post('/auth/request-code', { email: ina.email });
+  await ina.post('/me/password', { password });
+  const old = await invite();
+  mailbox.unread.length = 0;
+  await askForHers();
+  const mailed = await mailbox.nextCode();
+
+  assert.ok((await admin.post(`/users/${ina.id}/cut-off`)).cutOffAt);
+
+  for (const secret of [{ code: old.code }, { code: mailed }, { password }])
+    await refused(plant.signIn(ina.email, secret), 'bad_credentials');
+  await askForHers();
+  assert.deepEqual(await plant.rowsOf('signInCodes'), []);
+  const fresh = await invite();
+  assert.deepEqual([old.mailed, fresh.mailed, mailbox.unread], [true, false, []]);
+
+  await plant.signIn(ina.email, { code: fresh.code });
+  await refused(plant.signIn(ina.email, { password }), 'bad_credentials');
+  await askForHers();
+  await plant.signIn(ina.email, { code: await mailbox.nextCode() });
+});
+
+test('a sign-in that is under way at a cut-off leaves no session', async (t) => {
+  const plant = await openRealPlant(t);
+  const ina = await plant.addPerformer('Ina');
+  await ina.post('/me/password', { password });
+
+  await Promise.all([
+    refusalOf(plant.signIn(ina.email, { password })),
+    plant.admin.post(`/users/${ina.id}/cut-off`),
+  ]);
+
+  assert.deepEqual(
+    (await plant.rowsOf('sessions')).map(({ userId }) => userId),
+    [plant.admin.id],
+  );
+});
+
+test("clearing someone's e-mail address ends their sessions, keys and password", async (t) => {
+  const plant = await openRealPlant(t);
+  const ina = await plant.addPerformer('Ina');
+  await ina.post('/me/password', { password });
+  await ina.enrol();
+
+  await plant.admin.patch(`/users/${ina.id}`, { email: null });
+
+  await refused(ina.get('/me'), 'not_signed_in');
+  assert.ok((await plant.admin.list('/signing-keys', { userId: ina.id }))[0].revokedAt);
+  await plant.admin.patch(`/users/${ina.id}`, { email: ina.email });
+  await refused(plant.signIn(ina.email, { password }), 'bad_credentials');
+});
+
+test('an invitation that the mail server did not take says so, and still works', async (t) => {
+  const plant = await openWithMail(t);
+  await plant.mailbox.close();
+
+  const { code, mailed } = await plant.admin.post(`/users/${plant.admin.id}/invitation`);
+
+  assert.equal(mailed, false);
+  assert.match(plant.takeFaults().join(), /Mail was not sent/);
+  await plant.signIn(email, { code });
+});
+
 test('a change of password needs the old one, and ends the other sessions', async (t) => {
   const plant = await openRealPlant(t);
   const tablet = await plant.signIn(email, { password });
