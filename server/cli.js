@@ -30,6 +30,9 @@ const serverCommand = (name, defaultPort) =>
 const dataOption = () =>
   new Option('--data <dir>', "the folder of the plant's database").default('plant-data');
 
+const cutOffOption = () =>
+  new Option('--cut-off <email...>', 'people whose phones were cut off after the backup, to keep them out');
+
 program.name('work-permit').description('Electronic permit-to-work for industrial plants').version(VERSION);
 
 serverCommand('serve', 8080)
@@ -75,7 +78,17 @@ program
   .argument('<file>', 'the backup file')
   .requiredOption('--data <dir>', 'the folder for the restored plant')
   .option('--unverified', 'restore it even if it fails the check')
-  .action(actionOf('backup', 'restore'));
+  .addOption(cutOffOption())
+  .action(actionOf('restore'));
+
+program
+  .command('after-restore')
+  .description(
+    'end sessions and skip permit numbers in a plant that pg_restore or a disk snapshot brought back',
+  )
+  .addOption(dataOption())
+  .addOption(cutOffOption())
+  .action(actionOf('restore', 'afterRestore'));
 
 program
   .command('recover')

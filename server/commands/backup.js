@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { OperatorError } from '../core/operatorError.js';
 import { copyDatabase } from '../db/copy.js';
-import { chosenDatabase, databaseFileIn, databasePathIn } from './dataFolder.js';
+import { chosenDatabase } from './dataFolder.js';
 import { checkDatabase, inspect } from './inspect.js';
 
 export async function backup(file, _options, command) {
@@ -11,16 +11,4 @@ export async function backup(file, _options, command) {
   await inspect(database, (db) => copyDatabase(db, file));
   console.log(`Backed up to ${file}`);
   console.log(await inspect({ file }, checkDatabase));
-}
-
-export async function restore(file, { data, unverified }) {
-  // SQLite would replay a write-ahead log that was left behind onto the restored file.
-  if (['', '-wal'].some((suffix) => existsSync(databasePathIn(data) + suffix))) {
-    throw new OperatorError(`${data} holds a plant already. Restore into another folder.`);
-  }
-  await inspect({ file }, async (db) => {
-    if (!unverified) console.log(await checkDatabase(db));
-    await copyDatabase(db, databaseFileIn(data));
-  });
-  console.log(`Restored to ${data}`);
 }

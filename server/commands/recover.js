@@ -1,10 +1,8 @@
 import { invite } from '../auth/codes.js';
-import { createClock } from '../core/clock.js';
 import { OperatorError } from '../core/operatorError.js';
-import { createTransactions } from '../core/transactions.js';
-import { connect } from '../db/connect.js';
 import { migrationsOf } from '../db/prepare.js';
 import { activeHoldersOf } from '../people/load.js';
+import { alter } from './alter.js';
 import { chosenDatabase } from './dataFolder.js';
 import { inspect } from './inspect.js';
 
@@ -28,9 +26,7 @@ export async function recover(typedEmail, _options, command) {
   const database = chosenDatabase(command);
   const administrator = await inspect(database, (db) => findAdministrator(db, email));
 
-  const db = connect(database);
-  const doors = createTransactions({ db, clock: createClock(), onCommit() {} });
-  const { code } = await invite(doors, null, () => administrator).finally(() => db.destroy());
+  const { code } = await alter(database, (doors) => invite(doors, null, () => administrator));
   console.log(`Sign in as ${email} with the invitation code ${code}`);
   console.log('It works once. Then set a new password under More.');
 }

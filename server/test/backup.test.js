@@ -6,6 +6,8 @@ import Database from 'better-sqlite3';
 import knex from 'knex';
 import { connect } from '../db/connect.js';
 import { prepareDatabase } from '../db/prepare.js';
+import { settleRestore } from '../plant/afterRestore.js';
+import { DAY, openPlant, refused, SET_UP } from './support/index.js';
 import { fails, folderFor, servePlant, succeeds } from './support/servedPlant.js';
 
 const isOwnersAlone = (path) => (statSync(path).mode & 0o077) === 0;
@@ -30,11 +32,55 @@ test('a backup made during work restores whole, and phones get a full board from
   await succeeds(['restore', file, '--data', restored]);
   plant.data = restored;
   await plant.start();
+  const admin = await plant.signIn(SET_UP.email, { password: SET_UP.password });
 
-  assert.equal(await plant.stateOf(permit), 'active');
-  assert.equal((await plant.issuer.get('/board', { since: cursor })).full, true);
+  assert.equal((await admin.read(permit)).state, 'active');
+  assert.equal((await admin.get('/board', { since: cursor })).full, true);
   for (const path of [file, restored, ...readdirSync(restored).map((name) => join(restored, name))])
     assert.ok(isOwnersAlone(path), `Others can read ${path}.`);
+});
+
+const serialOf = ({ number }) => Number(number.split('-').at(-1));
+
+test('a restore ends every session and code, cuts off whom it is told to, and gives no number twice', async (t) => {
+  const plant = await servePlant(t);
+  const { issuer, authority, performer } = plant;
+  const folder = folderFor(t);
+  const [file, restored] = [join(folder, 'backup.sqlite'), join(folder, 'restored')];
+  const secret = { password: 'remembered by the phone' };
+  for (const person of [issuer, performer]) await person.post('/me/password', secret);
+  const { code } = await plant.admin.post(`/users/${authority.id}/invitation`);
+  await plant.draft();
+  await succeeds(['backup', file, '--data', plant.data]);
+  const lost = await plant.draft();
+
+  const restore = ['restore', file, '--data', restored, '--cut-off'];
+  await assert.rejects(succeeds([...restore, 'typo@example.com']), /Nobody in this backup/);
+  assert.deepEqual(readdirSync(restored), []);
+  const report = await succeeds([...restore, performer.email]);
+  plant.data = restored;
+  await plant.start();
+
+  assert.match(report, /Every session.* has ended.*\n100\d permit numbers are skipped/);
+  for (const person of [plant.admin, issuer, performer]) await refused(person.get('/me'), 'not_signed_in');
+  await refused(plant.signIn(authority.email, { code }), 'bad_credentials');
+  await refused(plant.signIn(performer.email, secret), 'bad_credentials');
+  plant.issuer = await plant.signIn(issuer.email, secret);
+  assert.ok(serialOf(await plant.draft()) >= serialOf(lost) + 1000);
+
+  assert.match(await succeeds(['after-restore', '--data', restored]), /numbers are skipped/);
+  await succeeds(['verify', '--data', restored]);
+});
+
+test('the older the backup, the more numbers are skipped', async (t) => {
+  const plant = await openPlant(t);
+  await plant.draft();
+  await plant.wait(10 * DAY);
+
+  await plant.core.write(null, (tx) => settleRestore(tx, []));
+
+  plant.issuer = await plant.signIn(plant.issuer.email);
+  assert.equal(serialOf(await plant.draft()), 11_002);
 });
 
 async function openedOnce(t) {

@@ -7,7 +7,7 @@ import { gunzipSync } from 'node:zlib';
 import Database from 'better-sqlite3';
 import { VERSION } from '../version.js';
 import { SET_UP } from './support/index.js';
-import { ServedPlant, succeeds } from './support/servedPlant.js';
+import { folderFor, ServedPlant, succeeds } from './support/servedPlant.js';
 
 const FIXTURES = fileURLToPath(new URL('fixtures', import.meta.url));
 const names = readdirSync(FIXTURES);
@@ -58,3 +58,19 @@ for (const name of names) {
     await succeeds(['verify', '--data', plant.data, '--head', head]);
   });
 }
+
+test('a backup made by the first release restores, with nobody cut off and no area archived', async (t) => {
+  const plant = new ServedPlant(t, {});
+  const file = join(folderFor(t), 'backup.sqlite');
+  writeFileSync(file, gunzipSync(readFileSync(join(FIXTURES, '0.1.0.sqlite.gz'))));
+  const { head } = factsOf(file);
+
+  await succeeds(['restore', file, '--data', plant.data]);
+  await plant.start();
+
+  const admin = await plant.signIn(SET_UP.email, { password: SET_UP.password });
+  const valuesOf = async (path, field) => [...new Set((await admin.list(path)).map((row) => row[field]))];
+  assert.deepEqual(await valuesOf('/users', 'cutOffAt'), [null]);
+  assert.deepEqual(await valuesOf('/areas', 'archived'), [false]);
+  await succeeds(['verify', '--data', plant.data, '--head', head]);
+});
