@@ -55,7 +55,7 @@ export const patch = (url, data) => request({ method: 'patch', url, data });
 
 const LONG_TIMEOUT_MS = 120_000;
 
-/** For a change that reaches all of a large plant's work. */
+/** For a change that reaches all of a large plant's work, or that waits for the mail server. */
 export const postAndWait = (url, data) => request({ method: 'post', url, data, timeout: LONG_TIMEOUT_MS });
 
 export const postBytes = (url, params, { bytes, mediaType }) =>

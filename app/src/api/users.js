@@ -1,10 +1,11 @@
-import { post } from './client';
+import { get, post, postAndWait } from './client';
 import resource from './resource';
 
 export default {
   ...resource('/users'),
-  invite: (id) => post(`/users/${id}/invitation`),
+  invite: (id) => postAndWait(`/users/${id}/invitation`),
   cutOff: (id) => post(`/users/${id}/cut-off`),
+  soleAuthority: (id) => get(`/users/${id}/sole-authority`),
   bar: (id, reason) => post(`/users/${id}/bar`, { reason }),
   unbar: (id) => post(`/users/${id}/unbar`),
 };

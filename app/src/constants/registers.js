@@ -14,7 +14,8 @@ const WITHDRAWN = { ...ARCHIVED, verb: 'Withdraw', state: 'Withdrawn' };
 
 /**
  * The kinds of record that a plant keeps. `form` is the route that edits one, and `describe` its second line in
- * a picker. Nothing is ever deleted: `retire` says how a record is put out of use, and what that does.
+ * a picker. Nothing is ever deleted: `retire` says how a record is put out of use, and what that does. A form
+ * may add a `warning` about the record at hand.
  */
 export default {
   locations: {
@@ -26,7 +27,17 @@ export default {
     describe: (location) => joinParts(location.tag, pathOf(location)),
     retire: { ...ARCHIVED, effect: 'It leaves the board and takes no new permits. Its history is kept.' },
   },
-  areas: { api: areas, noun: 'area', nouns: 'areas', icon: 'map', form: 'AdminArea' },
+  areas: {
+    api: areas,
+    noun: 'area',
+    nouns: 'areas',
+    icon: 'map',
+    form: 'AdminArea',
+    retire: {
+      ...ARCHIVED,
+      effect: 'It is no longer offered, until a location names it again. Its history is kept.',
+    },
+  },
   companies: {
     api: companies,
     noun: 'company',

@@ -11,7 +11,7 @@ export default function RetireButton({ register, record }) {
   const putAway = useConfirmedAction(
     {
       title: `${retire.verb} ${record.name ?? `this ${noun}`}?`,
-      message: retire.effect,
+      message: [retire.warning, retire.effect].filter(Boolean).join('\n\n'),
       confirmLabel: retire.verb,
       danger: true,
     },

@@ -10,9 +10,11 @@ import ButtonRow from '../ButtonRow';
 import Callout from '../Callout';
 import Card from '../Card';
 
-function howTheySignIn({ email, hasPassword }, plant) {
+function howTheySignIn({ email, hasPassword, cutOffAt }, plant) {
   if (!email)
     return 'With no e-mail address they cannot sign in. A crew lead can still sign and check in with them.';
+  if (cutOffAt)
+    return 'They are cut off. Once the lost phone can no longer read their e-mail, make an invitation code and hand it to them.';
   if (hasPassword)
     return 'They have a password. If it is forgotten, an invitation code lets them choose another.';
   return plant.emailCodes
@@ -29,12 +31,12 @@ export default function SignInAccess({ person }) {
     {
       title: `Cut off ${person.name}’s devices?`,
       message:
-        'They are signed out everywhere, and no device of theirs can sign until it is set up again. Earlier signatures stay valid.',
+        'They are signed out everywhere, and their password, codes and signing keys stop working. Only a new invitation code, which you hand to them, lets them in again. Earlier signatures stay valid.',
       confirmLabel: 'Cut off',
       danger: true,
     },
     () => users.cutOff(person.id),
-    { success: 'Their devices are cut off' },
+    { success: 'Their devices are cut off', onSuccess: () => setInvitation(null) },
   );
 
   return (
@@ -49,7 +51,7 @@ export default function SignInAccess({ person }) {
             They enter it with {person.email} under “I have an invitation code”. It works once, until{' '}
             {time.moment(invitation.expiresAt)}, and is not shown again.
             {plant.standIn && ' The demo takes only the code 000000, so enter that in its place.'}
-            {invitation.mailed && ' It is also on its way by e-mail.'}
+            {invitation.mailed ? ' It was also sent by e-mail.' : ' It was not e-mailed, so hand it to them.'}
           </AppText>
         </Callout>
       )}

@@ -72,12 +72,14 @@ function Particulars({ form, company }) {
   );
 }
 
-export default function CompanyFormScreen({ navigation }) {
+export default function CompanyFormScreen({ navigation, route }) {
   // A safety officer decides what a company may do. The rest of its record is the administrator's.
-  const isAdministrator = hasRole(useCurrentUser(), 'administrator');
+  const user = useCurrentUser();
+  const isAdministrator = hasRole(user, 'administrator');
+  const mayArchive = isAdministrator && route.params?.id !== user.companyId;
   return (
     <RecordForm
-      register={isAdministrator ? companies : { ...companies, retire: null }}
+      register={mayArchive ? companies : { ...companies, retire: null }}
       schema={companySchema}
       blank={BLANK}
       onCreated={({ id, type }) =>

@@ -14,12 +14,18 @@ import UnderlinedTabs from '../../components/UnderlinedTabs';
 import useServerAction from '../../hooks/server/useServerAction';
 import useServerQuery from '../../hooks/server/useServerQuery';
 import usePlant from '../../hooks/session/usePlant';
+import useDialogs from '../../hooks/ui/useDialogs';
 
 const LEVELS = [
   { value: 'allow', label: 'Allow', icon: 'checkmark-circle' },
   { value: 'warn', label: 'Warn', icon: 'alert-circle' },
   { value: 'block', label: 'Block', icon: 'ban' },
 ];
+
+const WITHOUT_BLOCK = {
+  warn: 'Both can then be active at once. The area authority only confirms having considered the other work.',
+  allow: 'Both can then be active at once, and nobody is warned.',
+};
 
 async function loadTable() {
   const [types, rules] = await Promise.all([everyPage(permitTypes.list), everyPage(conflictRules.list)]);
@@ -28,6 +34,8 @@ async function loadTable() {
 
 function Pairing({ type, other, rules }) {
   const current = ruleLevel(rules, type.id, other.id) ?? 'allow';
+  const label = `${type.name} near ${other.id === type.id ? 'more of the same' : other.name}`;
+  const { confirm } = useDialogs();
   const change = useServerAction(
     (level) =>
       level === 'allow'
@@ -35,14 +43,17 @@ function Pairing({ type, other, rules }) {
         : conflictRules.set([type.id, other.id], level),
     { success: 'Rule saved' },
   );
-  return (
-    <ChipGroup
-      label={`${type.name} near ${other.id === type.id ? 'more of the same' : other.name}`}
-      options={LEVELS}
-      value={current}
-      onChange={(level) => level !== current && change.run(level)}
-    />
-  );
+  const mayUnblock = (level) =>
+    confirm({
+      title: `Stop blocking ${label}?`,
+      message: `${WITHOUT_BLOCK[level]} This holds at once, also for permits that are open.`,
+      confirmLabel: 'Remove the block',
+      danger: true,
+    });
+  async function choose(level) {
+    if (level !== current && (current !== 'block' || (await mayUnblock(level)))) change.run(level);
+  }
+  return <ChipGroup label={label} options={LEVELS} value={current} onChange={choose} />;
 }
 
 function ConflictTable({ types, rules }) {

@@ -8,6 +8,7 @@ import IconRow from '../../components/IconRow';
 import PersonCard from '../../components/more/PersonCard';
 import BarButton from '../../components/people/BarButton';
 import SignInAccess from '../../components/people/SignInAccess';
+import StrandedPermits from '../../components/people/StrandedPermits';
 import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import registers from '../../constants/registers';
@@ -32,6 +33,7 @@ function PersonDetails({ person, user }) {
           {people.retire.effect}
         </Callout>
       )}
+      <StrandedPermits person={person} />
       {person.barred && (
         <Callout tone="danger" icon="ban" title="Barred from the plant">
           {person.barredReason}
