@@ -59,16 +59,14 @@ const writeRow = ({ place, permits, alerts, revision }) => ({
   revision,
   status: locationStatus(permits, alerts),
   stopped: Boolean(place.stop),
-  alerts: alerts
-    .toSorted(mostUrgentFirst)
-    .map(({ id, kind, severity, endedAt, words, companyId }) => ({
-      id,
-      kind,
-      severity,
-      endedAt,
-      ...words,
-      companyId,
-    })),
+  alerts: alerts.toSorted(mostUrgentFirst).map(({ id, kind, severity, endedAt, words, companyId }) => ({
+    id,
+    kind,
+    severity,
+    endedAt,
+    ...words,
+    companyId,
+  })),
   permits: permits.filter(isOnBoard).map(workOf),
   // Most rows have no use for the rest, and are spared the bytes.
   within: unlessEmpty(place.within),

@@ -21,6 +21,16 @@ import { openCheckInsQuery } from '../presence/load.js';
 
 export const unfinishedPermits = (db) => db('permits').whereIn('permits.state', UNFINISHED_STATES);
 
+/** Those that list the person, or that they are checked in on. */
+export const unfinishedPermitsOf = (db, userId) =>
+  unfinishedPermits(db).whereIn(
+    'permits.id',
+    db('permitPerformers')
+      .where({ userId })
+      .select('permitId')
+      .union(db('checkIns').where({ userId, outAt: null }).select('permitId')),
+  );
+
 const versionOf = ({ version, content, contentHash }) => ({ version, content, contentHash });
 
 /** Someone checked in under a version for other work, another place or another company than the permit's now. */

@@ -14,6 +14,7 @@ import { alertsQuery } from '../alerts/load.js';
 import { presentAlerts } from '../alerts/present.js';
 import { groupBy, indexById } from '../db/rows.js';
 import { gasTestIdsIn, gasTestsQuery } from '../gas/load.js';
+import { allowingForRename } from '../locations/places.js';
 import { checkInsQuery } from '../presence/load.js';
 import { signatureOf } from '../signatures/present.js';
 import { historyOf } from './history.js';
@@ -30,11 +31,12 @@ function changesOf(permit) {
 }
 
 /** What has changed around an open permit since its content was fixed, in sentences. */
-function newsOf(permit, { settings }) {
+async function newsOf({ db, plant: { settings } }, permit) {
   if (isFinished(permit)) return { placeChanges: [], typeChanges: [] };
   const content = contentInForce(permit);
+  const location = await allowingForRename(db, content.location, permit.place);
   return {
-    placeChanges: [...placeChanges(content.location, permit.place), ...instructionChanges(content, settings)],
+    placeChanges: [...placeChanges(location, permit.place), ...instructionChanges(content, settings)],
     typeChanges: addedDemands(signedDemands(content), permit.demands),
   };
 }
@@ -51,7 +53,7 @@ async function gasTestsOf(db, permit, history) {
 
 /** A permit as this user may see it, with what they may do. It holds all that the rules need offline. */
 export async function presentPermit(scope, id) {
-  const { db, user, now, plant } = scope;
+  const { db, user, now } = scope;
   const { crew, ...permit } = await loadPermit(scope, id);
   const signatures = await db('signatures').where({ permitId: id }).orderBy(['receivedAt', 'at']);
   const signaturesOn = groupBy(signatures.map(signatureOf), 'version');
@@ -65,7 +67,7 @@ export async function presentPermit(scope, id) {
     ...permit,
     ...permitActions({ ...scope, permit }),
     ...changesOf(permit),
-    ...newsOf(permit, plant),
+    ...(await newsOf(scope, permit)),
     approvedContent: approved?.content ?? null,
     approvedContentHash: approved?.contentHash ?? null,
     revision: permit.place.revision,

@@ -17,18 +17,18 @@ export const orderChangesAt = ({ permits }, context) =>
   );
 
 function giveOrder(tx, { permit, checkIn, cause, why }) {
-  // The all-clear says itself that suspended work stays so.
-  const followsAllClear = checkIn.leaveCause === 'area_stop' && cause === 'stopped';
-  if (!cause || TOLD_BY_ALERT.includes(cause) || followsAllClear) return;
+  if (!cause || TOLD_BY_ALERT.includes(cause)) return;
   const { place } = permit;
+  const followsAllClear = checkIn.leaveCause === 'area_stop';
   notify(tx, [checkIn.userId], {
     permitId: checkIn.companyId === permit.companyId && !permit.leftBehind ? permit.id : null,
     urgent: true,
+    mailed: !followsAllClear,
     // A check-out doesn't show that somebody reached the muster point, so only the all-clear ends that order.
     ...(place.stop
       ? { kind: 'muster', orderAboutId: place.areaId }
       : { kind: 'leave', orderAboutId: checkIn.id }),
-    message: `${orderAt(place)}. ${why}`,
+    message: `${followsAllClear ? `Stay out of ${place.name}, and check out` : orderAt(place)}. ${why}`,
   });
 }
 

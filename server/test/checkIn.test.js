@@ -23,7 +23,9 @@ test('a check-in meets its refusals in a fixed order', async (t) => {
   const stale = await outsider.checkInRequest(permit, { ...backdated, epoch: 0 });
   await refused(outsider.post('/checkins', { ...stale, id: other.checkIns[0].id }), 'id_reused');
   await refused(outsider.post('/checkins', stale), 'permit_changed');
-  await refused(outsider.checkIn(permit, backdated), 'bad_clock');
+  const untimely = await outsider.checkInRequest(permit, backdated);
+  await refused(outsider.post('/checkins', untimely), 'bad_clock');
+  await outsider.checkOut(untimely);
   await refused(outsider.checkIn(permit, lost), 'not_listed');
   await refused(performer.checkIn(permit, lost), 'not_workable');
   await safety.post(`/areas/${plant.location.areaId}/all-clear`, { reason: 'Drill over.' });

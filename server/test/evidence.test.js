@@ -17,7 +17,7 @@ async function workOnePermit(plant) {
   });
   const permit = await plant.active({ gasTestRequired: true, attachmentIds: [file.id] });
   await plant.safety.post('/conflict-rules', { typeIds: [permit.typeId, permit.typeId], level: 'warn' });
-  await plant.safety.post(`/permits/${(await plant.draft()).id}/conflict-overrides`, {
+  await plant.safety.post(`/permits/${(await plant.submitted()).id}/conflict-overrides`, {
     permitId: permit.id,
     reason: 'Blinded.',
   });

@@ -207,7 +207,13 @@ test('work is extended by a new version, under which everyone accepts and checks
   await performer.startWork(permit);
   const { state, checkIns } = await issuer.read(permit);
   assert.equal(state, 'active');
-  assert.equal(checkIns.length, 1);
+  assert.deepEqual(
+    checkIns.map(({ version, outAt }) => [version, outAt]),
+    [
+      [1, START],
+      [2, null],
+    ],
+  );
   await plant.wait(5 * HOUR);
   assert.deepEqual(await plant.alerts(), []);
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { HOUR, MINUTE, namesOf, openPlant, refused } from './support/index.js';
+import { HOUR, iso, MINUTE, namesOf, openPlant, refused, START } from './support/index.js';
 
 const queued = true;
 const rollCall = async (plant) => (await plant.safety.get('/muster')).people;
@@ -69,15 +69,25 @@ test('someone who went in under a cancelled permit is on the board and the roll 
   assert.deepEqual((await plant.performer.read(seen)).actions, ['check_out']);
 });
 
-test('a proper check-in puts an unauthorised one right', async (t) => {
+test('a proper check-in ends an unauthorised stay, which keeps its mark', async (t) => {
   const plant = await openPlant(t);
   const permit = await plant.approved();
   await refused(plant.performer.checkIn(permit, { queued }), 'not_accepted');
 
+  await plant.wait(MINUTE);
+
   await plant.performer.startWork(permit);
 
   const { state, checkIns } = await plant.issuer.read(permit);
-  assert.deepEqual([state, checkIns.length, checkIns[0].unauthorised], ['active', 1, false]);
+  assert.equal(state, 'active');
+  assert.deepEqual(
+    checkIns.map(({ unauthorised, outAt }) => [unauthorised, outAt]),
+    [
+      [true, iso(START, MINUTE)],
+      [false, null],
+    ],
+  );
+  assert.equal((await plant.alerts('no_permit'))[0].endedAt, iso(START, MINUTE));
 });
 
 test('a phone whose clock says 1970 does not hide its owner behind a visit that ended earlier today', async (t) => {
@@ -94,19 +104,22 @@ test('a phone whose clock says 1970 does not hide its owner behind a visit that 
   assert.deepEqual(namesOf(await rollCall(plant)), ['Pavel Performer']);
 });
 
-test('a check-in with an unbelievable time does not move someone from where they are known to be', async (t) => {
+test('a check-in with an unbelievable time counts as the latest, until a check-out as untimely ends it', async (t) => {
   const plant = await openPlant(t);
+  const { performer } = plant;
   const stale = await plant.accepted({ location: await plant.addLocation('Dock') });
   await plant.active();
   await plant.wait(HOUR);
+  const wrongClock = { queued, at: '1970-01-01T00:00:00Z' };
+  const request = await performer.checkInRequest(stale, wrongClock);
+  const places = async () => (await rollCall(plant)).map(({ locationName }) => locationName);
 
-  await refused(plant.performer.checkIn(stale, { queued, at: '1970-01-01T00:00:00Z' }), 'bad_clock');
-
-  assert.deepEqual(
-    (await rollCall(plant)).map(({ locationName }) => locationName),
-    ['Pump house'],
-  );
+  await refused(performer.post('/checkins', request), 'bad_clock');
+  assert.deepEqual(await places(), ['Dock']);
   assert.equal((await plant.alerts('no_permit')).length, 1);
+
+  await performer.checkOut(request, wrongClock);
+  assert.deepEqual(await places(), ['Pump house']);
 });
 
 test('a draft cannot move to another location while someone may be inside under it', async (t) => {

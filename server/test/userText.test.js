@@ -55,7 +55,7 @@ test('an approved permit prints as not valid after a failed gas test nearby, a s
   await authority.testGas(tested, { h2s: 50 });
   assert.match(
     await textOf(beside),
-    /The last gas test here failed.*FAILED at .*H2S 50 ppm.*NOT VALID FOR WORK/s,
+    /A gas test here or nearby failed.*FAILED at .*H2S 50 ppm.*NOT VALID FOR WORK/s,
   );
 
   const contractor = await plant.addContractor('Alder');
