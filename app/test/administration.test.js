@@ -54,3 +54,21 @@ test('a form that cannot reach the server says so, and saves what was typed once
   await press('Save');
   await see(/Example Pipework has not been approved/);
 });
+
+test('a location takes coordinates with three decimals, but asks what "1,200" people means', async () => {
+  await openFromMore(/^Locations/);
+  await press('Add location');
+  await type('Name', 'Canteen');
+  await type('Area', 'Offices');
+  await type('Latitude', '52,587');
+  await type('Longitude', '19.680');
+  await type('Maximum people', '1,200');
+  await press('Save');
+  await see('Is "1,200" thousands or a decimal? Write 1200 or 1,2.');
+  await type('Maximum people', '1 200');
+  await press('Save');
+  await see('Location added');
+
+  const { items } = await plant.office.admin.get('/locations?q=canteen');
+  expect(items).toMatchObject([{ lat: 52.587, lng: 19.68, maxPersons: 1200 }]);
+});

@@ -1,15 +1,25 @@
-/** A typed number, with a point or a comma. Other text is kept, so that the schema can say what is wrong. */
-function typedNumber(typed) {
-  const text = String(typed ?? '').trim();
-  if (text === '') return null;
-  const number = Number(text.replace(',', '.').replace('−', '-'));
-  return Number.isFinite(number) ? number : text;
+import { readNumber } from '@work-permit/rules';
+
+const COORDINATES = ['lat', 'lng'];
+
+function typedNumber(name, text) {
+  const reading = readNumber(text, { neverThousands: COORDINATES.includes(name) });
+  return reading.problem ? reading : reading.value;
 }
 
-/** A form's `toInput` that reads the named fields as numbers. */
+/** A form's `toInput` that reads the named fields as numbers. One that can't be read becomes its { problem }. */
 export const withNumbers =
   (...names) =>
-  (values) => ({ ...values, ...Object.fromEntries(names.map((name) => [name, typedNumber(values[name])])) });
+  (values) => ({
+    ...values,
+    ...Object.fromEntries(names.map((name) => [name, typedNumber(name, values[name])])),
+  });
+
+/** The sentence for each field of an input that `withNumbers` could not read. */
+export const numberProblems = (input) =>
+  Object.fromEntries(
+    Object.entries(input).flatMap(([name, value]) => (value?.problem ? [[name, value.problem]] : [])),
+  );
 
 /** The fields of `blank`, as the record has them. */
 export const valuesOf = (blank, record) =>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import permits from '../../api/permits';
 import { space } from '../../assets/theme/metrics';
 import { GAS_READINGS } from '../../constants/gas';
+import { withNumbers } from '../../helpers/records';
 import { toastError, toastSuccess } from '../../helpers/toast';
 import usePlant from '../../hooks/session/usePlant';
 import useDialogs from '../../hooks/ui/useDialogs';
@@ -20,12 +21,9 @@ const DISCARD = {
   danger: true,
 };
 
-const byReading = (valueOf) => Object.fromEntries(GAS_READINGS.map(({ name }) => [name, valueOf(name)]));
+const NO_READINGS = Object.fromEntries(GAS_READINGS.map(({ name }) => [name, '']));
 
-// Many keypads offer only a comma. An empty box must not pass for a reading of zero.
-const asNumber = (text) => (text.trim() === '' ? undefined : Number(text.replace(',', '.')));
-
-const toInput = (values) => ({ ...values, ...byReading((name) => asNumber(values[name])) });
+const toInput = withNumbers(...GAS_READINGS.map(({ name }) => name));
 
 const limitsOf = (settings, { maxLel }) => ({
   oxygen: `${settings.minOxygen} to ${settings.maxOxygen}`,
@@ -38,7 +36,7 @@ export default function GasTestSheet({ permit, onClose }) {
   const { settings } = usePlant();
   const { confirm } = useDialogs();
   const { type } = permit.content;
-  const blank = { ...byReading(() => ''), instrument: permit.gasTests[0]?.instrument ?? '' };
+  const blank = { ...NO_READINGS, instrument: permit.gasTests[0]?.instrument ?? '' };
   const form = useForm(gasTestSchema, blank, { toInput });
   const input = toInput(form.values);
   const limits = limitsOf(settings, type);

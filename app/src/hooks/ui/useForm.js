@@ -1,5 +1,6 @@
 import { fieldErrors } from '@work-permit/rules';
 import { useState } from 'react';
+import { numberProblems } from '../../helpers/records';
 import { toastError } from '../../helpers/toast';
 import useServerAction from '../server/useServerAction';
 
@@ -29,7 +30,7 @@ export default function useForm(schema, initialValues, { toInput = unchanged, re
   const submit = (send) => async () => {
     if (action.busy) return undefined;
     const input = toInput(values);
-    const found = fieldErrors(schema, input) ?? {};
+    const found = { ...fieldErrors(schema, input), ...numberProblems(input) };
     setErrors(found);
     // The field at fault may be scrolled out of sight, so its sentence is toasted as well.
     const [firstProblem] = Object.values(found);
