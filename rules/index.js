@@ -1,6 +1,7 @@
 export * from './actions.js';
 export * from './alerts.js';
 export * from './areaStop.js';
+export * from './attachments.js';
 export * from './board.js';
 export * from './checkIn.js';
 export * from './conflicts.js';

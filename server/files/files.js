@@ -2,20 +2,15 @@ import { Refusal, toIso } from '#rules';
 import { found, seesFile } from '../access/visibility.js';
 import { sha256 } from '../core/hashes.js';
 import { insertRecord, rowsWhereIn } from '../db/rows.js';
-
-/** The kinds of file that are taken, each with the bytes that it starts with. */
-export const FILE_SIGNATURES = {
-  'application/pdf': Buffer.from('%PDF-'),
-  'image/jpeg': Buffer.from([0xff, 0xd8, 0xff]),
-  'image/png': Buffer.from([0x89, 0x50, 0x4e, 0x47]),
-};
+import { mediaTypeOf } from './mediaType.js';
 
 export async function storeFile(tx, { name, bytes }) {
-  const mediaType = Object.keys(FILE_SIGNATURES).find((type) => {
-    const start = FILE_SIGNATURES[type];
-    return Buffer.isBuffer(bytes) && start.equals(bytes.subarray(0, start.length));
-  });
-  if (!mediaType) throw new Refusal('unreadable_file', 'The file must be a PDF, or a photo in JPEG or PNG.');
+  const mediaType = Buffer.isBuffer(bytes) && mediaTypeOf(bytes);
+  if (!mediaType)
+    throw new Refusal(
+      'unreadable_file',
+      'The file must be a PDF, a Word document, or a photo in JPEG, PNG or HEIC.',
+    );
 
   const facts = { name, mediaType, size: bytes.length, sha256: sha256(bytes) };
   const { id } = await insertRecord(tx.db, 'files', {

@@ -1,16 +1,16 @@
 import { z } from 'zod';
-import { field, REGISTRAR_ROLES } from '#rules';
+import { ATTACHMENT_TYPES, field, REGISTRAR_ROLES } from '#rules';
 import { sendDownload } from '../http/download.js';
-import { FILE_SIGNATURES, loadFile, storeFile } from './files.js';
+import { loadFile, storeFile } from './files.js';
 
 export default function fileRoutes(route, core) {
   route.post(
     '/files',
     {
-      summary: 'Upload a photo or PDF, to attach to a permit, a qualification or a paper',
+      summary: 'Upload a photo, PDF or Word document, to attach to a permit, a qualification or a paper',
       roles: [...REGISTRAR_ROLES, 'issuer', 'contractor_supervisor'],
       query: z.object({ name: field.text('file name') }),
-      upload: Object.keys(FILE_SIGNATURES),
+      upload: Object.values(ATTACHMENT_TYPES),
       status: 201,
     },
     ({ user, query, body }) => core.write(user, (tx) => storeFile(tx, { name: query.name, bytes: body })),
