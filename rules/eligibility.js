@@ -13,20 +13,22 @@ export const lastWorkDay = (plannedEnd, now, utcOffsets) =>
 /** The qualifications or papers that count: verified and not withdrawn. */
 export const counts = (document) => document.status === 'verified' && !document.archived;
 
+const covers = ({ validUntil }, day) => validUntil === null || validUntil >= day;
+
 function documentGaps(holder, documents, kinds, lastDay) {
   return kinds.flatMap((kind) => {
     const ofKind = documents.filter(
       (document) => nameKey(document.kind) === nameKey(kind) && !document.archived,
     );
+    if (ofKind.some((document) => counts(document) && covers(document, lastDay))) return [];
+    if (ofKind.some((document) => document.status === 'pending' && covers(document, lastDay))) {
+      return [[kind, `${holder.name}'s "${kind}" has not been verified yet.`]];
+    }
     const validUntil = ofKind
       .filter(counts)
       .map((document) => document.validUntil)
       .sort()
       .at(-1);
-    if (validUntil >= lastDay) return [];
-    if (ofKind.some((document) => document.status === 'pending' && document.validUntil >= lastDay)) {
-      return [[kind, `${holder.name}'s "${kind}" has not been verified yet.`]];
-    }
     return validUntil
       ? [[kind, `${holder.name}'s "${kind}" is valid only until ${validUntil}.`]]
       : [[kind, `${holder.name} lacks "${kind}".`]];

@@ -52,6 +52,7 @@ export {
   allowedHoursRefusal,
   areaSchema,
   companySchema,
+  coordinatesRefusal,
   locationSchema,
   paperSchema,
   permitTypeSchema,

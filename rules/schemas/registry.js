@@ -44,6 +44,12 @@ export function allowedHoursRefusal({ allowedFrom, allowedTo }) {
     : null;
 }
 
+/** 0, 0 is what a receiver without a fix reports. A location that was stored there can still be edited. */
+export const coordinatesRefusal = ({ lat, lng }, before) =>
+  lat === 0 && lng === 0 && (before?.lat !== 0 || before?.lng !== 0)
+    ? Refusal.ofField('malformed', 'lat', 'Latitude and longitude are both 0. Enter where the location is.')
+    : null;
+
 export const areaSchema = record({ name: field.text('name'), ...handedDown });
 
 export const locationSchema = record({
@@ -101,7 +107,8 @@ export const permitTypeSchema = record({
 
 export const paperSchema = record({
   kind: field.text('kind'),
-  validUntil: field.date('valid until'),
+  // Null means that it never expires.
+  validUntil: field.date('valid until').nullable(),
   fileId: field.optional(field.id('file')),
   archived: field.flag('archived').default(false),
 });

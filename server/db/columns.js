@@ -43,6 +43,9 @@ const FLAG_COLUMNS = new Set([
   'urgent',
 ]);
 
+/** A `validUntil` of null is stored as a word, which both engines sort and compare as later than every date. */
+const NEVER = 'never';
+
 function decodeRow(row) {
   if (row === null || typeof row !== 'object') return row;
   for (const column in row) {
@@ -50,17 +53,20 @@ function decodeRow(row) {
     if (JSON_COLUMNS.has(column)) row[column] = JSON.parse(row[column]);
     else if (FLAG_COLUMNS.has(column)) row[column] = Boolean(row[column]);
   }
+  if (row.validUntil === NEVER) row.validUntil = null;
   return row;
 }
 
 export const decodeResult = (result) => (Array.isArray(result) ? result.map(decodeRow) : decodeRow(result));
 
+export function encodeValue(column, value) {
+  if (value === null) return column === 'validUntil' ? NEVER : null;
+  return JSON_COLUMNS.has(column) ? JSON.stringify(value) : value;
+}
+
 export const encodeRow = (row) =>
   Object.fromEntries(
     Object.entries(row)
       .filter(([, value]) => value !== undefined)
-      .map(([column, value]) => [
-        column,
-        value !== null && JSON_COLUMNS.has(column) ? JSON.stringify(value) : value,
-      ]),
+      .map(([column, value]) => [column, encodeValue(column, value)]),
   );

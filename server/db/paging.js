@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { z } from 'zod';
 import { field, LIMITS, Refusal } from '#rules';
+import { encodeValue } from './columns.js';
 
 const LIMIT_RANGE = `Limit must be a whole number from 1 to ${LIMITS.page}.`;
 
@@ -51,7 +52,9 @@ export async function pageOf(query, { limit, after }, { table, by, direction = '
   const items = rows.slice(0, limit);
   const last = items.at(-1);
   const next =
-    rows.length > limit ? Buffer.from(JSON.stringify([last[by], last.id])).toString('base64url') : null;
+    rows.length > limit
+      ? Buffer.from(JSON.stringify([encodeValue(by, last[by]), last.id])).toString('base64url')
+      : null;
   return { items, next };
 }
 

@@ -1,4 +1,4 @@
-import { allowedHoursRefusal, bareTag, enforce, LIMITS, nameKey, Refusal } from '#rules';
+import { allowedHoursRefusal, bareTag, coordinatesRefusal, enforce, LIMITS, nameKey, Refusal } from '#rules';
 import { areaNamed, checkAuthorities } from '../areas/areas.js';
 import { differences } from '../core/audit.js';
 import { referenced, requireUnique } from '../core/references.js';
@@ -48,6 +48,7 @@ async function checkParent(db, location, areaId, subtree) {
 
 async function checkLocation({ db }, location, before) {
   enforce(allowedHoursRefusal(location));
+  enforce(coordinatesRefusal(location, before));
   await checkAuthorities(db, location, before);
   await referenced(
     db('locations').whereNot({ id: before?.id ?? '' }),

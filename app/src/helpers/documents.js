@@ -3,7 +3,7 @@ import dayjs from 'dayjs';
 import { plural } from './text';
 
 export function expiryLook(validUntil, today) {
-  const daysLeft = Math.round(dayjs(validUntil).diff(today, 'day', true));
+  const daysLeft = validUntil === null ? Infinity : Math.round(dayjs(validUntil).diff(today, 'day', true));
   if (daysLeft < 0) return { label: 'Expired', icon: 'close-circle', tone: 'danger' };
   if (daysLeft > EXPIRY_NOTICE_DAYS) return { label: 'Valid', icon: 'checkmark-circle', tone: 'success' };
   const label = daysLeft === 0 ? 'Last day' : `${plural(daysLeft, 'day')} left`;

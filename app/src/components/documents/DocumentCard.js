@@ -11,14 +11,14 @@ export default function DocumentCard({ register, document, showHolder, onPress }
   const navigation = useNavigation();
   const pill = documentLook(document, usePlantToday());
   const kind = capitalised(document.kind);
-  const until = formatDate(document.validUntil);
+  const term = document.validUntil ? `until ${formatDate(document.validUntil)}` : 'no expiry';
   const edit = () => navigation.navigate(register.form, { id: document.id });
   return (
     <RecordCard
       icon={register.icon}
       tone={pill.tone}
       title={showHolder ? document.holderName : kind}
-      subtitle={showHolder ? `${kind}, until ${until}` : `Until ${until}`}
+      subtitle={showHolder ? `${kind}, ${term}` : capitalised(term)}
       pill={pill}
       onPress={onPress === undefined ? edit : onPress}
     >

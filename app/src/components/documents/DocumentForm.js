@@ -3,8 +3,8 @@ import useCurrentUser from '../../hooks/session/useCurrentUser';
 import FormSection from '../FormSection';
 import RecordForm from '../admin/RecordForm';
 import SuggestingField from '../admin/SuggestingField';
-import DateField from '../DateField';
 import DocumentStanding from './DocumentStanding';
+import ExpiryField from './ExpiryField';
 import ScanField from './ScanField';
 
 // Only a change sends a document to review again.
@@ -13,13 +13,13 @@ const SUBMITTING = { needsEdit: true, saveLabel: 'Submit for review', success: '
 /** The form of a qualification or a company's paper. The route's params may name its holder and its kind. */
 export default function DocumentForm({ register, schema, kinds, renderHolder }) {
   const { holder } = register;
-  const { [holder]: holderId = null, kind = '' } = useRoute().params ?? {};
+  const { id, [holder]: holderId = null, kind = '' } = useRoute().params ?? {};
   const { external } = useCurrentUser();
   return (
     <RecordForm
       register={register}
       schema={schema}
-      blank={{ [holder]: holderId, kind, validUntil: null, fileId: null }}
+      blank={{ [holder]: holderId, kind, validUntil: id ? null : '', fileId: null }}
       {...(external && SUBMITTING)}
     >
       {(form, document) => (
@@ -34,11 +34,7 @@ export default function DocumentForm({ register, schema, kinds, renderHolder }) 
               suggestions={kinds}
               {...form.field('kind')}
             />
-            <DateField
-              label="Valid until"
-              hint="It counts through the whole of that day."
-              {...form.field('validUntil')}
-            />
+            <ExpiryField {...form.field('validUntil')} />
             <ScanField document={document} {...form.field('fileId')} />
           </FormSection>
         </>

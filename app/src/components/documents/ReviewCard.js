@@ -40,7 +40,9 @@ export default function ReviewCard({ register, document }) {
     >
       {document.userId ? <IconRow icon="person">{holderName}</IconRow> : null}
       <IconRow icon="business">{companyName}</IconRow>
-      <IconRow icon="calendar">Valid until {formatDate(validUntil)}</IconRow>
+      <IconRow icon="calendar">
+        {validUntil ? `Valid until ${formatDate(validUntil)}` : 'Never expires'}
+      </IconRow>
       {document.fileId ? (
         <FileLink file={scanOf(document)} />
       ) : (
