@@ -19,7 +19,6 @@ test('a gas reading that could be thousands is asked about, and never passes as 
   });
   await sheet.press('Record test');
   await expect(sheet.text('Is "1,200" thousands or a decimal? Write 1200 or 1,2.').first()).toBeVisible();
-  //SHOT authority gas
   expect((await plant.issuer.read(permit)).gasTests).toEqual([]);
 
   await sheet.fill({ 'CO (ppm)': '1 200' });
@@ -42,7 +41,6 @@ test('a paper never expires only when that is chosen, and takes a photo from an 
   await supervisor.fill({ Kind: 'trade licence' });
   await supervisor.press('Submit for review');
   await expect(supervisor.toast('Valid until is required.').first()).toBeVisible();
-  //SHOT supervisor empty
 
   await neverExpires.click();
   const photo = { name: 'licence.heic', mimeType: 'image/heic', buffer: Buffer.from('\0\0\0\x18ftypheic') };
@@ -50,11 +48,9 @@ test('a paper never expires only when that is chosen, and takes a photo from an 
   await expect(supervisor.text('licence.heic')).toBeVisible();
   await supervisor.press('Submit for review');
   await expect(supervisor.card('Trade licence')).toContainText('No expiry');
-  //SHOT supervisor list
 
   await supervisor.card('Trade licence').click();
   await expect(neverExpires).toBeChecked();
-  //SHOT supervisor never
   const [download] = await Promise.all([
     supervisor.page.waitForEvent('download'),
     supervisor.press('Open licence.heic'),

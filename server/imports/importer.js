@@ -1,18 +1,41 @@
+import { inWords } from '#rules';
 import { sha256 } from '../core/hashes.js';
+import { columnOf, groupBy } from '../db/rows.js';
 import { isSound } from './changes.js';
 import { readSheetOf } from './sheets/sheets.js';
 
 const CHANGES_LISTED = 100;
+const ROWS_LISTED = 10;
+
+/** A row that fails only because another does has that one as its `cause`, and is reported with it. */
+function errorsOf(faulty) {
+  const firstCause = (entry) => (entry.cause ? firstCause(entry.cause) : entry);
+  const followers = faulty
+    .filter(({ cause }) => cause)
+    .map((entry) => ({ row: entry.row, of: firstCause(entry) }));
+  const followersOf = groupBy(followers, 'of');
+
+  function leftOutWith(entry) {
+    const numbers = columnOf(followersOf(entry), 'row');
+    if (numbers.length === 0) return [];
+    if (numbers.length === 1) return [`This also holds back row ${numbers[0]}.`];
+    const more = numbers.length > ROWS_LISTED ? [`${numbers.length - ROWS_LISTED} more`] : [];
+    return [`This also holds back rows ${inWords([...numbers.slice(0, ROWS_LISTED), ...more])}.`];
+  }
+  return faulty
+    .filter(({ cause }) => !cause)
+    .map((entry) => ({ row: entry.row, message: [...entry.faults, ...leftOutWith(entry)].join(' ') }));
+}
 
 function reportOf({ rows, ignoredColumns, needs }, { items, totals }) {
   const [created, updated, unchanged] = ['created', 'updated', 'unchanged'].map((wanted) =>
     items.filter(({ outcome }) => outcome === wanted),
   );
+  const faulty = rows.filter((row) => !isSound(row));
   return {
     counts: { created: created.length, updated: updated.length, unchanged: unchanged.length, ...totals },
-    errors: rows
-      .filter((row) => !isSound(row))
-      .map(({ row, faults }) => ({ row, message: faults.join(' ') })),
+    errors: errorsOf(faulty),
+    skipped: faulty.length,
     ignoredColumns,
     needs,
     // What overwrites something deserves the closer look, so it comes first.
@@ -30,12 +53,16 @@ const zeroed = (counts) => Object.fromEntries(Object.keys(counts).map((name) => 
 /**
  * Previews a file, or with `commit` stores it in one transaction: all of it, or with `skipInvalid` its good rows.
  *
+ * `prepare(scope)` gives what the file must be read with.
  * `plan(scope, rows, options)` adds to the rows' faults, and returns { items, totals? }, where an item is
  * { row, name, outcome, describe() }. `store(tx, plan)` carries that out.
  */
-export async function runImport(core, user, { subject, plan, store }, bytes, options) {
+export async function runImport(core, user, { subject, prepare, plan, store }, bytes, options) {
   const { commit = false, skipInvalid } = options;
-  const sheet = await readSheetOf(subject, bytes, options);
+  const sheet = await readSheetOf(subject, bytes, {
+    ...options,
+    ...(prepare && (await core.read(user, prepare))),
+  });
 
   return (commit ? core.write : core.read)(user, async (scope) => {
     const planned = await plan(scope, sheet.rows, options);
@@ -44,7 +71,7 @@ export async function runImport(core, user, { subject, plan, store }, bytes, opt
 
     if (stored && counts.created + counts.updated > 0) {
       await store(scope, planned);
-      scope.audit(`${subject}.imported`, { ...counts, skipped: report.errors.length, sha256: sha256(bytes) });
+      scope.audit(`${subject}.imported`, { ...counts, skipped: report.skipped, sha256: sha256(bytes) });
     }
     const isRefused = commit && !stored;
     return {

@@ -8,7 +8,7 @@ import { runImport } from './importer.js';
 import { exportedLocations } from './locations/known.js';
 import { planLocations } from './locations/plan.js';
 import { storeLocations } from './locations/store.js';
-import { planPeople } from './people/plan.js';
+import { knownKinds, planPeople } from './people/plan.js';
 import { storePeople } from './people/store.js';
 import { MEDIA_TYPES, writeSheetOf } from './sheets/sheets.js';
 
@@ -36,6 +36,7 @@ const IMPORTS = [
   {
     subject: 'people',
     roles: ROSTER_KEEPERS,
+    prepare: knownKinds,
     plan: planPeople,
     store: storePeople,
     options: {

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { strToU8, zipSync } from 'fflate';
 import { openEmptyPlant, refused } from './support/index.js';
-import { csv, outcomeOf, preview, store, xlsx } from './support/sheets.js';
+import { csv, formatted, outcomeOf, preview, store, xlsx } from './support/sheets.js';
 
 const HEADINGS = ['tag', 'name', 'lat', 'lng', 'hazards', 'max persons', 'allowed from', 'allowed to'];
 const CLEAN = csv(HEADINGS, '007,"Šachta, café",50.5,-3.25,dust|noise,1200,07:00,19:00');
 
-const time = (hours) => ({ value: hours / 24, type: Number, format: 'h:mm' });
+const time = (hours) => formatted(hours / 24, 'h:mm');
 const WORKBOOK_ROW = ['007', 'Šachta, café', 50.5, -3.25, 'dust\nnoise', 1200, time(7), time(19)];
 
 const SAME_LOCATION = {
@@ -37,8 +37,8 @@ const SAME_LOCATION = {
   'UTF-16': [Buffer.from(`\ufeff${CLEAN}`, 'utf16le'), { encoding: 'utf-16le' }],
   'a workbook with time cells, behind a cover sheet': [
     await xlsx([
-      { sheet: 'Cover', data: [['Name'], ['Site list']] },
-      { sheet: 'List', data: [['Site list'], [], HEADINGS, WORKBOOK_ROW] },
+      { name: 'Cover', rows: [['Name'], ['Site list']] },
+      { name: 'List', rows: [['Site list'], [], HEADINGS, WORKBOOK_ROW] },
     ]),
   ],
 };
@@ -89,7 +89,7 @@ test('an encoding is asked for and never guessed, even if only the last letter s
 
 test('a file that cannot be read says why', async (t) => {
   const { admin } = await openEmptyPlant(t);
-  const list = (sheet) => ({ sheet, data: [HEADINGS, WORKBOOK_ROW] });
+  const list = (name) => ({ name, rows: [HEADINGS, WORKBOOK_ROW] });
   const workbook = await xlsx([list('North'), list('South')]);
   for (const [file, cause] of [
     [csv(), /is empty/],
@@ -123,6 +123,15 @@ test('the limits hold for rows, for bytes and after unzipping, whatever the zip 
   ]) {
     await refused(preview(admin, 'locations', file), 'too_large', limit);
   }
+});
+
+test('a zip that understates its size everywhere is not unpacked past that', async (t) => {
+  const { admin } = await openEmptyPlant(t);
+  const zip = Buffer.from(zipSync({ '[Content_Types].xml': new Uint8Array(50 * 1024 * 1024) }));
+  zip.writeUInt32LE(0, 22);
+  zip.writeUInt32LE(0, zip.lastIndexOf('PK\x01\x02') + 24);
+
+  await refused(preview(admin, 'locations', zip), 'unreadable_file', /damaged/);
 });
 
 test('every template is an empty list whose columns are all known', async (t) => {

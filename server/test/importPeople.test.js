@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openPlant, refused } from './support/index.js';
-import { csv, outcomeOf, preview, store, xlsx } from './support/sheets.js';
+import { csv, formatted, outcomeOf, preview, store, xlsx } from './support/sheets.js';
 
 const HEADINGS = 'name,email,company,badge,roles,qualification,valid until';
 
@@ -139,13 +139,72 @@ test('day and month are never guessed, but the column or the user can settle the
 
 test("a workbook's date and number cells read like their text", async (t) => {
   const { admin, personCalled } = await plantWithRiggers(t);
-  const day = { value: new Date('2030-02-03'), type: Date, format: 'mm/dd/yyyy' };
+  const day = formatted(new Date('2030-02-03'), 'mm/dd/yyyy');
   await store(
     admin,
     'people',
-    await xlsx([HEADINGS.split(','), ['Hal Cell', null, 'Example Rigging', 815, null, 'rigging', day]]),
+    await xlsx({
+      rows: [HEADINGS.split(','), ['Hal Cell', null, 'Example Rigging', 815, null, 'rigging', day]],
+    }),
   );
 
   const hal = await personCalled('hal cell');
   assert.deepEqual([hal.badge, ...heldBy(hal)], ['815', 'rigging 2030-02-03 verified']);
+});
+
+test('a badge or a mailbox under a new name is refused, so nobody inherits a qualification', async (t) => {
+  const { admin, riggers, personCalled } = await plantWithRiggers(t);
+  await store(admin, 'people', CREW);
+  const imported = async (person, row) =>
+    outcomeOf(await store(person, 'people', csv('name,email,badge', row), { companyId: riggers.id }));
+
+  for (const person of [admin, riggers.supervisor]) {
+    for (const row of ['New Man,,0072', 'New Man,new@example.com,0072'])
+      assert.match((await imported(person, row))[3], /badge "0072" belongs to Nguyễn Mẫu/);
+  }
+  assert.match((await imported(riggers.supervisor, 'New Man,olena@example.com,0071'))[3], /belongs to Олена/);
+  assert.equal(await personCalled('new man'), undefined);
+  assert.deepEqual(await imported(admin, 'Nguyen Mau,,0072'), [0, 1, 0]);
+  assert.deepEqual(await imported(admin, 'Олена Зразок,olena@example.com,0071'), [0, 1, 0]);
+});
+
+test('a badge that regains its zeros stays the same person', async (t) => {
+  const { admin, riggers } = await plantWithRiggers(t);
+  const add = (badge) =>
+    store(admin, 'people', csv('name,badge', `Ivo Example,${badge}`), { companyId: riggers.id });
+  await add('77');
+  assert.deepEqual(outcomeOf(await add('0077')), [0, 1, 0]);
+});
+
+test('a training matrix has a column for each known kind, and only words say that one never expires', async (t) => {
+  const { plant, admin, riggers, personCalled } = await plantWithRiggers(t);
+  await plant.addType('Rescue', { requiredQualIds: ['rigging', 'first aid (basic)', 'mobile (crane)'] });
+  const rows = [
+    ['Name', 'Badge', 'RIGGING', 'Site induction (valid until)', 'First aid (advanced)', 'Mobile (crane)'],
+    ['Tess Template', 'M-1', '2031-03-14', 'No expiry', '2031-01-01', null],
+    ['Uwe Unreal', 'M-2', '-', '31.01.2031', null, '2030-11-30'],
+  ];
+  const storeFile = (file) => store(admin, 'people', file, { companyId: riggers.id });
+  const report = await storeFile(await xlsx({ rows }));
+
+  assert.deepEqual([...outcomeOf(report), ...report.ignoredColumns], [2, 0, 0, 'First aid (advanced)']);
+  assert.deepEqual(heldBy(await personCalled('tess')), [
+    'rigging 2031-03-14 verified',
+    'site induction null verified',
+  ]);
+  const uwe = await personCalled('uwe');
+  assert.deepEqual(
+    [uwe.phone, ...heldBy(uwe)],
+    [null, 'mobile (crane) 2030-11-30 verified', 'site induction 2031-01-31 verified'],
+  );
+  assert.deepEqual(outcomeOf(await storeFile(csv(...rows))), [0, 0, 2]);
+
+  const listed = (until) =>
+    storeFile(csv('name,badge,qualification,valid until', `Uwe Unreal,M-2,rigging,${until}`));
+  for (const empty of ['', '-']) assert.match((await listed(empty)).errors[0].message, /write "no expiry"/);
+  assert.deepEqual((await listed('never')).changes[0].details, ['rigging, no expiry']);
+  assert.match(
+    (await storeFile(csv('name,badge,rigging', 'Uwe Unreal,M-2,yes'))).errors[0].message,
+    /must be a date/,
+  );
 });

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { strFromU8, unzipSync } from 'fflate';
 import Papa from 'papaparse';
-import { readSheet } from 'read-excel-file/node';
 import { extractText } from 'unpdf';
 import { DAY, iso, openPlant, refused, START } from './support/index.js';
+import { rowsOfXlsx } from './support/sheets.js';
 import { openPostOffice } from './support/postOffice.js';
 
 const MARKUP = '<script>alert("x")</script> & ) Tj \\';
@@ -100,7 +100,7 @@ test('the register holds no formula, and keeps line breaks within their cell', a
   assert.deepEqual(csv.slice(0, -1), [...FORMULAS.map((text) => `'${text}`), ...plain]);
 
   const workbook = await plant.issuer.get('/register.xlsx');
-  const [headings, ...rows] = await readSheet(workbook);
+  const [headings, ...rows] = await rowsOfXlsx(workbook);
   assert.deepEqual(
     rows.map((row) => row[headings.indexOf('Description')]),
     [...FORMULAS, ...plain, 'Nobell'],

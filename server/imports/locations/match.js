@@ -1,6 +1,6 @@
 import { nameKey } from '#rules';
 import { eachInTurn } from '../../core/turns.js';
-import { groupBy } from '../../db/rows.js';
+import { columnOf, groupBy } from '../../db/rows.js';
 import { changesFrom, isSound } from '../changes.js';
 import { mapInTurn } from '../inTurn.js';
 import { lostZeros, tidy, withoutLeadingZeros } from '../sheets/cells.js';
@@ -36,26 +36,56 @@ async function matchByTag(rows, locations) {
   );
 }
 
-async function matchBySpot(rows, locations) {
+/** A test of whether a row names the parent that a location has, as the plant or as this file calls that parent. */
+async function parentTest(rows, known) {
+  const placed = await mapInTurn(rows.filter(isSound), (entry) => ({ ...entry, spot: spotOf(entry.values) }));
+  const [rowsFor, rowsAt] = [groupBy(placed, 'before'), groupBy(placed, 'spot')];
+  return ({ parent: named }, { parentId }) => {
+    const parent = known.get(parentId);
+    if (!parent || !named) return !parent && !named;
+    const spellings = [parent, ...columnOf([...rowsFor(parent), ...rowsAt(spotOf(parent))], 'values')];
+    return spellings.some(
+      ({ tag, name }) => keyOf(name) === keyOf(named) || keyOf(tag ?? '') === keyOf(named),
+    );
+  };
+}
+
+async function matchBySpot(rows, known) {
   const claimed = new Set(rows.map(({ before }) => before));
-  const unclaimed = locations.filter((location) => !claimed.has(location));
+  const unclaimed = [...known.values()].filter((location) => !claimed.has(location));
   const locationsAt = groupBy(
     await mapInTurn(unclaimed, (location) => ({ location, spot: spotOf(location) })),
     'spot',
   );
   const firstRows = new Map();
-  // A row that gives a new tag, or no area, takes only what the more exact rows have left.
-  const vagueness = ({ values }) => (values.tag ? 2 : 0) + (values.area ? 0 : 1);
-  const unmatched = rows
-    .filter((row) => isSound(row) && !row.before)
-    .sort((a, b) => vagueness(a) - vagueness(b));
+  const hasParent = await parentTest(rows, known);
+  // A row that gives a new tag, no area or another parent takes only what the more exact rows have left.
+  const unmatched = await mapInTurn(
+    rows.filter((row) => isSound(row) && !row.before),
+    (entry) => {
+      const { values } = entry;
+      const spot = spotOf(values);
+      const there = columnOf(locationsAt(spot), 'location');
+      const underItsParent = there.filter((location) => hasParent(values, location));
+      // Under another parent it is another location. Gaining or losing a parent is a move.
+      const moving = there.filter(({ parentId }) => !parentId || !values.parent);
+      const isExact = underItsParent.length > 0;
+      return {
+        entry,
+        spot,
+        candidates: values.parent === undefined ? there : isExact ? underItsParent : moving,
+        vagueness: (values.tag ? 4 : 0) + (values.area ? 0 : 2) + (isExact ? 0 : 1),
+      };
+    },
+  );
+  unmatched.sort((a, b) => a.vagueness - b.vagueness);
 
-  await eachInTurn(unmatched, (entry) => {
+  await eachInTurn(unmatched, ({ entry, spot, candidates }) => {
     const { tag, area, ...values } = entry.values;
-    const spot = spotOf(values);
-    const fitting = locationsAt(spot)
-      .map(({ location }) => location)
-      .filter((location) => !claimed.has(location) && !(tag && location.tag))
+    // A location may be given its first tag here, or the zeros that its tag has lost.
+    const fitting = candidates
+      .filter((location) => !claimed.has(location))
+      .filter((location) => !tag || !location.tag || location.tag === withoutLeadingZeros(tag))
       .filter((location) => !area || keyOf(location.area) === keyOf(area));
     const inUse = fitting.filter(({ archived }) => !archived);
     const twins = inUse.length > 0 ? inUse : fitting;
@@ -63,12 +93,12 @@ async function matchBySpot(rows, locations) {
     entry.before = twins.length > 1 ? twins.find(isSame) : twins[0];
     claimed.add(entry.before);
 
-    const key = `${spot} in ${keyOf(area ?? '')}`;
+    const key = `${spot} in ${keyOf(area ?? '')} under ${keyOf(values.parent ?? '')}`;
     if (!entry.before && twins.length > 1) {
       entry.faults.push('Several locations have this name and these coordinates. Give them tags in the app.');
     } else if (!entry.before && !tag && firstRows.has(key)) {
       entry.faults.push(
-        `Row ${firstRows.get(key)} has the same name, area and coordinates. Remove one, or give each a tag.`,
+        `Row ${firstRows.get(key)} has the same name, area, parent and coordinates. Remove one, or give each a tag.`,
       );
     } else if (!firstRows.has(key)) {
       firstRows.set(key, entry.row);
@@ -78,7 +108,6 @@ async function matchBySpot(rows, locations) {
 
 /** Gives each row that stands for a known location that location as its `before`. */
 export async function matchLocations(rows, known) {
-  const locations = [...known.values()];
-  await matchByTag(rows, locations);
-  await matchBySpot(rows, locations);
+  await matchByTag(rows, [...known.values()]);
+  await matchBySpot(rows, known);
 }

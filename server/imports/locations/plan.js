@@ -1,4 +1,4 @@
-import { allowedHoursRefusal, distanceM } from '#rules';
+import { allowedHoursRefusal, coordinatesRefusal } from '#rules';
 import { eachInTurn } from '../../core/turns.js';
 import { changesFrom, describeChanges, isSound } from '../changes.js';
 import { mapInTurn } from '../inTurn.js';
@@ -6,9 +6,8 @@ import { newId } from '../newId.js';
 import { LOCATION_COLUMNS } from './columns.js';
 import { loadKnownLocations } from './known.js';
 import { matchLocations } from './match.js';
+import { refuseSwaps } from './swaps.js';
 import { areaIn, findParents, settleTree } from './tree.js';
-
-const SAME_SITE_M = 10_000;
 
 /** An empty cell clears its field, except that a location never loses its tag. */
 function fieldsOf({ id, parentId, values: { parent, tag, ...values } }, tree) {
@@ -43,30 +42,32 @@ function itemOf(entry, tree) {
   };
 }
 
-/** Two slips that would put a location where nobody can check in. */
-function coordinateFault({ before, values: { lat, lng } }) {
-  if (before?.lat === lat && before?.lng === lng) return null;
-  if (lat === 0 && lng === 0) return 'Latitude and longitude are both 0. Enter where the location is.';
-  const isSwapped =
-    before &&
-    distanceM(before, { lat, lng }) > SAME_SITE_M &&
-    distanceM(before, { lat: lng, lng: lat }) < SAME_SITE_M;
-  return isSwapped && `Latitude and longitude look swapped: the location is at ${before.lat}, ${before.lng}.`;
+/** A sheet can't say "any hour" but by the whole day. */
+function withAnyHour(values) {
+  const isAllDay = values.allowedFrom === '00:00' && values.allowedTo === '00:00';
+  return isAllDay ? { ...values, allowedFrom: null, allowedTo: null } : values;
 }
+
+const archivedFault = ({ before }) =>
+  before?.archived &&
+  `This row is ${[before.tag, before.name].filter(Boolean).join(' ')}, which is archived. Restore it in the app, or remove the row.`;
 
 /** What the rows would do to the plant's locations. Those that can't be taken get their faults. */
 export async function planLocations({ db }, rows) {
   const known = await loadKnownLocations(db);
+  for (const entry of rows) entry.values = withAnyHour(entry.values);
   await matchLocations(rows, known);
   await eachInTurn(rows, (entry) => {
     entry.id = entry.before?.id ?? newId();
     if (!isSound(entry)) return;
     const faults = [
       allowedHoursRefusal({ ...entry.before, ...entry.values })?.message,
-      coordinateFault(entry),
+      coordinatesRefusal(entry.values, entry.before)?.message,
+      archivedFault(entry),
     ];
     entry.faults.push(...faults.filter(Boolean));
   });
+  await refuseSwaps(rows, known);
   await findParents(rows, known);
   const tree = await settleTree(rows, known);
   return { items: await mapInTurn(rows.filter(isSound), (entry) => itemOf(entry, tree)), known, tree };

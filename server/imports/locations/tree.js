@@ -1,12 +1,22 @@
 import { LIMITS } from '#rules';
 import { eachInTurn } from '../../core/turns.js';
-import { groupBy } from '../../db/rows.js';
+import { groupBy, indexById } from '../../db/rows.js';
 import { nestingRefusal } from '../../locations/locations.js';
 import { isSound } from '../changes.js';
 import { mapInTurn } from '../inTurn.js';
 import { quoted } from '../sheets/faults.js';
 import { UNASSIGNED_AREA } from './columns.js';
 import { keyOf } from './match.js';
+
+/** Gives rows a fault that they have in common. The first with each `key` is the cause of the others. */
+function sharedFaults() {
+  const firstRows = new Map();
+  return (entry, key, message) => {
+    entry.faults.push(message);
+    entry.cause = firstRows.get(key);
+    if (!entry.cause) firstRows.set(key, entry);
+  };
+}
 
 /** Gives each row that has a parent column the `parentId` that it names, in the file or in the plant. */
 export async function findParents(rows, known) {
@@ -36,6 +46,7 @@ export async function findParents(rows, known) {
     return nearby.length > 0 ? nearby : others;
   }
 
+  const refuse = sharedFaults();
   await eachInTurn(rows.filter(isSound), (entry) => {
     const { before, values } = entry;
     const key = values.parent && keyOf(values.parent);
@@ -46,9 +57,11 @@ export async function findParents(rows, known) {
     const parents = key ? locationsCalled(key, entry) : [{ id: null }];
     if (parents.length === 1) entry.parentId = parents[0].id;
     else if (parents.length === 0)
-      entry.faults.push(`The parent ${quoted(values.parent)} is not in the file or in the plant.`);
+      refuse(entry, key, `The parent ${quoted(values.parent)} is not in the file or in the plant.`);
     else
-      entry.faults.push(
+      refuse(
+        entry,
+        key,
         `Several locations are called ${quoted(values.parent)}. Give the parent a tag, and use that.`,
       );
   });
@@ -91,12 +104,21 @@ function levelsBelow(tree, known) {
   return (id) => levels.get(id) ?? 0;
 }
 
+/** When a unit is given another area, the rows inside it may still name the one that it leaves. */
+function fitsArea({ before, parentId, values: { area } }, top, known) {
+  const ownArea = before?.parentId === parentId ? before.area : null;
+  return (
+    !area || [top.area, known.get(top.id)?.area, ownArea].some((name) => name && keyOf(name) === keyOf(area))
+  );
+}
+
 /**
  * The plant's tree as the sound rows would leave it, by id. A row that doesn't fit gets a fault, and since other
  * rows may have leant on it, the rest are then tried again.
  */
 export async function settleTree(rows, known) {
-  const rowNumbers = new Map(rows.map(({ id, row }) => [id, row]));
+  const rowsById = indexById(rows);
+  const refuse = sharedFaults();
 
   for (;;) {
     const sound = rows.filter(isSound);
@@ -104,24 +126,28 @@ export async function settleTree(rows, known) {
     const carried = levelsBelow(tree, known);
     const nested = sound.filter(({ parentId }) => parentId);
 
-    await eachInTurn(nested, ({ id, parentId, before, values, faults }) => {
+    await eachInTurn(nested, (entry) => {
+      const { id, parentId, before } = entry;
       const location = tree.get(id);
       const ancestors = ancestorsIn(tree, location);
       if (ancestors.length === 0) {
-        faults.push(`Its parent, in row ${rowNumbers.get(parentId)}, has an error.`);
+        entry.faults.push('Its parent has an error.');
+        entry.cause = rowsById.get(parentId);
         return;
       }
-      const area = ancestors.at(-1).area;
+      const top = ancestors.at(-1);
+      // It was left out of the tree, and what hangs on it follows in the next round.
+      if (top.parentId && !tree.has(top.parentId)) return;
       const refusal = nestingRefusal(
         location,
-        { ...ancestors[0], area },
+        { ...ancestors[0], area: top.area },
         {
           isInsideItself: ancestors.includes(location),
-          isInOtherArea: Boolean(values.area) && keyOf(values.area) !== keyOf(area),
+          isInOtherArea: !fitsArea(entry, top, known),
           levels: ancestors.length + 1 + (parentId === before?.parentId ? 0 : carried(id)),
         },
       );
-      if (refusal) faults.push(refusal.message);
+      if (refusal) refuse(entry, `${parentId} ${refusal.message}`, refusal.message);
     });
     if (sound.every(isSound)) return tree;
   }

@@ -1,9 +1,22 @@
-import { field, nameKey, qualificationSchema, userSchema } from '#rules';
+import { capitalised, field, nameKey, qualificationSchema, userSchema } from '#rules';
 import { code, list, text } from '../sheets/cells.js';
 import { dates } from '../sheets/dates.js';
+import { exactKey } from '../sheets/headings.js';
 
 const roles = (cell, label) =>
   list(cell, label).map((role) => nameKey(role).replace(/\.$/, '').replace(/[ -]/g, '_'));
+
+const NO_EXPIRY =
+  /^(no (expiry|expiration)( date)?|never( expires)?|does(n['’]t| not) expire|non-?expiring|indefinite(ly)?|permanent|unlimited|lifetime|bezterminow[oye]|unbefristet|безстроково)\.?$/i;
+
+/** It reads as { validUntil }, so that "never" is not taken for an empty cell. */
+const LAST_DAY = {
+  rule: qualificationSchema.shape.validUntil.transform((validUntil) => ({ validUntil })),
+  readerFor(...column) {
+    const date = dates(...column);
+    return (cell, label) => (NO_EXPIRY.test(cell) ? null : date(cell, label));
+  },
+};
 
 export const PEOPLE_COLUMNS = [
   {
@@ -77,11 +90,28 @@ export const PEOPLE_COLUMNS = [
     example: 'site induction',
   },
   {
-    field: 'validUntil',
+    field: 'term',
     headings: ['Valid until', 'Valid to', 'Expiry date', 'Expiry', 'Expires'],
-    rule: qualificationSchema.shape.validUntil,
-    readerFor: dates,
-    help: 'The last day of that qualification.',
+    ...LAST_DAY,
+    help: 'The last day of that qualification, or "no expiry".',
     example: '2031-03-14',
   },
 ].map((column) => ({ rule: userSchema.shape[column.field], ...column }));
+
+export const MATRIX_FIELD = 'term of ';
+
+/** With the plant's `kinds` of qualification, a sheet may also be a training matrix, with a column for each. */
+export function peopleColumns({ kinds = [] } = {}) {
+  const usual = new Set(PEOPLE_COLUMNS.flatMap(({ headings }) => headings.map(exactKey)));
+  const matrixColumns = kinds
+    .filter((kind) => !usual.has(exactKey(kind)))
+    .map((kind) => ({
+      field: MATRIX_FIELD + kind,
+      headings: ['', ' valid until', ' expiry', ' expiry date', ' expires'].map(
+        (end) => capitalised(kind) + end,
+      ),
+      isExact: true,
+      ...LAST_DAY,
+    }));
+  return [...PEOPLE_COLUMNS, ...matrixColumns];
+}

@@ -1,6 +1,6 @@
-import { nameKey } from '#rules';
+import { nameKey, searchKey } from '#rules';
 import { newId } from '../newId.js';
-import { lostZeros } from '../sheets/cells.js';
+import { lostZeros, tidy, withoutLeadingZeros } from '../sheets/cells.js';
 import { quoted, RowFault } from '../sheets/faults.js';
 
 const knownAs = ({ before, given }) => ({ ...before, ...given });
@@ -23,7 +23,7 @@ export function companyOf({ company: name, email }, { companies, only, roster })
 }
 
 /** The person that a row stands for, by e-mail or else by badge, or a new one. */
-export function personOf({ name, email, badge }, company, roster) {
+export function personOf({ name, email, badge }, company, { roster, user }) {
   if (!email && !badge) {
     throw new RowFault('Give an e-mail address or a badge, by which this person is recognised next time.');
   }
@@ -38,18 +38,29 @@ export function personOf({ name, email, badge }, company, roster) {
     );
   }
 
-  const isCalledSo = (person) => nameKey(person.name) === nameKey(name);
-  if (byBadge && byBadge !== byEmail) {
-    // A pass that was handed on must not hand on its last holder's qualifications.
-    const holder = knownAs(byBadge);
-    if (byEmail || (email && holder.email && !isCalledSo(holder)))
-      throw new RowFault(`The badge ${quoted(badge)} belongs to ${holder.name}.`);
+  // A pass or a mailbox that was handed on must not hand on its last holder's qualifications.
+  const isCalledSo = (person) => searchKey(tidy(person.name)) === searchKey(name);
+  if (byBadge && byBadge !== byEmail && (byEmail || (byBadge.before && !isCalledSo(byBadge.before)))) {
+    throw new RowFault(
+      `The badge ${quoted(badge)} belongs to ${knownAs(byBadge).name}. If it was handed on, take it off them in the app first. If the name has changed, change it there.`,
+    );
+  }
+  if (user.external && byEmail?.before && !isCalledSo(byEmail.before)) {
+    throw new RowFault(
+      `This e-mail address belongs to ${byEmail.before.name}. If the name has changed, change it in the app.`,
+    );
   }
   const lookalike = badge && !byBadge && roster.withPaddedBadge(company.id, badge);
   if (lookalike && (isCalledSo(lookalike) || lookalike === byEmail?.before))
     throw new RowFault(lostZeros('Badge', badge, lookalike.badge));
 
+  // The plant may know them by the same badge without its zeros.
+  const unpadded = roster.withBadge(company.id, badge && withoutLeadingZeros(badge));
+  const byDigits = unpadded?.before && isCalledSo(unpadded.before) ? unpadded : null;
+
   return (
-    byEmail ?? byBadge ?? { id: newId(), companyId: company.id, held: [], given: {}, givenIn: {}, added: [] }
+    byEmail ??
+    byBadge ??
+    byDigits ?? { id: newId(), companyId: company.id, held: [], given: {}, givenIn: {}, added: [] }
   );
 }

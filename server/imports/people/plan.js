@@ -1,4 +1,4 @@
-import { enforce, hasRole, nameKey, Refusal, userSchema } from '#rules';
+import { enforce, hasRole, nameKey, Refusal, uniqueNames, userSchema } from '#rules';
 import { found, visibleRows } from '../../access/visibility.js';
 import { eachInTurn } from '../../core/turns.js';
 import { ownQualificationRefusal } from '../../documents/documents.js';
@@ -6,7 +6,7 @@ import { emailChangeRefusal, rolesRefusal, ROSTER_KEEPERS } from '../../people/p
 import { changesFrom, describeChanges, isSound } from '../changes.js';
 import { mapInTurn } from '../inTurn.js';
 import { RowFault } from '../sheets/faults.js';
-import { PEOPLE_COLUMNS } from './columns.js';
+import { MATRIX_FIELD, PEOPLE_COLUMNS } from './columns.js';
 import { companyOf, personOf } from './match.js';
 import { loadRoster } from './roster.js';
 
@@ -43,33 +43,45 @@ function checkRoles(user, person, { roles }, company) {
   }
 }
 
-function newQualificationIn({ kind, validUntil }, person, user) {
-  if (!kind && !validUntil) return null;
-  if (!kind || !validUntil)
-    throw new RowFault('Give both the qualification and its "valid until" date, or neither.');
-  if (kind.includes('|'))
+function qualificationsIn({ kind, term, ...values }) {
+  if (!kind !== !term)
+    throw new RowFault(
+      'Give both the qualification and its "valid until" date, or neither. If it never expires, write "no expiry".',
+    );
+  if (kind?.includes('|'))
     throw new RowFault('Give one qualification on a row, and repeat the person for the next.');
-  const isSame = (other) => other.validUntil === validUntil && nameKey(other.kind) === nameKey(kind);
-  if (person.held.some(isSame) || person.added.some(isSame)) return null;
-  enforce(ownQualificationRefusal(user, { userId: person.id }));
-  return { kind, validUntil };
+  const inMatrix = Object.entries(values)
+    .filter(([field, cell]) => cell && field.startsWith(MATRIX_FIELD))
+    .map(([field, cell]) => ({ kind: field.slice(MATRIX_FIELD.length), ...cell }));
+  return kind ? [{ kind, ...term }, ...inMatrix] : inMatrix;
+}
+
+function newQualificationsIn(values, person, user) {
+  const added = [];
+  for (const { kind, validUntil } of qualificationsIn(values)) {
+    const isSame = (other) => other.validUntil === validUntil && nameKey(other.kind) === nameKey(kind);
+    if (![person.held, person.added, added].some((known) => known.some(isSame)))
+      added.push({ kind, validUntil });
+  }
+  if (added.length > 0) enforce(ownQualificationRefusal(user, { userId: person.id }));
+  return added;
 }
 
 function takeRow({ row, values }, context) {
   const { user, roster } = context;
   const details = detailsIn(values);
   const company = companyOf(values, context);
-  const person = personOf(details, company, roster);
+  const person = personOf(details, company, context);
   checkAgreement(person, details);
   checkRoles(user, person, details, company);
   enforce(emailChangeRefusal(user, person.before, details));
-  const qualification = newQualificationIn(values, person, user);
+  const qualifications = newQualificationsIn(values, person, user);
 
   for (const [field, value] of Object.entries(details)) {
     person.given[field] ??= value;
     person.givenIn[field] ??= row;
   }
-  if (qualification) person.added.push(qualification);
+  person.added.push(...qualifications);
   person.companyName = company.name;
   roster.enter(person, details);
   return person;
@@ -98,10 +110,18 @@ function itemOf({ id, companyId, companyName, before, given, givenIn, added }) {
       ...(before
         ? describeChanges(PEOPLE_COLUMNS, spelledOut(before), spelledOut(changes))
         : [companyName, given.email ?? `badge ${given.badge}`, spelledOut(changes).roles.join(', ')]),
-      ...added.map(({ kind, validUntil }) => `${kind} until ${validUntil}`),
+      ...added.map(({ kind, validUntil }) =>
+        validUntil ? `${kind} until ${validUntil}` : `${kind}, no expiry`,
+      ),
       before?.active === false && 'stays deactivated',
     ],
   };
+}
+
+/** What a sheet of people is read with: the kinds of qualification that the plant knows. */
+export async function knownKinds({ db, plant }) {
+  const named = await db('qualificationKinds').pluck('name');
+  return { kinds: uniqueNames([...named, ...plant.settings.externalQualificationKinds]) };
 }
 
 /** What the rows would do to the plant's people. Those that can't be taken get their faults. */

@@ -1,4 +1,4 @@
-import { MINUTE } from '#rules';
+import { MINUTE, readNumber } from '#rules';
 import { quoted, RowFault } from './faults.js';
 
 // Each reader takes a cell that isn't blank, and the label of its column. A cell is tidied text or, from a
@@ -13,13 +13,14 @@ export const tidy = (text) =>
     .replace(/\s+/g, ' ')
     .trim();
 
+/** People put a dash where there is nothing to say. */
+export const NOTHING = /^[-–—]?$/;
+
 export const isBlank = (cell) =>
-  cell == null || cell === '' || (typeof cell === 'string' && tidy(cell) === '');
+  cell == null || cell === '' || (typeof cell === 'string' && NOTHING.test(tidy(cell)));
 
 /** A workbook holds moments as fractions of a day, which can fall a hair short of the minute. */
 export const wallClockOf = (date) => new Date(Math.round(date / MINUTE) * MINUTE).toJSON() ?? '';
-
-const SPREADSHEET_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!)$/;
 
 const FORMAT_AS_TEXT = 'Format the column as text, and type it again.';
 
@@ -29,7 +30,6 @@ export function text(cell, label) {
   if (String(cell).includes('\ufffd')) {
     throw new RowFault(`${label} ${quoted(cell)} lost a letter when the file was saved. Type it again.`);
   }
-  if (SPREADSHEET_ERROR.test(cell)) throw new RowFault(`${label} holds the spreadsheet error ${cell}.`);
   return String(cell);
 }
 
@@ -46,33 +46,34 @@ export const withoutLeadingZeros = (value) => value.replace(/^0+(?=\d+$)/, '');
 export const lostZeros = (label, value, known) =>
   `${label} ${quoted(value)} looks like ${quoted(known)} without its leading zeros. ${FORMAT_AS_TEXT}`;
 
+// The commas in 1,2-dichloroethane and N,N-dimethylformamide separate nothing.
+const LIST_SEPARATOR = /;|,(?!\d|(?<=(?<!\p{L})[\p{L}\d]['′’]{0,3},)\p{L}['′’]{0,3}[-,])/u;
+
 /** Entries have | between them, or commas or semicolons if the cell has no |. */
 export function list(cell, label) {
   const whole = text(cell, label);
   const entries = whole.includes('|')
     ? (whole.match(/(?:\\[\\|]|[^|])+/g) ?? []).map((entry) => entry.replace(/\\([\\|])/g, '$1'))
-    : whole.split(/;|,(?!\d)/);
+    : whole.split(LIST_SEPARATOR);
   return entries.map((entry) => entry.trim()).filter(Boolean);
 }
 
 /** The cell that `list` reads back as these entries. */
 export function listCell(untidyEntries) {
   const entries = untidyEntries.map(tidy);
-  if (entries.length === 1 && !/[,;|]/.test(entries[0])) return entries[0];
+  if (entries.length === 1 && !/[,;|]/.test(entries[0]) && !isBlank(entries[0])) return entries[0];
   const escaped = entries.map((entry) => entry.replace(/[\\|]/g, '\\$&'));
   return escaped.length === 1 ? `${escaped[0]}|` : escaped.join('|');
 }
 
-const decimal = (digits = '0') => Number(digits.replace(',', '.'));
-
 export function wholeNumber(cell, label) {
   if (typeof cell !== 'string') return cell;
-  if (/^\d{1,3}[.,]\d{3}$/.test(cell)) {
-    throw new RowFault(`${label} ${quoted(cell)} could be thousands or a decimal. Write it in digits only.`);
-  }
-  const digits = cell.replace(/(?<=\d)[ '’](?=\d{3})/g, '');
-  return /^\+?\d+([.,]\d+)?$/.test(digits) ? decimal(digits) : cell;
+  const { value, problem } = readNumber(cell);
+  if (problem) throw new RowFault(`${label} ${quoted(cell)} can't be read. ${problem}`);
+  return value;
 }
+
+const decimal = (digits = '0') => readNumber(digits, { neverThousands: true }).value;
 
 const AMOUNT = String.raw`(\d*[.,]?\d+(?:e[+-]?\d+)?)`;
 const ANGLE = new RegExp(

@@ -16,6 +16,12 @@ export const tooManyColumns = () =>
     `The file has more than ${LIMITS.importColumns} columns. Remove those that are not needed.`,
   );
 
+export const tooManyCells = () =>
+  new Refusal(
+    'too_large',
+    'A sheet has too many cells, counting the empty ones up to its last. Copy the list alone into a new file.',
+  );
+
 const LONGEST_QUOTE = 60;
 
 export function quoted(value) {

@@ -9,11 +9,18 @@ export const HEADING_ROWS = 50;
 const headingKey = (cell) =>
   searchKey(String(cell ?? '').slice(0, 100)).replace(/\(.*\)|\[.*\]|[^\p{L}\d]/gu, '');
 
+/** "First aid (basic)" is not "First aid (advanced)", nor "Class C+" "Class C". */
+export const exactKey = (cell) =>
+  searchKey(tidy(String(cell ?? '').slice(0, 2 * LIMITS.name))).replace(/[\s_():-]/g, '');
+
 /** Where each column is among the cells. If it has several of its headings there, the one listed first wins. */
 function placesIn(cells, columns) {
-  const keys = cells.slice(0, LIMITS.importColumns).map(headingKey);
+  const exactKeys = cells.slice(0, LIMITS.importColumns).map(exactKey);
+  const taken = new Set(columns.flatMap(({ isExact, headings }) => (isExact ? headings.map(exactKey) : [])));
+  const looseKeys = exactKeys.map((key, index) => (taken.has(key) ? null : headingKey(cells[index])));
   return columns.flatMap((column) => {
-    const key = column.headings.map(headingKey).find((heading) => keys.includes(heading));
+    const [keys, keyOf] = column.isExact ? [exactKeys, exactKey] : [looseKeys, headingKey];
+    const key = column.headings.map(keyOf).find((heading) => keys.includes(heading));
     return key
       ? [{ column, index: keys.indexOf(key), isRepeated: keys.lastIndexOf(key) > keys.indexOf(key) }]
       : [];

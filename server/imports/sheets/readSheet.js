@@ -1,4 +1,5 @@
-import { isBlank, tidy } from './cells.js';
+import { cellRef } from 'hucre/xlsx';
+import { isBlank, NOTHING, tidy } from './cells.js';
 import { readCsv } from './csv.js';
 import { quoted, RowFault, unreadable } from './faults.js';
 import { checkHeadings, ignoredHeadings, repeatsHeadings } from './headings.js';
@@ -25,8 +26,12 @@ function readGrid(bytes, columns, encoding) {
 function tidyCell(cell, { isList }) {
   if (typeof cell !== 'string') return cell ?? null;
   const text = cell.slice(0, LONGEST_CELL).trim();
-  return tidy(isList ? text.replaceAll('\n', '|') : text) || null;
+  const tidied = tidy(isList ? text.replaceAll('\n', '|') : text);
+  return NOTHING.test(tidied) ? null : tidied;
 }
+
+// A CSV file has them in the language of the spreadsheet that saved it: #DIV/0!, #DZIEL/0!, #NV.
+const SPREADSHEET_ERROR = /^(#[\p{Lu}/0]+[!?]|#(N\/[AD]|NV|Н\/Д|GETTING_DATA)|#{3,}|Err:\d{3})$/u;
 
 function readCell(cell, { headings: [label], required, rule }, read) {
   if (cell === null) {
@@ -49,8 +54,8 @@ const SPILLED =
   'The row has more cells than there are headings. Put quotation marks around any value that holds the separator.';
 
 /**
- * Reads a CSV or xlsx file by its `columns`, each { field, headings, required?, isList?, rule, read or readerFor }.
- * Every row that holds anything comes back as { row, values, faults }. In `values`, an empty cell is null, and a
+ * Reads a CSV or xlsx file by its `columns`, each { field, headings, required?, isList?, isText?, isExact?, rule,
+ * read or readerFor }. Every row that holds anything comes back as { row, values, faults }. In `values`, an empty cell is null, and a
  * column that the file lacks or a cell with a fault is left out.
  */
 export async function readSheet(bytes, columns, { encoding, dateOrder }) {
@@ -65,8 +70,13 @@ export async function readSheet(bytes, columns, { encoding, dateOrder }) {
   for (const { column, index } of headings.places) {
     const cells = body.map((line) => tidyCell(line.cells[index], column));
     const read = column.read ?? column.readerFor(cells, { dateOrder });
-    rows.forEach(({ values, faults }, line) => {
+    rows.forEach(({ row, values, faults }, line) => {
       try {
+        if (typeof cells[line] === 'string' && SPREADSHEET_ERROR.test(cells[line])) {
+          throw new RowFault(
+            `${column.headings[0]} holds the spreadsheet error ${cells[line]}, in cell ${cellRef(row - 1, index)}.`,
+          );
+        }
         values[column.field] = readCell(cells[line], column, read);
       } catch (fault) {
         if (!(fault instanceof RowFault)) throw fault;

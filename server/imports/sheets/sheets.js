@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { Refusal } from '#rules';
-import { tooLarge } from './faults.js';
+import { tooManyCells } from './faults.js';
 
 // Files are read and written in a thread of their own, one at a time, so that no file can stall the server or
 // use up its memory.
@@ -28,7 +28,7 @@ async function runWorker(workerData) {
     return result;
   } catch (error) {
     const isOverLimit = ['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'].includes(error.code);
-    throw isOverLimit ? tooLarge('The sheet has too many cells, counting the empty ones.') : error;
+    throw isOverLimit ? tooManyCells() : error;
   } finally {
     await worker.terminate();
   }

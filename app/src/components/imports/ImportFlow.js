@@ -42,7 +42,7 @@ function MainAction({ importing, nouns }) {
   if (report?.stored) return <Button icon="checkmark" label="Done" onPress={() => navigation.goBack()} />;
   if (!report) return <Button icon="folder-open" label="Choose a file" onPress={importing.choose} />;
 
-  const skipped = report.errors.length;
+  const { skipped } = report;
   return (
     <Button
       icon="cloud-upload"
