@@ -16,20 +16,22 @@ export const lastWorkDay = (plannedEnd, now, utcOffsets) =>
 /** The qualifications or papers that count: verified and not withdrawn. */
 export const counts = (document) => document.status === 'verified' && !document.archived;
 
+const covers = ({ validUntil }, day) => validUntil === null || validUntil >= day;
+
 function documentGaps(documents, kinds, lastDay) {
   return kinds.flatMap((kind) => {
     const ofKind = documents.filter(
       (document) => nameKey(document.kind) === nameKey(kind) && !document.archived,
     );
+    if (ofKind.some((document) => counts(document) && covers(document, lastDay))) return [];
+    if (ofKind.some((document) => document.status === 'pending' && covers(document, lastDay))) {
+      return { item: kind, reason: 'unverified' };
+    }
     const validUntil = ofKind
       .filter(counts)
       .map((document) => document.validUntil)
       .sort()
       .at(-1);
-    if (validUntil >= lastDay) return [];
-    if (ofKind.some((document) => document.status === 'pending' && document.validUntil >= lastDay)) {
-      return { item: kind, reason: 'unverified' };
-    }
     return validUntil
       ? { item: kind, reason: 'expired', until: validUntil }
       : { item: kind, reason: 'lacking' };

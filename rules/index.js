@@ -2,6 +2,7 @@ export * from './actions.js';
 export * from './alertChanges.js';
 export * from './alerts.js';
 export * from './areaStop.js';
+export * from './attachments.js';
 export * from './board.js';
 export * from './checkIn.js';
 export * from './conflicts.js';
@@ -57,6 +58,7 @@ export {
   allowedHoursRefusal,
   areaSchema,
   companySchema,
+  coordinatesRefusal,
   locationSchema,
   paperSchema,
   permitTypeSchema,
