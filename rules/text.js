@@ -10,6 +10,8 @@ export const searchKey = (text) =>
     .replace(/[łđøßæœıς]/g, (letter) => PLAIN_LETTERS[letter])
     .trim();
 
+export const searchWords = (text) => searchKey(text ?? '').match(/\S+/g) ?? [];
+
 /** People type "tk101" for TK-101. */
 export const bareTag = (tag) => searchKey(tag).replace(/[\s./_-]/g, '');
 

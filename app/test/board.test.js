@@ -5,12 +5,15 @@ import {
   matchingRows,
   rowTagged,
   tally,
+  wantedAt,
 } from '../src/helpers/board';
-import { rowsBelow, treeLines } from '../src/helpers/locationTree';
+import { hasStatus, statusesInside, statusOf } from '../src/helpers/locationStatus';
+import { foundLines, treeLines } from '../src/helpers/locationTree';
 
-const work = (typeName, companyName, names, status = 'work_active') => ({
+const work = (typeName, companyName, names, state = 'active') => ({
   number: 'PTW-2027-0001',
-  status,
+  state,
+  status: ['active', 'handback'].includes(state) ? 'work_active' : 'suspended',
   typeName,
   companyName,
   headcount: names.length,
@@ -81,6 +84,7 @@ test('a search finds the very tag among longer ones, a permit that has not start
   const pump = { ...row('Pump', 'Yard', 'idle'), within: ['Unit 2'], planned: [{ number: 'PTW-2027-0042' }] };
 
   expect(rowTagged(rows, ' x12').tag).toBe('X-12');
+  expect(foundLines(rows, 'x12').map(({ id }) => id)).toEqual(['X-12', 'X-120']);
   for (const search of ['0042', 'unit 2 pump'])
     expect(matchingRows([...rows, pump], { search })).toEqual([pump]);
 });
@@ -98,5 +102,43 @@ test('the tree shows what lies in the areas and locations that are unfolded', ()
 
   expect(lines()).toEqual(['0 Yard']);
   expect(lines('yard', 'Unit')).toEqual(['0 Yard', '1 Stray', '1 Unit', '2 Level']);
-  expect(names(rowsBelow(rows, 'Unit'))).toEqual(['Level', 'Pump']);
+});
+
+test('the figures count permits by state, as the list of permits does', () => {
+  const permits = ['active', 'handback', 'suspended', 'draft'].map((state) =>
+    work('General', 'Own', [], state),
+  );
+  expect(tally([row('Yard', 'Yard', 'suspended', { permits })])).toMatchObject({ active: 1, stopped: 1 });
+  expect(statusOf(row('Yard', 'Yard', 'work_active', { permits: [permits[1]] }))).toBe('handback');
+});
+
+test('the figures count only the permits that pass the filters', () => {
+  const counted = (filters) => tally(matchingRows(ROWS, filters));
+  expect(counted({ type: 'Hot work' })).toEqual({ active: 1, people: 1, stopped: 1, alerts: 0 });
+  expect(counted({ area: 'Synthesis' })).toEqual({ active: 2, people: 2, stopped: 0, alerts: 1 });
+  expect(counted({ search: 'rack electrical' })).toEqual({ active: 1, people: 1, stopped: 0, alerts: 0 });
+});
+
+test('a working location that has an alert passes both status filters', () => {
+  const both = row('Flare', 'Yard', 'alert', { permits: [work('General', 'Own', [])], severity: 'warning' });
+  const passes = (status) => matchingRows([both], { status }).length > 0;
+  expect(['alert', 'work_active', 'suspended', 'idle'].filter(passes)).toEqual(['alert', 'work_active']);
+});
+
+test('a row brings forward the permit and the person that a search matched', () => {
+  const permits = [work('General', 'Own', ['Ann']), work('Hot work', 'Own', ['Bo', 'Cy', 'Dee'])];
+  const [found] = matchingRows([row('Rack', 'Yard', 'work_active', { permits })], { search: 'rack dee' });
+  expect(wantedAt(found).map(({ people }) => names(people))).toEqual([['Dee', 'Bo', 'Cy']]);
+});
+
+test('a location is idle only with nothing inside it and its area running', () => {
+  const unit = row('Unit', 'Yard', 'idle');
+  const pump = { ...ROWS[2], ancestorIds: ['Unit', 'Level'] };
+  const inside = statusesInside([pump]);
+
+  expect(statusOf(unit, inside)).toBe('work_active_inside');
+  expect(['work_active', 'idle'].map((status) => hasStatus(unit, status, inside))).toEqual([true, false]);
+  expect(statusOf(unit, statusesInside([pump, { ...ROWS[5], parentId: 'Unit' }]))).toBe('alert_inside');
+  expect(statusOf({ ...unit, stopped: true })).toBe('stopped');
+  expect(statusOf(unit)).toBe('idle');
 });

@@ -7,6 +7,7 @@ const busyRow = (id, headcount) => ({
   id,
   name: 'x'.repeat(99_000),
   status: 'work_active',
+  alerts: [],
   permits: [{ headcount }],
 });
 const busyRows = (count, headcount) =>
@@ -40,6 +41,22 @@ test('the roll call is told when even those do not fit', async () => {
 test('a launch without a connection leaves the kept board as it was', async () => {
   const { rows, lacksPeople } = await keptOf(busyRows(12, 1));
   expect(await keptAfter(opened({ rows, lacksPeople }))).toMatchObject({ rows, lacksPeople: true });
+});
+
+test('stops, and the work inside a location, outlast the rows that did not fit', async () => {
+  const tooLarge = { name: 'x'.repeat(1_000_000), alerts: [] };
+  const kept = await keptOf([
+    { ...tooLarge, id: 'pump', permits: [{ state: 'active' }], ancestorIds: ['unit'] },
+    { ...tooLarge, id: 'jetty', permits: [], stopped: true, areaId: 'harbour', area: 'Harbour' },
+  ]);
+  const { dispatch, getState } = createStore();
+  dispatch(opened({ rows: kept.rows, outline: kept.outline }));
+
+  expect(kept.rows).toEqual([]);
+  expect(getState().board.outline).toEqual({
+    inside: { unit: ['work_active_inside'] },
+    stops: { harbour: 'Harbour' },
+  });
 });
 
 test('news replaces only what it changes, so that the rest is not redrawn', () => {

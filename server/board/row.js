@@ -64,6 +64,7 @@ const writeRow = ({ place, permits, alerts, revision }) => ({
   permits: permits.filter(isOnBoard).map(workOf),
   // Most rows have no use for the rest, and are spared the bytes.
   within: unlessEmpty(place.within),
+  ancestorIds: permits.length + alerts.length > 0 ? place.ancestors.map(({ id }) => id) : undefined,
   planned: unlessEmpty(plannedAmong(permits)),
   musterPoint: permits.some(isOnBoard) ? place.musterPoint : undefined,
 });

@@ -1,4 +1,4 @@
-import { searchKey } from '#rules';
+import { searchKey, searchWords } from '#rules';
 import { isPostgres } from './connect.js';
 
 const INDEXED_TABLES = ['permits', 'users', 'locations'];
@@ -7,8 +7,6 @@ const FEW_MATCHES = 1000;
 
 /** Lists are also sorted by it. Two spaces put "Block 1" with its tag before "Block 1 roof". */
 export const searchTextOf = (...parts) => searchKey(parts.filter(Boolean).join('  '));
-
-export const searchWords = (text) => searchKey(text ?? '').match(/\S+/g) ?? [];
 
 /** Keeps the rows whose search text holds every word of `words`. */
 export function matching(query, column, words) {

@@ -1,4 +1,5 @@
-import { matching, narrowBySearch, searchWords } from '../db/search.js';
+import { searchWords } from '#rules';
+import { matching, narrowBySearch } from '../db/search.js';
 
 const FEW_HOLDERS = 500;
 

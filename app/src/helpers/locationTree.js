@@ -1,4 +1,4 @@
-import { areasOf, byName } from './board';
+import { areasOf, byName, ledBy, matchingRows, rowTagged } from './board';
 
 /** Gives the rows directly inside a location or an area, by its id. */
 function childrenAmong(rows) {
@@ -11,13 +11,6 @@ function childrenAmong(rows) {
     children.get(holderId).push(row);
   }
   return (id) => children.get(id) ?? [];
-}
-
-/** The rows of everything inside a location, at any depth. */
-export function rowsBelow(rows, id) {
-  const childrenOf = childrenAmong(rows);
-  const below = (holderId) => childrenOf(holderId).flatMap((row) => [row, ...below(row.id)]);
-  return below(id);
 }
 
 /** The lines of the tree that are in sight, from the areas down. A location's line has its `row`. */
@@ -34,4 +27,10 @@ export function treeLines(rows, isOpen) {
   return areasOf(rows)
     .sort((a, b) => a.name.localeCompare(b.name, undefined, { numeric: true }))
     .flatMap((area) => linesOf(area, 0));
+}
+
+/** The locations that the board's search finds, as lines with nothing to unfold. */
+export function foundLines(rows, search) {
+  const matches = matchingRows(rows, { search });
+  return ledBy(rowTagged(matches, search), byName(matches)).map((row) => ({ id: row.id, row, found: true }));
 }

@@ -1,10 +1,18 @@
 import { createSelector, createSlice, freeze, original } from '@reduxjs/toolkit';
-import { isIdle } from '../helpers/board';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { isQuiet, statusesInside } from '../helpers/locationStatus';
 import { boardPolled, sessionClosed, sessionOpened } from './sessionSlice';
 
 // Plain lists, because copying a map of 8,000 rows at every poll blocks the screen. The few busy rows are kept
 // apart from the many idle ones, and a list that a poll doesn't touch stays the same list.
-const EMPTY = { busy: [], idle: [], cursor: null, loaded: false };
+const EMPTY = { busy: [], idle: [], outline: { inside: {}, stops: {} }, cursor: null, loaded: false };
+
+/** What holds for a location even without its row: the work inside it, and the stopped areas' names by their ids. */
+function outlineOf(busy, idle) {
+  const stops = {};
+  for (const rows of [busy, idle]) for (const row of rows) if (row.stopped) stops[row.areaId] = row.area;
+  return { inside: statusesInside(busy), stops };
+}
 
 function withChanges(board, { locations, removed = [], cursor = null }) {
   const outdated = new Set([...removed, ...locations.map(({ id }) => id)]);
@@ -14,12 +22,9 @@ function withChanges(board, { locations, removed = [], cursor = null }) {
     // A list that is frozen already is spared Immer's walk through every row.
     return kept.length === rows.length && arrived.length === 0 ? rows : freeze(kept.concat(arrived));
   };
-  return {
-    busy: updated(board.busy, (row) => !isIdle(row)),
-    idle: updated(board.idle, isIdle),
-    cursor,
-    loaded: true,
-  };
+  const [busy, idle] = [updated(board.busy, (row) => !isQuiet(row)), updated(board.idle, isQuiet)];
+  const outline = outdated.size > 0 ? replaceEqualDeep(board.outline, outlineOf(busy, idle)) : board.outline;
+  return { busy, idle, outline, cursor, loaded: true };
 }
 
 const slice = createSlice({
@@ -28,8 +33,10 @@ const slice = createSlice({
   reducers: {},
   extraReducers: (builder) =>
     builder
-      .addCase(sessionOpened, (_, { payload: { rows, lacksPeople } }) =>
-        rows ? { ...withChanges(EMPTY, { locations: rows }), lacksPeople } : EMPTY,
+      .addCase(sessionOpened, (_, { payload: { rows, outline, lacksPeople } }) =>
+        rows
+          ? { ...withChanges(EMPTY, { locations: rows }), ...(outline && { outline }), lacksPeople }
+          : EMPTY,
       )
       .addCase(sessionClosed, () => EMPTY)
       .addCase(boardPolled, (state, { payload }) =>
@@ -39,6 +46,7 @@ const slice = createSlice({
 
 export const selectBusyRows = (state) => state.board.busy;
 export const selectIdleRows = (state) => state.board.idle;
+export const selectOutline = (state) => state.board.outline;
 export const selectRows = createSelector([selectBusyRows, selectIdleRows], (busy, idle) => busy.concat(idle));
 
 export function selectRow({ board }, id) {

@@ -1,8 +1,9 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { isOnRoll } from '../helpers/board';
 import { clockReading } from '../libs/clock';
 import DeviceFault from '../libs/DeviceFault';
 import storage from '../libs/storage';
-import { selectBusyRows, selectIdleRows } from './boardSlice';
+import { selectBusyRows, selectIdleRows, selectOutline } from './boardSlice';
 import { selectOwner } from './sessionSlice';
 import { takingTurns } from './turns';
 
@@ -47,11 +48,15 @@ function busyToKeep(state) {
     [...manned, ...selectBusyRows(state).filter((row) => !isOnRoll(row))],
     BUSY_CHARACTERS,
   );
-  return { rows, lacksPeople: rows.filter(isOnRoll).length < manned.length };
+  return { rows, outline: selectOutline(state), lacksPeople: rows.filter(isOnRoll).length < manned.length };
 }
 
 // Idle rows are many and seldom change, so they are written apart from the busy ones.
-const firstIdle = (state) => selectIdleRows(state).slice(0, MOST_IDLE_ROWS);
+const firstIdle = createSelector([selectIdleRows, selectOutline], (rows, { inside }) => {
+  const holders = rows.filter((row) => inside[row.id]);
+  const stopped = rows.filter((row) => row.stopped);
+  return [...new Set([...holders, ...stopped, ...rows.slice(0, MOST_IDLE_ROWS)])].slice(0, MOST_IDLE_ROWS);
+});
 const idleToKeep = (state) => fitting(firstIdle(state), IDLE_CHARACTERS);
 
 function permitsToKeep({ permits, session }) {
@@ -88,7 +93,7 @@ const PARTS = [
   { key: (owner) => `cache/${owner}/permits`, watch: ({ permits }) => [permits], value: permitsToKeep },
   {
     key: (owner) => `cache/${owner}/board`,
-    watch: (state) => [selectBusyRows(state)],
+    watch: (state) => [selectBusyRows(state), selectOutline(state)],
     value: busyToKeep,
     when: isBoardFresh,
     bulky: true,
@@ -148,6 +153,7 @@ export const loadOwner = (owner) =>
       clock,
       permits: permits ?? [],
       rows,
+      outline: busy?.outline,
       lacksPeople: busy?.lacksPeople,
       queue,
       ticks: ticks ?? {},

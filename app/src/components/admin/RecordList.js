@@ -31,7 +31,7 @@ const retiredTab = ({ nouns, retire }) => ({
 /**
  * The searchable list of a register. `tabs` come between its current records and its retired ones, each as
  * { key, label, params, empty }. `newRecord` holds the form's params, or is false for those who may not add.
- * `overview`, as { list, renderItem }, stands in for the current records until something is searched for.
+ * `overview`, as { list, renderItem }, stands in for the current records, and does its own search by `onSearch`.
  */
 export default function RecordList({
   register,
@@ -43,6 +43,7 @@ export default function RecordList({
   newRecord = {},
   actions,
   overview,
+  onSearch,
   renderItem,
 }) {
   const { api, noun, nouns, icon, form, retire } = register;
@@ -58,7 +59,7 @@ export default function RecordList({
     ...(retire ? [retiredTab(register)] : []),
   ];
   const tab = allTabs.find(({ key }) => key === tabKey);
-  const shown = !q && tabKey === 'current' && overview;
+  const shown = tabKey === 'current' && overview;
   const list = usePagedList(
     nouns,
     api.list,
@@ -66,6 +67,10 @@ export default function RecordList({
     { live: true, enabled: !shown },
   );
 
+  const search = (text) => {
+    setTyped(text);
+    onSearch?.(text.trim());
+  };
   const add = newRecord && (
     <Button
       small={wide}
@@ -88,7 +93,7 @@ export default function RecordList({
         gap={space.sm}
         header={
           <>
-            <SearchBox value={typed} onChange={setTyped} placeholder={searchLabel} />
+            <SearchBox value={typed} onChange={search} placeholder={searchLabel} />
             {allTabs.length > 1 && <UnderlinedTabs tabs={allTabs} value={tabKey} onChange={setTabKey} />}
           </>
         }

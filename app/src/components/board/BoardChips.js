@@ -3,7 +3,7 @@ import { memo, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../assets/theme/metrics';
 import { BOARD_FILTERS, BOARD_STATUS_LOOK } from '../../constants/board';
-import { areasOf } from '../../helpers/board';
+import { areasOf, matchingRows } from '../../helpers/board';
 import { joinParts } from '../../helpers/text';
 import useWide from '../../hooks/ui/useWide';
 import Chip from '../Chip';
@@ -20,7 +20,10 @@ const AreaChip = memo(function AreaChip({ name, status, active, stopped, narrow 
 function BoardChips({ busyRows, filters, narrow, plotted, onPlot }) {
   const navigation = useNavigation();
   const wide = useWide();
-  const areas = useMemo(() => areasOf(busyRows).slice(0, AREAS_SHOWN), [busyRows]);
+  const areas = useMemo(
+    () => areasOf(matchingRows(busyRows, { ...filters, area: null })).slice(0, AREAS_SHOWN),
+    [busyRows, filters],
+  );
   const labelOf = (key) => (key === 'status' ? BOARD_STATUS_LOOK[filters.status].label : filters[key]);
 
   const chips = (

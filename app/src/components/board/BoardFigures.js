@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { tally } from '../../helpers/board';
 import FigureRow from '../FigureRow';
 import FigureTile from '../FigureTile';
 
@@ -16,8 +15,7 @@ const Figure = memo(function Figure({ figure: { key, ...look }, value, selected,
   );
 });
 
-function BoardFigures({ busyRows, focus, onFocus }) {
-  const counts = tally(busyRows);
+function BoardFigures({ counts, focus, onFocus }) {
   return (
     <FigureRow>
       {FIGURES.map((figure) => (

@@ -9,7 +9,7 @@ import NextSteps from './NextSteps';
 export default function BoardFooter({ view }) {
   const navigation = useNavigation();
   const administrator = hasRole(useCurrentUser(), 'administrator');
-  const isEmpty = view.busy.length + view.idleCount === 0;
+  const isEmpty = view.found === 0;
   const searchPermits = () => navigation.navigate('Permits', { q: view.filters.search.trim() });
   return (
     <>

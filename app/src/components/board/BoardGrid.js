@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RAIL_WIDTH, space } from '../../assets/theme/metrics';
+import { statusOf } from '../../helpers/locationStatus';
 import { plural } from '../../helpers/text';
 import useDebounced from '../../hooks/ui/useDebounced';
 import usePullToRefresh from '../../hooks/ui/usePullToRefresh';
@@ -16,17 +17,26 @@ const HALF_GAP = space.md / 2;
 const DRAW_DISTANCE = 250;
 const TYPING_PAUSE_MS = 600;
 
-const isHeading = (item) => item.id === 'heading';
+const HEADINGS = {
+  inside: (count) => `${plural(count, 'location')} with work or an alert inside`,
+  stopped: (count) => `${plural(count, 'location')} in a stopped area`,
+  idle: (count) => plural(count, 'idle location'),
+};
+
+const isHeading = (item) => 'heading' in item;
 const idOf = (item) => item.id;
 // The list reuses a cell only for an item of the same kind.
 const kindOf = (item) => (isHeading(item) ? 'heading' : 'card');
 
-function useItems({ busy, idle, idleCount, foldable, unfolded, toggleIdle }) {
+function useItems({ busy, groups, toggleGroup }) {
   return useMemo(() => {
-    if (idleCount === 0) return busy;
-    const action = foldable && { label: unfolded ? 'Fold away' : 'Show all', onPress: toggleIdle };
-    return busy.concat({ id: 'heading', text: plural(idleCount, 'idle location'), action }, idle);
-  }, [busy, idle, idleCount, foldable, unfolded, toggleIdle]);
+    const headingOf = ({ key, count, foldable, folded }) => ({
+      id: key,
+      heading: HEADINGS[key](count),
+      action: foldable && { label: folded ? 'Show all' : 'Fold away', onPress: () => toggleGroup(key) },
+    });
+    return busy.concat(...groups.flatMap((group) => [headingOf(group), group.rows]));
+  }, [busy, groups, toggleGroup]);
 }
 
 export default function BoardGrid({ view, header, footer, onRefresh }) {
@@ -37,7 +47,7 @@ export default function BoardGrid({ view, header, footer, onRefresh }) {
   const data = useItems(view);
   // Cards that are drawn ahead would only be replaced by the next letter.
   const isTyping = useDebounced(view.filters.search, TYPING_PAUSE_MS) !== view.filters.search;
-  const brief = view.searching;
+  const { searching: brief, inside } = view;
   const open = useCallback((id) => navigation.navigate('Location', { id }), [navigation]);
   const list = useRef(null);
   useEffect(() => {
@@ -48,13 +58,13 @@ export default function BoardGrid({ view, header, footer, onRefresh }) {
     ({ item }) => (
       <View style={styles.cell}>
         {isHeading(item) ? (
-          <SectionHeading action={item.action}>{item.text}</SectionHeading>
+          <SectionHeading action={item.action}>{item.heading}</SectionHeading>
         ) : (
-          <LocationCard row={item} brief={brief} onOpen={open} />
+          <LocationCard row={item} status={statusOf(item, inside)} brief={brief} onOpen={open} />
         )}
       </View>
     ),
-    [brief, open],
+    [brief, inside, open],
   );
   return (
     <VirtualList
@@ -63,8 +73,6 @@ export default function BoardGrid({ view, header, footer, onRefresh }) {
       data={data}
       numColumns={columns}
       drawDistance={isTyping ? 0 : DRAW_DISTANCE}
-      // Spare cards are out of sight, yet each is drawn again whenever the rows change.
-      maxItemsInRecyclePool={columns}
       renderItem={renderItem}
       keyExtractor={idOf}
       getItemType={kindOf}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { layout } from '../../assets/theme/metrics';
 import { BOARD_FILTERS, BOARD_STATUS_LOOK } from '../../constants/board';
 import { filterChoices } from '../../helpers/board';
+import { isInside } from '../../helpers/locationStatus';
 import { plural } from '../../helpers/text';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 import Button from '../Button';
@@ -14,7 +15,9 @@ import SearchBox from '../SearchBox';
 import Sheet from '../Sheet';
 import SwitchRow from '../SwitchRow';
 
-const STATUSES = Object.entries(BOARD_STATUS_LOOK).map(([value, look]) => ({ value, ...look }));
+const STATUSES = Object.entries(BOARD_STATUS_LOOK)
+  .filter(([value]) => !isInside(value))
+  .map(([value, look]) => ({ value, ...look }));
 
 function FilterSheet({ view, onClose }) {
   const user = useCurrentUser();
@@ -22,7 +25,7 @@ function FilterSheet({ view, onClose }) {
   const buttons = (
     <ButtonRow>
       <Button kind="outlined" label="Clear" onPress={view.clear} />
-      <Button label={`Show ${plural(view.busy.length + view.idleCount, 'location')}`} onPress={onClose} />
+      <Button label={`Show ${plural(view.found, 'location')}`} onPress={onClose} />
     </ButtonRow>
   );
   return (

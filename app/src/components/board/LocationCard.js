@@ -5,6 +5,7 @@ import { layout, space } from '../../assets/theme/metrics';
 import useTheme from '../../assets/theme/useTheme';
 import { ALERT_KIND_LOOK, SEVERITY_LOOK } from '../../constants/alerts';
 import { BOARD_STATUS_LOOK } from '../../constants/board';
+import { wantedAt } from '../../helpers/board';
 import { joinParts, plural } from '../../helpers/text';
 import AppText from '../AppText';
 import Card from '../Card';
@@ -32,17 +33,17 @@ const workLine = (permit) =>
   joinParts(permit.number, stateOf(permit), permit.typeName, permit.companyName, crewOf(permit));
 
 /** A `brief` card has a line for each permit, so that more of a search's matches fit, and are drawn at once. */
-function LocationCard({ row, brief, onOpen }) {
+function LocationCard({ row, status, brief, onOpen }) {
   const { colours, tones } = useTheme();
-  const status = BOARD_STATUS_LOOK[row.status];
+  const look = BOARD_STATUS_LOOK[status];
   const alerts = alertLines(row.alerts);
-  const shown = row.permits.slice(0, PERMITS_SHOWN);
+  const shown = wantedAt(row).slice(0, PERMITS_SHOWN);
   // A label of its own keeps screen readers from announcing every tick of the timers.
   const label = [
     row.name,
     row.tag,
     pathOf(row),
-    status.label,
+    look.label,
     ...alerts.map(({ text }) => text),
     ...shown.flatMap((permit) => [permit.typeName, crewOf(permit)]),
   ];
@@ -50,11 +51,11 @@ function LocationCard({ row, brief, onOpen }) {
   return (
     <Card
       title={row.name}
-      subtitle={joinParts(row.tag, pathOf(row), row.stopped && 'Area stopped')}
-      right={<StatusPill {...status} />}
+      subtitle={joinParts(row.tag, pathOf(row), row.stopped && status !== 'stopped' && 'Area stopped')}
+      right={<StatusPill {...look} />}
       label={label.filter(Boolean).join(', ')}
       onPress={() => onOpen(row.id)}
-      style={[styles.card, row.status === 'alert' && { borderColor: tones.danger.fg }]}
+      style={[styles.card, status === 'alert' && { borderColor: tones.danger.fg }]}
     >
       {/* Keyed by position, so that a card which the list reuses for another row keeps its views. */}
       {alerts.map(({ icon, tone, text }, index) => (

@@ -1,17 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
+import useOutline from '../../hooks/board/useOutline';
 import Callout from '../Callout';
 import LinkRow from '../LinkRow';
 import TextLink from '../TextLink';
 
-const stoppedIn = (rows) => [
-  ...new Map(rows.filter((row) => row.stopped).map((row) => [row.areaId, row.area])),
-];
-
-function StoppedAreas({ busyRows, idleRows }) {
+function StoppedAreas() {
   const navigation = useNavigation();
-  const amongIdle = useMemo(() => stoppedIn(idleRows), [idleRows]);
-  const stopped = [...new Map([...stoppedIn(busyRows), ...amongIdle])];
+  const stopped = Object.entries(useOutline().stops);
   if (stopped.length === 0) return null;
 
   const [[id, name]] = stopped;

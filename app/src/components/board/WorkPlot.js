@@ -5,6 +5,8 @@ import Svg, { Path } from 'react-native-svg';
 import { layout, radius, space } from '../../assets/theme/metrics';
 import useTheme from '../../assets/theme/useTheme';
 import { BOARD_STATUS_LOOK } from '../../constants/board';
+import { matchingRows } from '../../helpers/board';
+import { statusOf } from '../../helpers/locationStatus';
 import { boundsOf, dotsPath, projection, roundLength } from '../../helpers/plot';
 import { formatDistance } from '../../helpers/text';
 import AppText from '../AppText';
@@ -27,11 +29,14 @@ const hasRoomForName = (pin, pins) =>
       at.x - pin.at.x < NAME_WIDTH + PIN,
   );
 
-function Pin({ row, at, named }) {
+const pathFor = (rows, status, inside, place) =>
+  dotsPath(rows.filter((row) => statusOf(row, inside) === status).map(place));
+
+function Pin({ row, status, at, named }) {
   const navigation = useNavigation();
   const { colours, tones } = useTheme();
   const [pointedAt, setPointedAt] = useState(false);
-  const { label, icon, tone } = BOARD_STATUS_LOOK[row.status];
+  const { label, icon, tone } = BOARD_STATUS_LOOK[status];
   const paint = {
     left: at.x - PIN / 2,
     top: at.y - PIN / 2,
@@ -71,7 +76,7 @@ function Pin({ row, at, named }) {
   );
 }
 
-function Plot({ busy, idleRows, width }) {
+function Plot({ busy, idleRows, inside, width }) {
   const { colours, tones } = useTheme();
   // One far-off idle location would otherwise shrink all the work to a dot.
   const { south, north, west, east } = boundsOf(busy.length > 0 ? busy : idleRows);
@@ -79,10 +84,15 @@ function Plot({ busy, idleRows, width }) {
     () => projection({ south, north, west, east }, width, HEIGHT),
     [south, north, west, east, width],
   );
-  const idlePath = useMemo(() => dotsPath(idleRows.map(place)), [idleRows, place]);
+  const [idlePath, stoppedPath] = useMemo(
+    () => ['idle', 'stopped'].map((status) => pathFor(idleRows, status, inside, place)),
+    [idleRows, inside, place],
+  );
   const unpinned = busy.slice(MOST_PINS);
   const scaleM = roundLength(LONGEST_SCALE_BAR * metresPerPoint);
-  const pins = busy.slice(0, MOST_PINS).map((row) => ({ row, at: place(row) }));
+  const pins = busy
+    .slice(0, MOST_PINS)
+    .map((row) => ({ row, status: statusOf(row, inside), at: place(row) }));
 
   return (
     <>
@@ -94,10 +104,11 @@ function Plot({ busy, idleRows, width }) {
           strokeWidth={4}
           strokeLinecap="round"
         />
+        <Path d={stoppedPath} stroke={tones.danger.fg} strokeWidth={4} strokeLinecap="round" />
         {Object.entries(BOARD_STATUS_LOOK).map(([status, { tone }]) => (
           <Path
             key={status}
-            d={dotsPath(unpinned.filter((row) => row.status === status).map(place))}
+            d={pathFor(unpinned, status, inside, place)}
             stroke={tones[tone].fg}
             strokeWidth={9}
             strokeLinecap="round"
@@ -116,21 +127,34 @@ function Plot({ busy, idleRows, width }) {
   );
 }
 
-/** Work by its coordinates, over a dot for every idle location. */
-export default function WorkPlot({ busy, idleRows }) {
+/** Work by its coordinates, with the locations that it is inside, over a dot for every other one. */
+export default function WorkPlot({ view }) {
+  const { idleRows, inside, filters } = view;
   const [width, setWidth] = useState(0);
+  const holders = useMemo(
+    () =>
+      matchingRows(
+        idleRows.filter(({ id }) => inside[id]),
+        filters,
+        inside,
+      ),
+    [idleRows, inside, filters],
+  );
+  const busy = [...new Set([...view.busy, ...holders])];
+  const drawn = new Set(busy.map((row) => statusOf(row, inside))).add('idle');
+  if (idleRows.some((row) => row.stopped)) drawn.add('stopped');
   const key = (
-    <View style={layout.row}>
-      {Object.values(BOARD_STATUS_LOOK).map((look) => (
-        <StatusPill key={look.label} {...look} />
-      ))}
+    <View style={[layout.row, styles.key]}>
+      {Object.entries(BOARD_STATUS_LOOK).map(
+        ([status, look]) => drawn.has(status) && <StatusPill key={status} {...look} />,
+      )}
     </View>
   );
   return (
     <Card role="group" label="Plot of work" title="Where the work is" subtitle="North is up" right={key}>
       <View style={styles.plot} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {width > 0 && busy.length + idleRows.length > 0 && (
-          <Plot busy={busy} idleRows={idleRows} width={width} />
+          <Plot busy={busy} idleRows={idleRows} inside={inside} width={width} />
         )}
       </View>
     </Card>
@@ -138,6 +162,7 @@ export default function WorkPlot({ busy, idleRows }) {
 }
 
 const styles = StyleSheet.create({
+  key: { flexWrap: 'wrap', flexShrink: 1 },
   plot: { height: HEIGHT },
   pin: {
     position: 'absolute',

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { BOARD_STATUS_LOOK } from '../../constants/board';
-import { exceptionsFirst } from '../../helpers/board';
+import { byName } from '../../helpers/board';
+import { rankOf, statusOf } from '../../helpers/locationStatus';
 import { joinParts } from '../../helpers/text';
+import useOutline from '../../hooks/board/useOutline';
+import useStatusLook from '../../hooks/board/useStatusLook';
 import useBoard from '../../hooks/sync/useBoard';
 import useBoardRow from '../../hooks/sync/useBoardRow';
 import MenuGroup from '../MenuGroup';
@@ -15,13 +17,15 @@ const MORE_CHILDREN = 25;
 function Neighbour({ id, icon, relation }) {
   const navigation = useNavigation();
   const row = useBoardRow(id);
+  const lookOf = useStatusLook();
   if (!row) return null;
+  const look = lookOf(row);
   return (
     <MenuRow
       icon={icon}
       label={row.name}
       description={joinParts(relation, row.tag)}
-      right={row.status !== 'idle' && <StatusPill {...BOARD_STATUS_LOOK[row.status]} />}
+      right={look && <StatusPill {...look} />}
       onPress={() => navigation.navigate('Location', { id })}
     />
   );
@@ -32,10 +36,11 @@ export default function Surroundings({ place }) {
   const navigation = useNavigation();
   const { rows } = useBoard();
   const [shown, setShown] = useState(FIRST_CHILDREN);
-  const children = useMemo(
-    () => exceptionsFirst(rows.filter((row) => row.parentId === place.id)),
-    [rows, place.id],
-  );
+  const { inside } = useOutline();
+  const children = useMemo(() => {
+    const rank = (row) => rankOf(statusOf(row, inside));
+    return byName(rows.filter((row) => row.parentId === place.id)).sort((a, b) => rank(a) - rank(b));
+  }, [rows, inside, place.id]);
 
   return (
     <>

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
 import { tally } from '../../helpers/board';
-import { rowsBelow } from '../../helpers/locationTree';
+import { holderIdsOf } from '../../helpers/locationStatus';
 import { joinParts, plural } from '../../helpers/text';
-import useBoard from '../../hooks/sync/useBoard';
 import usePlantTime from '../../hooks/ui/usePlantTime';
+import { selectBusyRows } from '../../redux/boardSlice';
 import WorkSummary from '../board/WorkSummary';
 import Card from '../Card';
 import MenuGroup from '../MenuGroup';
@@ -16,8 +16,7 @@ import StatusPill from '../StatusPill';
 export default function WorkNow({ row, maxPersons }) {
   const navigation = useNavigation();
   const time = usePlantTime();
-  const { rows } = useBoard();
-  const places = useMemo(() => [row, ...rowsBelow(rows, row.id)], [rows, row]);
+  const places = [row, ...useSelector(selectBusyRows).filter((other) => holderIdsOf(other).includes(row.id))];
   const present = tally(places).people;
   const named = places.flatMap((place) =>
     place.permits.flatMap((permit) => permit.people.map((person) => ({ ...person, permit, place }))),

@@ -1,54 +1,77 @@
 import { useCallback, useMemo, useState } from 'react';
-import { exceptionsFirst, ledBy, matchingRows, rowTagged, without } from '../../helpers/board';
+import { byName, ledBy, matchingRows, rowTagged, tally, without } from '../../helpers/board';
+import { toggled } from '../../helpers/choices';
+import { isInside, statusOf } from '../../helpers/locationStatus';
 import useRemembered from '../ui/useRemembered';
+import useOutline from './useOutline';
 import useSplitRows from './useSplitRows';
 
 const NO_FILTERS = { status: null, area: null, type: null, company: null, authorityId: null };
 const NO_GLANCE = { search: '', focus: null };
-const FOLD_IDLE_ABOVE = 30;
-const MOST_IDLE_FOUND = 60;
+const FOLD_ABOVE = 30;
+const MOST_FOUND = 60;
+
+/** Locations with no work or alert of their own, by what they read as. */
+function groupsOf(rows, inside) {
+  const groups = { inside: [], stopped: [], idle: [] };
+  for (const row of rows) {
+    const status = statusOf(row, inside);
+    groups[isInside(status) ? 'inside' : status].push(row);
+  }
+  return Object.entries(groups).filter(([, members]) => members.length > 0);
+}
 
 /**
  * The board as one person has narrowed it: by filters, which are remembered, and by a passing glance.
- * A long tail of idle locations is folded away until asked for.
+ * After the `busy` locations come `groups` of the others, and a long group is folded away until asked for.
  */
 export default function useBoardView() {
   const { busyRows, idleRows } = useSplitRows();
+  const { inside } = useOutline();
   const [kept, keep] = useRemembered('board filters', NO_FILTERS);
   const [glanced, setGlanced] = useState(NO_GLANCE);
-  const [unfolded, setUnfolded] = useState(false);
+  const [unfoldedKeys, setUnfoldedKeys] = useState([]);
   const filters = useMemo(() => ({ ...kept, ...glanced }), [kept, glanced]);
-  const toggleIdle = useCallback(() => setUnfolded((was) => !was), []);
+  const toggleGroup = useCallback((key) => setUnfoldedKeys((keys) => toggled(keys, key)), []);
   const glance = useCallback((changes) => setGlanced((current) => ({ ...current, ...changes })), []);
   const narrow = useCallback((changes) => keep({ ...kept, ...changes }), [keep, kept]);
 
   const searching = Boolean(filters.search.trim());
-  const busyMatches = useMemo(() => matchingRows(busyRows, filters), [busyRows, filters]);
-  const idleMatches = useMemo(() => matchingRows(idleRows, filters), [idleRows, filters]);
+  const busyMatches = useMemo(() => matchingRows(busyRows, filters, inside), [busyRows, filters, inside]);
+  const idleMatches = useMemo(() => matchingRows(idleRows, filters, inside), [idleRows, filters, inside]);
+  // Pressing one figure leaves the others as they were.
+  const counts = useMemo(
+    () => tally(filters.focus ? matchingRows(busyRows, { ...filters, focus: null }, inside) : busyMatches),
+    [busyRows, busyMatches, filters, inside],
+  );
   const tagged = useMemo(
     () => rowTagged(busyMatches, filters.search) ?? rowTagged(idleMatches, filters.search),
     [busyMatches, idleMatches, filters],
   );
   const busy = useMemo(() => ledBy(tagged, busyMatches), [tagged, busyMatches]);
-  const idleView = useMemo(() => {
-    const matches = without(idleMatches, tagged);
-    const foldable =
-      matches.length > (searching ? MOST_IDLE_FOUND : FOLD_IDLE_ABOVE) && filters.status !== 'idle';
-    const foldedTo = searching ? MOST_IDLE_FOUND : 0;
-    const shown = foldable && !unfolded ? matches.slice(0, foldedTo) : matches;
-    return { idle: exceptionsFirst(shown), idleCount: matches.length, foldable };
-  }, [idleMatches, tagged, filters, searching, unfolded]);
+  const groups = useMemo(
+    () =>
+      groupsOf(without(idleMatches, tagged), inside).map(([key, rows]) => {
+        const foldable = rows.length > (searching ? MOST_FOUND : FOLD_ABOVE) && filters.status !== key;
+        const folded = foldable && !unfoldedKeys.includes(key);
+        const shown = folded ? rows.slice(0, searching ? MOST_FOUND : 0) : rows;
+        return { key, rows: byName(shown), count: rows.length, foldable, folded };
+      }),
+    [idleMatches, tagged, inside, filters, searching, unfoldedKeys],
+  );
 
   return {
-    ...idleView,
     busy,
+    groups,
+    counts,
+    found: busyMatches.length + idleMatches.length,
     busyRows,
     idleRows,
+    inside,
     filters,
     searching,
     kept,
-    unfolded,
-    toggleIdle,
+    toggleGroup,
     glance,
     narrow,
     clear() {

@@ -1,35 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import RecordCard from '../../components/admin/RecordCard';
 import RecordList from '../../components/admin/RecordList';
 import TreeLine from '../../components/admin/TreeLine';
 import ImportButton from '../../components/imports/ImportButton';
 import registers from '../../constants/registers';
 import useLocationTree from '../../hooks/admin/useLocationTree';
-import useBoardRow from '../../hooks/sync/useBoardRow';
+import useStatusLook from '../../hooks/board/useStatusLook';
+import useDebounced from '../../hooks/ui/useDebounced';
 
 const { locations } = registers;
 const NO_AUTHORITY = { label: 'Needs an authority', icon: 'key', tone: 'warning' };
 
-// Unlike the record, the board's row also counts the authorities that are handed down.
-const pillOf = (row) => row?.areaAuthorityIds.length === 0 && NO_AUTHORITY;
-
-function LocationRow({ location }) {
+function LocationRow({ location, pill }) {
   const navigation = useNavigation();
-  const row = useBoardRow(location.id);
   return (
     <RecordCard
       icon={locations.icon}
       title={location.name}
-      subtitle={locations.describe(row ?? location)}
-      pill={pillOf(row)}
+      subtitle={locations.describe(location)}
+      pill={pill}
       onPress={() => navigation.navigate(locations.form, { id: location.id })}
     />
   );
 }
 
 export default function LocationsScreen() {
-  const tree = useLocationTree();
-  const lineOf = (line) => <TreeLine line={line} pill={pillOf(line.row)} onToggle={tree.toggle} />;
+  const [search, setSearch] = useState('');
+  const tree = useLocationTree(useDebounced(search));
+  const statusLookOf = useStatusLook();
+  // Unlike the record, the board's row also counts the authorities that are handed down.
+  const pillOf = (row) => row && (statusLookOf(row) || (row.areaAuthorityIds.length === 0 && NO_AUTHORITY));
+  const lineOf = (line) =>
+    line.found ? (
+      <LocationRow location={line.row} pill={pillOf(line.row)} />
+    ) : (
+      <TreeLine line={line} pill={pillOf(line.row)} onToggle={tree.toggle} />
+    );
   return (
     <RecordList
       register={locations}
@@ -38,6 +45,7 @@ export default function LocationsScreen() {
       emptyMessage="Add the places where work is done."
       actions={<ImportButton label="Import or export" screen="ImportLocations" />}
       overview={{ list: tree, renderItem: lineOf }}
+      onSearch={setSearch}
       renderItem={(location) => <LocationRow location={location} />}
     />
   );

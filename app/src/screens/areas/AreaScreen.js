@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import areas from '../../api/areas';
 import { space } from '../../assets/theme/metrics';
 import AreaActions from '../../components/areas/AreaActions';
@@ -22,12 +22,19 @@ const NOTHING_PLANNED = {
 
 export default function AreaScreen({ route }) {
   const { id } = route.params;
-  const now = useNow(60_000);
-  const [dayKey, setDayKey] = useState('today');
+  const now = useNow(10_000);
+  const [dayKey, setDayKey] = useState();
   const record = useServerQuery(['area', id], () => areas.get(id), { live: true });
   const plan = useServerQuery(['day plan', id], () => areas.plan(id), { live: true });
   const days = plan.data ? daysOf(plan.data, now) : [];
-  const day = days.find(({ key }) => key === dayKey);
+  const day = days.find(({ from }) => from === dayKey) ?? days[0];
+
+  // Midnight changes nothing at the plant, so no poll brings news of it.
+  const { refetch } = plan;
+  const isOfYesterday = Date.parse(plan.data?.midnight) <= now;
+  useEffect(() => {
+    if (isOfYesterday) refetch({ cancelRefetch: false });
+  }, [isOfYesterday, now, refetch]);
 
   const list = {
     items: day?.permits ?? [],
@@ -35,7 +42,11 @@ export default function AreaScreen({ route }) {
     error: plan.error,
     refresh: () => Promise.all([record.refetch(), plan.refetch()]),
   };
-  const tabs = days.map(({ key, label, permits }) => ({ key, label, count: permits.length }));
+  const tabs = days.map(({ from, permits }) => ({
+    key: from,
+    label: from <= now ? 'Today' : 'Tomorrow',
+    count: permits.length,
+  }));
   return (
     <Screen title={record.data?.name ?? 'Area'}>
       <QueryState query={record}>
@@ -47,7 +58,7 @@ export default function AreaScreen({ route }) {
               <>
                 <AreaSummary area={area} />
                 <SectionHeading>Day plan</SectionHeading>
-                <UnderlinedTabs tabs={tabs} value={dayKey} onChange={setDayKey} />
+                <UnderlinedTabs tabs={tabs} value={day?.from} onChange={setDayKey} />
                 {list.items.length > 0 && <SharedHours day={day} />}
               </>
             }

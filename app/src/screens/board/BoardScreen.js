@@ -26,7 +26,7 @@ export default function BoardScreen() {
   const wide = useWide();
   const administrator = hasRole(useCurrentUser(), 'administrator');
   const [plotted, setPlotted] = useRemembered('board plot', false);
-  const { busyRows, idleRows, glance } = view;
+  const { busyRows, glance } = view;
   const focusOn = useCallback((focus) => glance({ focus }), [glance]);
 
   if (rows.length === 0) {
@@ -45,8 +45,8 @@ export default function BoardScreen() {
   );
   const header = (
     <>
-      <StoppedAreas busyRows={busyRows} idleRows={idleRows} />
-      <BoardFigures busyRows={busyRows} focus={view.filters.focus} onFocus={focusOn} />
+      <StoppedAreas />
+      <BoardFigures counts={view.counts} focus={view.filters.focus} onFocus={focusOn} />
       {!wide && <BoardSearch view={view} />}
       <BoardChips
         busyRows={busyRows}
@@ -55,7 +55,7 @@ export default function BoardScreen() {
         plotted={plotted}
         onPlot={setPlotted}
       />
-      {wide && plotted && <WorkPlot busy={view.busy} idleRows={idleRows} />}
+      {wide && plotted && <WorkPlot view={view} />}
     </>
   );
 

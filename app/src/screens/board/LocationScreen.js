@@ -5,11 +5,11 @@ import permits from '../../api/permits';
 import AlertCard from '../../components/alerts/AlertCard';
 import Button from '../../components/Button';
 import Callout from '../../components/Callout';
-import ErrorState from '../../components/ErrorState';
 import IconButton from '../../components/IconButton';
 import LoadingState from '../../components/LoadingState';
 import HistoryCard from '../../components/location/HistoryCard';
 import LocationSummary from '../../components/location/LocationSummary';
+import MissingLocation from '../../components/location/MissingLocation';
 import MyWorkHere from '../../components/location/MyWorkHere';
 import OpenInApp from '../../components/location/OpenInApp';
 import PlaceRules from '../../components/location/PlaceRules';
@@ -48,7 +48,11 @@ export default function LocationScreen({ navigation, route }) {
   if (!place) {
     return (
       <Screen title="Location">
-        {location.error ? <ErrorState error={location.error} onRetry={location.refetch} /> : <LoadingState />}
+        {location.error ? (
+          <MissingLocation id={id} error={location.error} onRetry={location.refetch} />
+        ) : (
+          <LoadingState />
+        )}
       </Screen>
     );
   }
@@ -57,7 +61,7 @@ export default function LocationScreen({ navigation, route }) {
   const header = (
     <>
       <OpenInApp locationId={id} />
-      <LocationSummary place={place} status={row?.status} />
+      <LocationSummary place={place} row={row} />
       {unresolved.items.map((alert) => (
         <AlertCard key={alert.id} alert={alert} />
       ))}
