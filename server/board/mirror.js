@@ -6,9 +6,9 @@ import { loadSites } from './sites.js';
 const isBusy = (site) => site.permits.length + site.alerts.length > 0;
 
 async function reviewNews(changedRowsOf) {
-  const changed =
-    (await changedRowsOf('qualifications').first('id')) ?? (await changedRowsOf('papers').first('id'));
-  return changed ? [REVIEWS] : [];
+  for (const table of ['qualifications', 'papers', 'users'])
+    if (await changedRowsOf(table).first('id')) return [REVIEWS];
+  return [];
 }
 
 /**

@@ -6,9 +6,9 @@ import { differences } from '../core/audit.js';
 import { referenced } from '../core/references.js';
 import { columnOf, insertRows, updateRecord } from '../db/rows.js';
 import { attachFiles } from '../files/files.js';
-import { notify } from '../notices/notify.js';
 import { touchPermits, touchPermitsOfPeople } from '../permits/load.js';
 import { kindsNamed } from './kinds.js';
+import { tellKeepers, titleOf } from './news.js';
 
 // A document is a person's qualification or a company's paper. The two are recorded and reviewed alike.
 
@@ -106,29 +106,37 @@ export async function changeDocument(tx, type, before, { userId, ...changes }) {
     ...changes,
     ...(!isWithdrawal && reviewOf(tx)),
   });
+  if (changed.archived?.to) await tellKeepers(tx, [before], 'withdrawn.');
   return settle(tx, type, document, 'changed', { changes: changed, status: document.status });
 }
 
-/** Verifies a submitted document, or with a `returnReason` sends it back. */
-export async function reviewDocument(tx, type, document, returnReason = null) {
-  enforce(ownQualificationRefusal(tx.user, document));
+/** Verifies submitted documents, or with a `returnReason` sends them back. */
+export async function reviewDocuments(tx, type, documents, returnReason = null) {
   const status = returnReason ? 'returned' : 'verified';
-  if (document.status === status) return document.id;
-  if (document.status !== 'pending')
-    throw new Refusal('wrong_state', `This ${type.noun} has been ${document.status} already.`);
+  for (const document of documents) enforce(ownQualificationRefusal(tx.user, document));
+  const undecided = documents.filter((document) => document.status !== status);
 
-  await updateRecord(tx.db, type.table, document.id, { ...reviewOf(tx), status, returnReason });
-  const outcome = returnReason ? `was sent back. Reason: ${returnReason}` : 'is verified.';
-  notify(tx, [document.recordedById], {
-    message: `${document.holderName}'s "${document.kind}" ${outcome}`,
-  });
-  return settle(tx, type, document, status, { reason: returnReason });
+  for (const document of undecided) {
+    if (document.status !== 'pending')
+      throw new Refusal('wrong_state', `${titleOf(document)} has been ${document.status} already.`);
+    await updateRecord(tx.db, type.table, document.id, { ...reviewOf(tx), status, returnReason });
+    await settle(tx, type, document, status, { reason: returnReason });
+  }
+  await tellKeepers(tx, undecided, returnReason ? `sent back. Reason: ${returnReason}` : 'verified.');
 }
+
+/** Narrows a query of documents to those that wait for review. A deactivated person's don't. */
+export const toReview = (query, { table, holderTable }) =>
+  query.where({
+    [`${table}.status`]: 'pending',
+    [`${table}.archived`]: false,
+    ...(holderTable === 'users' && { 'holder.active': true }),
+  });
 
 export async function countToReview({ db, user }) {
   let total = 0;
-  for (const { table } of isRegistrar(user) ? [QUALIFICATIONS, PAPERS] : []) {
-    const [{ count }] = await db(table).where({ status: 'pending', archived: false }).count({ count: '*' });
+  for (const type of isRegistrar(user) ? [QUALIFICATIONS, PAPERS] : []) {
+    const [{ count }] = await toReview(type.query(db), type).count({ count: '*' });
     total += Number(count);
   }
   return total;

@@ -11,9 +11,18 @@ export const renewalsOf = (db, { table, holderKey }) =>
     .where('renewal.validUntil', '>', db.ref(`${table}.validUntil`))
     .whereRaw('lower(??) = lower(??)', ['renewal.kind', `${table}.kind`]);
 
-/** What has run out or soon will, soonest first. A document that has been renewed already isn't listed. */
+async function endingContracts(db, today, companyId) {
+  const companies = await db('companies')
+    .where({ active: true })
+    .where('contractUntil', '<=', addDays(today, EXPIRY_NOTICE_DAYS))
+    .modify(whereGiven, { id: companyId })
+    .select('id', { companyId: 'id', holderId: 'id', holderName: 'name', validUntil: 'contractUntil' });
+  return companies.map((company) => ({ ...company, kind: 'contract', table: 'companies' }));
+}
+
+/** The contracts and documents that have run out or soon will, soonest first, but for those renewed already. */
 export async function expiringDocuments(db, today, companyId) {
-  const found = [];
+  const found = [await endingContracts(db, today, companyId)];
   for (const type of [PAPERS, QUALIFICATIONS]) {
     const { table, query } = type;
     const documents = await query(db)

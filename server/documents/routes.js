@@ -1,4 +1,13 @@
-import { field, paperSchema, qualificationSchema, reasonSchema, REGISTRAR_ROLES } from '#rules';
+import {
+  field,
+  LIMITS,
+  paperSchema,
+  qualificationSchema,
+  reasonSchema,
+  record,
+  Refusal,
+  REGISTRAR_ROLES,
+} from '#rules';
 import { visible, visibleRows } from '../access/visibility.js';
 import { filter, listQuery, pageOf, whereGiven } from '../db/paging.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
@@ -8,9 +17,11 @@ import {
   changeDocument,
   PAPERS,
   QUALIFICATIONS,
-  reviewDocument,
+  reviewDocuments,
+  toReview,
 } from './documents.js';
 import { renewalsOf } from './expiring.js';
+import { titleOf } from './news.js';
 import { searchDocuments } from './search.js';
 
 const KEEPERS = [...REGISTRAR_ROLES, 'contractor_supervisor'];
@@ -21,7 +32,16 @@ const documentFilters = {
   status: filter.anyOf('status', ['pending', 'verified', 'returned']),
   validUntilBefore: field.optional(field.date('valid until before')),
   renewed: filter.flag('Renewed'),
+  view: field.choice('view', ['review']).optional(),
 };
+
+const tickedSchema = record({
+  documents: field.list(
+    'documents',
+    record({ id: field.id('document'), revision: field.integer('revision', 0, Number.MAX_SAFE_INTEGER) }),
+    LIMITS.page,
+  ),
+});
 
 const documentsQuery = (db, { table, query }) =>
   query(db)
@@ -43,7 +63,7 @@ const findDocument = async ({ db, user }, type, id) =>
 function listDocuments(
   { db, user },
   type,
-  { companyId, userId, status, validUntilBefore, renewed, archived = false },
+  { companyId, userId, status, validUntilBefore, renewed, view, archived = false },
 ) {
   const column = (name) => `${type.table}.${name}`;
   const query = documentsQuery(db, type)
@@ -53,6 +73,7 @@ function listDocuments(
       [column('userId')]: userId,
       [column('archived')]: archived,
     });
+  if (view === 'review') toReview(query, type);
   if (status) query.whereIn(column('status'), status);
   if (validUntilBefore) query.where(column('validUntil'), '<', validUntilBefore);
   if (renewed !== undefined) query[renewed ? 'whereExists' : 'whereNotExists'](renewalsOf(db, type));
@@ -63,7 +84,26 @@ function routesFor(route, core, type, { schema, filters, create }) {
   const path = `/${type.table}`;
   const find = (scope, id) => findDocument(scope, type, id);
   const review = ({ user, params }, reason) =>
-    core.write(user, async (tx) => reviewDocument(tx, type, await find(tx, params.id), reason), find);
+    core.write(
+      user,
+      async (tx) => reviewDocuments(tx, type, [await find(tx, params.id)], reason),
+      (tx) => find(tx, params.id),
+    );
+
+  async function verifyTicked(tx, ticked) {
+    const documents = new Map();
+    for (const { id, revision } of ticked) {
+      const document = await find(tx, id);
+      if (document.revision !== revision && document.status !== 'verified')
+        throw new Refusal(
+          'wrong_state',
+          `${titleOf(document)} has changed. Read it again before you verify it.`,
+        );
+      documents.set(id, document);
+    }
+    await reviewDocuments(tx, type, [...documents.values()]);
+    return { verified: documents.size };
+  }
 
   registryRoutes(route, core, {
     path,
@@ -84,6 +124,16 @@ function routesFor(route, core, type, { schema, filters, create }) {
     `${path}/:id/verify`,
     { summary: `Verify a submitted ${type.noun}`, roles: REGISTRAR_ROLES },
     (request) => review(request),
+  );
+
+  route.post(
+    `${path}/verify`,
+    {
+      summary: `Verify several ${type.table} as they were read, all or none`,
+      roles: REGISTRAR_ROLES,
+      body: tickedSchema,
+    },
+    ({ user, body }) => core.write(user, (tx) => verifyTicked(tx, body.documents)),
   );
 
   route.post(

@@ -1,4 +1,4 @@
-import { addDays, EXPIRY_NOTICE_DAYS, REGISTRAR_ROLES, toPlantTime } from '#rules';
+import { EXPIRY_NOTICE_DAYS, REGISTRAR_ROLES, toPlantTime } from '#rules';
 import { seesCompany } from '../access/visibility.js';
 import { updateRecord } from '../db/rows.js';
 import { expiringDocuments } from '../documents/expiring.js';
@@ -12,13 +12,6 @@ function dueDate({ plant, now }) {
   return time >= SENT_FROM && plant.expiryNoteDate !== date ? date : null;
 }
 
-const endingContracts = (db, today) =>
-  db('companies')
-    .where({ active: true })
-    .where('contractUntil', '<=', addDays(today, EXPIRY_NOTICE_DAYS))
-    .orderBy('contractUntil')
-    .select({ companyId: 'id', holderName: 'name', validUntil: 'contractUntil', kind: db.raw("'contract'") });
-
 /** Once a day, tells those who keep contracts, qualifications and papers which of them are about to run out. */
 export async function postExpiryNotes({ read, write }) {
   if (!(await read(null, dueDate))) return;
@@ -27,10 +20,7 @@ export async function postExpiryNotes({ read, write }) {
     if (!today) return;
     await updateRecord(tx.db, 'plant', tx.plant.id, { expiryNoteDate: today });
 
-    const expiring = [
-      ...(await endingContracts(tx.db, today)),
-      ...(await expiringDocuments(tx.db, today)),
-    ].filter(({ validUntil }) => validUntil >= today);
+    const expiring = (await expiringDocuments(tx.db, today)).filter(({ validUntil }) => validUntil >= today);
     for (const keeper of await mailablePeople(tx, { roles: [...REGISTRAR_ROLES, 'contractor_supervisor'] })) {
       const theirs = expiring.filter(({ companyId }) => seesCompany(keeper, companyId));
       if (theirs.length === 0) continue;

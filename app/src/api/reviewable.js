@@ -6,6 +6,7 @@ export default function reviewable(path) {
   return {
     ...resource(path),
     verify: (id) => post(`${path}/${id}/verify`),
+    verifyAll: (documents) => post(`${path}/verify`, { documents }),
     sendBack: (id, reason) => post(`${path}/${id}/send-back`, { reason }),
   };
 }

@@ -14,6 +14,7 @@ export default function CheckRow({
   disabled,
   role = 'checkbox',
   right,
+  ...props
 }) {
   const [off, on] = MARKS[role];
   return (
@@ -23,6 +24,7 @@ export default function CheckRow({
       disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.row}
+      {...props}
     >
       <Icon name={value ? on : off} size={26} tone={value && !disabled ? 'brand' : 'muted'} />
       <RowText label={label} description={description} tone={disabled ? 'muted' : undefined} />

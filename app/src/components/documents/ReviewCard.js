@@ -9,12 +9,14 @@ import usePlantTime from '../../hooks/ui/usePlantTime';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Card from '../Card';
+import CheckRow from '../CheckRow';
 import FileLink from '../files/FileLink';
 import IconRow from '../IconRow';
 import StatusPill from '../StatusPill';
 
-export default function ReviewCard({ register, document }) {
+export default function ReviewCard({ register, document, ticked, onTick }) {
   const { id, kind, holderName, companyName, validUntil } = document;
+  const title = `${capitalised(kind)}, ${holderName}`;
   const { askReason } = useDialogs();
   const time = usePlantTime();
   const expiry = expiryLook(validUntil, usePlantToday());
@@ -33,7 +35,7 @@ export default function ReviewCard({ register, document }) {
   return (
     <Card
       role="group"
-      label={`${capitalised(kind)}, ${holderName}`}
+      label={title}
       title={capitalised(kind)}
       subtitle={time.moment(document.createdAt)}
       right={expiry.tone !== 'success' && <StatusPill {...expiry} />}
@@ -48,6 +50,12 @@ export default function ReviewCard({ register, document }) {
           No file came with it. Check the original before you verify.
         </IconRow>
       )}
+      <CheckRow
+        label="Verify with others"
+        aria-label={`Verify with others: ${title}`}
+        value={ticked}
+        onChange={onTick}
+      />
       <ButtonRow>
         <Button small kind="outlined" icon="arrow-undo" label="Send back" onPress={sendBack} />
         <Button small icon="checkmark" label="Verify" busy={verify.busy} onPress={() => verify.run()} />
