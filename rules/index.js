@@ -20,6 +20,7 @@ export * from './reminders.js';
 export * from './rollCall.js';
 export * from './signature.js';
 export * from './signers.js';
+export * from './stateLabels.js';
 export * from './strokes.js';
 export * from './text.js';
 

@@ -9,7 +9,7 @@ import {
 import { seesCompany, visible, visibleRows } from '../access/visibility.js';
 import { filter, whereGiven } from '../db/paging.js';
 import { columnOf, indexById } from '../db/rows.js';
-import { archivedFilter, registryRoutes } from '../http/registry.js';
+import { activeUnless, archivedFilter, registryRoutes } from '../http/registry.js';
 import { contactsOf } from '../people/load.js';
 import { createCompany, updateCompany } from './companies.js';
 import { overviewOf } from './overview.js';
@@ -53,7 +53,7 @@ export default function companyRoutes(route, core) {
     list: ({ db, user }, { type, status, parentId, archived = false }) =>
       db('companies')
         .modify(visibleRows, user, 'id')
-        .modify(whereGiven, { type, status, parentId, active: !archived }),
+        .modify(whereGiven, { type, status, parentId, active: activeUnless(archived) }),
     find,
     present,
     create: createCompany,

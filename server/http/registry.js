@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { changesTo } from '#rules';
 import { filter, listQuery, pageOf, presentPage } from '../db/paging.js';
 import { narrowBySearch } from '../db/search.js';
@@ -58,5 +59,12 @@ export function registryRoutes(route, core, registry) {
   );
 }
 
-/** Lists leave out archived records, unless they are asked for. */
-export const archivedFilter = { archived: filter.flag('Archived') };
+const ARCHIVED = 'Archived must be true, false or any.';
+
+/** Lists leave out archived records, unless they are asked for. With `any` the filter is null, and both kinds come. */
+export const archivedFilter = {
+  archived: z.union([z.literal('any').transform(() => null), z.stringbool()], ARCHIVED).optional(),
+};
+
+/** The same filter for records that are retired by clearing `active`. */
+export const activeUnless = (archived) => (archived === null ? null : !archived);

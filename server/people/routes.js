@@ -3,7 +3,7 @@ import { personFor, visible, visibleRows } from '../access/visibility.js';
 import { invite } from '../auth/codes.js';
 import { filter, whereGiven } from '../db/paging.js';
 import { columnOf } from '../db/rows.js';
-import { archivedFilter, registryRoutes } from '../http/registry.js';
+import { activeUnless, archivedFilter, registryRoutes } from '../http/registry.js';
 import { qualificationsOf, userOf, usersQuery, withRole } from './load.js';
 import { createUser, cutOffDevices, ROSTER_KEEPERS, storeUserChanges, updateUser } from './people.js';
 
@@ -18,7 +18,7 @@ async function present({ db, user }, rows) {
 function list({ db, user }, { role, companyId, external, archived = false }) {
   const query = usersQuery(db)
     .modify(visibleRows, user, 'users.companyId')
-    .modify(whereGiven, { 'users.companyId': companyId, 'users.active': !archived });
+    .modify(whereGiven, { 'users.companyId': companyId, 'users.active': activeUnless(archived) });
   if (external != null) query.where('companies.type', external ? 'external' : 'internal');
   return role ? withRole(query, role) : query;
 }

@@ -1,5 +1,6 @@
 import { permitTypeSchema } from '#rules';
 import { found } from '../access/visibility.js';
+import { whereGiven } from '../db/paging.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
 import { createPermitType, updatePermitType } from './permitTypes.js';
 
@@ -11,7 +12,7 @@ export default function permitTypeRoutes(route, core) {
     keepers: ['administrator'],
     filters: archivedFilter,
     order: { table: 'permitTypes', by: 'searchText' },
-    list: ({ db }, { archived = false }) => db('permitTypes').where({ archived }),
+    list: ({ db }, { archived = false }) => db('permitTypes').modify(whereGiven, { archived }),
     find: async ({ db }, id) => found(await db('permitTypes').where({ id }).first(), 'permit type'),
     present: (_scope, rows) => rows.map(({ searchText, ...type }) => type),
     create: createPermitType,

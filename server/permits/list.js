@@ -2,8 +2,8 @@ import { isLapsed, UNFINISHED_STATES } from '#rules';
 import { visibleRows } from '../access/visibility.js';
 import { pageOf, whereGiven } from '../db/paging.js';
 import { columnOf, indexById } from '../db/rows.js';
-import { narrowBySearch } from '../db/search.js';
 import { loadPlaces } from '../locations/places.js';
+import { searchPermits } from './search.js';
 
 const summariesQuery = (db) =>
   db('permits')
@@ -41,7 +41,7 @@ export async function listPermits({ db, user, now }, filters, awaited) {
       'permits.companyId': filters.companyId,
       'permits.typeId': filters.typeId,
     });
-  await narrowBySearch(db, query, 'permits', filters.q);
+  await searchPermits(db, query, filters.q);
   if (filters.state) query.whereIn('permits.state', filters.state);
   if (filters.view === 'waiting') query.whereIn('permits.id', [...awaited.keys()]);
   if (filters.view === 'mine') {

@@ -8,6 +8,7 @@ import { VERSION } from '../version.js';
 import { publicPlant } from './describe.js';
 import { readinessOf } from './readiness.js';
 import { setUpPlant } from './setUp.js';
+import { timeZoneNames } from './timeZones.js';
 
 const settingsOf = ({ name, timeZone, settings }) => ({ name, timeZone, ...settings });
 
@@ -38,7 +39,7 @@ export default function plantRoutes(route, core) {
   );
 
   route.get('/time-zones', { summary: 'The names of time zones', isPublic: true }, () => ({
-    items: [...new Set([...Intl.supportedValuesOf('timeZone'), 'UTC'])],
+    items: timeZoneNames(),
     next: null,
   }));
 

@@ -1,5 +1,5 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { addDays, hazardsOf, startOfDay, toIso, toPlantTime } from '#rules';
+import { addDays, hazardsOf, startOfDay, STATE_LABELS, toIso, toPlantTime } from '#rules';
 import { visibleRows } from '../access/visibility.js';
 import { pageOf, whereGiven } from '../db/paging.js';
 import { columnOf, groupBy } from '../db/rows.js';
@@ -19,7 +19,7 @@ const time =
 export const COLUMNS = [
   ['Number', 16, ({ permit }) => permit.number],
   ['Version', 8, ({ permit }) => permit.version],
-  ['State', 18, ({ permit }) => permit.state],
+  ['State', 18, ({ permit }) => STATE_LABELS[permit.state]],
   ['Type', 18, ({ content }) => content.type.name],
   ['Area', 18, ({ content }) => content.location.area],
   ['Location', 26, ({ content }) => content.location.name],

@@ -1,12 +1,14 @@
+import { STATE_LABELS } from '@work-permit/rules';
+
 export const PERMIT_STATE_LOOK = {
-  draft: { label: 'Draft', icon: 'document-outline', tone: 'neutral' },
-  pending_signatures: { label: 'Awaiting signatures', icon: 'create', tone: 'info' },
-  approved: { label: 'Approved', icon: 'checkmark-circle', tone: 'success' },
-  active: { label: 'Active', icon: 'construct', tone: 'success' },
-  suspended: { label: 'Suspended', icon: 'pause-circle', tone: 'warning' },
-  handback: { label: 'Handback', icon: 'return-down-back', tone: 'info' },
-  closed: { label: 'Closed', icon: 'lock-closed', tone: 'neutral' },
-  cancelled: { label: 'Cancelled', icon: 'close-circle', tone: 'neutral' },
+  draft: { label: STATE_LABELS.draft, icon: 'document-outline', tone: 'neutral' },
+  pending_signatures: { label: STATE_LABELS.pending_signatures, icon: 'create', tone: 'info' },
+  approved: { label: STATE_LABELS.approved, icon: 'checkmark-circle', tone: 'success' },
+  active: { label: STATE_LABELS.active, icon: 'construct', tone: 'success' },
+  suspended: { label: STATE_LABELS.suspended, icon: 'pause-circle', tone: 'warning' },
+  handback: { label: STATE_LABELS.handback, icon: 'return-down-back', tone: 'info' },
+  closed: { label: STATE_LABELS.closed, icon: 'lock-closed', tone: 'neutral' },
+  cancelled: { label: STATE_LABELS.cancelled, icon: 'close-circle', tone: 'neutral' },
 };
 
 const LAPSED_LOOK = { label: 'Lapsed', icon: 'hourglass', tone: 'warning' };

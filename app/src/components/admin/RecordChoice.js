@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { chosenValues } from '../../helpers/choices';
+import { joinParts } from '../../helpers/text';
 import useRecords from '../../hooks/admin/useRecords';
 import ChoiceField from '../ChoiceField';
 
@@ -9,7 +10,10 @@ export default function RecordChoice({ register, filter = {}, where = () => true
   const toOption = (record) => ({
     value: record.id,
     label: record.name,
-    description: describe?.(record),
+    description: joinParts(
+      describe?.(record),
+      (record.archived || record.active === false) && register.retire?.state,
+    ),
     record,
   });
   const [firstIds] = useState(chosenValues(field.value));

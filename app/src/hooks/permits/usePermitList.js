@@ -1,4 +1,4 @@
-import { awaitedAction, isLapsed, searchKey } from '@work-permit/rules';
+import { awaitedAction, isLapsed, searchKey, searchWords } from '@work-permit/rules';
 import { useSelector } from 'react-redux';
 import permits from '../../api/permits';
 import { joinParts } from '../../helpers/text';
@@ -16,12 +16,13 @@ function summaryOf(permit, context) {
 
 function matches(permit, { view, state, q = '' }) {
   const { number, type, location, company, description, content } = permit;
-  const crew = content.performers.map(({ name }) => name);
-  const text = joinParts(number, type.name, location.name, location.tag, company.name, description, ...crew);
+  const authorities = permit.signatures.filter(({ role }) => role === 'area_authority');
+  const names = [content.issuer, ...authorities, ...content.performers].map((person) => person?.name);
+  const text = joinParts(number, type.name, location.name, location.tag, company.name, description, ...names);
   return (
     (view !== 'waiting' || permit.waitingFor) &&
     (!state || permit.state === state) &&
-    searchKey(text).includes(searchKey(q))
+    searchWords(q).every((word) => searchKey(text).includes(word))
   );
 }
 

@@ -22,7 +22,12 @@ export default function RegisterScreen() {
     value: filters[name],
     onChange: (value) => setFilters({ ...filters, [name]: value }),
   });
-  const choice = (name) => ({ ...field(name), clearable: true, placeholder: 'Any' });
+  const choice = (name) => ({
+    ...field(name),
+    clearable: true,
+    placeholder: 'Any',
+    filter: { archived: 'any' },
+  });
   const endsTooSoon = filters.from && filters.to && filters.to < filters.from;
 
   return (
