@@ -21,6 +21,14 @@ async function placesInArea({ db }, id) {
   return [...places.values()].sort((a, b) => inWalkingOrder(lineageOf(a), lineageOf(b)));
 }
 
+const LOOPBACK = /^((.+\.)?localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])$/;
+
+/** The address in the labels' codes. One that is `local` leads each phone back to itself. */
+function addressOf(core, request) {
+  const { origin, hostname } = pageLink(core, request, '');
+  return { origin, local: LOOPBACK.test(hostname) };
+}
+
 export default function labelRoutes(route, core) {
   async function sendLabels(request, reply, places) {
     // The link holds the id, so a label outlasts a new name or tag.
@@ -30,9 +38,15 @@ export default function labelRoutes(route, core) {
       name,
       where: pathOf({ area, within: columnOf(ancestors, 'name') }),
     }));
-    const bytes = await labelSheet({ title: `Labels for ${places[0].area}`, labels });
+    const { origin, local } = addressOf(core, request);
+    const caption = local ? `Test only: phones cannot open ${origin}` : 'Scan with your camera to check in';
+    const bytes = await labelSheet({ title: `Labels for ${places[0].area}`, labels, caption });
     return sendDownload(reply, { name: 'labels.pdf', mediaType: 'application/pdf', bytes });
   }
+
+  route.get('/labels/address', { summary: 'The address that QR labels would hold', roles }, (request) =>
+    addressOf(core, request),
+  );
 
   route.get(
     '/areas/:id/labels.pdf',

@@ -26,7 +26,7 @@ function writeFitted(pdf, text, { font, size, top, height, colour = 'black' }) {
   return pdf.y + MM;
 }
 
-function drawLabel(pdf, { link, tag, name, where }) {
+function drawLabel(pdf, { link, tag, name, where }, caption) {
   pdf
     .roundedRect(0, 0, LABEL.width, LABEL.height, 2 * MM)
     .lineWidth(0.25)
@@ -38,16 +38,16 @@ function drawLabel(pdf, { link, tag, name, where }) {
   if (tag) top = writeFitted(pdf, tag, { font: BOLD, size: 20, top, height: 8.5 * MM });
   top = writeFitted(pdf, name, { font: BOLD, size: tag ? 12 : 16, top, height: (tag ? 16 : 25) * MM });
   writeFitted(pdf, where, { font: REGULAR, size: 9, top, height: 8 * MM, colour: '#333333' });
-  writeFitted(pdf, 'Scan with your camera to check in', {
+  writeFitted(pdf, caption, {
     font: REGULAR,
     size: 8,
     top: codeTop + CODE_SIZE - 2.5 * MM,
-    height: 4 * MM,
+    height: 7 * MM,
   });
 }
 
-/** An A4 PDF of labels, each { link, tag, name, where }. */
-export async function labelSheet({ title, labels }) {
+/** An A4 PDF of labels, each { link, tag, name, where }, with one `caption` on all. */
+export async function labelSheet({ title, labels, caption }) {
   const pdf = new PDFDocument({
     size: 'A4',
     margin: 0,
@@ -66,7 +66,7 @@ export async function labelSheet({ title, labels }) {
       left + (place % LABEL.across) * (LABEL.width + LABEL.gap),
       top + Math.floor(place / LABEL.across) * LABEL.height,
     );
-    drawLabel(pdf, label);
+    drawLabel(pdf, label, caption);
     pdf.restore();
   });
   pdf.end();

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { inflateSync } from 'node:zlib';
 import jsQR from 'jsqr';
 import { openPlant, openRealPlant, refused } from './support/index.js';
+import { readableText } from './support/routes.js';
 
 const PIXELS_PER_SQUARE = 4;
 const PICTURE_SIZE = 300;
@@ -65,4 +66,19 @@ test('labels are for administrators, and need a location to show', async (t) => 
   await refused(admin.get('/areas/unknown/labels.pdf'), 'not_found');
   await admin.patch(`/locations/${location.id}`, { archived: true });
   await refused(admin.get(`/areas/${location.areaId}/labels.pdf`), 'incomplete', /no locations/);
+});
+
+test('a label that leads to localhost says so', async (t) => {
+  for (const [publicUrl, local] of [
+    ['http://localhost:8080', true],
+    ['http://127.0.0.1:8080', true],
+    ['https://permits.example.com', false],
+  ]) {
+    const { admin } = await openRealPlant(t, { publicUrl });
+    const { id } = await admin.post('/locations', { name: 'Bay', area: 'Yard', lat: 50, lng: 20 });
+    const text = await readableText({ bytes: await admin.get(`/locations/${id}/label.pdf`), headers: {} });
+
+    assert.deepEqual(await admin.get('/labels/address'), { origin: publicUrl, local });
+    assert.match(text, local ? /Test only/ : /Scan with your camera/);
+  }
 });

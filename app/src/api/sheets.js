@@ -1,6 +1,7 @@
-import { getBytes, postBytes } from './client';
+import { get, getBytes, postBytes } from './client';
 
 export default {
+  labelAddress: () => get('/labels/address'),
   send: (subject, file, options) => postBytes(`/imports/${subject}`, options, file),
   template: (subject, format) => getBytes(`/imports/${subject}/template.${format}`),
   locations: (format, areaId) => getBytes(`/locations.${format}`, { areaId }),
