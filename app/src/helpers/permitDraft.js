@@ -1,4 +1,5 @@
-import { HOUR, MINUTE, toIso, toMs, uniqueNames } from '@work-permit/rules';
+import { HOUR, MINUTE, permitSchema, toIso, toMs, uniqueNames } from '@work-permit/rules';
+import { serverNow } from '../libs/clock';
 import { newId } from '../libs/crypto';
 
 // The editor's values are a permit's fields, plus `attachments` in place of their ids, the text still in the
@@ -75,7 +76,7 @@ export const valuesOf = ({ content, gasTestAsked }) => ({
 /** The same job from now. Its precautions are only offered, since each must be thought about afresh. */
 const afresh = (values, now) => ({
   ...values,
-  ...movedTo(startingNow(now), Math.min(plannedHours(values), USUAL_HOURS)),
+  ...movedTo(startingNow(now), plannedHours(values)),
   precautions: [],
   offeredPrecautions: uniqueNames([...(values.offeredPrecautions ?? []), ...values.precautions]),
 });
@@ -88,6 +89,18 @@ export const copyOf = (permit, now) => ({
 
 /** A copy that was left unsaved until its time had passed was ticked for another day. */
 export const resumedCopy = (kept, now) => (kept && toMs(kept.plannedEnd) <= now ? afresh(kept, now) : kept);
+
+/** An issuer may save an unfinished draft, but a contractor's request is sent as it is saved. */
+export const requestSchema = () =>
+  permitSchema
+    .refine(({ plannedEnd }) => toMs(plannedEnd) > serverNow(), {
+      path: ['plannedEnd'],
+      error: 'The planned end has passed. Choose new times before you send the request.',
+    })
+    .refine(({ performerIds }) => performerIds.length > 0, {
+      path: ['performerIds'],
+      error: 'Add at least one performer before you send the request.',
+    });
 
 export const withEntry = (entries, typed) => uniqueNames([...entries, typed.trim()].filter(Boolean));
 

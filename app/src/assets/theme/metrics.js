@@ -24,7 +24,8 @@ export const type = StyleSheet.create({
 });
 
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  // In a browser, text would otherwise stay as wide as its longest word.
+  fill: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   column: { width: '100%', maxWidth: 800, alignSelf: 'center', paddingHorizontal: space.lg },
   narrow: { maxWidth: 460 },

@@ -1,3 +1,4 @@
+import { eligibilityRefusal, forbidsBoth } from '@work-permit/rules';
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../assets/theme/metrics';
 import useWide from '../../hooks/ui/useWide';
@@ -5,32 +6,51 @@ import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 
-function Status({ form }) {
-  const wide = useWide();
-  const { failure, dirty } = form;
-  if (!failure && !(dirty && wide)) return null;
-  const whereabouts = dirty
-    ? 'What you typed is kept on this device.'
-    : 'The draft is saved, but not submitted.';
+/** Someone else may put right what Submit was refused for, so that is read from the live `facts`. */
+function obstacleOf(failure, { shortfalls, problems }) {
+  if (failure?.details?.shortfalls) return eligibilityRefusal(shortfalls);
+  return failure?.code === 'no_signer' ? problems.find(({ code }) => code === failure.code) : failure;
+}
+
+/** The conflicts themselves may be scrolled out of sight. */
+function ConflictLine({ conflicts }) {
+  if (conflicts.length === 0) return null;
+  const blocks = conflicts.filter(forbidsBoth);
+  const [{ number, typeName, nearness }] = [...blocks, ...conflicts];
+  const others = conflicts.length > 1 ? `, and conflicts with ${conflicts.length - 1} more` : '';
   return (
-    <AppText
-      role="status"
-      variant="small"
-      tone={failure ? 'danger' : 'muted'}
-      numberOfLines={4}
-      style={wide && layout.fill}
-    >
-      {failure ? `${whereabouts} ${failure.message}` : whereabouts}
+    <AppText role="status" variant="small" tone={blocks.length > 0 ? 'danger' : 'warning'} numberOfLines={3}>
+      {`${blocks.length > 0 ? 'Cannot run with' : 'Conflicts with'} ${number} (${typeName} ${nearness})${others}.`}
     </AppText>
   );
 }
 
-export default function EditorFooter({ form, isIssuer, isNew }) {
+function Status({ form: { dirty, failure }, facts }) {
+  const wide = useWide();
+  const obstacle = obstacleOf(failure, facts);
+  if (!obstacle && !(dirty && wide)) return null;
+  const whereabouts = dirty
+    ? 'What you typed is kept on this device.'
+    : 'The draft is saved, but not submitted.';
+  return (
+    <AppText role="status" variant="small" tone={obstacle ? 'danger' : 'muted'} numberOfLines={4}>
+      {obstacle ? `${whereabouts} ${obstacle.message}` : whereabouts}
+    </AppText>
+  );
+}
+
+export default function EditorFooter({ form, facts, isIssuer, isNew }) {
   const wide = useWide();
   const main = wide && styles.deskMain;
+  const notes = (
+    <>
+      <ConflictLine conflicts={facts.conflicts} />
+      <Status form={form} facts={facts} />
+    </>
+  );
   return (
     <View style={wide ? [layout.row, styles.desk] : styles.phone}>
-      <Status form={form} />
+      {wide ? <View style={layout.fill}>{notes}</View> : notes}
       {isIssuer ? (
         <ButtonRow>
           <Button

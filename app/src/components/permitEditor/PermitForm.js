@@ -76,7 +76,10 @@ export default function PermitForm({ permit, original, saved, keptDraft }) {
   );
 
   return (
-    <Body fluid={wide} footer={<EditorFooter form={form} isIssuer={isIssuer} isNew={!permit} />}>
+    <Body
+      fluid={wide}
+      footer={<EditorFooter form={form} facts={facts} isIssuer={isIssuer} isNew={!permit} />}
+    >
       {form.restored && (
         <Callout
           icon="save"

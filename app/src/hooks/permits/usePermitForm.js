@@ -3,7 +3,7 @@ import { permitSchema } from '@work-permit/rules';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import permits from '../../api/permits';
-import { toInput, valuesOf } from '../../helpers/permitDraft';
+import { requestSchema, toInput, valuesOf } from '../../helpers/permitDraft';
 import { toastError, toastSuccess } from '../../helpers/toast';
 import { storePermit } from '../../redux/permitCache';
 import useDialogs from '../ui/useDialogs';
@@ -23,7 +23,7 @@ export default function usePermitForm({ permit, saved, isIssuer, keptDraft: { ke
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { confirm } = useDialogs();
-  const form = useForm(permitSchema, saved, { toInput, restored: kept });
+  const form = useForm(isIssuer ? permitSchema : requestSchema(), saved, { toInput, restored: kept });
   const [restored, setRestored] = useState(Boolean(kept));
   const [sending, setSending] = useState(null);
   const [openedOnPermit] = useState(Boolean(permit));

@@ -13,6 +13,7 @@ export default function useForm(schema, initialValues, { toInput = unchanged, re
   const action = useServerAction((task) => task(), { quiet: true });
 
   const patch = (changes) => {
+    if (action.error) action.reset();
     setValues((current) => ({ ...current, ...changes }));
     setErrors((current) =>
       Object.fromEntries(Object.entries(current).filter(([name]) => !(name in changes))),
