@@ -16,13 +16,14 @@ async function endingContracts(db, today, companyId) {
     .where({ active: true })
     .where('contractUntil', '<=', addDays(today, EXPIRY_NOTICE_DAYS))
     .modify(whereGiven, { id: companyId })
+    .orderBy('contractUntil')
     .select('id', { companyId: 'id', holderId: 'id', holderName: 'name', validUntil: 'contractUntil' });
   return companies.map((company) => ({ ...company, kind: 'contract', table: 'companies' }));
 }
 
-/** The contracts and documents that have run out or soon will, soonest first, but for those renewed already. */
+/** What has run out or soon will: contracts, then the documents that haven't been renewed, each soonest first. */
 export async function expiringDocuments(db, today, companyId) {
-  const found = [await endingContracts(db, today, companyId)];
+  const found = [];
   for (const type of [PAPERS, QUALIFICATIONS]) {
     const { table, query } = type;
     const documents = await query(db)
@@ -40,7 +41,8 @@ export async function expiringDocuments(db, today, companyId) {
       );
     found.push(documents.map((document) => ({ ...document, table })));
   }
-  return found
+  const soonestFirst = found
     .flat()
     .sort((a, b) => a.validUntil.localeCompare(b.validUntil) || a.holderName.localeCompare(b.holderName));
+  return [...(await endingContracts(db, today, companyId)), ...soonestFirst];
 }
