@@ -8,7 +8,10 @@ const SHOW_NEW_ITEMS = { disabled: true };
 // drawing it. Cells that scroll out of view are still reused for those that scroll in.
 const SPARE_CELLS = 0;
 
-/** A list that draws only the items in view. */
+/**
+ * A list that draws only the items in view. Its `data` must not come from a deferred value or a transition: FlashList
+ * drops its layouts as it renders, while the cells of a render that is put off are still being measured.
+ */
 export default function VirtualList(props) {
   return (
     <FlashList

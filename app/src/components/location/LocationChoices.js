@@ -1,5 +1,5 @@
 import { distanceM, pathOf } from '@work-permit/rules';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { layout, space } from '../../assets/theme/metrics';
@@ -34,14 +34,13 @@ export default function LocationChoices({ except, onPick, ...choice }) {
   const wide = useWide();
   const { rows } = useBoard();
   const [recentIds, remember] = useRemembered('recent locations', NONE);
-  const [typed, setTyped] = useState('');
+  const [search, setSearch] = useState('');
   const [shown, setShown] = useState(PAGE);
   const [{ here, note }, setFix] = useState({});
   // The list must not move under the finger when a poll lands or a pick joins the recent ones.
   const [offered] = useState(() => rows.filter((row) => row.id !== except));
   const [pinnedIds, pin] = useState(null);
   const firstIds = pinnedIds ?? recentIds;
-  const search = useDeferredValue(typed);
 
   const found = useMemo(() => {
     const matches = matchingRows(offered, { search });
@@ -76,7 +75,7 @@ export default function LocationChoices({ except, onPick, ...choice }) {
     <>
       <View style={styles.head}>
         <View style={layout.row}>
-          <SearchBox value={typed} onChange={setTyped} autoFocus={wide} style={layout.fill} />
+          <SearchBox value={search} onChange={setSearch} autoFocus={wide} style={layout.fill} />
           {offered.length > 0 && (
             <Chip
               icon="navigate"
