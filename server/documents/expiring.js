@@ -11,7 +11,17 @@ export const renewalsOf = (db, { table, holderKey }) =>
     .where('renewal.validUntil', '>', db.ref(`${table}.validUntil`))
     .whereRaw('lower(??) = lower(??)', ['renewal.kind', `${table}.kind`]);
 
-/** What has run out or soon will, soonest first. A document that has been renewed already isn't listed. */
+async function endingContracts(db, today, companyId) {
+  const companies = await db('companies')
+    .where({ active: true })
+    .where('contractUntil', '<=', addDays(today, EXPIRY_NOTICE_DAYS))
+    .modify(whereGiven, { id: companyId })
+    .orderBy('contractUntil')
+    .select('id', { companyId: 'id', holderId: 'id', holderName: 'name', validUntil: 'contractUntil' });
+  return companies.map((company) => ({ ...company, kind: 'contract', table: 'companies' }));
+}
+
+/** What has run out or soon will: contracts, then the documents that haven't been renewed, each soonest first. */
 export async function expiringDocuments(db, today, companyId) {
   const found = [];
   for (const type of [PAPERS, QUALIFICATIONS]) {
@@ -31,7 +41,8 @@ export async function expiringDocuments(db, today, companyId) {
       );
     found.push(documents.map((document) => ({ ...document, table })));
   }
-  return found
+  const soonestFirst = found
     .flat()
     .sort((a, b) => a.validUntil.localeCompare(b.validUntil) || a.holderName.localeCompare(b.holderName));
+  return [...(await endingContracts(db, today, companyId)), ...soonestFirst];
 }

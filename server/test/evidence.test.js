@@ -77,10 +77,10 @@ test('verify names the record that was tampered with in a database', async (t) =
       `Permit ${number} .* was changed`,
     ],
     'changed signed content': [
-      `update permitVersions set content = json_set(content, '$.description', 'Weld.')`,
+      `update permitVersions set content = json_set(content, '$.description', 'Weld.') where permitId = '${id}'`,
       `Permit ${number} .*version 1 was changed`,
     ],
-    'a removed version': ['delete from permitVersions', `Permit ${number} .*version 1 is missing`],
+    'a removed version': [`delete from permitVersions where permitId = '${id}'`, `Permit ${number} .*version 1 is missing`],
     'an altered stroke': [
       `update signatures set signed = json_set(signed, '$.strokes[0][3].x', 1) ${ofSignature}`,
       `area signature ${signature} by Arno Authority on ${number} was altered`,

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { space } from '../../assets/theme/metrics';
 import { BOARD_FILTERS, BOARD_STATUS_LOOK, EMPTY_AREA } from '../../constants/board';
-import { areasOf } from '../../helpers/board';
+import { areasOf, matchingRows } from '../../helpers/board';
 import { joinParts } from '../../helpers/text';
 import useWide from '../../hooks/ui/useWide';
 import { selectRows } from '../../redux/boardSlice';
@@ -22,7 +22,10 @@ const AreaChip = memo(function AreaChip({ id, name, status, active, stopped, nar
 function BoardChips({ busyRows, filters, narrow, plotted, onPlot }) {
   const navigation = useNavigation();
   const wide = useWide();
-  const areas = useMemo(() => areasOf(busyRows).slice(0, AREAS_SHOWN), [busyRows]);
+  const areas = useMemo(
+    () => areasOf(matchingRows(busyRows, { ...filters, areaId: null })).slice(0, AREAS_SHOWN),
+    [busyRows, filters],
+  );
   const areaName = useSelector(
     (state) => filters.areaId && selectRows(state).find(({ areaId }) => areaId === filters.areaId)?.area,
   );
