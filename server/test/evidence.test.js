@@ -80,7 +80,10 @@ test('verify names the record that was tampered with in a database', async (t) =
       `update permitVersions set content = json_set(content, '$.description', 'Weld.') where permitId = '${id}'`,
       `Permit ${number} .*version 1 was changed`,
     ],
-    'a removed version': [`delete from permitVersions where permitId = '${id}'`, `Permit ${number} .*version 1 is missing`],
+    'a removed version': [
+      `delete from permitVersions where permitId = '${id}'`,
+      `Permit ${number} .*version 1 is missing`,
+    ],
     'an altered stroke': [
       `update signatures set signed = json_set(signed, '$.strokes[0][3].x', 1) ${ofSignature}`,
       `area signature ${signature} by Arno Authority on ${number} was altered`,
