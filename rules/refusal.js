@@ -15,6 +15,8 @@ export const REFUSAL_STATUS = {
   wrong_state: 409,
   already_signed: 409,
 
+  stale: 412,
+
   too_large: 413,
 
   archived: 422,

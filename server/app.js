@@ -87,7 +87,7 @@ export async function buildApp(core, { webDir = BUILT_WEB_APP, trustProxy } = {}
   await app.register(webApp, { prefix: '/app', webDir });
   app.get('/', (_request, reply) => reply.redirect('/app/'));
 
-  const route = routeTable(app, createAuthenticator(core));
+  const route = routeTable(app, core, createAuthenticator(core));
   route.get('/openapi.json', { summary: 'This description of the API', isPublic: true }, () => app.swagger());
   if (core.standIn) addStandIn(app, route, core);
   for (const addRoutes of ROUTES) addRoutes(route, core);

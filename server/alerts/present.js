@@ -1,5 +1,6 @@
 import { acknowledgeRefusal, resolveRefusal } from '#rules';
 import { alertWordsFor, seesAlert, seesCompany } from '../access/visibility.js';
+import { tagged } from '../core/tags.js';
 import { columnOf } from '../db/rows.js';
 import { loadPlaces } from '../locations/places.js';
 import { notesOf } from './load.js';
@@ -12,7 +13,7 @@ export function alertOf(context, row, place) {
   const { user } = context;
   const { key, facts, words, hadCause, issuerId, permitLocationId, ...stored } = row;
   const alert = {
-    ...stored,
+    ...tagged(stored, [row.state, row.severity, row.acknowledgedAt ?? null, Boolean(row.endedAt)]),
     ...alertWordsFor(user, row, context),
     notes: notesOf(row),
     ...(!seesCompany(user, row.companyId) && WITHHELD),

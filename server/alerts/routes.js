@@ -109,9 +109,7 @@ export default function alertRoutes(route, core) {
     core.read(user, (scope) => listAlerts(scope, query)),
   );
 
-  route.get('/alerts/:id', { summary: 'An alert' }, ({ user, params }) =>
-    core.read(user, (scope) => presentAlert(scope, params.id)),
-  );
+  route.record('/alerts/:id', { summary: 'An alert' }, presentAlert);
 
   route.post(
     '/alerts/:id/ack',

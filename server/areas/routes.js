@@ -2,6 +2,7 @@ import { allClearRefusal, areaSchema, enforce, reasonSchema, stopRefusal } from 
 import { authoritiesFor } from '../access/colleagues.js';
 import { areaFor, found } from '../access/visibility.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
+import { STOPS_WORK } from '../http/routeTable.js';
 import { updateArea } from './areas.js';
 import { dayPlanOf } from './dayPlan.js';
 import { clearArea, clearPlant, stopArea, stopPlant } from './stop.js';
@@ -11,7 +12,7 @@ const find = async ({ db }, id) => found(await db('areas').where({ id }).first()
 const present = ({ user }, rows) => rows.map(({ nameKey, searchText, ...area }) => areaFor(user, area));
 
 export default function areaRoutes(route, core) {
-  registryRoutes(route, core, {
+  const show = registryRoutes(route, core, {
     path: '/areas',
     noun: 'an area',
     schema: areaSchema,
@@ -23,6 +24,7 @@ export default function areaRoutes(route, core) {
     present,
     detail: async (scope, area) => ({ authorities: await authoritiesFor(scope, area) }),
     update: updateArea,
+    judged: ['stop'],
   });
 
   route.get(
@@ -41,12 +43,12 @@ export default function areaRoutes(route, core) {
         const area = await find(tx, params.id);
         enforce(refusalOf(user, area));
         await command(tx, area, body.reason);
-        return present(tx, [await find(tx, area.id)])[0];
+        return show(tx, area.id);
       });
 
   route.post(
     '/areas/:id/stop',
-    { summary: 'Stop all work in an area', body: reasonSchema },
+    { summary: 'Stop all work in an area', body: reasonSchema, ...STOPS_WORK },
     actOnArea(stopRefusal, stopArea),
   );
 

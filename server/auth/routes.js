@@ -6,12 +6,16 @@ import {
   signInSchema,
   toIso,
 } from '#rules';
+import { taggedBy } from '../core/tags.js';
 import { listQuery, pageOf, presentPage } from '../db/paging.js';
 import { loadUser } from '../people/load.js';
 import { storeUserChanges } from '../people/people.js';
 import { mailCode } from './codes.js';
 import { endSessions } from './sessions.js';
 import { changePassword, signIn } from './signIn.js';
+
+const showMe = async ({ db, user }) =>
+  taggedBy(await loadUser(db, user.id), Object.keys(profileSchema.shape));
 
 async function listSessions({ db, user, now }, page, currentId) {
   const live = db('sessions')
@@ -57,18 +61,15 @@ export default function authRoutes(route, core) {
     endSession(user, session.id),
   );
 
-  route.get('/me', { summary: 'Who I am' }, ({ user }) => user);
+  route.record('/me', { summary: 'Who I am' }, showMe);
 
   route.patch('/me', { summary: 'Change my phone number', body: profileSchema }, ({ user, body }) =>
-    core.write(user, async (tx) => {
-      await storeUserChanges(tx, user, body);
-      return loadUser(tx.db, user.id);
-    }),
+    core.write(user, (tx) => storeUserChanges(tx, user, body), showMe),
   );
 
   route.post(
     '/me/password',
-    { summary: 'Set my password and end my other sessions', body: passwordChangeSchema },
+    { summary: 'Set my password and end my other sessions', body: passwordChangeSchema, holdsSecret: true },
     (request) => changePassword(core, request, request.body),
   );
 

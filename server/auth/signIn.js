@@ -50,7 +50,7 @@ export async function signIn(core, { email, code, password, label }) {
 export async function changePassword(core, { user, session }, { currentPassword, password }) {
   const isVouchedFor = session.openedByCode && core.clock.now() - toMs(session.createdAt) < CODE_VOUCHES_MS;
   if (user.hasPassword && !isVouchedFor) {
-    const { passwordHash } = await core.write(user, async (tx) => {
+    const { passwordHash } = await core.write(null, async (tx) => {
       await countTry(tx, 'signIn', user.email);
       return tx.db('users').where({ id: user.id }).first();
     });

@@ -59,6 +59,7 @@ export default function companyRoutes(route, core) {
     present,
     create: createCompany,
     update: updateCompany,
+    stopsWork: ({ status }) => status === 'suspended',
   });
 
   route.get(

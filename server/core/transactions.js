@@ -1,3 +1,4 @@
+import { Refusal } from '#rules';
 import { reviewSites } from '../board/review.js';
 import { snapshotOf } from '../db/connect.js';
 import { chunksOf, insertRows } from '../db/rows.js';
@@ -5,6 +6,11 @@ import { describePlant } from '../plant/describe.js';
 import { appendEvents, headOf } from './audit.js';
 
 const LOCATIONS_PER_UPDATE = 5000;
+
+const WRAPPER = Symbol('wrapper');
+
+/** The same user, each of whose writes runs as `wrapper(tx, carryOut)`, inside its transaction. */
+export const writingThrough = (user, wrapper) => ({ ...user, [WRAPPER]: wrapper });
 
 async function insertByTable(db, inserts) {
   for (const name of new Set(inserts.map(({ table }) => table))) {
@@ -45,10 +51,10 @@ export function createTransactions({ db: database, clock, sendsMail, onCommit })
    * Those are reviewed before the commit, and go out with the next poll. `insertLater(table, rows)` gathers rows
    * that the command won't read, to store them together. `noteLate({ at, userId })` tells the review that this
    * happened earlier and waited in a queue. `present`, if given, makes the answer from the command's result once
-   * all that has happened.
+   * all that has happened. A refusal that is returned as the answer is thrown after the commit.
    */
   async function write(user, command, present = (_tx, result) => result) {
-    let sites;
+    let sites = [];
     const answer = await inTransaction(async (db) => {
       // This puts writers in single file on either engine, so revisions commit in order and can be a cursor.
       const [plantRow] = await db('plant').increment('revision', 1).returning('*');
@@ -75,16 +81,20 @@ export function createTransactions({ db: database, clock, sendsMail, onCommit })
         },
       };
 
-      const result = await command(tx);
-      const reviewedIds = [...touched];
-      await markChanged(tx, reviewedIds);
-      sites = await reviewSites(tx, reviewedIds);
-      await markChanged(tx, [...touched].slice(reviewedIds.length));
-      await insertByTable(db, inserts);
-      await appendEvents(tx, headOf(plantRow), events);
-      return present(tx, result);
+      async function carryOut() {
+        const result = await command(tx);
+        const reviewedIds = [...touched];
+        await markChanged(tx, reviewedIds);
+        sites = await reviewSites(tx, reviewedIds);
+        await markChanged(tx, [...touched].slice(reviewedIds.length));
+        await insertByTable(db, inserts);
+        await appendEvents(tx, headOf(plantRow), events);
+        return present(tx, result);
+      }
+      return user?.[WRAPPER] ? user[WRAPPER](tx, carryOut) : carryOut();
     });
     onCommit(sites);
+    if (answer instanceof Refusal) throw answer;
     return answer;
   }
 

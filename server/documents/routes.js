@@ -87,7 +87,7 @@ function routesFor(route, core, type, { schema, filters, create, onlyIds }) {
     core.write(
       user,
       async (tx) => reviewDocuments(tx, type, [await find(tx, params.id)], reason),
-      (tx) => find(tx, params.id),
+      (tx) => show(tx, params.id),
     );
 
   async function verifyTicked(tx, ticked) {
@@ -105,7 +105,7 @@ function routesFor(route, core, type, { schema, filters, create, onlyIds }) {
     return { verified: documents.size };
   }
 
-  registryRoutes(route, core, {
+  const show = registryRoutes(route, core, {
     path,
     noun: `a ${type.noun}`,
     schema,
@@ -118,6 +118,7 @@ function routesFor(route, core, type, { schema, filters, create, onlyIds }) {
     find,
     present: (_scope, rows) => rows,
     create,
+    judged: ['status', 'holderName'],
     update: (tx, before, changes) => changeDocument(tx, type, before, changes),
   });
 
@@ -142,6 +143,7 @@ function routesFor(route, core, type, { schema, filters, create, onlyIds }) {
     { summary: `Send a submitted ${type.noun} back`, roles: REGISTRAR_ROLES, body: reasonSchema },
     (request) => review(request, request.body.reason),
   );
+  return show;
 }
 
 export default function documentRoutes(route, core) {
@@ -152,7 +154,7 @@ export default function documentRoutes(route, core) {
     onlyIds: ({ db, user }) =>
       !isOrganiser(user) && db('qualifications').where({ userId: user.id }).pluck('id'),
   });
-  routesFor(route, core, PAPERS, { schema: paperSchema });
+  const showPaper = routesFor(route, core, PAPERS, { schema: paperSchema });
 
   route.post(
     '/companies/:id/papers',
@@ -166,7 +168,7 @@ export default function documentRoutes(route, core) {
             visible(user, await tx.db('companies').where({ id: params.id }).first(), 'company', 'id'),
             body,
           ),
-        (tx, id) => findDocument(tx, PAPERS, id),
+        showPaper,
       ),
   );
 

@@ -1,4 +1,5 @@
 import { gasTestSchema } from '#rules';
+import { STOPS_WORK } from '../http/routeTable.js';
 import { previewGasTest, recordGasTest } from './record.js';
 
 const SUBJECTS = { permit: 'permitId', location: 'locationId' };
@@ -11,6 +12,7 @@ export default function gasRoutes(route, core) {
         summary: `Record a gas test for a ${noun}. A failed one stops the work that it reaches`,
         body: gasTestSchema,
         status: 201,
+        ...STOPS_WORK,
       },
       ({ user, params, body }) => core.write(user, (tx) => recordGasTest(tx, { [key]: params.id }, body)),
     );
@@ -20,6 +22,7 @@ export default function gasRoutes(route, core) {
       {
         summary: 'The work that these readings would stop or warn',
         body: gasTestSchema.omit({ instrument: true }),
+        ...STOPS_WORK,
       },
       ({ user, params, body }) =>
         core.read(user, (scope) => previewGasTest(scope, { [key]: params.id }, body)),

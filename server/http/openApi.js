@@ -14,12 +14,20 @@ const refusalSchema = {
   },
 };
 
+const header = (name, description) => ({ [name]: { type: 'string', description } });
+const KEY_HEADER = header(
+  'Idempotency-Key',
+  'The same key and request get the first successful answer again.',
+);
+const TAG_HEADER = header('If-Match', "The record's ETag as it was read. An old one is refused as stale.");
+
 const jsonSchemaOf = (schema) =>
   z.toJSONSchema(schema, { io: 'input', target: 'openapi-3.0', unrepresentable: 'any' });
 
 function transform({ schema, url, route }) {
   if (!schema?.summary) return { url, schema: { hide: true } };
-  const { status, upload } = route.config;
+  const { status, upload, takesKey, takesTag } = route.config;
+  const headers = { ...(takesKey && KEY_HEADER), ...(takesTag && TAG_HEADER) };
   const parts = ['params', 'querystring', 'body'].filter((part) => schema[part]);
   return {
     url,
@@ -27,6 +35,7 @@ function transform({ schema, url, route }) {
       ...schema,
       ...Object.fromEntries(parts.map((part) => [part, jsonSchemaOf(schema[part])])),
       ...(upload && { consumes: upload, body: { type: 'string', format: 'binary' } }),
+      headers: { type: 'object', properties: headers },
       response: { [status]: { description: 'Done.', type: 'object' }, '4xx': refusalSchema },
     },
   };

@@ -1,19 +1,27 @@
 import { z } from 'zod';
 import { changesTo } from '#rules';
+import { taggedBy } from '../core/tags.js';
 import { filter, listQuery, pageOf, presentPage } from '../db/paging.js';
 import { narrowBySearch } from '../db/search.js';
 
 /**
- * The four routes of a kind of record that the plant keeps: list, show, create and change.
+ * The four routes of a kind of record that the plant keeps: list, show, create and change. It returns
+ * `show(scope, id)`, for the answers of its other routes.
  *
  * A registry has `list(scope, filters)` for a query of the rows that the user may see, ordered by `order`;
  * `find(scope, id)` for one such row; `present(scope, rows)`; and `create(tx, fields)` and
  * `update(tx, row, changes)`. `detail(scope, record)` may add to a record that is shown alone, and
  * `search(scope, rows, text)` replaces the search of its `searchText`. `onlyIds(scope)` may limit a user to some records.
+ * A record's tag follows the fields of its schema and those named in `judged`. `stopsWork(changes)` tells which changes
+ * ignore it.
  */
 export function registryRoutes(route, core, registry) {
-  const { path, noun, schema, keepers, filters, order, list, find, present, create, update } = registry;
+  const { path, noun, schema, keepers, filters, order, list, find, create, update, judged = [] } = registry;
   const { search = ({ db }, rows, text) => narrowBySearch(db, rows, order.table, text) } = registry;
+
+  const taggedFields = [...Object.keys(schema.shape), ...judged];
+  const present = async (scope, rows) =>
+    (await registry.present(scope, rows)).map((record) => taggedBy(record, taggedFields));
 
   async function listPage(scope, query) {
     const rows = list(scope, query);
@@ -37,13 +45,11 @@ export function registryRoutes(route, core, registry) {
     ({ user, query }) => core.read(user, (scope) => listPage(scope, query)),
   );
 
-  route.get(`${path}/:id`, { summary: `Show ${noun}` }, ({ user, params }) =>
-    core.read(user, async (scope) => {
-      const ids = await registry.onlyIds?.(scope);
-      // A record that is out of bounds is answered like one that doesn't exist.
-      return show(scope, !ids || ids.includes(params.id) ? params.id : '');
-    }),
-  );
+  route.record(`${path}/:id`, { summary: `Show ${noun}` }, async (scope, id) => {
+    const ids = await registry.onlyIds?.(scope);
+    // A record that is out of bounds is answered like one that doesn't exist.
+    return show(scope, !ids || ids.includes(id) ? id : '');
+  });
 
   if (create) {
     route.post(
@@ -55,7 +61,7 @@ export function registryRoutes(route, core, registry) {
 
   route.patch(
     `${path}/:id`,
-    { summary: `Change ${noun}`, roles: keepers, body: changesTo(schema) },
+    { summary: `Change ${noun}`, roles: keepers, body: changesTo(schema), ignoresTag: registry.stopsWork },
     ({ user, params, body }) =>
       core.write(
         user,
@@ -63,6 +69,7 @@ export function registryRoutes(route, core, registry) {
         (tx) => show(tx, params.id),
       ),
   );
+  return show;
 }
 
 const ARCHIVED = 'Archived must be true, false or any.';

@@ -5,6 +5,7 @@ import { invite } from '../auth/codes.js';
 import { filter, whereGiven } from '../db/paging.js';
 import { columnOf } from '../db/rows.js';
 import { activeUnless, archivedFilter, registryRoutes } from '../http/registry.js';
+import { STOPS_WORK } from '../http/routeTable.js';
 import { qualificationsOf, userOf, usersQuery, withRole } from './load.js';
 import { createUser, cutOffDevices, ROSTER_KEEPERS, storeUserChanges, updateUser } from './people.js';
 import { soleAuthorityOf } from './soleAuthority.js';
@@ -26,7 +27,7 @@ function list({ db, user }, { role, companyId, external, archived = false }) {
 }
 
 export default function peopleRoutes(route, core) {
-  registryRoutes(route, core, {
+  const show = registryRoutes(route, core, {
     path: '/users',
     noun: 'a person',
     schema: userSchema,
@@ -44,18 +45,20 @@ export default function peopleRoutes(route, core) {
     present,
     create: createUser,
     update: updateUser,
+    judged: ['barred', 'barredReason'],
+    stopsWork: ({ active }) => active === false,
   });
 
   const actOnPerson = ({ user, params }, command) =>
     core.write(
       user,
       async (tx) => command(tx, await find(tx, params.id)),
-      async (tx) => (await present(tx, [await find(tx, params.id)]))[0],
+      (tx) => show(tx, params.id),
     );
 
   route.post(
     '/users/:id/bar',
-    { summary: 'Bar a person from working', roles: REGISTRAR_ROLES, body: reasonSchema },
+    { summary: 'Bar a person from working', roles: REGISTRAR_ROLES, body: reasonSchema, ...STOPS_WORK },
     (request) =>
       actOnPerson(request, (tx, person) =>
         storeUserChanges(tx, person, { barred: true, barredReason: request.body.reason }),
@@ -68,7 +71,11 @@ export default function peopleRoutes(route, core) {
 
   route.post(
     '/users/:id/cut-off',
-    { summary: "End a person's access until they use a new invitation", roles: ['administrator'] },
+    {
+      summary: "End a person's access until they use a new invitation",
+      roles: ['administrator'],
+      ...STOPS_WORK,
+    },
     (request) => actOnPerson(request, cutOffDevices),
   );
 
@@ -84,7 +91,12 @@ export default function peopleRoutes(route, core) {
 
   route.post(
     '/users/:id/invitation',
-    { summary: 'Make a one-time invitation code', roles: ['administrator'], status: 201 },
+    {
+      summary: 'Make a one-time invitation code',
+      roles: ['administrator'],
+      status: 201,
+      answersSecret: true,
+    },
     ({ user, params }) => invite(core, user, (tx) => find(tx, params.id)),
   );
 }

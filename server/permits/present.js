@@ -12,6 +12,7 @@ import {
 import { permitFor } from '../access/visibility.js';
 import { alertsQuery } from '../alerts/load.js';
 import { presentAlerts } from '../alerts/present.js';
+import { tagged } from '../core/tags.js';
 import { groupBy, indexById } from '../db/rows.js';
 import { gasTestIdsIn, gasTestsQuery } from '../gas/load.js';
 import { allowingForRename } from '../locations/places.js';
@@ -51,6 +52,15 @@ async function gasTestsOf(db, permit, history) {
   );
 }
 
+const REASONS_TO_STOP = ['permit.stopped_again', 'gas_test.failed', 'gas_test.stopped_work'];
+
+/** What a permit's tag follows. The first check-in makes it active, and that outdates nobody's screen. */
+const factsOf = ({ contentHash, gasTestAsked, epoch, state, safetyHold }, history) => ({
+  ...{ contentHash, gasTestAsked, epoch, safetyHold },
+  state: state === 'active' ? 'approved' : state,
+  stops: history.filter(({ type }) => REASONS_TO_STOP.includes(type)).length,
+});
+
 /** A permit as this user may see it, with what they may do. It holds all that the rules need offline. */
 export async function presentPermit(scope, id) {
   const { db, user, now } = scope;
@@ -64,7 +74,7 @@ export async function presentPermit(scope, id) {
   const approved = permit.proposed && permit.inForce;
 
   return permitFor(user, {
-    ...permit,
+    ...tagged(permit, factsOf(permit, history)),
     ...permitActions({ ...scope, permit }),
     ...changesOf(permit),
     ...(await newsOf(scope, permit)),

@@ -10,6 +10,7 @@ import {
 } from '#rules';
 import { awaitedActions } from '../board/inbox.js';
 import { filter, listQuery } from '../db/paging.js';
+import { STOPS_WORK } from '../http/routeTable.js';
 import { editPermit, saveNewPermit } from './drafting.js';
 import { actOnPermit } from './lifecycle.js';
 import { countPermits, listPermits } from './list.js';
@@ -23,7 +24,7 @@ const ACTIONS = {
   submit: { summary: 'Freeze a draft and send it for signatures' },
   take: { summary: "Become the issuer of a contractor's request or a colleague's draft" },
   decline: { summary: "Decline a contractor's request", body: reasonSchema },
-  suspend: { summary: 'Suspend active work', body: reasonSchema },
+  suspend: { summary: 'Suspend active work', body: reasonSchema, ...STOPS_WORK },
   resume: { summary: 'Let stopped work go on' },
   cancel: { summary: 'Cancel a permit under which no work has started', body: reasonSchema },
   reject: { summary: 'Refuse to sign, which returns the permit to draft', body: rejectionSchema },
@@ -82,9 +83,7 @@ export default function permitRoutes(route, core) {
     ({ user, body }) => core.read(user, (scope) => previewPermit(scope, body)),
   );
 
-  route.get('/permits/:id', { summary: 'A permit, with what I may do now' }, ({ user, params }) =>
-    core.read(user, (scope) => presentPermit(scope, params.id)),
-  );
+  route.record('/permits/:id', { summary: 'A permit, with what I may do now' }, presentPermit);
 
   route.patch('/permits/:id', { summary: 'Edit a draft', body: changesTo(permitSchema) }, (request) =>
     change(request, (tx) => editPermit(tx, request.params.id, request.body)),
@@ -98,10 +97,11 @@ export default function permitRoutes(route, core) {
 
   route.post(
     '/permits/:id/stop-work',
-    { summary: 'Stop the work, as anyone on the job may. No epoch voids it', body: stopWorkSchema },
-    async ({ user, params, body }) => {
-      await stopWork(core, user, params.id, body);
-      return core.read(user, (scope) => presentPermit(scope, params.id));
+    {
+      summary: 'Stop the work, as anyone on the job may. No epoch voids it',
+      body: stopWorkSchema,
+      ...STOPS_WORK,
     },
+    ({ user, params, body }) => stopWork(core, user, params.id, body, (tx) => presentPermit(tx, params.id)),
   );
 }

@@ -69,9 +69,9 @@ async function stop(tx, id, { reason, at, queued }) {
 }
 
 /** Anyone on the job can stop it. With an id the request is judged once, and may have waited in a queue. */
-export function stopWork(core, user, permitId, request) {
+export function stopWork(core, user, permitId, request, present) {
   const apply = (tx) => stop(tx, permitId, request).then(() => ({ id: permitId }));
   return request.id
-    ? writeOnce(core, user, { kind: 'stop-work', request: { ...request, permitId }, apply })
-    : core.write(user, apply);
+    ? writeOnce(core, user, { kind: 'stop-work', request: { ...request, permitId }, apply, present })
+    : core.write(user, apply, present);
 }

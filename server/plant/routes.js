@@ -1,6 +1,7 @@
 import { changesTo, instructionChanges, settingsSchema, setUpSchema } from '#rules';
 import { reviewConflicts } from '../conflicts/announce.js';
 import { differences } from '../core/audit.js';
+import { taggedBy } from '../core/tags.js';
 import { updateRecord } from '../db/rows.js';
 import { kindsNamed } from '../documents/kinds.js';
 import { notify } from '../notices/notify.js';
@@ -13,6 +14,8 @@ import { setUpPlant } from './setUp.js';
 import { timeZoneNames } from './timeZones.js';
 
 const settingsOf = ({ name, timeZone, settings }) => ({ name, timeZone, ...settings });
+
+const showSettings = ({ plant }) => taggedBy(settingsOf(plant), Object.keys(settingsSchema.shape));
 
 async function tellCrews(tx, message) {
   const permits = await unfinishedPermits(tx.db)
@@ -34,7 +37,6 @@ async function changeSettings(tx, changes) {
   // The rest of this write judges every open permit anew, and must do so by the new settings.
   Object.assign(plant, { name, settings });
   await reviewConflicts(tx, () => {});
-  return settingsOf(plant);
 }
 
 export default function plantRoutes(route, core) {
@@ -71,13 +73,11 @@ export default function plantRoutes(route, core) {
     ({ user }) => core.read(user, readinessOf),
   );
 
-  route.get('/settings', { summary: "The plant's settings" }, ({ user }) =>
-    core.read(user, ({ plant }) => settingsOf(plant)),
-  );
+  route.record('/settings', { summary: "The plant's settings" }, showSettings);
 
   route.patch(
     '/settings',
     { summary: "Change the plant's settings", roles: ['administrator'], body: changesTo(settingsSchema) },
-    ({ user, body }) => core.write(user, (tx) => changeSettings(tx, body)),
+    ({ user, body }) => core.write(user, (tx) => changeSettings(tx, body), showSettings),
   );
 }

@@ -12,7 +12,7 @@ import {
   toIso,
   unauthorisedFrom,
 } from '#rules';
-import { notFound, seesCompany, visible } from '../access/visibility.js';
+import { notFound, positionFor, seesCompany, visible } from '../access/visibility.js';
 import { countAttempt, noteArrival } from '../alerts/store.js';
 import { writeOnce } from '../core/receipts.js';
 import { loadPlace } from '../locations/places.js';
@@ -124,6 +124,7 @@ export const checkIn = (core, user, attempt) =>
     request: attempt,
     apply: (tx) => admit(tx, attempt),
     onRefused: (tx, refusal, history) => recordRefusal(tx, attempt, refusal, history),
+    present: (_tx, visit) => positionFor(user, visit),
   });
 
 /** An attempt that the app itself refused while offline. Nobody went in, so it only raises its alert. */

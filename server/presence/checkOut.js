@@ -1,5 +1,5 @@
 import { checkOutRefusal, enforce, isTimed, judgedAt, toIso } from '#rules';
-import { notFound, visible } from '../access/visibility.js';
+import { notFound, positionFor, visible } from '../access/visibility.js';
 import { recordIdFor, writeOnce } from '../core/receipts.js';
 import { loadVisit } from './load.js';
 import { addCheckOut } from './visits.js';
@@ -31,4 +31,9 @@ async function storeCheckOut(tx, request) {
 }
 
 export const checkOut = (core, user, request) =>
-  writeOnce(core, user, { kind: 'check-out', request, apply: (tx) => storeCheckOut(tx, request) });
+  writeOnce(core, user, {
+    kind: 'check-out',
+    request,
+    apply: (tx) => storeCheckOut(tx, request),
+    present: (_tx, visit) => positionFor(user, visit),
+  });

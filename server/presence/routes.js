@@ -1,5 +1,4 @@
 import { checkInSchema, checkOutSchema } from '#rules';
-import { positionFor } from '../access/visibility.js';
 import { checkIn, reportAttempt } from './checkIn.js';
 import { checkOut } from './checkOut.js';
 
@@ -11,7 +10,7 @@ export default function presenceRoutes(route, core) {
       body: checkInSchema,
       status: 201,
     },
-    async ({ user, body }) => positionFor(user, await checkIn(core, user, body)),
+    ({ user, body }) => checkIn(core, user, body),
   );
 
   route.post(
@@ -23,6 +22,6 @@ export default function presenceRoutes(route, core) {
   route.post(
     '/checkouts',
     { summary: 'Check myself or someone else out', body: checkOutSchema },
-    async ({ user, body }) => positionFor(user, await checkOut(core, user, body)),
+    ({ user, body }) => checkOut(core, user, body),
   );
 }

@@ -17,6 +17,8 @@ export default function signatureRoutes(route, core) {
     {
       summary: 'Sign a step. The same id and body get the first answer again',
       body: signatureSchema,
+      // Signing off is a way out.
+      ignoresTag: ({ step }) => step === 'close',
       status: 201,
     },
     ({ user, params, body }) => signPermit(core, user, params.id, body),

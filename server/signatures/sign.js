@@ -100,11 +100,10 @@ async function storeSignature(tx, permitId, request) {
   return { id };
 }
 
-export async function signPermit(core, user, permitId, request) {
-  const { id } = await writeOnce(core, user, {
+export const signPermit = (core, user, permitId, request) =>
+  writeOnce(core, user, {
     kind: 'signature',
     request: { ...request, permitId },
     apply: (tx) => storeSignature(tx, permitId, request),
+    present: async ({ db }, { id }) => signatureOf(await db('signatures').where({ id }).first()),
   });
-  return signatureOf(await core.read(user, ({ db }) => db('signatures').where({ id }).first()));
-}

@@ -32,13 +32,14 @@ export class Client {
   }
 
   /** Never throws for a status. A `body` that is a Buffer goes as it is, under the media `type`. */
-  async send(method, path, body, { type = 'application/json' } = {}) {
+  async send(method, path, body, { type = 'application/json', headers } = {}) {
     const reply = await this.#transport({
       method,
       path,
       headers: {
         ...(this.token && { authorization: `Bearer ${this.token}` }),
         ...(body !== undefined && { 'content-type': type }),
+        ...headers,
       },
       payload: body === undefined || Buffer.isBuffer(body) ? body : JSON.stringify(body),
     });
@@ -60,8 +61,8 @@ export class Client {
     return this.#call('POST', path, body, options);
   }
 
-  patch(path, body) {
-    return this.#call('PATCH', path, body);
+  patch(path, body, options) {
+    return this.#call('PATCH', path, body, options);
   }
 
   /** Every item of a list, over all its pages. */

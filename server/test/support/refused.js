@@ -13,6 +13,7 @@ const STATUSES = {
   id_reused: 409,
   wrong_state: 409,
   already_signed: 409,
+  stale: 412,
   too_large: 413,
   too_many: 429,
 };

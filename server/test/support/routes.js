@@ -12,6 +12,7 @@ export async function operationsOf(plant) {
       path,
       isPublic: security.length === 0,
       queries: parameters.filter((parameter) => parameter.in === 'query'),
+      headers: parameters.filter((parameter) => parameter.in === 'header').map(({ name }) => name),
       fields: Object.keys(requestBody?.content['application/json']?.schema.properties ?? {}),
     })),
   );
