@@ -1,7 +1,8 @@
-import { get, post } from './client';
+import { get } from './client';
+import { actOn } from './resource';
 
 export default {
   list: (params) => get('/alerts', params),
-  acknowledge: (id, note) => post(`/alerts/${id}/ack`, { note }),
-  resolve: (id) => post(`/alerts/${id}/resolve`),
+  acknowledge: (alert, note) => actOn('/alerts', alert, 'ack', { note }),
+  resolve: (alert) => actOn('/alerts', alert, 'resolve'),
 };

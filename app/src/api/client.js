@@ -1,4 +1,5 @@
 import { create } from 'axios';
+import { underKey } from './attempts';
 import { NoAnswer, ServerRefusal } from './errors';
 
 const PLANT_HEADER = 'x-work-permit';
@@ -50,21 +51,37 @@ const withoutBlanks = (params) =>
   Object.fromEntries(Object.entries(params).filter(([, value]) => value != null && value !== ''));
 
 export const get = (url, params = {}) => request({ method: 'get', url, params: withoutBlanks(params) });
-export const post = (url, data = {}) => request({ method: 'post', url, data });
-export const patch = (url, data) => request({ method: 'patch', url, data });
+
+/** `seen` is the record as it was on screen. The write is refused as `stale` if that has changed since. */
+function write({ seen, ...config }) {
+  const { method, url, data } = config;
+  // What comes from the field is judged once by an id of its own.
+  if (data?.id) return request(config);
+  const headers = { ...config.headers, ...(seen?.etag && { 'If-Match': seen.etag }) };
+  return underKey([method, url, seen?.etag].join(' '), (key) =>
+    request({ ...config, headers: { ...headers, 'Idempotency-Key': key } }),
+  );
+}
+
+export const post = (url, data = {}, seen) => write({ method: 'post', url, data, seen });
+export const patch = (url, data, seen) => write({ method: 'patch', url, data, seen });
+
+/** A question that needs a body. It changes nothing, so it has no key for the server to keep. */
+export const preview = (url, data) => request({ method: 'post', url, data });
 
 const LONG_TIMEOUT_MS = 120_000;
 
 /** For a change that reaches all of a large plant's work, or that waits for the mail server. */
-export const postAndWait = (url, data) => request({ method: 'post', url, data, timeout: LONG_TIMEOUT_MS });
+export const postAndWait = (url, data) => write({ method: 'post', url, data, timeout: LONG_TIMEOUT_MS });
 
-export const postBytes = (url, params, { bytes, mediaType }) =>
-  request({
+export const postBytes = (url, params, { bytes, mediaType }, { isPreview, onProgress } = {}) =>
+  (isPreview ? request : write)({
     method: 'post',
     url,
     params,
     data: bytes,
     headers: { 'Content-Type': mediaType },
+    onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
     timeout: LONG_TIMEOUT_MS,
   });
 

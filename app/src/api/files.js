@@ -1,6 +1,6 @@
 import { getBytes, postBytes } from './client';
 
 export default {
-  upload: ({ name, ...content }) => postBytes('/files', { name }, content),
+  upload: ({ name, ...content }, onProgress) => postBytes('/files', { name }, content, { onProgress }),
   download: (id) => getBytes(`/files/${id}`),
 };

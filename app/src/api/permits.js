@@ -1,20 +1,20 @@
-import { get, getBytes, post } from './client';
-import resource from './resource';
+import { get, getBytes, post, preview } from './client';
+import resource, { actOn } from './resource';
 
-const withReason = (action) => (id, reason) => post(`/permits/${id}/${action}`, { reason });
+const act = (action) => (permit, reason) => actOn('/permits', permit, action, { reason });
 
 export default {
   ...resource('/permits'),
   counts: () => get('/permits/counts'),
-  preview: (draft) => post('/permits/preview', draft),
-  submit: (id) => post(`/permits/${id}/submit`),
-  take: (id) => post(`/permits/${id}/take`),
-  decline: withReason('decline'),
-  suspend: withReason('suspend'),
-  resume: (id) => post(`/permits/${id}/resume`),
-  cancel: withReason('cancel'),
-  reject: withReason('reject'),
-  newVersion: withReason('new-version'),
+  preview: (draft) => preview('/permits/preview', draft),
+  submit: act('submit'),
+  take: act('take'),
+  decline: act('decline'),
+  suspend: ({ id }, reason) => post(`/permits/${id}/suspend`, { reason }),
+  resume: act('resume'),
+  cancel: act('cancel'),
+  reject: act('reject'),
+  newVersion: act('new-version'),
   overrideConflict: (id, permitId, reason) => post(`/permits/${id}/conflict-overrides`, { permitId, reason }),
   recordGasTest: (id, reading) => post(`/permits/${id}/gas-tests`, reading),
   printed: (id) => getBytes(`/permits/${id}/pdf`),

@@ -1,12 +1,12 @@
 import { post } from './client';
-import resource from './resource';
+import resource, { actOn } from './resource';
 
 /** Qualifications and company papers are recorded and reviewed alike. */
 export default function reviewable(path) {
   return {
     ...resource(path),
-    verify: (id) => post(`${path}/${id}/verify`),
+    verify: (document) => actOn(path, document, 'verify'),
     verifyAll: (documents) => post(`${path}/verify`, { documents }),
-    sendBack: (id, reason) => post(`${path}/${id}/send-back`, { reason }),
+    sendBack: (document, reason) => actOn(path, document, 'send-back', { reason }),
   };
 }

@@ -2,5 +2,5 @@ import { get, patch } from './client';
 
 export default {
   get: () => get('/settings'),
-  update: (changes) => patch('/settings', changes),
+  update: (settings, changes) => patch('/settings', changes, settings),
 };

@@ -1,5 +1,5 @@
 import { get, post, postAndWait } from './client';
-import resource from './resource';
+import resource, { actOn } from './resource';
 
 export default {
   ...resource('/users'),
@@ -7,5 +7,5 @@ export default {
   cutOff: (id) => post(`/users/${id}/cut-off`),
   soleAuthority: (id) => get(`/users/${id}/sole-authority`),
   bar: (id, reason) => post(`/users/${id}/bar`, { reason }),
-  unbar: (id) => post(`/users/${id}/unbar`),
+  unbar: (person) => actOn('/users', person, 'unbar'),
 };

@@ -2,6 +2,7 @@ import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { radius, space } from '../assets/theme/metrics';
 import useTheme from '../assets/theme/useTheme';
 import useWide from '../hooks/ui/useWide';
+import admitTap from '../libs/admitTap';
 import SheetContent from './sheets/SheetContent';
 
 /** In a browser a sheet is a modal dialog, which traps the keyboard's focus and answers Escape. */
@@ -24,7 +25,13 @@ export default function Sheet({ visible, locked, ...content }) {
         >
           <SheetContent {...content} />
         </View>
-        <Pressable aria-hidden tabIndex={-1} disabled={locked} onPress={close} style={styles.backdrop} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          disabled={locked}
+          onPress={(event) => admitTap(event) && close()}
+          style={styles.backdrop}
+        />
       </View>
     </Modal>
   );

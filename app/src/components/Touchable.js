@@ -1,4 +1,5 @@
 import { Pressable, StyleSheet } from 'react-native';
+import admitTap from '../libs/admitTap';
 
 export default function Touchable({ role = 'button', style, onPress, disabled, ...props }) {
   // react-native-web answers the space bar on buttons only, but checkboxes, radios and tabs expect it too.
@@ -11,7 +12,7 @@ export default function Touchable({ role = 'button', style, onPress, disabled, .
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={onPress}
+      onPress={(event) => admitTap(event) && onPress?.(event)}
       onKeyDown={pressOnSpace}
       style={({ pressed, hovered }) => [style, hovered && styles.hovered, pressed && styles.pressed]}
       {...props}

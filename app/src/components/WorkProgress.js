@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
-import { font, radius, space } from '../assets/theme/metrics';
-import useTheme from '../assets/theme/useTheme';
+import { font, space } from '../assets/theme/metrics';
 import { formatDuration, formatStopwatch } from '../helpers/time';
 import useNow from '../hooks/sync/useNow';
 import AppText from './AppText';
+import ProgressBar from './ProgressBar';
 
 export default function WorkProgress({ startedAt, plannedStart, plannedEnd, tone = 'success' }) {
-  const { colours, tones } = useTheme();
   const now = useNow();
   const start = Date.parse(startedAt ?? plannedStart);
   const end = Date.parse(plannedEnd);
@@ -16,9 +15,7 @@ export default function WorkProgress({ startedAt, plannedStart, plannedEnd, tone
 
   return (
     <View style={styles.progress}>
-      <View style={[styles.track, { backgroundColor: colours.sunken }]}>
-        <View style={[styles.track, { width: `${percent}%`, backgroundColor: tones[shownTone].fg }]} />
-      </View>
+      <ProgressBar percent={percent} tone={shownTone} />
       <View style={styles.times}>
         <AppText role="timer" variant="small" tone="muted" style={styles.elapsed}>
           {formatStopwatch(now - start)} elapsed
@@ -33,7 +30,6 @@ export default function WorkProgress({ startedAt, plannedStart, plannedEnd, tone
 
 const styles = StyleSheet.create({
   progress: { gap: 6 },
-  track: { height: 6, borderRadius: radius.pill, overflow: 'hidden' },
   times: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
   elapsed: { fontVariant: ['tabular-nums'] },
   left: { fontFamily: font.semibold },

@@ -1,6 +1,5 @@
 import { HOUR, MINUTE, permitSchema, toIso, toMs, uniqueNames } from '@work-permit/rules';
 import { serverNow } from '../libs/clock';
-import { newId } from '../libs/crypto';
 
 // The editor's values are a permit's fields, plus `attachments` in place of their ids, the text still in the
 // two "add" boxes, and `names` for the chosen records, so that a kept draft reads well with no connection.
@@ -40,7 +39,6 @@ export const retyped = (values, type) => ({
 });
 
 export const blankValues = ({ user, now, location }) => ({
-  draftId: newId(),
   typeId: null,
   locationId: location?.id ?? null,
   description: '',
@@ -83,12 +81,12 @@ const afresh = (values, now) => ({
 
 export const copyOf = (permit, now) => ({
   ...afresh(valuesOf(permit), now),
-  draftId: newId(),
   attachments: [],
 });
 
 /** A copy that was left unsaved until its time had passed was ticked for another day. */
-export const resumedCopy = (kept, now) => (kept && toMs(kept.plannedEnd) <= now ? afresh(kept, now) : kept);
+export const resumedCopy = (kept, now) =>
+  kept && toMs(kept.values.plannedEnd) <= now ? { ...kept, values: afresh(kept.values, now) } : kept;
 
 /** An issuer may save an unfinished draft, but a contractor's request is sent as it is saved. */
 export const requestSchema = () =>

@@ -1,4 +1,5 @@
 import { readNumber } from '@work-permit/rules';
+import { isSame } from './merge';
 
 const COORDINATES = ['lat', 'lng'];
 
@@ -27,6 +28,4 @@ export const valuesOf = (blank, record) =>
 
 /** Only what was edited is sent, so that a save keeps what a colleague changed meanwhile. */
 export const editedFields = (before, after) =>
-  Object.fromEntries(
-    Object.entries(after).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(before[name])),
-  );
+  Object.fromEntries(Object.entries(after).filter(([name, value]) => !isSame(value, before[name])));

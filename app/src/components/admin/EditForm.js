@@ -1,47 +1,46 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { editedFields } from '../../helpers/records';
 import { toastSuccess } from '../../helpers/toast';
 import useForm from '../../hooks/ui/useForm';
-import useLeaveGuard from '../../hooks/ui/useLeaveGuard';
 import Body from '../Body';
 import Button from '../Button';
+import UploadProgress from '../files/UploadProgress';
 
-const asTyped = (values) => values;
-
-/** Fields above a Save button. `save` gets the whole input and its edited part, and then the screen closes. */
+/** Fields above a Save button, for a `record` or a new one. `save` sends as in `useForm`, and then the screen closes. */
 export default function EditForm({
   schema,
-  initialValues,
-  toInput = asTyped,
+  record,
+  valuesOf,
+  toInput,
   save,
   saveLabel = 'Save',
   needsEdit,
+  judges,
   success,
   onSaved,
   children,
 }) {
   const navigation = useNavigation();
-  const [opened] = useState(initialValues);
-  const form = useForm(schema, opened, { toInput });
-  const leave = useLeaveGuard(form.dirty);
+  const form = useForm(schema, valuesOf(record), { toInput, record, valuesOf });
 
-  const submit = form.submit(async (input) => {
-    const saved = await save(input, editedFields(toInput(opened), input));
+  async function saveAndClose(input, changes) {
+    const saved = await save(input, changes);
     toastSuccess(success);
-    leave(() => (onSaved ? onSaved(saved) : navigation.goBack()));
-  });
+    form.leave(() => (onSaved ? onSaved(saved) : navigation.goBack()));
+  }
 
   return (
     <Body
       footer={
-        <Button
-          icon="checkmark"
-          label={saveLabel}
-          busy={form.busy}
-          disabled={needsEdit && !form.dirty}
-          onPress={submit}
-        />
+        <>
+          <UploadProgress uploads={form.uploads} />
+          <Button
+            icon="checkmark"
+            label={saveLabel}
+            busy={form.busy}
+            disabled={needsEdit && !form.dirty}
+            onPress={form.submit(saveAndClose, { judges })}
+          />
+        </>
       }
     >
       {children(form)}

@@ -1,5 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { capitalised } from '@work-permit/rules';
+import { createOrCorrect } from '../../api/attempts';
 import { valuesOf } from '../../helpers/records';
 import useServerQuery from '../../hooks/server/useServerQuery';
 import Callout from '../Callout';
@@ -13,7 +14,7 @@ import RetireButton, { isRetired } from './RetireButton';
  * the fields and their first values, and `children` draws them from the form and the stored record.
  */
 export default function RecordForm({ register, blank, onCreated, children, ...formProps }) {
-  const { api, noun, retire } = register;
+  const { api, noun, retire, holder } = register;
   const id = useRoute().params?.id;
   // Never cached, because the form starts from the first answer that it gets.
   const stored = useServerQuery(['editing', noun, id], () => api.get(id), {
@@ -21,10 +22,17 @@ export default function RecordForm({ register, blank, onCreated, children, ...fo
     gcTime: 0,
   });
 
+  // A document can't be handed to another holder, so that makes it another document.
+  const save = (input, { record, edits }) =>
+    record
+      ? api.update(record, edits)
+      : createOrCorrect(api, input, (earlier) => !holder || earlier[holder] === input[holder]);
+
   const formFor = (record) => (
     <EditForm
-      initialValues={valuesOf(blank, record)}
-      save={(input, edited) => (record ? api.update(id, edited) : api.create(input))}
+      record={record}
+      valuesOf={(shown) => valuesOf(blank, shown)}
+      save={save}
       success={`${capitalised(noun)} ${record ? 'saved' : 'added'}`}
       onSaved={record ? undefined : onCreated}
       {...formProps}

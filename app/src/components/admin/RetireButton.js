@@ -15,10 +15,10 @@ export default function RetireButton({ register, record }) {
       confirmLabel: retire.verb,
       danger: true,
     },
-    () => api.update(record.id, retire.off),
+    () => api.update(record, retire.off),
     { success: `${capitalised(noun)} ${retire.state.toLowerCase()}` },
   );
-  const restore = useServerAction(() => api.update(record.id, retire.on), {
+  const restore = useServerAction(() => api.update(record, retire.on), {
     success: `${capitalised(noun)} restored`,
   });
 

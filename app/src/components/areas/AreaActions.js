@@ -28,7 +28,7 @@ export default function AreaActions({ area }) {
     if (stopped) callRoll();
   }
 
-  const clear = () => giveAllClear(area.name, (reason) => areas.allClear(area.id, reason));
+  const clear = () => giveAllClear(area.name, (reason) => areas.allClear(area, reason));
 
   return (
     <>

@@ -19,7 +19,7 @@ export default function StandingButtons({ company }) {
           : 'It can work while its contract and its papers are in date.',
       confirmLabel: 'Approve',
     },
-    () => companies.update(id, { status: 'approved' }),
+    () => companies.update(company, { status: 'approved' }),
     { success: `${name} is approved` },
   );
 
@@ -29,7 +29,7 @@ export default function StandingButtons({ company }) {
       message: 'Its active permits and its subcontractors’ stop at once, and their crews are told to leave.',
       confirmLabel: 'Suspend',
       danger: true,
-      onSubmit: (statusReason) => companies.update(id, { status: 'suspended', statusReason }),
+      onSubmit: (reason) => companies.suspend(id, reason),
     });
     if (suspended) toastSuccess(`${name} is suspended`);
   }

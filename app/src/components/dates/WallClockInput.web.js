@@ -1,34 +1,45 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { font, space, TARGET } from '../../assets/theme/metrics';
 import useTheme from '../../assets/theme/useTheme';
+import { UNREADABLE } from '../../constants/dates';
 import useFieldBox from '../../hooks/ui/useFieldBox';
 import IconButton from '../IconButton';
 
 export default function WallClockInput({ mode, label, value, onChange, error, clearable }) {
   const { colours, dark } = useTheme();
   const [focused, setFocused] = useState(false);
+  const input = useRef(null);
+
+  // A browser gives the 31st of February as '', and reports no change from an empty box to that.
+  function read() {
+    const entered = input.current.validity.badInput ? UNREADABLE : input.current.value || null;
+    if (entered !== (value || null)) onChange(entered);
+  }
+  function clear() {
+    input.current.value = '';
+    onChange(null);
+  }
   return (
     <View style={useFieldBox({ error, focused })}>
       <input
+        ref={input}
         type={mode}
         aria-label={label}
         aria-invalid={Boolean(error)}
         max={mode === 'date' ? '9999-12-31' : undefined}
-        value={value ?? ''}
-        onChange={(event) => onChange(event.target.value || null)}
+        value={value === UNREADABLE ? '' : (value ?? '')}
+        onChange={read}
+        onKeyUp={read}
         onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onBlur={() => {
+          setFocused(false);
+          read();
+        }}
         style={{ ...INPUT, color: colours.text, colorScheme: dark ? 'dark' : 'light' }}
       />
       {clearable && value ? (
-        <IconButton
-          icon="close-circle"
-          label={`Clear ${label}`}
-          tone="muted"
-          size={20}
-          onPress={() => onChange(null)}
-        />
+        <IconButton icon="close-circle" label={`Clear ${label}`} tone="muted" size={20} onPress={clear} />
       ) : null}
     </View>
   );

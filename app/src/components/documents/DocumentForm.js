@@ -9,6 +9,8 @@ import ScanField from './ScanField';
 
 // Only a change sends a document to review again.
 const SUBMITTING = { needsEdit: true, saveLabel: 'Submit for review', success: 'Sent for review' };
+// The plant's own change verifies the whole document.
+const VERIFYING = { judges: true };
 
 /** The form of a qualification or a company's paper. The route's params may name its holder and its kind. */
 export default function DocumentForm({ register, schema, kinds, renderHolder }) {
@@ -20,7 +22,7 @@ export default function DocumentForm({ register, schema, kinds, renderHolder }) 
       register={register}
       schema={schema}
       blank={{ [holder]: holderId, kind, validUntil: id ? null : '', fileId: null }}
-      {...(external && SUBMITTING)}
+      {...(external ? SUBMITTING : VERIFYING)}
     >
       {(form, document) => (
         <>
@@ -35,7 +37,7 @@ export default function DocumentForm({ register, schema, kinds, renderHolder }) 
               {...form.field('kind')}
             />
             <ExpiryField {...form.field('validUntil')} />
-            <ScanField document={document} {...form.field('fileId')} />
+            <ScanField form={form} />
           </FormSection>
         </>
       )}

@@ -15,19 +15,19 @@ import IconRow from '../IconRow';
 import StatusPill from '../StatusPill';
 
 export default function ReviewCard({ register, document, ticked, onTick }) {
-  const { id, kind, holderName, companyName, validUntil } = document;
+  const { kind, holderName, companyName, validUntil } = document;
   const title = `${capitalised(kind)}, ${holderName}`;
   const { askReason } = useDialogs();
   const time = usePlantTime();
   const expiry = expiryLook(validUntil, usePlantToday());
-  const verify = useServerAction(() => register.api.verify(id), { success: `${capitalised(kind)} verified` });
+  const verify = useServerAction(register.api.verify, { success: `${capitalised(kind)} verified` });
 
   async function sendBack() {
     const sent = await askReason({
       title: `Send back ${holderName}’s ${kind}?`,
       message: 'Say what is wrong, so that the supervisor can put it right.',
       confirmLabel: 'Send back',
-      onSubmit: (reason) => register.api.sendBack(id, reason),
+      onSubmit: (reason) => register.api.sendBack(document, reason),
     });
     if (sent) toastSuccess(`${capitalised(kind)} sent back`);
   }
@@ -60,7 +60,13 @@ export default function ReviewCard({ register, document, ticked, onTick }) {
       />
       <ButtonRow>
         <Button small kind="outlined" icon="arrow-undo" label="Send back" onPress={sendBack} />
-        <Button small icon="checkmark" label="Verify" busy={verify.busy} onPress={() => verify.run()} />
+        <Button
+          small
+          icon="checkmark"
+          label="Verify"
+          busy={verify.busy}
+          onPress={() => verify.run(document)}
+        />
       </ButtonRow>
     </Card>
   );

@@ -3,11 +3,13 @@ import { scanOf } from '../../helpers/documents';
 import FileField from '../files/FileField';
 
 /** A document's photo or PDF. The form holds only its id. */
-export default function ScanField({ document, onChange, error }) {
-  const [files, setFiles] = useState(document?.fileId ? [scanOf(document)] : []);
-  const change = (chosen) => {
-    setFiles(chosen);
-    onChange(chosen[0]?.id ?? null);
+export default function ScanField({ form }) {
+  const { value, onChange, error } = form.field('fileId');
+  const [picked, setPicked] = useState(null);
+  const change = ([file = null]) => {
+    setPicked(file);
+    onChange(file?.id ?? null);
   };
-  return <FileField label="Scan" value={files} onChange={change} error={error} />;
+  const files = value ? [picked?.id === value ? picked : scanOf(form.record)] : [];
+  return <FileField label="Scan" uploads={form.uploads} value={files} onChange={change} error={error} />;
 }

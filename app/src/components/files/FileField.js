@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { ATTACHMENT_TYPES } from '@work-permit/rules';
+import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import files from '../../api/files';
+import { toastError } from '../../helpers/toast';
 import pickFile, { MAX_FILE_SIZE } from '../../libs/pickFile';
 import Button from '../Button';
 import Field from '../Field';
@@ -12,11 +14,24 @@ const OFFERED = Object.entries(ATTACHMENT_TYPES).flatMap(([extension, mediaType]
   Platform.OS === 'web' ? [mediaType, `.${extension}`] : [mediaType],
 );
 
-/** Up to `max` photos or documents. Each is uploaded when picked, and `value` lists the stored files. */
-export default function FileField({ label, value, onChange, max = 1, error, hint }) {
-  const uploading = useMutation({ mutationFn: (pick) => pick.then((file) => file && files.upload(file)) });
-  const attach = () =>
-    uploading.mutate(pickFile(OFFERED), { onSuccess: (file) => file && onChange([...value, file]) });
+/** Up to `max` photos or documents, which `value` lists. Each becomes one of its form's `uploads` when it is picked. */
+export default function FileField({ label, uploads, value, onChange, max = 1, error, hint }) {
+  // The list may change while a file is on its way.
+  const add = useRef(null);
+  useEffect(() => {
+    add.current = (file) => onChange([...value, file]);
+  });
+
+  const upload = (file) =>
+    uploads.track(file.name, async (report) => {
+      const stored = await files.upload(file, report);
+      add.current(stored);
+    });
+  const uploading = useMutation({
+    mutationFn: (pick) => pick.then((file) => file && upload(file)),
+    onError: (failure) => toastError(`The file was not attached. ${failure.message}`),
+  });
+  const attach = () => uploading.mutate(pickFile(OFFERED));
 
   return (
     <Field
@@ -28,9 +43,7 @@ export default function FileField({ label, value, onChange, max = 1, error, hint
         <FileLink
           key={file.id}
           file={file}
-          onRemove={
-            uploading.isPending ? undefined : () => onChange(value.filter(({ id }) => id !== file.id))
-          }
+          onRemove={() => onChange(value.filter(({ id }) => id !== file.id))}
         />
       ))}
       {value.length < max && (

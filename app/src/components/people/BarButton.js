@@ -12,7 +12,7 @@ export default function BarButton({ person }) {
       message: 'They can be named on permits and check in again.',
       confirmLabel: 'Lift the bar',
     },
-    () => users.unbar(person.id),
+    () => users.unbar(person),
     { success: 'The bar is lifted' },
   );
 

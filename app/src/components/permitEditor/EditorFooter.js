@@ -1,10 +1,12 @@
 import { eligibilityRefusal, forbidsBoth } from '@work-permit/rules';
 import { StyleSheet, View } from 'react-native';
+import { isNoAnswer } from '../../api/errors';
 import { layout, space } from '../../assets/theme/metrics';
 import useWide from '../../hooks/ui/useWide';
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
+import UploadProgress from '../files/UploadProgress';
 
 /** Someone else may put right what Submit was refused for, so that is read from the live `facts`. */
 function obstacleOf(failure, { shortfalls, problems }) {
@@ -25,13 +27,20 @@ function ConflictLine({ conflicts }) {
   );
 }
 
-function Status({ form: { dirty, failure }, facts }) {
+function whereaboutsOf({ dirty, failure }, permit) {
+  if (dirty) return 'What you typed is kept on this device.';
+  if (permit && permit.state !== 'draft') return `${permit.number} is no longer a draft.`;
+  return isNoAnswer(failure)
+    ? 'No answer came, so this may have gone through.'
+    : 'The draft is saved, but not submitted.';
+}
+
+function Status({ form, facts, permit }) {
+  const { dirty, failure } = form;
   const wide = useWide();
   const obstacle = obstacleOf(failure, facts);
   if (!obstacle && !(dirty && wide)) return null;
-  const whereabouts = dirty
-    ? 'What you typed is kept on this device.'
-    : 'The draft is saved, but not submitted.';
+  const whereabouts = whereaboutsOf(form, permit);
   return (
     <AppText role="status" variant="small" tone={obstacle ? 'danger' : 'muted'} numberOfLines={4}>
       {obstacle ? `${whereabouts} ${obstacle.message}` : whereabouts}
@@ -39,13 +48,15 @@ function Status({ form: { dirty, failure }, facts }) {
   );
 }
 
-export default function EditorFooter({ form, facts, isIssuer, isNew }) {
+export default function EditorFooter({ form, facts, isIssuer, permit }) {
   const wide = useWide();
+  const isNew = !permit;
   const main = wide && styles.deskMain;
   const notes = (
     <>
       <ConflictLine conflicts={facts.conflicts} />
-      <Status form={form} facts={facts} />
+      <Status form={form} facts={facts} permit={permit} />
+      <UploadProgress uploads={form.uploads} />
     </>
   );
   return (

@@ -18,6 +18,8 @@ import SafetyFields from './SafetyFields';
 import TimeFields from './TimeFields';
 import TypeField from './TypeField';
 
+const MAY_BE_SAVED = 'Saving it got no answer, so it may be under Permits already.';
+
 const DISCARD = {
   title: 'Discard what you typed?',
   message: 'It has not been saved, and cannot be brought back.',
@@ -68,6 +70,7 @@ export default function PermitForm({ permit, original, saved, keptDraft }) {
         <FileField
           label={isIssuer ? 'Method statement, drawings or photos' : 'Method statement'}
           max={LIMITS.attachments}
+          uploads={form.uploads}
           {...form.field('attachments')}
           error={form.errors.attachmentIds}
         />
@@ -78,7 +81,7 @@ export default function PermitForm({ permit, original, saved, keptDraft }) {
   return (
     <Body
       fluid={wide}
-      footer={<EditorFooter form={form} facts={facts} isIssuer={isIssuer} isNew={!permit} />}
+      footer={<EditorFooter form={form} facts={facts} isIssuer={isIssuer} permit={permit} />}
     >
       {form.restored && (
         <Callout
@@ -86,7 +89,7 @@ export default function PermitForm({ permit, original, saved, keptDraft }) {
           title="Picked up where you left off"
           action={{ label: 'Discard it', onPress: askToDiscard }}
         >
-          What you typed earlier was kept on this device. It has not been saved yet.
+          {`What you typed earlier was kept on this device. ${form.mayBeSaved ? MAY_BE_SAVED : 'It has not been saved yet.'}`}
         </Callout>
       )}
       {original && (

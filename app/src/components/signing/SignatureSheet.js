@@ -6,6 +6,7 @@ import useTheme from '../../assets/theme/useTheme';
 import { SIGNING_STEPS } from '../../constants/signing';
 import useSignature from '../../hooks/signing/useSignature';
 import useDialogs from '../../hooks/ui/useDialogs';
+import useLeaveGuard from '../../hooks/ui/useLeaveGuard';
 import AppText from '../AppText';
 import Callout from '../Callout';
 import DemoControls from '../demo/DemoControls';
@@ -39,6 +40,7 @@ function OpenSheet({ permit, step, witnessFor, onClose, onSigned }) {
       onSigned?.();
     },
   });
+  useLeaveGuard(signature.hasInput);
   const { content } = contentToSign(permit, step);
 
   // Once the pen has lifted, so that the pad doesn't move under it as the message goes.

@@ -14,7 +14,7 @@ export default function useAlertActions(alert) {
       label: 'Note',
       placeholder: 'What is being done about it',
       confirmLabel: 'Acknowledge',
-      onSubmit: (note) => alerts.acknowledge(alert.id, note),
+      onSubmit: (note) => alerts.acknowledge(alert, note),
     });
     if (sent) toastSuccess('Alert acknowledged');
   }
@@ -25,7 +25,7 @@ export default function useAlertActions(alert) {
       message: `${alert.message} Resolving closes the alert in your name.`,
       confirmLabel: 'Resolve',
     });
-    if (sure) await resolving.run(alert.id);
+    if (sure) await resolving.run(alert);
   }
 
   return { acknowledge, resolve, resolving: resolving.busy };

@@ -22,7 +22,7 @@ export default function useKeptDraft({ permit, origin = 'anywhere' }) {
     }, [name]),
   );
 
-  const keep = useCallback((values) => keptDrafts.write(name, values), [name]);
+  const keep = useCallback((snapshot) => keptDrafts.write(name, snapshot), [name]);
   const forget = useCallback(() => keptDrafts.remove(name), [name]);
   return { kept, keep, forget };
 }

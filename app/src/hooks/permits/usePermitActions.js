@@ -9,6 +9,7 @@ import useServerAction from '../server/useServerAction';
 import useCurrentUser from '../session/useCurrentUser';
 import usePlant from '../session/usePlant';
 import useDialogs from '../ui/useDialogs';
+import useUnsavedQuestion from './useUnsavedQuestion';
 
 const RESUME = {
   title: 'Resume the work?',
@@ -24,6 +25,7 @@ export default function usePermitActions({ permit, presence, now }) {
   const plant = usePlant();
   const { confirm, askReason } = useDialogs();
   const afterQuestion = useStartQuestion(permit);
+  const unlessUnsaved = useUnsavedQuestion(permit);
   const [testingGas, setTestingGas] = useState(false);
   const { id, number } = permit;
 
@@ -36,25 +38,25 @@ export default function usePermitActions({ permit, presence, now }) {
 
   const openEditor = () => navigation.navigate('PermitEditor', { id });
 
-  const submit = useServerAction(() => permits.submit(id), { onSuccess: () => openSheet('issue') });
-  const take = useServerAction(() => permits.take(id), {
+  const submit = useServerAction(permits.submit, { onSuccess: () => openSheet('issue') });
+  const take = useServerAction(permits.take, {
     success: `You are now the issuer of ${number}`,
     onSuccess: openEditor,
   });
-  const resume = useServerAction(() => permits.resume(id), { success: 'Work resumed' });
+  const resume = useServerAction(permits.resume, { success: 'Work resumed' });
 
   const withReason =
     (call, afterwards) =>
     async ({ label, danger, question }) => {
-      const onSubmit = (reason) => call(id, reason);
+      const onSubmit = (reason) => call(permit, reason);
       if (await askReason({ confirmLabel: label, danger, ...question, onSubmit })) afterwards();
     };
 
   const handlers = {
     edit: openEditor,
-    take: () => take.run(),
-    submit: () => submit.run(),
-    resume: afterQuestion(async () => (await confirm(RESUME)) && resume.run()),
+    take: () => take.run(permit),
+    submit: unlessUnsaved(() => submit.run(permit)),
+    resume: afterQuestion(async () => (await confirm(RESUME)) && resume.run(permit)),
     check_in: presence.checkIn,
     check_out: presence.checkOut,
     gas_test: () => setTestingGas(true),

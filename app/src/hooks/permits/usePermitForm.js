@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { permitSchema } from '@work-permit/rules';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
+import { createOrCorrect } from '../../api/attempts';
 import permits from '../../api/permits';
 import { requestSchema, toInput, valuesOf } from '../../helpers/permitDraft';
 import { toastError, toastSuccess } from '../../helpers/toast';
 import { storePermit } from '../../redux/permitCache';
 import useDialogs from '../ui/useDialogs';
 import useForm from '../ui/useForm';
+import usePlantTime from '../ui/usePlantTime';
 
 const NOT_KEPT = 'This device has no room to keep what you type. Save the draft soon.';
 const NO_PRECAUTIONS = {
@@ -23,21 +25,34 @@ export default function usePermitForm({ permit, saved, isIssuer, keptDraft: { ke
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const { confirm } = useDialogs();
-  const form = useForm(isIssuer ? permitSchema : requestSchema(), saved, { toInput, restored: kept });
+  const time = usePlantTime();
+  const form = useForm(isIssuer ? permitSchema : requestSchema(), saved, {
+    toInput,
+    record: permit,
+    valuesOf,
+    wordsFor: (name, theirs) =>
+      name.startsWith('planned') ? time.moment(theirs[name]) : theirs.names[theirs[name]],
+    isKept: true,
+    kept,
+  });
   const [restored, setRestored] = useState(Boolean(kept));
   const [sending, setSending] = useState(null);
   const [openedOnPermit] = useState(Boolean(permit));
-  const { dirty, values } = form;
+  const { values } = form;
+  const snapshot = form.snapshot && JSON.stringify(form.snapshot);
 
   useEffect(() => {
-    (dirty ? keep(values) : forget()).catch(() => toastError(NOT_KEPT));
-  }, [dirty, forget, keep, values]);
+    (snapshot ? keep(JSON.parse(snapshot)) : forget()).catch(() => toastError(NOT_KEPT));
+  }, [forget, keep, snapshot]);
 
-  async function store(input) {
-    const stored = await (permit ? permits.update(permit.id, input) : permits.create(input));
+  // Kept text that was saved in an earlier editor, and has been changed in this one, is another permit.
+  const isOurs = (_earlier, key) => !kept?.unanswered?.some(([, keptKey]) => keptKey === key);
+
+  async function store(input, { record, edits }) {
+    const stored = await (record ? permits.update(record, edits) : createOrCorrect(permits, input, isOurs));
     await forget();
     dispatch(storePermit(stored));
-    form.reset(valuesOf(stored));
+    form.reset(stored);
     setRestored(false);
     return stored;
   }
@@ -45,11 +60,12 @@ export default function usePermitForm({ permit, saved, isIssuer, keptDraft: { ke
   const leaveFor = (params) =>
     openedOnPermit ? navigation.popTo('Permit', params) : navigation.replace('Permit', params);
 
-  async function storeAndSubmit(input) {
-    const { id } = await store(input);
-    // Should the submit be refused, the next try must change this draft rather than make another.
-    navigation.setParams({ id });
-    return permits.submit(id);
+  async function storeAndSubmit(input, changes) {
+    const isStored = changes.record && Object.keys(changes.edits).length === 0;
+    const draft = isStored ? changes.record : await store(input, changes);
+    // Should the submit be refused, a reload must open this draft rather than a new one.
+    navigation.setParams({ id: draft.id });
+    return permits.submit(draft);
   }
 
   const mayGoOn = () =>
@@ -67,7 +83,7 @@ export default function usePermitForm({ permit, saved, isIssuer, keptDraft: { ke
   async function submit() {
     if (!(await mayGoOn())) return;
     setSending('submit');
-    const submitted = await form.submit(storeAndSubmit)();
+    const submitted = await form.submit(storeAndSubmit, { judges: true })();
     if (submitted) leaveFor({ id: submitted.id, sign: 'issue' });
   }
 
@@ -78,8 +94,9 @@ export default function usePermitForm({ permit, saved, isIssuer, keptDraft: { ke
       form.patch({ ...changes, names: { ...values.names, [value]: label } }),
     known: Object.entries(values.names).map(([value, label]) => ({ value, label })),
     restored,
+    mayBeSaved: kept?.unanswered?.length > 0,
     discard() {
-      form.reset(saved);
+      form.reset();
       setRestored(false);
     },
     sending: form.busy ? sending : null,

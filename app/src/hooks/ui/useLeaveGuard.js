@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { useRef } from 'react';
 import useDialogs from './useDialogs';
+import useUnloadGuard from './useUnloadGuard';
 
 const QUESTION = {
   title: 'Discard your changes?',
@@ -21,12 +21,7 @@ export default function useLeaveGuard(unsaved) {
     if (released.current || (await confirm(QUESTION))) navigation.dispatch(data.action);
   });
 
-  useEffect(() => {
-    if (!unsaved || Platform.OS !== 'web') return undefined;
-    const hold = (event) => event.preventDefault();
-    window.addEventListener('beforeunload', hold);
-    return () => window.removeEventListener('beforeunload', hold);
-  }, [unsaved]);
+  useUnloadGuard(unsaved);
 
   return (navigate) => {
     released.current = true;

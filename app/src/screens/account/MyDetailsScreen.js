@@ -6,28 +6,47 @@ import Body from '../../components/Body';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import IconRow from '../../components/IconRow';
+import QueryState from '../../components/QueryState';
 import Screen from '../../components/Screen';
 import TextField from '../../components/TextField';
 import { roleNames } from '../../constants/roles';
 import { toastSuccess } from '../../helpers/toast';
+import useServerQuery from '../../hooks/server/useServerQuery';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 import useForm from '../../hooks/ui/useForm';
-import useLeaveGuard from '../../hooks/ui/useLeaveGuard';
 import { userChanged } from '../../redux/sessionSlice';
 
-export default function MyDetailsScreen() {
-  const dispatch = useDispatch();
-  const user = useCurrentUser();
-  const form = useForm(profileSchema, { phone: user.phone ?? '' });
-  useLeaveGuard(form.dirty);
+const valuesOf = ({ phone }) => ({ phone: phone ?? '' });
 
-  const save = form.submit(async (changes) => {
-    const saved = await me.update(changes);
+function PhoneForm({ stored }) {
+  const dispatch = useDispatch();
+  const form = useForm(profileSchema, valuesOf(stored), { record: stored, valuesOf });
+
+  const save = form.submit(async (changes, { record }) => {
+    const saved = await me.update(record, changes);
     dispatch(userChanged(saved));
-    form.reset({ phone: saved.phone ?? '' });
+    form.reset(saved);
     toastSuccess('Phone number saved');
   });
 
+  return (
+    <Card>
+      <TextField
+        label="Phone number"
+        hint="So that colleagues can reach you about a permit."
+        inputMode="tel"
+        autoComplete="tel"
+        onSubmitEditing={save}
+        {...form.field('phone')}
+      />
+      <Button small label="Save" disabled={!form.dirty} busy={form.busy} onPress={save} />
+    </Card>
+  );
+}
+
+export default function MyDetailsScreen() {
+  const user = useCurrentUser();
+  const stored = useServerQuery(['editing', 'me'], me.get, { gcTime: 0 });
   const facts = [
     ['mail', 'E-mail', user.email],
     ['business', 'Company', user.companyName],
@@ -48,17 +67,7 @@ export default function MyDetailsScreen() {
             An administrator keeps these details.
           </AppText>
         </Card>
-        <Card>
-          <TextField
-            label="Phone number"
-            hint="So that colleagues can reach you about a permit."
-            inputMode="tel"
-            autoComplete="tel"
-            onSubmitEditing={save}
-            {...form.field('phone')}
-          />
-          <Button small label="Save" disabled={!form.dirty} busy={form.busy} onPress={save} />
-        </Card>
+        <QueryState query={stored}>{(record) => <PhoneForm stored={record} />}</QueryState>
       </Body>
     </Screen>
   );

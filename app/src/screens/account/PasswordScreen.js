@@ -5,13 +5,11 @@ import Card from '../../components/Card';
 import Screen from '../../components/Screen';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 import usePasswordForm from '../../hooks/session/usePasswordForm';
-import useLeaveGuard from '../../hooks/ui/useLeaveGuard';
 
 export default function PasswordScreen({ navigation }) {
   const { hasPassword } = useCurrentUser();
   const form = usePasswordForm();
-  const leave = useLeaveGuard(form.dirty);
-  const save = form.saveThen(() => leave(() => navigation.goBack()));
+  const save = form.saveThen(() => form.leave(() => navigation.goBack()));
 
   return (
     <Screen title="Password">

@@ -90,12 +90,13 @@ export default function SettingsFormScreen() {
   return (
     <Screen title="Plant settings">
       <QueryState query={stored}>
-        {(values) => (
+        {(opened) => (
           <EditForm
             schema={settingsSchema}
-            initialValues={values}
+            record={opened}
+            valuesOf={({ etag, ...values }) => values}
             toInput={toInput}
-            save={(_input, edited) => settings.update(edited)}
+            save={(_input, { record, edits }) => settings.update(record, edits)}
             success="Settings saved"
           >
             {(form) => <SettingsFields form={form} />}

@@ -1,4 +1,4 @@
-import { PERMIT_STATES } from '@work-permit/rules';
+import { field as rule, fieldErrors, PERMIT_STATES, record } from '@work-permit/rules';
 import { useState } from 'react';
 import permits from '../../api/permits';
 import FieldPair from '../../components/admin/FieldPair';
@@ -16,6 +16,15 @@ import registers from '../../constants/registers';
 const EVERYTHING = { from: null, to: null, areaId: null, typeId: null, companyId: null, state: [] };
 const STATE_OPTIONS = PERMIT_STATES.map((value) => ({ value, label: PERMIT_STATE_LOOK[value].label }));
 
+const periodSchema = record({
+  from: rule.optional(rule.date('from')),
+  to: rule.optional(rule.date('to')),
+}).refine(({ from, to }) => !from || !to || from <= to, {
+  path: ['to'],
+  error: 'The period ends before it starts.',
+  when: ({ issues }) => issues.length === 0,
+});
+
 export default function RegisterScreen() {
   const [filters, setFilters] = useState(EVERYTHING);
   const field = (name) => ({
@@ -28,7 +37,13 @@ export default function RegisterScreen() {
     placeholder: 'Any',
     filter: { archived: 'any' },
   });
-  const endsTooSoon = filters.from && filters.to && filters.to < filters.from;
+  const errors = fieldErrors(periodSchema, filters);
+  const [problem] = Object.values(errors);
+
+  async function download(format) {
+    if (problem) throw new Error(problem);
+    return permits.register(format, { ...filters, state: filters.state.join() || null });
+  }
 
   return (
     <Screen title="Permit register">
@@ -38,13 +53,8 @@ export default function RegisterScreen() {
           subtitle="A permit counts if it was planned for the period, or was under way in it."
         >
           <FieldPair>
-            <DateField clearable label="From" {...field('from')} />
-            <DateField
-              clearable
-              label="To"
-              {...field('to')}
-              error={endsTooSoon && 'The period ends before it starts.'}
-            />
+            <DateField clearable label="From" {...field('from')} error={errors.from} />
+            <DateField clearable label="To" {...field('to')} error={errors.to} />
           </FieldPair>
           <RecordChoice label="Area" register={registers.areas} {...choice('areaId')} />
           <RecordChoice label="Permit type" register={registers.permitTypes} {...choice('typeId')} />
@@ -63,9 +73,7 @@ export default function RegisterScreen() {
             label="Register"
             description="One row for each permit, in plant time"
             fileName="Permit register"
-            fetchBytes={(format) =>
-              permits.register(format, { ...filters, state: filters.state.join() || null })
-            }
+            fetchBytes={download}
           />
         </MenuGroup>
       </Body>
