@@ -139,6 +139,7 @@ test('a location is idle only with nothing inside it and its area running', () =
   expect(statusOf(unit, inside)).toBe('work_active_inside');
   expect(['work_active', 'idle'].map((status) => hasStatus(unit, status, inside))).toEqual([true, false]);
   expect(statusOf(unit, statusesInside([pump, { ...ROWS[5], parentId: 'Unit' }]))).toBe('alert_inside');
+  expect(statusOf({ ...unit, permits: [{ state: 'handback' }] }, inside)).toBe('work_active_inside');
   expect(statusOf({ ...unit, stopped: true })).toBe('stopped');
   expect(statusOf(unit)).toBe('idle');
 });

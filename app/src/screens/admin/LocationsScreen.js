@@ -30,7 +30,7 @@ export default function LocationsScreen() {
   const tree = useLocationTree(useDebounced(search));
   const statusLookOf = useStatusLook();
   // Unlike the record, the board's row also counts the authorities that are handed down.
-  const pillOf = (row) => row && (statusLookOf(row) || (row.areaAuthorityIds.length === 0 && NO_AUTHORITY));
+  const pillOf = (row) => row && (row.areaAuthorityIds.length === 0 ? NO_AUTHORITY : statusLookOf(row));
   const lineOf = (line) =>
     line.found ? (
       <LocationRow location={line.row} pill={pillOf(line.row)} />
