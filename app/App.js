@@ -13,12 +13,12 @@ export default function App() {
       <SafeAreaProvider>
         <ThemeProvider>
           <DataProvider>
-            <DialogProvider>
-              <PushProvider>
+            <PushProvider>
+              <DialogProvider>
                 <AppNavigation />
-              </PushProvider>
-              <Toasts />
-            </DialogProvider>
+                <Toasts />
+              </DialogProvider>
+            </PushProvider>
           </DataProvider>
         </ThemeProvider>
       </SafeAreaProvider>

@@ -38,7 +38,11 @@ async function afterClose(tx, permit, signature) {
   const checkIn = own && toMs(own.inAt) <= at + CLOCK_SLACK_MS ? own : undefined;
   await addCheckOut(tx, { checkIn, permitId: permit.id, userId, at, reason: 'Signed off' });
   if (permit.state !== LIFECYCLE.sign_close.to) {
-    await movePermit(tx, permit, { event: 'handed_back', state: LIFECYCLE.sign_close.to });
+    await movePermit(tx, permit, {
+      event: 'handed_back',
+      state: LIFECYCLE.sign_close.to,
+      doneAt: signature.at,
+    });
   }
 }
 

@@ -1,5 +1,5 @@
 import { create } from 'axios';
-import { NoAnswer, ServerRefusal } from './errors';
+import { NoAnswer, ServerFault, ServerRefusal } from './errors';
 
 const PLANT_HEADER = 'x-work-permit';
 
@@ -41,7 +41,7 @@ async function request({ headers, ...config }) {
   const wasTypedWrongly = response.data?.code === 'bad_credentials';
   if (token && response.status === 401 && !wasTypedWrongly) onSessionEnd?.('expired');
   if (response.data?.code === 'disk_full') throw new NoAnswer(response.data.message);
-  if (response.status >= 500) throw new NoAnswer('The plant’s server had a fault. Try again in a moment.');
+  if (response.status >= 500) throw new ServerFault();
   if (response.status >= 400) throw new ServerRefusal(response.status, response.data);
   return response.data;
 }

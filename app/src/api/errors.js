@@ -19,6 +19,13 @@ export class NoAnswer extends Error {
   }
 }
 
+/** The server was reached, and failed at this very request. */
+export class ServerFault extends NoAnswer {
+  constructor() {
+    super('The plant’s server had a fault. Try again in a moment.');
+  }
+}
+
 export const isNoAnswer = (error) => error instanceof NoAnswer;
 
 /** Whether the same request could still succeed later, so a queued item must be kept. */

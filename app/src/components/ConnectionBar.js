@@ -6,6 +6,7 @@ import { joinParts, plural } from '../helpers/text';
 import useQueue from '../hooks/queue/useQueue';
 import useConnection from '../hooks/sync/useConnection';
 import usePlantTime from '../hooks/ui/usePlantTime';
+import { isStuck } from '../redux/queueSlice';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -36,6 +37,11 @@ export default function ConnectionBar() {
   const { waiting, refused } = useQueue();
   const openQueue = route.name === 'Queue' ? undefined : () => navigation.navigate('Queue');
   const queued = waiting.length > 0;
+  const stuck = waiting.filter(isStuck).length;
+  const trouble = joinParts(
+    refused.length > 0 && `${plural(refused.length, 'queued item was', 'queued items were')} refused`,
+    stuck > 0 && `${plural(stuck, 'queued item is', 'queued items are')} stuck`,
+  );
 
   return (
     <View role="status">
@@ -47,14 +53,9 @@ export default function ConnectionBar() {
           onPress={queued ? openQueue : undefined}
         />
       ) : null}
-      {refused.length > 0 && (
-        <Strip
-          icon="warning"
-          ground={colours.dangerFill}
-          text={`${plural(refused.length, 'queued item was', 'queued items were')} refused`}
-          onPress={openQueue}
-        />
-      )}
+      {trouble ? (
+        <Strip icon="warning" ground={colours.dangerFill} text={trouble} onPress={openQueue} />
+      ) : null}
     </View>
   );
 }

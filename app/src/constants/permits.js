@@ -13,9 +13,12 @@ export const PERMIT_STATE_LOOK = {
 
 const LAPSED_LOOK = { label: 'Lapsed', icon: 'hourglass', tone: 'warning' };
 const REQUEST_LOOK = { label: 'Request', icon: 'mail', tone: 'info' };
+const HELD_LOOK = { label: 'Stopped', icon: 'hand-left', tone: 'warning' };
+export const MUST_LEAVE_LOOK = { label: 'Must leave', icon: 'exit', tone: 'danger' };
 const OUTRANK_LAPSED = ['active', 'suspended', 'handback', 'closed', 'cancelled'];
 
-export function permitLook({ state, lapsed, issuerId }) {
+export function permitLook({ state, lapsed, issuerId, heldAt }) {
+  if (heldAt) return HELD_LOOK;
   if (lapsed && !OUTRANK_LAPSED.includes(state)) return LAPSED_LOOK;
   return state === 'draft' && issuerId === null ? REQUEST_LOOK : PERMIT_STATE_LOOK[state];
 }

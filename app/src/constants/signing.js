@@ -19,6 +19,11 @@ export const SIGNING_STEPS = {
 export const CHECK_IN = { record: 'Check-in', done: 'Checked in' };
 export const CHECK_OUT = { record: 'Check-out', done: 'Checked out' };
 
+export const STOP = { record: 'Stop of work', done: 'Work stopped' };
+
+export const USE_THE_RADIO =
+  'With no connection, nobody else hears of this stop yet. Tell the crew and the control room by radio now.';
+
 export const SIGNING_METHODS = {
   device_biometrics: {
     name: 'Biometrics',

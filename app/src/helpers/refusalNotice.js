@@ -4,8 +4,8 @@ const getOut = ({ user, person }) =>
     : `If ${person.name} is still there, bring them out and check them out: they are not authorised to work there.`;
 
 /** What a person is told when the server refuses something that they had queued, shaped as an urgent notice. */
-export default function refusalNotice({ id, kind, title, permitId, permitNumber, refusal, ...who }) {
+export default function refusalNotice({ id, title, permitId, permitNumber, refusal, mayBeInside, ...who }) {
   const heading = `${title} on ${permitNumber} was refused`;
-  const explanation = kind === 'check_in' ? `${getOut(who)} ${refusal.message}` : refusal.message;
+  const explanation = mayBeInside ? `${getOut(who)} ${refusal.message}` : refusal.message;
   return { id, permitId, urgent: true, heading, explanation, message: `${heading}. ${explanation}` };
 }

@@ -1,9 +1,8 @@
 import {
   blockRefusal,
-  clashInWords,
   eligibilityRefusal,
   gasTestRefusal,
-  isDangerNow,
+  ownGasTests,
   shortfallsBarring,
 } from '@work-permit/rules';
 import { QUEUED } from '../constants/signing';
@@ -29,16 +28,14 @@ function gas({ permit, plant, now, time }) {
   const refusal = gasTestRefusal({ permit, plant, at: now });
   if (refusal) return barred('gas', refusal.message);
   return (
-    permit.content.gasTestRequired &&
-    done('gas', `Gas test passed at ${time.clock(permit.gasTests[0].testedAt)}`)
+    permit.demands.gasTestRequired &&
+    done('gas', `Gas test passed at ${time.clock(ownGasTests(permit)[0].testedAt)}`)
   );
 }
 
 function otherWork({ permit }) {
   const refusal = blockRefusal({ permit });
-  if (refusal) return barred('conflict', refusal.message);
-  const occupied = permit.conflicts.find(isDangerNow);
-  return occupied && barred('conflict', `${clashInWords(occupied)}. Wait until they have left.`);
+  return refusal && barred('conflict', refusal.message);
 }
 
 function acceptance({ permit, user, time }) {

@@ -1,15 +1,33 @@
-let anchor = { serverTime: Date.now(), deviceTime: Date.now(), uptime: performance.now() };
+import { AppState } from 'react-native';
 
-/** Notes that the server's clock read `serverTime` when the device's read `deviceTime`. */
+// Uptime is steady but stands still while the device sleeps, and the device's own clock runs on but can be moved. So
+// uptime alone counts while the app is in view, and the clock is asked only about the time that it spent out of view.
+
+let anchor;
+let isInView = !['background', 'inactive'].includes(AppState.currentState);
+
+/** Notes that the server's clock read `serverTime` when the device's read `deviceTime`, which may be long ago. */
 export function setClock(serverTime, deviceTime = Date.now()) {
-  anchor = { serverTime, deviceTime, uptime: performance.now() };
+  const now = Date.now();
+  anchor = {
+    serverTime: serverTime + Math.max(0, now - deviceTime),
+    deviceTime: now,
+    uptime: performance.now(),
+  };
 }
-
-export const clockReading = () => ({ serverTime: anchor.serverTime, deviceTime: anchor.deviceTime });
 
 /** The time at the plant's server, in epoch milliseconds, whatever the device's clock is set to. */
 export function serverNow() {
-  // The device's clock can be put back, and uptime stands still during sleep. Neither may stop time.
-  const elapsed = Math.max(Date.now() - anchor.deviceTime, performance.now() - anchor.uptime);
-  return Math.round(anchor.serverTime + elapsed);
+  const awake = performance.now() - anchor.uptime;
+  return Math.round(anchor.serverTime + (isInView ? awake : Math.max(awake, Date.now() - anchor.deviceTime)));
 }
+
+/** What to hand to `setClock` after a restart. */
+export const clockReading = () => ({ serverTime: serverNow(), deviceTime: Date.now() });
+
+setClock(Date.now());
+
+AppState.addEventListener('change', (state) => {
+  setClock(serverNow());
+  isInView = state === 'active';
+});

@@ -29,7 +29,8 @@ export default [
     label: 'Alerts',
     icon: 'warning',
     load: () => require('../screens/alerts/AlertsScreen'),
-    count: (inbox) => inbox.alerts.length,
+    count: (inbox) =>
+      inbox.alerts.filter(({ endedAt, actions }) => !endedAt || actions.includes('resolve')).length,
   },
   {
     name: 'More',

@@ -1,4 +1,6 @@
-// How a signature, check-in or check-out changes a permit, for the time before the server's own copy shows it.
+import { WORKABLE_STATES } from '@work-permit/rules';
+
+// How a signature, check-in, check-out or stop changes a permit, for the time before the server's own copy shows it.
 
 function checkOutWhere(permit, leaves, outAt, unconfirmed) {
   const ends = (checkIn) => !checkIn.outAt && leaves(checkIn);
@@ -42,23 +44,41 @@ function withCheckIn(permit, { id, permitId, version, person, body, refusal }, u
     unauthorised: Boolean(refusal),
     unconfirmed,
   };
-  const others = permit.checkIns.filter((each) => !isKnown(each));
   const known = permit.checkIns.find(isKnown);
   if (known && (known.id === id || (known.version === version && !known.unauthorised))) return permit;
   return {
     ...permit,
-    checkIns: [...others, checkIn],
+    checkIns: [
+      ...permit.checkIns.map((each) => (each === known ? { ...each, outAt: body.at } : each)),
+      checkIn,
+    ],
     ...(permit.state === 'approved' && !refusal && { expectedState: 'active' }),
   };
 }
 
-const withCheckOut = (permit, { body }, unconfirmed) =>
-  checkOutWhere(permit, ({ id }) => id === body.checkInId, body.at, unconfirmed);
+function withCheckOut(permit, { permitId, person, body }, unconfirmed) {
+  const ends = ({ id, userId, inAt }) =>
+    id === body.checkInId || (permit.id === permitId && userId === person.id && inAt < body.at);
+  return checkOutWhere(permit, ends, body.at, unconfirmed);
+}
+
+function withStop(permit, { permitId, body }, unconfirmed) {
+  const { state, heldAt } = asExpected(permit);
+  if (permit.id !== permitId || heldAt || !WORKABLE_STATES.includes(state)) return permit;
+  return {
+    ...permit,
+    ...(state === 'active' ? { expectedState: 'suspended' } : { heldAt: body.at }),
+    epoch: permit.epoch + 1,
+    stateReason: body.reason,
+    stopUnconfirmed: unconfirmed,
+  };
+}
 
 const EFFECTS = {
   signature: withSignature,
   check_in: withCheckIn,
   check_out: withCheckOut,
+  stop: withStop,
   attempt: (permit) => permit,
 };
 

@@ -5,6 +5,7 @@ import DeviceFault from '../libs/DeviceFault';
 import storage from '../libs/storage';
 import { selectBusyRows, selectIdleRows, selectOutline } from './boardSlice';
 import { selectOwner } from './sessionSlice';
+import { fromStored, toStored } from './storeFormat';
 import { takingTurns } from './turns';
 
 // On the device, where `owner` is `<plant id>/<user id>`:
@@ -89,7 +90,11 @@ const PARTS = [
     }),
   },
   { key: (owner) => `ticks/${owner}`, watch: ({ ticks }) => [ticks], value: ({ ticks }) => ticks },
-  { key: (owner) => `cache/${owner}/clock`, watch: ({ session }) => [session.syncedAt], value: clockReading },
+  {
+    key: (owner) => `cache/${owner}/clock`,
+    watch: ({ session }) => [session.syncedAt, session.triedAt],
+    value: ({ session }) => ({ ...clockReading(), syncedAt: session.syncedAt }),
+  },
   { key: (owner) => `cache/${owner}/permits`, watch: ({ permits }) => [permits], value: permitsToKeep },
   {
     key: (owner) => `cache/${owner}/board`,
@@ -119,7 +124,7 @@ export function persist(store) {
       const watched = part.watch(state);
       if (isSame(written.get(key), watched)) continue;
       // A full disk must not stop the app. The part is tried again at the next change.
-      await storage.write(key, part.value(state)).then(
+      await storage.write(key, toStored(part.value(state))).then(
         () => written.set(key, watched),
         () => written.delete(key),
       );
@@ -143,7 +148,7 @@ export const nextPosition = async (owner) => ((await readQueue(owner)).at(-1)?.p
 export const loadOwner = (owner) =>
   inTurn(async () => {
     const [signing, session, ticks, clock, permits, busy, idle] = await Promise.all(
-      PARTS.map((part) => storage.read(part.key(owner))),
+      PARTS.map((part) => part.key(owner)).map(async (key) => fromStored(key, await storage.read(key))),
     );
     const queue = await readQueue(owner);
     // The two lists are written one after the other, so a row may be in both.

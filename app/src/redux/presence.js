@@ -1,9 +1,9 @@
 import { checkInRefusal, checkOutRefusal, enforce, toIso } from '@work-permit/rules';
-import { CHECK_IN, CHECK_OUT } from '../constants/signing';
+import { CHECK_IN, CHECK_OUT, STOP } from '../constants/signing';
 import { serverNow } from '../libs/clock';
 import { newId } from '../libs/crypto';
 import { locate } from './locate';
-import { submit } from './outbox';
+import { submit, whileSending } from './outbox';
 import { asExpected } from './overlay';
 import { selectPermitWithQueue } from './permitsSlice';
 
@@ -37,27 +37,36 @@ const arriveAt = (permitId) => async (dispatch, getState) => {
 };
 
 /** Resolves to 'confirmed' or 'queued'. Online even a hopeless attempt is sent, so the server can raise its alert. */
-export const checkIn = (permitId) => async (dispatch) => (await dispatch(arriveAt(permitId)))();
+export const checkIn = (permitId) => whileSending(async (dispatch) => (await dispatch(arriveAt(permitId)))());
 
 /** Each person is judged alone. Resolves to a `{ person, outcome }` or a `{ person, refusal }` for each. */
-export const checkInCrew = (permitId, people) => async (dispatch) => {
-  const admit = await dispatch(arriveAt(permitId));
-  const results = [];
-  for (const person of people) {
-    results.push(
-      await admit(person).then(
-        (outcome) => ({ person, outcome }),
-        (refusal) => ({ person, refusal }),
-      ),
-    );
-  }
-  return results;
-};
+export const checkInCrew = (permitId, people) =>
+  whileSending(async (dispatch) => {
+    const admit = await dispatch(arriveAt(permitId));
+    const results = [];
+    for (const person of people) {
+      results.push(
+        await admit(person).then(
+          (outcome) => ({ person, outcome }),
+          (refusal) => ({ person, refusal }),
+        ),
+      );
+    }
+    return results;
+  });
 
 export const checkOut = (permit, open, reason) => async (dispatch, getState) => {
   const { user } = getState().session;
   enforce(checkOutRefusal({ permit, user, checkIn: open, reason }));
   const person = { id: open.userId, name: open.name };
   const body = { id: newId(), checkInId: open.id, at: toIso(serverNow()), reason };
-  return dispatch(submit({ kind: 'check_out', title: CHECK_OUT.record, permit, user, person, body }));
+  return dispatch(
+    whileSending(submit({ kind: 'check_out', title: CHECK_OUT.record, permit, user, person, body })),
+  );
+};
+
+export const stopWork = (permit, reason) => (dispatch, getState) => {
+  const { user } = getState().session;
+  const body = { id: newId(), at: toIso(serverNow()), reason };
+  return dispatch(whileSending(submit({ kind: 'stop', title: STOP.record, permit, user, body })));
 };

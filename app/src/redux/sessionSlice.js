@@ -7,13 +7,15 @@ export const boardPolled = createAction('session/polled');
 
 const NOBODY = {
   user: null,
-  inbox: { waiting: 0, toSign: [], work: [], alerts: [], notices: [] },
+  inbox: { waiting: 0, toSign: [], work: [], strayVisits: [], alerts: [], notices: [] },
   homeTab: 'Board',
   keys: {},
   firstRunDone: false,
   mustSetPassword: false,
   online: true,
   syncedAt: null,
+  triedAt: null,
+  sending: 0,
 };
 
 const slice = createSlice({
@@ -31,6 +33,8 @@ const slice = createSlice({
     restoreFinished: (state) => ({ ...state, restored: true }),
     plantFound: (state, { payload: { server, plant } }) => ({ ...state, server, plant }),
     connectionLost: (state) => ({ ...state, online: false }),
+    pollFailed: (state, { payload: triedAt }) => ({ ...state, online: false, triedAt }),
+    sendingChanged: (state, { payload: by }) => ({ ...state, sending: Math.max(0, state.sending + by) }),
     userChanged: (state, { payload: user }) => ({ ...state, user }),
     firstRunFinished: (state) => ({ ...state, firstRunDone: true }),
     passwordSet(state) {
@@ -76,7 +80,9 @@ export const {
   keyEnrolled,
   passwordSet,
   plantFound,
+  pollFailed,
   restoreFinished,
+  sendingChanged,
   simulationChanged,
   userChanged,
 } = slice.actions;

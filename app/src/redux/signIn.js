@@ -68,7 +68,7 @@ export const restoreSession = () => async (dispatch) => {
     const kept = stored && (await loadOwner(`${stored.plantId}/${stored.userId}`));
     if (kept?.session.user && kept.clock) {
       setClock(kept.clock.serverTime, kept.clock.deviceTime);
-      const session = { ...kept.session, syncedAt: kept.clock.serverTime, homeTab: homeTabOf(kept.session) };
+      const session = { ...kept.session, syncedAt: kept.clock.syncedAt, homeTab: homeTabOf(kept.session) };
       dispatch(openSession(stored, { ...kept, session }));
     }
   } finally {

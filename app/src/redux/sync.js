@@ -1,12 +1,12 @@
 import board from '../api/board';
 import signatureRequest from '../helpers/signatureRequest';
-import { setClock } from '../libs/clock';
+import { serverNow, setClock } from '../libs/clock';
 import PushChannel from '../libs/PushChannel';
 import { warnOfEnds } from './endWarnings';
-import { sendQueue } from './outbox';
+import { dropSettledRefusals, sendQueue } from './outbox';
 import { keepWorkOnDevice } from './permitCache';
 import { sendTicks } from './rollCall';
-import { boardPolled, connectionLost, selectOwner } from './sessionSlice';
+import { boardPolled, pollFailed, selectOwner } from './sessionSlice';
 import { keepSimulatedKey } from './signing';
 import { sharingTurns } from './turns';
 
@@ -21,8 +21,8 @@ function deliverNews({ session: { inbox: before }, board: { cursor } }, { alerts
   const isKnown = (notice) => !isRestart && before.notices.some(({ id }) => id === notice.id);
   const asked = new Set(before.toSign.map((permit) => signatureRequest(permit).id));
   [
-    ...alerts.filter((alert) => alert.state === 'open' && !wasDelivered(alert)),
-    ...notices.filter((notice) => notice.urgent && !isKnown(notice)),
+    ...alerts.filter((alert) => alert.state === 'open' && !alert.endedAt && !wasDelivered(alert)),
+    ...notices.filter((notice) => (notice.urgent || notice.kind) && !isKnown(notice)),
     ...toSign.map(signatureRequest).filter(({ id }) => !asked.has(id)),
   ].forEach(PushChannel.deliver);
 }
@@ -36,7 +36,7 @@ export const poll = () => (dispatch, getState) =>
     const answer = await board.get(before.board.cursor).catch(() => null);
     if (selectOwner(getState()) !== owner) return false;
     if (!answer) {
-      dispatch(connectionLost());
+      dispatch(pollFailed(serverNow()));
       dispatch(warnOfEnds());
       return false;
     }
@@ -51,4 +51,5 @@ export const sync = () => async (dispatch) => {
   await dispatch(sendQueue());
   await dispatch(sendTicks(poll));
   await Promise.all([dispatch(keepWorkOnDevice()), dispatch(keepSimulatedKey())]);
+  await dispatch(dropSettledRefusals());
 };

@@ -22,6 +22,8 @@ export default {
     ink: '#BFD4FF',
     shadow: 'rgba(0, 0, 0, 0.3)',
     hero: ['#7C2D12', '#9A3412', '#C2410C'],
+    heroDanger: ['#7F1D1D', '#991B1B', '#B91C1C'],
+    heroIdle: ['#1F2937', '#374151', '#4B5563'],
     onHero: '#FFFFFF',
   },
   tones: {

@@ -22,6 +22,8 @@ export default {
     ink: '#1E3A8A',
     shadow: 'rgba(17, 24, 39, 0.06)',
     hero: ['#9A3412', '#C2410C', '#CF4A12'],
+    heroDanger: ['#7F1D1D', '#991B1B', '#B91C1C'],
+    heroIdle: ['#1F2937', '#374151', '#4B5563'],
     onHero: '#FFFFFF',
   },
   tones: {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../assets/theme/metrics';
-import { ALERT_KIND_LOOK, ALERT_STATE_LOOK, SEVERITY_LOOK } from '../../constants/alerts';
+import { ALERT_STATE_LOOK, ENDED_LOOK, SEVERITY_LOOK } from '../../constants/alerts';
 import { joinParts } from '../../helpers/text';
 import useAlertActions from '../../hooks/alerts/useAlertActions';
 import usePlantTime from '../../hooks/ui/usePlantTime';
@@ -20,22 +20,23 @@ export default function AlertCard({ alert, showPlace }) {
   const time = usePlantTime();
   const wide = useWide();
   const { acknowledge, resolve, resolving } = useAlertActions(alert);
-  const { label } = ALERT_KIND_LOOK[alert.kind];
   const resolved = alert.state === 'resolved';
   const state = ALERT_STATE_LOOK[alert.state];
+  const standing = alert.endedAt ? ENDED_LOOK : SEVERITY_LOOK[alert.severity];
   const can = (action) => alert.actions.includes(action);
 
   return (
     <Card
       role="group"
-      label={`${label} alert`}
-      title={label}
+      label={`${alert.title} alert`}
+      title={alert.title}
       subtitle={joinParts(
-        !resolved && state.label,
-        time.recent(alert.createdAt),
+        `Raised ${time.recent(alert.createdAt)}`,
+        alert.state === 'open' && state.label,
+        alert.state === 'acknowledged' && `${state.label} ${time.recent(alert.acknowledgedAt)}`,
         alert.count > 1 && `${alert.count} times`,
       )}
-      right={<StatusPill {...(resolved ? state : SEVERITY_LOOK[alert.severity])} />}
+      right={<StatusPill {...(resolved ? state : standing)} />}
     >
       <AppText>{alert.message}</AppText>
       {showPlace && (
@@ -54,15 +55,16 @@ export default function AlertCard({ alert, showPlace }) {
           )}
         </View>
       )}
-      {alert.acknowledgedAt && (
+      {alert.notes.map(({ note, byName, at }, index) => (
         <IconRow
+          key={index}
           icon="chatbubble-ellipses"
           tone="info"
-          label={joinParts(alert.acknowledgedByName, time.recent(alert.acknowledgedAt))}
+          label={joinParts(byName, time.recent(at))}
         >
-          {alert.note}
+          {note}
         </IconRow>
-      )}
+      ))}
       {resolved && (
         <IconRow icon="checkmark-circle" tone="success">
           {joinParts(
@@ -78,11 +80,19 @@ export default function AlertCard({ alert, showPlace }) {
       )}
       {alert.actions.length > 0 && (
         <ButtonRow style={[styles.buttons, wide && styles.trailing]}>
-          {can('acknowledge') && <Button small icon="eye" label="Acknowledge" onPress={acknowledge} />}
+          {can('acknowledge') && (
+            <Button
+              small
+              kind={alert.endedAt ? 'outlined' : 'filled'}
+              icon="eye"
+              label="Acknowledge"
+              onPress={acknowledge}
+            />
+          )}
           {can('resolve') && (
             <Button
               small
-              kind={can('acknowledge') ? 'outlined' : 'filled'}
+              kind={can('acknowledge') && !alert.endedAt ? 'outlined' : 'filled'}
               icon="checkmark"
               label="Resolve"
               busy={resolving}

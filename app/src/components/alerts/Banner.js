@@ -8,13 +8,14 @@ import Touchable from '../Touchable';
 
 export default function Banner({ role, label, look, title, message, lines, onOpen, onDismiss }) {
   const { icon, bg, fg } = look;
+  const Frame = onOpen ? Touchable : View;
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
 
   return (
     <View role={role} aria-label={label} style={[styles.banner, { backgroundColor: bg }]}>
-      <Touchable onPress={onOpen} style={[layout.fill, styles.body]}>
+      <Frame {...(onOpen && { onPress: onOpen })} style={[layout.fill, styles.body]}>
         <Icon name={icon} size={22} colour={fg} />
         <View style={layout.fill}>
           <AppText variant="strong" colour={fg} numberOfLines={2}>
@@ -24,7 +25,7 @@ export default function Banner({ role, label, look, title, message, lines, onOpe
             {message}
           </AppText>
         </View>
-      </Touchable>
+      </Frame>
       <IconButton icon="close" label="Dismiss" colour={fg} onPress={onDismiss} />
     </View>
   );

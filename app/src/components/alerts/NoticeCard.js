@@ -18,7 +18,11 @@ export default function NoticeCard({ notice, onPress }) {
       >
         <AppText variant={unread ? 'strong' : 'body'}>{notice.message}</AppText>
         <AppText variant="small" tone="muted">
-          {joinParts(notice.urgent && 'Urgent', time.moment(notice.createdAt))}
+          {joinParts(
+            notice.urgent && 'Urgent',
+            time.moment(notice.createdAt),
+            notice.endedAt && `Ended ${time.recent(notice.endedAt)}`,
+          )}
         </AppText>
       </IconRow>
     </Card>

@@ -8,13 +8,20 @@ import useConnection from '../../hooks/sync/useConnection';
 import useInbox from '../../hooks/sync/useInbox';
 import callAttention from '../../libs/callAttention';
 import PushChannel from '../../libs/PushChannel';
+import { isPressing } from '../../redux/refusals';
 
-export const PushContext = createContext({ alarms: [], requests: [] });
+export const PushContext = createContext({ alarms: [], allClears: [], requests: [], layers: [] });
 
-/** Holds what the push channel delivered, newest first, until it is dismissed or dealt with. */
+const isAllClear = ({ kind }) => kind === 'all_clear';
+
+/**
+ * Holds what the push channel delivered, newest first, until it is dismissed, dealt with or over. `layers` are the
+ * sheets and dialogs that are open, from the lowest.
+ */
 export default function PushProvider({ children }) {
   const [ids, setIds] = useState([]);
   const [madeOffline, setMadeOffline] = useState([]);
+  const [layers, setLayers] = useState([]);
   const { offlineSince } = useConnection();
   const { alerts, notices, toSign } = useInbox();
   const { refused } = useQueue();
@@ -25,7 +32,7 @@ export default function PushProvider({ children }) {
       PushChannel.onAlert((push) => {
         callAttention();
         setIds((known) => [push.id, ...known.filter((id) => id !== push.id)]);
-        if (push.offlineSince) setMadeOffline((known) => [...known, push]);
+        if (push.offlineSince) setMadeOffline((known) => [push, ...known]);
       }),
     [],
   );
@@ -33,14 +40,19 @@ export default function PushProvider({ children }) {
   const value = useMemo(() => {
     const delivered = (items) => ids.map((id) => items.find((item) => item.id === id)).filter(Boolean);
     const pending = [
-      ...alerts.filter((alert) => alert.state === 'open' || alert.acknowledgedBy !== userId),
-      ...notices,
+      ...alerts.filter(
+        (alert) => !alert.endedAt && (alert.state === 'open' || alert.acknowledgedBy !== userId),
+      ),
+      ...notices.filter((notice) => !isAllClear(notice)),
       // These stand in for the server's word, and so hold only until that can be heard again.
       ...madeOffline.filter((push) => push.offlineSince === offlineSince),
-      ...refused.map(refusalNotice),
+      ...refused.filter(isPressing).map(refusalNotice),
     ];
     return {
       alarms: delivered(pending),
+      allClears: delivered(notices.filter(isAllClear)),
+      layers,
+      setLayers,
       requests: delivered(toSign.map(signatureRequest)),
       dismiss(pushes) {
         const dismissed = pushes.map(({ id }) => id);
@@ -50,7 +62,7 @@ export default function PushProvider({ children }) {
         if (seen.length > 0) noticesApi.markRead(seen).catch(() => {});
       },
     };
-  }, [ids, madeOffline, offlineSince, alerts, notices, toSign, refused, userId]);
+  }, [ids, layers, madeOffline, offlineSince, alerts, notices, toSign, refused, userId]);
 
   return <PushContext value={value}>{children}</PushContext>;
 }

@@ -8,6 +8,20 @@ import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 
+const questionFor = ({ name, stop }) =>
+  stop
+    ? {
+        title: `Take over the stop of ${name}?`,
+        message: 'Only a safety officer can then give the all-clear, and resume what this stop suspended.',
+        confirmLabel: 'Take over',
+      }
+    : {
+        title: `Stop all work in ${name}?`,
+        message:
+          'Active permits are suspended, approved ones cannot start, and every crew is sent to its muster point.',
+        confirmLabel: 'Stop work',
+      };
+
 export default function AreaActions({ area }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
@@ -18,17 +32,14 @@ export default function AreaActions({ area }) {
 
   async function stop() {
     const stopped = await askReason({
-      title: `Stop all work in ${area.name}?`,
-      message:
-        'Active permits are suspended, approved ones cannot start, and every crew is sent to the muster point.',
-      confirmLabel: 'Stop work',
+      ...questionFor(area),
       danger: true,
       onSubmit: (reason) => areas.stop(area.id, reason),
     });
     if (stopped) callRoll();
   }
 
-  const clear = () => giveAllClear(area.name, (reason) => areas.allClear(area.id, reason));
+  const clear = () => giveAllClear(area.name, [area.id], (reason) => areas.allClear(area.id, reason));
 
   return (
     <>
@@ -40,7 +51,12 @@ export default function AreaActions({ area }) {
       <ButtonRow>
         <Button kind="outlined" label="Roll call" onPress={callRoll} />
         {!stopRefusal(user, area) && (
-          <Button kind="danger" icon="hand-left" label="Stop area" onPress={stop} />
+          <Button
+            kind={area.stop ? 'dangerOutlined' : 'danger'}
+            icon="hand-left"
+            label={area.stop ? 'Take over' : 'Stop area'}
+            onPress={stop}
+          />
         )}
         {!noAllClear && <Button icon="checkmark" label="All-clear" onPress={clear} />}
       </ButtonRow>

@@ -12,7 +12,8 @@ export default function PlantActions({ areas }) {
   const navigation = useNavigation();
   const { askReason } = useDialogs();
   const giveAllClear = useAllClear();
-  const names = areas.filter(({ isStopped }) => isStopped).map(({ name }) => name);
+  const stoppedAreas = areas.filter(({ isStopped }) => isStopped);
+  const names = stoppedAreas.map(({ name }) => name);
   const where = names.length > MOST_NAMED ? `${names.length} areas` : inWords(names);
 
   async function stop() {
@@ -35,7 +36,13 @@ export default function PlantActions({ areas }) {
         <Button
           icon="checkmark"
           label="All-clear everywhere"
-          onPress={() => giveAllClear(where, areasApi.clearAll)}
+          onPress={() =>
+            giveAllClear(
+              where,
+              stoppedAreas.map(({ id }) => id),
+              areasApi.clearAll,
+            )
+          }
         />
       )}
     </ButtonRow>

@@ -19,7 +19,7 @@ export default function RollEntry({ person, onTick }) {
     person.musterPoint && `Muster: ${person.musterPoint}`,
     phone,
     person.unsent && 'Not sent yet',
-    !onTick && (counted ? 'Counted' : 'Not counted'),
+    counted ? joinParts(`Counted ${time.recent(person.countedAt)}`, person.countedByName) : 'Not counted',
   ]
     .filter(Boolean)
     .join('\n');

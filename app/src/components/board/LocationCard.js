@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { layout, space } from '../../assets/theme/metrics';
 import useTheme from '../../assets/theme/useTheme';
-import { ALERT_KIND_LOOK, SEVERITY_LOOK } from '../../constants/alerts';
+import { ENDED_LOOK, SEVERITY_LOOK } from '../../constants/alerts';
 import { BOARD_STATUS_LOOK } from '../../constants/board';
 import { wantedAt } from '../../helpers/board';
 import { joinParts, plural } from '../../helpers/text';
@@ -15,17 +15,12 @@ import WorkSummary, { crewOf, stateOf } from './WorkSummary';
 
 const PERMITS_SHOWN = 3;
 
-/** One line for each kind of alert, at its worst severity. The whole sentences are on the location's screen. */
+/** One line for each title of alert, as the worst of them stands. The sentences are on the location's screen. */
 function alertLines(alerts) {
-  return [...new Set(alerts.map(({ kind }) => kind))].map((kind) => {
-    const ofKind = alerts.filter((alert) => alert.kind === kind);
-    const severity =
-      SEVERITY_LOOK[ofKind.some((alert) => alert.severity === 'critical') ? 'critical' : 'warning'];
-    const { label } = ALERT_KIND_LOOK[kind];
-    return {
-      ...severity,
-      text: joinParts(ofKind.length > 1 ? `${label} (${ofKind.length})` : label, severity.label),
-    };
+  return [...new Set(alerts.map(({ title }) => title))].map((title) => {
+    const alike = alerts.filter((alert) => alert.title === title);
+    const look = alike[0].endedAt ? ENDED_LOOK : SEVERITY_LOOK[alike[0].severity];
+    return { ...look, text: joinParts(alike.length > 1 ? `${title} (${alike.length})` : title, look.label) };
   });
 }
 

@@ -9,21 +9,27 @@ import WorkProgress from '../WorkProgress';
 
 const NAMES_SHOWN = 4;
 
+function nameWithStanding({ name, unauthorised, mustLeave }) {
+  if (unauthorised) return `${name} (not authorised)`;
+  return mustLeave ? `${name} (must leave)` : name;
+}
+
 export function crewOf({ people, headcount }) {
   if (headcount === 0) return 'Nobody checked in';
   if (people.length === 0) return `${plural(headcount, 'person', 'people')} checked in`;
-  const names = people
-    .slice(0, NAMES_SHOWN)
-    .map(({ name, unauthorised }) => (unauthorised ? `${name} (not authorised)` : name));
+  const names = people.slice(0, NAMES_SHOWN).map(nameWithStanding);
   return names.join(', ') + (people.length > NAMES_SHOWN ? ` and ${people.length - NAMES_SHOWN} more` : '');
 }
 
-export const stateOf = ({ state }) => state !== 'active' && PERMIT_STATE_LOOK[state].label;
+export function stateOf({ state, formerVersion }) {
+  if (formerVersion) return `Version ${formerVersion}, replaced`;
+  return state !== 'active' && PERMIT_STATE_LOOK[state].label;
+}
 
 /** One permit of a board row: what the work is, who is doing it and for how long. */
 export default function WorkSummary({ permit }) {
   const handedBack = permit.state === 'handback';
-  const intruded = permit.people.some((person) => person.unauthorised);
+  const isAmiss = permit.people.some((person) => person.mustLeave);
   return (
     <View style={styles.work}>
       <IconRow icon={typeIcon(permit.typeIcon)}>
@@ -32,7 +38,7 @@ export default function WorkSummary({ permit }) {
           {joinParts(permit.number, stateOf(permit))}
         </AppText>
       </IconRow>
-      <IconRow icon="people" tone={intruded ? 'danger' : 'info'}>
+      <IconRow icon="people" tone={isAmiss ? 'danger' : 'info'}>
         {crewOf(permit)}
       </IconRow>
       {handedBack && (

@@ -1,19 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { MUST_LEAVE_LOOK } from '../../constants/permits';
 import { joinParts } from '../../helpers/text';
 import usePlantTime from '../../hooks/ui/usePlantTime';
 import RecordCard from '../admin/RecordCard';
 import AppText from '../AppText';
 import CountedSection from './CountedSection';
 
-const MUST_LEAVE = { label: 'Must leave', icon: 'exit', tone: 'danger' };
-
 export default function PeopleOnSite({ company, people }) {
   const navigation = useNavigation();
   const time = usePlantTime();
-  const isSuspended = company.status === 'suspended';
   return (
     <CountedSection
-      title={isSuspended ? 'Still on site' : 'On site now'}
+      title={
+        people.length > 0 && people.every(({ mustLeave }) => mustLeave) ? 'Still on site' : 'On site now'
+      }
       items={people}
       noun="people"
       empty="Nobody is checked in."
@@ -21,10 +21,10 @@ export default function PeopleOnSite({ company, people }) {
         <RecordCard
           key={`${person.permitId} ${person.userId}`}
           icon="person"
-          tone={isSuspended ? 'danger' : 'info'}
+          tone={person.mustLeave ? 'danger' : 'info'}
           title={person.name}
           subtitle={joinParts(person.locationName, `In since ${time.recent(person.inAt)}`)}
-          pill={isSuspended && MUST_LEAVE}
+          pill={person.mustLeave && MUST_LEAVE_LOOK}
           onPress={() => navigation.navigate('Permit', { id: person.permitId })}
         >
           <AppText variant="small" tone="muted">

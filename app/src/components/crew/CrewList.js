@@ -63,7 +63,6 @@ export default function CrewList({ permit }) {
         step={signer && 'accept'}
         witnessFor={signer?.id === lead.id ? null : signer}
         onClose={() => setSigner(null)}
-        onSigned={() => crew.forgetRefusal(signer)}
       />
     </>
   );

@@ -11,11 +11,10 @@ const queued = (what) => ({ icon: 'hourglass', tone: 'warning', text: `${what}: 
 const stopped = (text) => ({ icon: 'warning', tone: 'danger', text });
 
 function standing(member, time) {
-  const { checkIn, isAtWork, accepted, refusal, bar } = member;
-  if (member.mustLeave) return stopped('Inside, and must leave');
-  if (checkIn && !isAtWork) return stopped('Inside, but not authorised');
+  const { checkIn, whyLeave, accepted, refusal, bar } = member;
+  if (checkIn?.unauthorised) return stopped('Inside, but not authorised');
+  if (whyLeave) return stopped(`Inside, and must leave. ${whyLeave}`);
   if (checkIn?.unconfirmed) return queued('Check-in');
-  if (checkIn && bar) return stopped(`Inside. ${bar}`);
   if (checkIn) return { icon: 'construct', tone: 'success', text: `In since ${time.recent(checkIn.inAt)}` };
   if (refusal ?? bar) return stopped(refusal ?? bar);
   if (member.checkOutUnconfirmed) return queued('Check-out');

@@ -1,6 +1,8 @@
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout, radius, space } from '../../assets/theme/metrics';
 import useTheme from '../../assets/theme/useTheme';
+import OrderAbove from '../alerts/OrderAbove';
 import AppText from '../AppText';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -18,9 +20,11 @@ export default function Dialog({
   children,
 }) {
   const { colours } = useTheme();
+  const { top } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={() => holdsText || onCancel()}>
       <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: colours.scrim }]}>
+        <OrderAbove style={{ paddingTop: top }} />
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.stage}>
           <View style={[styles.panel, { backgroundColor: colours.card }]}>
             <AppText role="heading" aria-level={2} variant="heading">

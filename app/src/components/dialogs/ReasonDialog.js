@@ -4,7 +4,14 @@ import useServerAction from '../../hooks/server/useServerAction';
 import TextField from '../TextField';
 import Dialog from './Dialog';
 
-export default function ReasonDialog({ label = 'Reason', placeholder, onSubmit, onConfirm, ...dialog }) {
+export default function ReasonDialog({
+  label = 'Reason',
+  placeholder,
+  notice,
+  onSubmit,
+  onConfirm,
+  ...dialog
+}) {
   const [text, setText] = useState('');
   const [tried, setTried] = useState(false);
   const action = useServerAction(onSubmit, { quiet: true, onSuccess: onConfirm });
@@ -16,6 +23,7 @@ export default function ReasonDialog({ label = 'Reason', placeholder, onSubmit, 
   };
   return (
     <Dialog {...dialog} busy={action.busy} holdsText={Boolean(reason)} onConfirm={send}>
+      {notice}
       <TextField
         multiline
         autoFocus

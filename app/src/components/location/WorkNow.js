@@ -27,7 +27,7 @@ export default function WorkNow({ row, maxPersons }) {
       {row.permits.length > 0 && <SectionHeading>Work under way</SectionHeading>}
       {row.permits.map((permit) => (
         <Card
-          key={permit.id}
+          key={joinParts(permit.id, permit.formerVersion)}
           label={joinParts(permit.number, permit.typeName)}
           onPress={permit.own ? () => navigation.navigate('Permit', { id: permit.id }) : undefined}
         >
@@ -41,18 +41,20 @@ export default function WorkNow({ row, maxPersons }) {
           present > 0 && (maxPersons ? `${present} of ${maxPersons}` : present),
         )}
       >
-        {named.map(({ userId, name, inAt, unauthorised, permit, place }) => (
+        {named.map(({ userId, name, inAt, unauthorised, mustLeave, permit, place }) => (
           <MenuRow
             key={`${permit.id} ${userId}`}
             icon="person"
-            tone={unauthorised ? 'danger' : 'info'}
+            tone={mustLeave ? 'danger' : 'info'}
             label={name}
             description={joinParts(
               place !== row && place.name,
               permit.companyName,
               `In since ${time.recent(inAt)}`,
             )}
-            right={unauthorised && <StatusPill label="Not authorised" tone="danger" />}
+            right={
+              mustLeave && <StatusPill label={unauthorised ? 'Not authorised' : 'Must leave'} tone="danger" />
+            }
           />
         ))}
         {present > named.length && (

@@ -37,11 +37,10 @@ function sidesOf({ field, from, to }, time) {
   return { field, gone: gone && `${before}: ${gone}`, come: come && `${after}: ${come}` };
 }
 
-/** How this version differs from the one before it, for those who must sign again. */
+/** How this version differs from the last one that was approved, for those who must sign again. */
 export default function Changes({ permit }) {
   const time = usePlantTime();
-  const previous = permit.versions.findLast(({ version }) => version < permit.version);
-  if (!previous) return null;
+  if (!permit.changedSince) return null;
   // A list that was only reordered has nothing to show.
   const changes = permit.changes
     .map((change) => sidesOf(change, time))
@@ -50,7 +49,7 @@ export default function Changes({ permit }) {
 
   return (
     <>
-      <SectionHeading>Changed since version {previous.version}</SectionHeading>
+      <SectionHeading>Changed since version {permit.changedSince}</SectionHeading>
       <Card role="group" label="Changes">
         {changes.length === 0 && <AppText tone="muted">Nothing has changed.</AppText>}
         {changes.map(({ field, gone, come }) => (

@@ -9,13 +9,17 @@ import ShortList from '../ShortList';
 
 function Visit({ checkIn }) {
   const time = usePlantTime();
-  const { name, inAt, outAt, unauthorised, outByName, outReason } = checkIn;
+  const { name, inAt, outAt, unauthorised, timeUnconfirmed, outByName, outReason } = checkIn;
   const byAnother = outByName && outByName !== name;
   return (
     <IconRow icon={unauthorised ? 'warning' : 'swap-horizontal'} tone={unauthorised ? 'danger' : 'neutral'}>
       <AppText>{joinParts(name, unauthorised && 'Not authorised')}</AppText>
       <AppText variant="small" tone="muted">
-        {joinParts(time.span(inAt, outAt), formatDuration(Date.parse(outAt) - Date.parse(inAt)))}
+        {joinParts(
+          time.span(inAt, outAt),
+          formatDuration(Date.parse(outAt) - Date.parse(inAt)),
+          timeUnconfirmed && 'Times unconfirmed',
+        )}
       </AppText>
       {byAnother || outReason ? (
         <AppText variant="small" tone="muted">

@@ -14,7 +14,8 @@ import TextLink from '../TextLink';
 
 function consequenceOf({ level, override }, time) {
   if (level === 'warn') return 'The area authority must consider both before signing.';
-  if (!override) return 'The two cannot be active together, unless a safety officer overrides this.';
+  if (!override)
+    return 'Neither can go on while the other is active or has people inside, unless a safety officer overrides this.';
   const allowed = `Allowed together by ${override.byName ?? 'a safety officer'}`;
   return joinParts(allowed, time.recent(override.at), override.reason);
 }
@@ -35,7 +36,13 @@ function Conflict({ conflict, permitId }) {
       label: 'Why it is safe',
       confirmLabel: 'Record override',
       danger: true,
-      onSubmit: (reason) => permits.overrideConflict(permitId, conflict.permitId, reason),
+      onSubmit: (reason) =>
+        permits.overrideConflict(permitId, {
+          permitId: conflict.permitId,
+          version: conflict.ownVersion,
+          otherVersion: conflict.version,
+          reason,
+        }),
     });
     if (allowed) toastSuccess('Override recorded');
   }
@@ -56,7 +63,7 @@ function Conflict({ conflict, permitId }) {
             label={`Open ${number}`}
             onPress={() => navigation.push('Permit', { id: conflict.permitId })}
           />
-          {blocks && hasRole(user, 'safety_officer') && (
+          {blocks && conflict.areSubmitted && hasRole(user, 'safety_officer') && (
             <TextLink tone={tone} icon="shield-checkmark" label="Override" onPress={askToOverride} />
           )}
         </LinkRow>

@@ -1,16 +1,17 @@
 import {
   checkOutRefusal,
   hasAccepted,
-  isCheckedInProperly,
   openCheckInOf,
   openCheckIns,
+  reasonToLeave,
   WORKABLE_STATES,
 } from '@work-permit/rules';
 import { StyleSheet, View } from 'react-native';
 import { layout } from '../../assets/theme/metrics';
+import { MUST_LEAVE_LOOK } from '../../constants/permits';
 import { QUEUED } from '../../constants/signing';
 import { joinParts } from '../../helpers/text';
-import useCurrentUser from '../../hooks/session/useCurrentUser';
+import useRuleContext from '../../hooks/presence/useRuleContext';
 import useDialogs from '../../hooks/ui/useDialogs';
 import usePlantTime from '../../hooks/ui/usePlantTime';
 import AppText from '../AppText';
@@ -21,14 +22,14 @@ import SectionHeading from '../SectionHeading';
 import ShortList from '../ShortList';
 import TrailedRow from '../TrailedRow';
 
-function insideStatus(permit, checkIn, time) {
+function insideStatus(permit, checkIn, { time, ...context }) {
   const since = `Inside since ${time.recent(checkIn.inAt)}`;
   if (checkIn.unauthorised)
     return { icon: 'warning', tone: 'danger', text: joinParts('Not authorised', since) };
   if (checkIn.unconfirmed) return { icon: 'hourglass', tone: 'warning', text: joinParts('Check-in', QUEUED) };
-  return isCheckedInProperly(permit, checkIn)
-    ? { icon: 'log-in', tone: 'success', text: since }
-    : { icon: 'warning', tone: 'warning', text: joinParts(since, `under version ${checkIn.version}`) };
+  return reasonToLeave(permit, checkIn, context)
+    ? { ...MUST_LEAVE_LOOK, text: joinParts(MUST_LEAVE_LOOK.label, since) }
+    : { icon: 'log-in', tone: 'success', text: since };
 }
 
 function outsideStatus(permit, userId, time) {
@@ -44,13 +45,16 @@ function outsideStatus(permit, userId, time) {
 }
 
 function Member({ permit, member: { id, name, checkIn }, onCheckOut }) {
-  const user = useCurrentUser();
+  const context = useRuleContext();
   const time = usePlantTime();
   const { icon, tone, text } = checkIn
-    ? insideStatus(permit, checkIn, time)
+    ? insideStatus(permit, checkIn, { ...context, time })
     : outsideStatus(permit, id, time);
-  const takesMyReason = checkIn && checkOutRefusal({ permit, user, checkIn })?.code === 'incomplete';
-  const checkOut = takesMyReason && (
+  const isMineToEnd =
+    checkIn &&
+    id !== context.user.id &&
+    checkOutRefusal({ ...context, permit, checkIn })?.code !== 'forbidden';
+  const checkOut = isMineToEnd && (
     <Button
       small
       kind="plain"

@@ -1,6 +1,6 @@
-import { gasFaults, gasTestSchema, inWords, LIMITS } from '@work-permit/rules';
+import { gasFaults, gasTestSchema, LIMITS } from '@work-permit/rules';
 import { StyleSheet, View } from 'react-native';
-import permits from '../../api/permits';
+import gasTests from '../../api/gasTests';
 import { space } from '../../assets/theme/metrics';
 import { GAS_READINGS } from '../../constants/gas';
 import { withNumbers } from '../../helpers/records';
@@ -9,9 +9,9 @@ import usePlant from '../../hooks/session/usePlant';
 import useDialogs from '../../hooks/ui/useDialogs';
 import useForm from '../../hooks/ui/useForm';
 import Button from '../Button';
-import Callout from '../Callout';
 import Sheet from '../Sheet';
 import TextField from '../TextField';
+import GasOutlook, { useReachedWork } from './GasOutlook';
 
 const DISCARD = {
   title: 'Discard these readings?',
@@ -32,23 +32,27 @@ const limitsOf = (settings, { maxLel }) => ({
   co: `At most ${settings.maxCo}`,
 });
 
-export default function GasTestSheet({ permit, onClose }) {
+/** A test for a `permit`, or without one for the `place` alone. */
+export default function GasTestSheet({ permit, place, onClose }) {
   const { settings } = usePlant();
   const { confirm } = useDialogs();
-  const { type } = permit.content;
-  const blank = { ...NO_READINGS, instrument: permit.gasTests[0]?.instrument ?? '' };
+  const demands = permit?.demands ?? {};
+  const subject = permit ? { permitId: permit.id } : { locationId: place.id };
+  const blank = { ...NO_READINGS, instrument: permit?.gasTests[0]?.instrument ?? '' };
   const form = useForm(gasTestSchema, blank, { toInput });
   const input = toInput(form.values);
-  const limits = limitsOf(settings, type);
+  const limits = limitsOf(settings, demands);
   // Half-typed oxygen would read as a failure, so nothing is judged until all four are in.
   const isComplete = GAS_READINGS.every(({ name }) => Number.isFinite(input[name]));
-  const faults = isComplete ? gasFaults(input, settings, type) : [];
-  const fails = faults.length > 0;
+  const faults = isComplete ? gasFaults(input, settings, demands) : [];
+  const { instrument, ...readings } = input;
+  const work = useReachedWork(subject, isComplete ? readings : undefined);
+  const stopsWork = faults.length > 0 || work?.some(({ stops }) => stops);
 
-  const record = form.submit(async (readings) => {
-    const test = await permits.recordGasTest(permit.id, readings);
+  const record = form.submit(async (entered) => {
+    const test = await gasTests.record(subject, entered);
     if (test.passed) toastSuccess('Gas test passed');
-    else toastError(`The gas test failed. All work at ${permit.place.name} is stopped.`);
+    else toastError(`The gas test failed. All work at ${place.name} is stopped.`);
     onClose();
   });
   const askToClose = async () => (!form.dirty || (await confirm(DISCARD))) && onClose();
@@ -61,8 +65,8 @@ export default function GasTestSheet({ permit, onClose }) {
       onClose={askToClose}
       footer={
         <Button
-          kind={fails ? 'danger' : 'filled'}
-          label={fails ? 'Record and stop work' : 'Record test'}
+          kind={stopsWork ? 'danger' : 'filled'}
+          label={stopsWork ? 'Record and stop work' : 'Record test'}
           busy={form.busy}
           onPress={record}
         />
@@ -87,11 +91,7 @@ export default function GasTestSheet({ permit, onClose }) {
         maxLength={LIMITS.name}
         {...form.field('instrument')}
       />
-      {fails && (
-        <Callout tone="danger" title="This test fails">
-          {`Out of bounds: ${inWords(faults)}. Recording it suspends every active permit at ${permit.place.name}.`}
-        </Callout>
-      )}
+      <GasOutlook faults={faults} work={work} placeName={place.name} />
     </Sheet>
   );
 }

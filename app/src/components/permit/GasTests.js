@@ -1,4 +1,4 @@
-import { gasTestRefusal, goesStaleAt, inWords, isFinished } from '@work-permit/rules';
+import { gasTestRefusal, goesStaleAt, inWords, isFinished, ownGasTests } from '@work-permit/rules';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../assets/theme/metrics';
 import useTheme from '../../assets/theme/useTheme';
@@ -17,7 +17,7 @@ import StatusPill from '../StatusPill';
 const PASSED = { label: 'Passed', icon: 'checkmark-circle', tone: 'success' };
 const FAILED = { label: 'Failed', icon: 'close-circle', tone: 'danger' };
 
-function GasTest({ test, goodUntil }) {
+function GasTest({ test, isOwn, goodUntil }) {
   const { colours } = useTheme();
   const time = usePlantTime();
   const flexBasis = useCramped() ? '40%' : 0;
@@ -26,7 +26,7 @@ function GasTest({ test, goodUntil }) {
       role="group"
       label="Gas test"
       title={time.moment(test.testedAt)}
-      subtitle={joinParts(test.testedByName, test.instrument)}
+      subtitle={joinParts(!isOwn && `At ${test.locationName}`, test.testedByName, test.instrument)}
       right={<StatusPill {...(test.passed ? PASSED : FAILED)} />}
     >
       <View style={styles.readings}>
@@ -63,7 +63,8 @@ export default function GasTests({ permit, now, onRecord }) {
   if (gasTests.length === 0 && !refusal) return null;
 
   const mayRecord = permit.actions.includes('gas_test');
-  const counts = (test) => isOpen && !refusal && permit.gasTestRequired && test === gasTests[0];
+  const counts = (test) =>
+    isOpen && !refusal && permit.demands.gasTestRequired && test === ownGasTests(permit)[0];
   return (
     <>
       <SectionHeading action={mayRecord ? { label: 'Record', onPress: onRecord } : undefined}>
@@ -71,12 +72,19 @@ export default function GasTests({ permit, now, onRecord }) {
       </SectionHeading>
       {refusal && (
         <Callout tone="warning" icon="speedometer">
-          {mayRecord ? 'A new gas test must pass before anyone checks in.' : refusal.message}
+          {mayRecord && !permit.failedGasTest
+            ? 'A new gas test must pass before anyone checks in.'
+            : refusal.message}
         </Callout>
       )}
       <ShortList items={gasTests} first={1} noun="gas tests">
         {(test) => (
-          <GasTest key={test.id} test={test} goodUntil={counts(test) && goesStaleAt(test, plant.settings)} />
+          <GasTest
+            key={test.id}
+            test={test}
+            isOwn={test.permitId === permit.id}
+            goodUntil={counts(test) && goesStaleAt(test, plant.settings)}
+          />
         )}
       </ShortList>
     </>

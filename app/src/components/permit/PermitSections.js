@@ -1,16 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { isLapsed } from '@work-permit/rules';
-import { permitLook } from '../../constants/permits';
+import { isLapsed, safeguardsOf } from '@work-permit/rules';
+import { MUST_LEAVE_LOOK, permitLook } from '../../constants/permits';
 import { isLeading } from '../../helpers/crew';
 import useAwaitedSteps from '../../hooks/permits/useAwaitedSteps';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
+import usePlant from '../../hooks/session/usePlant';
 import useWide from '../../hooks/ui/useWide';
-import Callout from '../Callout';
 import Columns from '../Columns';
 import CrewList from '../crew/CrewList';
 import PresenceFlow from '../presence/PresenceFlow';
 import RefusedItems from '../queue/RefusedItems';
 import StopNotice from '../work/StopNotice';
+import StopWorkButton from '../work/StopWorkButton';
 import WorkProgress from '../WorkProgress';
 import Changes from './Changes';
 import CheckIns from './CheckIns';
@@ -19,6 +20,7 @@ import Crew from './Crew';
 import EarlierVersions from './EarlierVersions';
 import GasTests from './GasTests';
 import History from './History';
+import LaterChanges from './LaterChanges';
 import PermitAlerts from './PermitAlerts';
 import PermitRecords from './PermitRecords';
 import Safeguards from './Safeguards';
@@ -34,9 +36,10 @@ const isResolved = ({ state }) => state === 'resolved';
 export default function PermitSections({ permit, presence, now, onRecordGasTest }) {
   const navigation = useNavigation();
   const user = useCurrentUser();
+  const { settings } = usePlant();
   const wide = useWide();
   const awaited = useAwaitedSteps(permit);
-  const { content, state, alerts, placeChanges } = permit;
+  const { content, state, alerts } = permit;
   const lapsed = isLapsed(permit, now);
   const records = <PermitRecords permit={permit} />;
 
@@ -44,26 +47,23 @@ export default function PermitSections({ permit, presence, now, onRecordGasTest 
     <>
       <RefusedItems permitId={permit.id} />
       {permit.actions.includes('edit') && <UnsavedNotice permit={permit} />}
-      {presence.myCheckIn && <StopNotice presence={presence} />}
+      {(presence.myCheckIn || permit.stopUnconfirmed) && <StopNotice presence={presence} />}
       <PresenceFlow presence={presence} />
       <Summary
         content={content}
-        look={permitLook({ ...permit, lapsed })}
+        look={presence.order && state === 'active' ? MUST_LEAVE_LOOK : permitLook({ ...permit, lapsed })}
         onOpenLocation={() => navigation.navigate('Location', { id: permit.locationId })}
       >
         {state === 'active' && <WorkProgress startedAt={permit.startedAt} plannedEnd={permit.plannedEnd} />}
       </Summary>
       <StateNotice permit={permit} awaited={awaited} lapsed={lapsed} />
+      {!permit.actions.includes('suspend') && <StopWorkButton permit={permit} />}
       <Shortfalls shortfalls={permit.shortfalls} />
-      {placeChanges.length > 0 && (
-        <Callout tone="warning" icon="location" title="The location has changed since this was submitted">
-          {placeChanges.join('\n')}
-        </Callout>
-      )}
+      <LaterChanges permit={permit} />
       <Conflicts conflicts={permit.conflicts} permitId={permit.id} />
       <PermitAlerts title="Alerts" alerts={alerts.filter((alert) => !isResolved(alert))} />
       <Changes permit={permit} />
-      <Safeguards content={content} />
+      <Safeguards content={content} current={safeguardsOf(permit, settings)} />
       {wide && records}
     </>
   );

@@ -1,19 +1,21 @@
 import { hazardsOf } from '@work-permit/rules';
+import emergencyInWords from '../../helpers/emergencyInWords';
 import Bullets from '../Bullets';
 import Card from '../Card';
 import FileLink from '../files/FileLink';
 import IconRow from '../IconRow';
 import SectionHeading from '../SectionHeading';
 
-/** What can go wrong and what guards against it, with the files that the signers saw. */
-export default function Safeguards({ content }) {
+/** What can go wrong and what guards against it, with the files that the signers saw. `current` outranks what was signed. */
+export default function Safeguards({ content, current }) {
   const { location, type, attachments } = content;
+  const { hazards, ...emergency } = current ?? { ...content, ...location, hazards: hazardsOf(content) };
   return (
     <>
       <SectionHeading>Hazards and precautions</SectionHeading>
       <Card role="group" label="Hazards and precautions">
         <IconRow icon="warning" tone="warning" label="Hazards">
-          <Bullets items={hazardsOf(content)} />
+          <Bullets items={hazards} />
         </IconRow>
         <IconRow icon="shield-checkmark" tone="success" label="Precautions">
           <Bullets items={content.precautions} />
@@ -27,9 +29,7 @@ export default function Safeguards({ content }) {
           </IconRow>
         )}
         <IconRow icon="megaphone" tone="danger" label="In an emergency">
-          {[content.emergencyInstructions, location.musterPoint && `Muster point: ${location.musterPoint}`]
-            .filter(Boolean)
-            .join('\n')}
+          {emergencyInWords(emergency)}
         </IconRow>
       </Card>
       {attachments.length > 0 && (

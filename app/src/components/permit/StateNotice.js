@@ -1,4 +1,4 @@
-import { isFinished, signatureAt } from '@work-permit/rules';
+import { isFinished } from '@work-permit/rules';
 import { joinParts } from '../../helpers/text';
 import usePlantTime from '../../hooks/ui/usePlantTime';
 import Callout from '../Callout';
@@ -8,6 +8,7 @@ const MOVES = {
   'permit.rejected': { verb: 'Rejected', tone: 'warning', icon: 'arrow-undo' },
   'permit.new_version': { verb: 'Reopened', tone: 'info', icon: 'copy' },
   'permit.suspended': { verb: 'Suspended', tone: 'warning', icon: 'pause-circle' },
+  'permit.stopped': { verb: 'Stopped', tone: 'warning', icon: 'stop-circle' },
   'permit.cancelled': { verb: 'Cancelled', tone: 'neutral', icon: 'close-circle' },
   'permit.declined': { verb: 'Declined', tone: 'neutral', icon: 'close-circle' },
 };
@@ -15,13 +16,13 @@ const MOVES = {
 const lastEvent = (permit, test) => permit.history.findLast(({ type }) => test(type));
 
 function moveNotice(permit, time) {
-  const move = permit.stateReason && lastEvent(permit, (type) => type in MOVES);
+  const move = permit.stateReason && !permit.stopUnconfirmed && lastEvent(permit, (type) => type in MOVES);
   if (!move) return null;
   const { verb, ...look } = MOVES[move.type];
-  const held = permit.safetyHold && permit.state === 'suspended';
+  const held = permit.safetyHold && (permit.state === 'suspended' || permit.heldAt);
   return {
     ...look,
-    title: joinParts(move.byName ? `${verb} by ${move.byName}` : verb, time.recent(move.at)),
+    title: joinParts(move.byName ? `${verb} by ${move.byName}` : verb, time.recent(move.doneAt)),
     lines: [permit.stateReason, held && 'Only a safety officer can resume it.'],
   };
 }
@@ -49,11 +50,11 @@ function endNotice(permit, time) {
       title: joinParts('The location was handed back', time.moment(permit.closedAt)),
     };
   }
-  const signOff = permit.state === 'handback' && signatureAt(permit, 'close');
+  const signOff = permit.state === 'handback' && lastEvent(permit, (type) => type === 'permit.handed_back');
   return (
     signOff && {
       icon: 'return-down-back',
-      title: joinParts(`Work ended by ${signOff.name}`, time.recent(signOff.at)),
+      title: joinParts(`Work ended by ${signOff.byName}`, time.recent(signOff.doneAt)),
       lines: ['The permit closes when the area authority signs the handback.'],
     }
   );

@@ -1,4 +1,5 @@
 import { WORKABLE_STATES } from '@work-permit/rules';
+import { verdictOf } from '../../helpers/standingRefusal';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 import Callout from '../Callout';
 import DemoControls from '../demo/DemoControls';
@@ -16,7 +17,7 @@ export default function PresenceFlow({ presence }) {
       {refusal && !isAtWork && (
         <Callout
           tone="danger"
-          title="Not checked in"
+          title={verdictOf(refusal)}
           action={{ label: 'Dismiss', onPress: presence.dismissRefusal }}
         >
           {refusal.message}

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { layout, space } from '../../assets/theme/metrics';
+import { layout, radius, space } from '../../assets/theme/metrics';
+import OrderAbove from '../alerts/OrderAbove';
 import AppText from '../AppText';
 import IconButton from '../IconButton';
 
@@ -16,6 +17,7 @@ export default function SheetContent({
   const { bottom } = useSafeAreaInsets();
   return (
     <>
+      <OrderAbove style={styles.order} />
       <View style={[layout.row, styles.head]}>
         <AppText role="heading" aria-level={2} variant="heading" style={layout.fill}>
           {title}
@@ -40,6 +42,7 @@ export default function SheetContent({
 }
 
 const styles = StyleSheet.create({
+  order: { margin: space.sm, borderRadius: radius.lg, overflow: 'hidden' },
   head: { paddingLeft: space.lg, paddingRight: space.xs },
   body: { paddingHorizontal: space.lg, paddingVertical: space.xs, gap: space.md },
   footer: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.sm },

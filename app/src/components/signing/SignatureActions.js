@@ -13,6 +13,15 @@ function nextStep(key, { isEmpty }) {
 export default function SignatureActions({ signature }) {
   const { allowed, key, wording, enrol, enrolling, error: enrolmentError } = useSigningKey();
   if (!allowed) return <PhoneOnlyNotice />;
+  if (signature.hasUnreadChange)
+    return (
+      <Button
+        kind="outlined"
+        icon="eye"
+        label="I have read the new version"
+        onPress={signature.confirmChangeRead}
+      />
+    );
 
   const error = enrolmentError ?? signature.error;
   const wayRound =

@@ -55,6 +55,10 @@ function OpenSheet({ permit, step, witnessFor, onClose, onSigned }) {
     if (MISSING_INPUT.includes(signature.failure?.code)) scroll.current.scrollTo({ y: statementY.current });
   }, [signature.failure]);
 
+  useEffect(() => {
+    if (signature.hasUnreadChange) scroll.current.scrollTo({ y: 0 });
+  }, [signature.hasUnreadChange]);
+
   async function askToClose() {
     if (signature.busy) return;
     if (!signature.hasInput || (await confirm(DISCARD))) onClose();
@@ -70,6 +74,11 @@ function OpenSheet({ permit, step, witnessFor, onClose, onSigned }) {
       scrollRef={scroll}
       footer={<SignatureActions signature={signature} />}
     >
+      {signature.hasUnreadChange && (
+        <Callout tone="danger" title="This permit has changed while you had it open">
+          {`It is now version ${content.version}. The pad has been cleared. Read it again before you sign.`}
+        </Callout>
+      )}
       {witnessFor && (
         <Callout icon="people">
           {`Hand this device to ${witnessFor.name} to read and draw. You then confirm it as their witness.`}
@@ -95,7 +104,7 @@ function OpenSheet({ permit, step, witnessFor, onClose, onSigned }) {
       <SignaturePad
         hint={witnessFor ? `${witnessFor.name} signs here` : 'Draw your signature here'}
         drawing={signature.drawing}
-        disabled={signature.busy}
+        disabled={signature.busy || signature.hasUnreadChange}
         onTouch={setPenDown}
       />
       <DemoControls biometrics />

@@ -2,6 +2,8 @@ import { APPROVAL_STEPS, closesEarlierVersion, isDangerNow } from '@work-permit/
 import conflictFacts from '../../helpers/conflictFacts';
 import usePlantTime from '../../hooks/ui/usePlantTime';
 import Callout from '../Callout';
+import Changes from '../permit/Changes';
+import LaterChanges from '../permit/LaterChanges';
 
 function Conflict({ conflict }) {
   const time = usePlantTime();
@@ -23,7 +25,7 @@ function Closing({ permit }) {
     <>
       {closesEarlierVersion(permit) && (
         <Callout tone="warning">
-          {`Version ${permit.version} was never approved and will be set aside. You are closing version ${permit.approvedContent.version}.`}
+          {`Version ${permit.version} was never approved and will be set aside. You are closing version ${permit.inForce.version}.`}
         </Callout>
       )}
       {permit.state !== 'handback' && (
@@ -52,11 +54,8 @@ export default function SignerWarnings({ permit, step }) {
   if (step !== 'accept' && !APPROVAL_STEPS.includes(step)) return null;
   return (
     <>
-      {permit.placeChanges.length > 0 && (
-        <Callout tone="warning" title="The location has changed since this was submitted">
-          {permit.placeChanges.join(' ')}
-        </Callout>
-      )}
+      <Changes permit={permit} />
+      <LaterChanges permit={permit} />
       {permit.conflicts.map((conflict) => (
         <Conflict key={conflict.permitId} conflict={conflict} />
       ))}

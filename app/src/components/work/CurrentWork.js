@@ -1,11 +1,13 @@
-import { hazardsOf, isWorkable } from '@work-permit/rules';
+import { contentInForce, isWorkable, safeguardsOf } from '@work-permit/rules';
 import { useState } from 'react';
 import { QUEUED } from '../../constants/signing';
 import { isLeading } from '../../helpers/crew';
+import emergencyInWords from '../../helpers/emergencyInWords';
 import usePermit from '../../hooks/permits/usePermit';
 import usePresence from '../../hooks/presence/usePresence';
 import useQueue from '../../hooks/queue/useQueue';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
+import usePlant from '../../hooks/session/usePlant';
 import Bullets from '../Bullets';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -13,12 +15,14 @@ import Callout from '../Callout';
 import Card from '../Card';
 import CrewList from '../crew/CrewList';
 import IconRow from '../IconRow';
+import LaterChanges from '../permit/LaterChanges';
 import PresenceFlow from '../presence/PresenceFlow';
 import RefusedItems from '../queue/RefusedItems';
 import SectionHeading from '../SectionHeading';
 import SignatureSheet from '../signing/SignatureSheet';
 import BeforeYouStart from './BeforeYouStart';
 import StopNotice from './StopNotice';
+import StopWorkButton from './StopWorkButton';
 import WorkHero from './WorkHero';
 
 function QueuedNotice({ permitId }) {
@@ -33,8 +37,9 @@ function QueuedNotice({ permitId }) {
   );
 }
 
-function Hazards({ content }) {
-  const hazards = hazardsOf(content);
+function Hazards({ permit }) {
+  const content = contentInForce(permit);
+  const { hazards, ...emergency } = safeguardsOf(permit, usePlant().settings, content);
   return (
     <>
       <SectionHeading>The job</SectionHeading>
@@ -50,6 +55,9 @@ function Hazards({ content }) {
             <Bullets items={content.precautions} />
           </IconRow>
         )}
+        <IconRow icon="megaphone" tone="danger" label="In an emergency">
+          {emergencyInWords(emergency)}
+        </IconRow>
       </Card>
     </>
   );
@@ -65,7 +73,7 @@ export default function CurrentWork({ permitId, onOpen }) {
 
   return (
     <>
-      <WorkHero permit={permit} checkIn={myCheckIn} onPress={onOpen} />
+      <WorkHero presence={presence} onPress={onOpen} />
       <StopNotice presence={presence} />
       <ButtonRow>
         {/* Never greyed for a hold-up: someone trying to start regardless is what an alert is for. */}
@@ -85,7 +93,7 @@ export default function CurrentWork({ permitId, onOpen }) {
           onPress={presence.checkOut}
         />
       </ButtonRow>
-      <RefusedItems permitId={permitId} />
+      <RefusedItems />
       <QueuedNotice permitId={permitId} />
       <PresenceFlow presence={presence} />
       {permit.actions.includes('sign_close') && (
@@ -97,11 +105,13 @@ export default function CurrentWork({ permitId, onOpen }) {
           onPress={() => setStep('close')}
         />
       )}
+      <StopWorkButton permit={permit} />
+      <LaterChanges permit={permit} />
       {!myCheckIn && permit.state !== 'handback' && (
         <BeforeYouStart permit={permit} onAccept={() => setStep('accept')} />
       )}
       {isLeading(permit, user) && <CrewList permit={permit} />}
-      <Hazards content={permit.content} />
+      <Hazards permit={permit} />
       <SignatureSheet permit={permit} step={step} onClose={() => setStep(null)} />
     </>
   );

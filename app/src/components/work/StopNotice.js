@@ -1,38 +1,34 @@
-import { clashesOf, clashInWords, isLapsed, STATE_PHRASES, WORKABLE_STATES } from '@work-permit/rules';
-import useNow from '../../hooks/sync/useNow';
+import { clashesOf, clashInWords, isWorkable, musterInWords, whyStopped } from '@work-permit/rules';
+import { USE_THE_RADIO } from '../../constants/signing';
+import { asExpected } from '../../redux/overlay';
 import Callout from '../Callout';
 
-function reasonToStop({ permit, myCheckIn, isAtWork }, now) {
-  if (permit.place.stop) return `All work in ${permit.place.area} is stopped.`;
-  if (!WORKABLE_STATES.includes(permit.state)) {
-    const reason = permit.stateReason ? ` The reason given: “${permit.stateReason}”` : '';
-    return `This permit is ${STATE_PHRASES[permit.state]}.${reason}`;
-  }
+function whyNoWork(permit) {
+  const { place } = permit;
+  if (place.stop)
+    return `All work in ${place.area} is stopped. If you are at ${place.name}, go to ${musterInWords(place)}.`;
+  if (!isWorkable(permit)) return whyStopped(permit);
   const [clash] = clashesOf(permit);
-  if (clash) return `This work must not go on while ${clashInWords(clash)}.`;
-  if (!myCheckIn) return null;
-  if (!isAtWork) return 'Your check-in does not count for the permit as it now stands.';
-  return isLapsed(permit, now) ? 'This permit has run past its planned end.' : null;
+  return clash && `This work must not go on while ${clashInWords(clash)}.`;
 }
 
-function orderAt({ stop, musterPoint }) {
-  if (!stop) return 'Stop work, leave and check out';
-  return musterPoint
-    ? `Stop work and go to the muster point: ${musterPoint}`
-    : 'Stop work and go to the muster point';
-}
+const orderOf = ({ place }, { leftBehind }) =>
+  place.stop && !leftBehind
+    ? `Stop work and go to ${musterInWords(place)}`
+    : 'Stop work, leave and check out';
 
 /** Tells a performer that work may not go on, and tells one who is inside to leave. */
-export default function StopNotice({ presence }) {
-  const reason = reasonToStop(presence, useNow(5_000));
-  if (!reason) return null;
-  return presence.myCheckIn ? (
-    <Callout tone="danger" title={orderAt(presence.permit.place)}>
-      {reason}
+export default function StopNotice({ presence: { permit, myCheckIn, order } }) {
+  const why = myCheckIn ? order?.why : whyNoWork(asExpected(permit));
+  if (!why) return null;
+  const text = permit.stopUnconfirmed ? USE_THE_RADIO : why;
+  return myCheckIn ? (
+    <Callout tone="danger" title={orderOf(permit, myCheckIn)}>
+      {text}
     </Callout>
   ) : (
     <Callout tone="warning" title="No work under this permit now">
-      {reason}
+      {text}
     </Callout>
   );
 }

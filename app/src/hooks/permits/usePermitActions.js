@@ -4,11 +4,11 @@ import { useState } from 'react';
 import permits from '../../api/permits';
 import actionOffers from '../../helpers/actionOffers';
 import { toastSuccess } from '../../helpers/toast';
-import useStartQuestion from '../presence/useStartQuestion';
 import useServerAction from '../server/useServerAction';
 import useCurrentUser from '../session/useCurrentUser';
 import usePlant from '../session/usePlant';
 import useDialogs from '../ui/useDialogs';
+import useStopWork from './useStopWork';
 
 const RESUME = {
   title: 'Resume the work?',
@@ -23,9 +23,9 @@ export default function usePermitActions({ permit, presence, now }) {
   const user = useCurrentUser();
   const plant = usePlant();
   const { confirm, askReason } = useDialogs();
-  const afterQuestion = useStartQuestion(permit);
+  const stop = useStopWork(permit);
   const [testingGas, setTestingGas] = useState(false);
-  const { id, number } = permit;
+  const { id, number, version } = permit;
 
   // The open sheet is part of the route, so that the editor can lead straight into the issuer's signature.
   const openSheet = (step) => navigation.setParams({ sign: step });
@@ -46,7 +46,7 @@ export default function usePermitActions({ permit, presence, now }) {
   const withReason =
     (call, afterwards) =>
     async ({ label, danger, question }) => {
-      const onSubmit = (reason) => call(id, reason);
+      const onSubmit = (reason) => call(id, reason, version);
       if (await askReason({ confirmLabel: label, danger, ...question, onSubmit })) afterwards();
     };
 
@@ -54,12 +54,12 @@ export default function usePermitActions({ permit, presence, now }) {
     edit: openEditor,
     take: () => take.run(),
     submit: () => submit.run(),
-    resume: afterQuestion(async () => (await confirm(RESUME)) && resume.run()),
+    resume: async () => (await confirm(RESUME)) && resume.run(),
     check_in: presence.checkIn,
     check_out: presence.checkOut,
     gas_test: () => setTestingGas(true),
     new_version: withReason(permits.newVersion, openEditor),
-    suspend: withReason(permits.suspend, () => toastSuccess('Work suspended')),
+    suspend: ({ label, question }) => stop({ ...question, confirmLabel: label, done: 'Work suspended' }),
     reject: withReason(permits.reject, () => toastSuccess(`${number} is back with its issuer`)),
     decline: withReason(permits.decline, () => toastSuccess('Request declined')),
     cancel: withReason(permits.cancel, () => toastSuccess(`${number} is cancelled`)),

@@ -1,22 +1,25 @@
-import { isCheckedInProperly, openCheckInOf } from '@work-permit/rules';
+import { isCheckedInProperly, openCheckInOf, reasonToLeave } from '@work-permit/rules';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { CHECK_IN, CHECK_OUT } from '../../constants/signing';
+import standingRefusal, { visitCountOf } from '../../helpers/standingRefusal';
 import toastOutcome from '../../helpers/toastOutcome';
+import { asExpected } from '../../redux/overlay';
 import { checkIn, checkOut } from '../../redux/presence';
 import useServerAction from '../server/useServerAction';
-import useCurrentUser from '../session/useCurrentUser';
-import useStartQuestion from './useStartQuestion';
+import useRuleContext from './useRuleContext';
 
 /** Checking in and out on one permit. Hand the result to `PresenceFlow`, which shows what comes of it. */
 export default function usePresence(permit) {
   const dispatch = useDispatch();
-  const user = useCurrentUser();
-  const afterQuestion = useStartQuestion(permit);
+  const context = useRuleContext();
+  const { user } = context;
+  const [visitCount, setVisitCount] = useState(0);
   const [accepting, setAccepting] = useState(false);
   const myCheckIn = permit && openCheckInOf(permit, user.id);
 
   async function enter() {
+    setVisitCount(visitCountOf(permit, user.id));
     try {
       toastOutcome(await dispatch(checkIn(permit.id)), CHECK_IN);
     } catch (error) {
@@ -31,15 +34,6 @@ export default function usePresence(permit) {
     toastOutcome(await dispatch(checkOut(permit, myCheckIn)), CHECK_OUT),
   );
 
-  // A refusal goes when its cause does, as after an override or a new gas test.
-  const obstacle = permit?.blocked.check_in?.code;
-  const [lastObstacle, setLastObstacle] = useState(obstacle);
-  const [outdated, setOutdated] = useState(null);
-  if (obstacle !== lastObstacle) {
-    setLastObstacle(obstacle);
-    if (entering.error?.code === lastObstacle) setOutdated(entering.error);
-  }
-
   async function checkOutOther(open, reason) {
     toastOutcome(await dispatch(checkOut(permit, open, reason)), {
       ...CHECK_OUT,
@@ -51,11 +45,14 @@ export default function usePresence(permit) {
     permit,
     myCheckIn,
     isAtWork: Boolean(myCheckIn) && isCheckedInProperly(permit, myCheckIn),
+    order: myCheckIn ? reasonToLeave(asExpected(permit), myCheckIn, context) : null,
     busy: (entering.busy && 'in') || (leaving.busy && 'out') || null,
-    checkIn: afterQuestion(() => entering.run()),
+    checkIn: () => entering.run(),
     checkOut: () => leaving.run(),
     checkOutOther,
-    refusal: entering.error === outdated ? null : entering.error,
+    refusal:
+      permit &&
+      standingRefusal({ refusal: entering.error, visitCount }, { ...context, permit, forUserId: user.id }),
     dismissRefusal: entering.reset,
     accepting,
     stopAccepting: () => setAccepting(false),

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { toastError } from '../../helpers/toast';
 import { dismissItem } from '../../redux/outbox';
-import { selectRefused, selectWaiting } from '../../redux/queueSlice';
+import { selectWaiting } from '../../redux/queueSlice';
+import { selectRefusals } from '../../redux/refusals';
 import { sync } from '../../redux/sync';
 
 export default function useQueue() {
@@ -15,12 +16,12 @@ export default function useQueue() {
     await dispatch(sync());
     setSending(false);
     if (selectWaiting(store.getState()).length > 0)
-      toastError('The server cannot be reached yet. Nothing is lost.');
+      toastError('The server has not taken everything yet. Nothing is lost.');
   }
 
   return {
     waiting: useSelector(selectWaiting),
-    refused: useSelector(selectRefused),
+    refused: useSelector(selectRefusals),
     dismiss: (id) => dispatch(dismissItem(id)),
     sendNow,
     sending,

@@ -1,11 +1,13 @@
-import { openCheckIns } from '@work-permit/rules';
-import { useState } from 'react';
+import { contentToSign, openCheckIns } from '@work-permit/rules';
+import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { SIGNING_STEPS } from '../../constants/signing';
 import toastOutcome from '../../helpers/toastOutcome';
 import { signStep } from '../../redux/signing';
 import useServerAction from '../server/useServerAction';
 import useStrokes from './useStrokes';
+
+const NO_ENTRIES = { note: '', confirmedOut: [], conflicts: [] };
 
 function declaredFor(step, permit, { note, confirmedOut, conflicts, witnessFor }) {
   if (witnessFor) return { witnessFor: witnessFor.id };
@@ -14,12 +16,18 @@ function declaredFor(step, permit, { note, confirmedOut, conflicts, witnessFor }
   return step === 'area' && permit.conflicts.length > 0 ? { conflicts } : {};
 }
 
-/** The state of one signature sheet. What was drawn and typed outlasts every failure. */
+/**
+ * The state of one signature sheet. What was drawn and typed outlasts every failure, but a drawing that was
+ * begun under one content is never put under another.
+ */
 export default function useSignature({ permit, step, witnessFor, onSigned }) {
   const dispatch = useDispatch();
   const { drawing, isEmpty } = useStrokes();
-  const [entries, setEntries] = useState({ note: '', confirmedOut: [], conflicts: [] });
+  const [entries, setEntries] = useState(NO_ENTRIES);
   const [seen, setSeen] = useState(permit);
+  const { contentHash } = contentToSign(permit, step);
+  const hasUnreadChange = contentHash !== contentToSign(seen, step).contentHash;
+  useEffect(() => drawing.clear(), [contentHash, drawing]);
 
   async function sign(options) {
     const declared = declaredFor(step, permit, { ...entries, witnessFor });
@@ -27,7 +35,7 @@ export default function useSignature({ permit, step, witnessFor, onSigned }) {
       signStep({ permit, seen, step, strokes: drawing.strokes(), declared, ...options }),
     ).catch((error) => {
       // The signer is now told of the change, and the sheet shows the permit as it has become.
-      if (error.code === 'permit_changed') setSeen(permit);
+      if (error.code === 'permit_changed' && !hasUnreadChange) setSeen(permit);
       throw error;
     });
     toastOutcome(outcome, SIGNING_STEPS[step]);
@@ -41,6 +49,12 @@ export default function useSignature({ permit, step, witnessFor, onSigned }) {
     entries,
     enter: (changes) => setEntries((current) => ({ ...current, ...changes })),
     isEmpty,
+    hasUnreadChange,
+    confirmChangeRead() {
+      setSeen(permit);
+      setEntries(({ note }) => ({ ...NO_ENTRIES, note }));
+      signing.reset();
+    },
     hasInput: !isEmpty || entries.note.trim() !== '',
     confirm: () => signing.run(),
     confirmWithoutPosition: () => signing.run({ withoutPosition: true }),

@@ -12,7 +12,7 @@ import useNow from '../sync/useNow';
 export default function useMyWork() {
   const user = useCurrentUser();
   const { utcOffsets } = usePlant();
-  const { work } = useInbox();
+  const { work, strayVisits } = useInbox();
   const now = useNow(10_000);
   const entries = useSelector((state) => state.permits);
   const waiting = useSelector(selectWaiting);
@@ -24,8 +24,9 @@ export default function useMyWork() {
       .map(({ id }) => withQueue(entries[id].permit, waiting));
     return {
       ...arrangeWork(permits, { user, now, utcOffsets }),
+      strayVisits: strayVisits.filter(({ id }) => !waiting.some(({ body }) => body.checkInId === id)),
       synced,
       missing: work.length - permits.length,
     };
-  }, [entries, now, synced, user, utcOffsets, waiting, work]);
+  }, [entries, now, strayVisits, synced, user, utcOffsets, waiting, work]);
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import alerts from '../../api/alerts';
 import AlertCard from '../../components/alerts/AlertCard';
+import ResolveEnded, { endedAmong } from '../../components/alerts/ResolveEnded';
 import PagedList from '../../components/PagedList';
 import Screen from '../../components/Screen';
 import UnderlinedTabs from '../../components/UnderlinedTabs';
@@ -36,6 +37,9 @@ export default function AlertsScreen() {
   const open =
     unresolved.error && unresolved.items.length === 0 ? { ...unresolved, items: inbox.alerts } : unresolved;
 
+  const ended = tab === 'open' ? endedAmong(open.items) : [];
+  const liveFirst = [...open.items].sort((a, b) => Boolean(a.endedAt) - Boolean(b.endedAt));
+
   const tabs = [
     { key: 'open', label: 'Open', count: open.hasMore ? `${open.items.length}+` : open.items.length },
     { key: 'resolved', label: 'Resolved' },
@@ -43,10 +47,11 @@ export default function AlertsScreen() {
   return (
     <Screen title="Alerts">
       <PagedList
-        list={tab === 'open' ? open : resolved}
+        list={tab === 'open' ? { ...open, items: liveFirst } : resolved}
         header={<UnderlinedTabs tabs={tabs} value={tab} onChange={setTab} />}
         renderItem={(alert) => <AlertCard alert={alert} showPlace />}
         empty={EMPTY[tab]}
+        footer={ended.length > 1 && <ResolveEnded alerts={ended} />}
       />
     </Screen>
   );

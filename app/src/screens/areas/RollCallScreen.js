@@ -17,7 +17,10 @@ import useRollCall from '../../hooks/areas/useRollCall';
 import useServerAction from '../../hooks/server/useServerAction';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 import useBoard from '../../hooks/sync/useBoard';
+import useDebounced from '../../hooks/ui/useDebounced';
 import useDialogs from '../../hooks/ui/useDialogs';
+
+const TICKING_PAUSE_MS = 3_000;
 
 const NOBODY_IN = {
   icon: 'people',
@@ -32,7 +35,8 @@ const NOBODY_FOUND = {
   message: 'Clear the search and the filter to see everyone.',
 };
 
-const wordsOf = ({ name, companyName, musterPoint }) => searchKey(joinParts(name, companyName, musterPoint));
+const wordsOf = ({ name, companyName, locationName, locationMark, area, musterPoint }) =>
+  searchKey(joinParts(name, companyName, locationName, locationMark, area, musterPoint));
 
 /** Puts a heading before each run of people from one company in one area. */
 function withHeadings(people) {
@@ -53,9 +57,17 @@ export default function RollCallScreen({ navigation, route }) {
   const [search, setSearch] = useState('');
   const [onlyMissing, setOnlyMissing] = useState(false);
 
+  // A row that has been ticked stays in its place until the ticking pauses, so that no other slides under the finger.
+  const countedIds = roll.people
+    .filter(({ counted }) => counted)
+    .map(({ id }) => id)
+    .join();
+  const settledIds = new Set(useDebounced(countedIds, TICKING_PAUSE_MS).split(','));
   const wanted = searchKey(search);
   const shown = roll.people.filter(
-    (person) => !(onlyMissing && person.counted) && (!wanted || wordsOf(person).includes(wanted)),
+    (person) =>
+      !(onlyMissing && person.counted && settledIds.has(person.id)) &&
+      (!wanted || wordsOf(person).includes(wanted)),
   );
   const canRestart = hasRole(user, ...OVERSEER_ROLES) && roll.people.some((person) => person.countedAt);
 

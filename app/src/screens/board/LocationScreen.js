@@ -8,6 +8,7 @@ import Callout from '../../components/Callout';
 import IconButton from '../../components/IconButton';
 import LoadingState from '../../components/LoadingState';
 import HistoryCard from '../../components/location/HistoryCard';
+import LocationGasTest from '../../components/location/LocationGasTest';
 import LocationSummary from '../../components/location/LocationSummary';
 import MissingLocation from '../../components/location/MissingLocation';
 import MyWorkHere from '../../components/location/MyWorkHere';
@@ -67,6 +68,7 @@ export default function LocationScreen({ navigation, route }) {
       ))}
       <MyWorkHere place={place} />
       {row && <WorkNow row={row} maxPersons={place.maxPersons} />}
+      {location.data && <LocationGasTest place={place} />}
       {location.data && <PlaceRules place={place} authorities={location.data.authorities} />}
       {location.data && <Surroundings place={place} />}
       {!location.data && location.error && (

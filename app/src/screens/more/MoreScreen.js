@@ -7,35 +7,19 @@ import MenuRow from '../../components/MenuRow';
 import PersonCard from '../../components/more/PersonCard';
 import Screen from '../../components/Screen';
 import { DAILY_MENUS, SET_UP_MENUS } from '../../constants/menu';
-import { plural } from '../../helpers/text';
 import useQueue from '../../hooks/queue/useQueue';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 import usePlant from '../../hooks/session/usePlant';
 import useSignOut from '../../hooks/session/useSignOut';
 import useInbox from '../../hooks/sync/useInbox';
-import useDialogs from '../../hooks/ui/useDialogs';
 
 export default function MoreScreen({ navigation }) {
   const user = useCurrentUser();
   const plant = usePlant();
   const signOut = useSignOut();
-  const { confirm } = useDialogs();
   const { waiting, refused } = useQueue();
   const { routeNames } = navigation.getParent().getState();
   const counts = { Queue: waiting.length + refused.length, Review: useInbox().toReview };
-
-  async function leave() {
-    const sure =
-      waiting.length === 0 ||
-      (await confirm({
-        title: `Sign out with ${plural(waiting.length, 'item')} not sent?`,
-        message:
-          'Queued signatures and check-ins stay on this device. They are sent only when you sign in here again.',
-        confirmLabel: 'Sign out',
-        danger: true,
-      }));
-    if (sure) signOut();
-  }
 
   const isOpen = ({ route }) => routeNames.includes(route);
   const groupOf = ({ title, tone, rows }) => (
@@ -54,7 +38,7 @@ export default function MoreScreen({ navigation }) {
   const setUp = (
     <>
       {SET_UP_MENUS.map(groupOf)}
-      <Button small kind="dangerOutlined" icon="log-out" label="Sign out" onPress={leave} />
+      <Button small kind="dangerOutlined" icon="log-out" label="Sign out" onPress={signOut} />
       <AppText variant="small" tone="muted" center>
         {plant.name} · Times are shown in {plant.timeZone}
       </AppText>

@@ -23,10 +23,11 @@ function LoadedPermit({ permit, onRefresh }) {
   const [menuOpen, setMenuOpen] = useState(false);
   const page = useRef(null);
 
+  const refusalText = presence.refusal?.message;
   // Check in is pressed at the foot of the screen, and its refusal shows at the top.
   useEffect(() => {
-    if (presence.refusal) page.current.scrollTo({ y: 0 });
-  }, [presence.refusal]);
+    if (refusalText) page.current.scrollTo({ y: 0 });
+  }, [refusalText]);
 
   const openMenu = () => setMenuOpen(true);
   const hasMore = actions.rest.length > 0;
@@ -50,7 +51,9 @@ function LoadedPermit({ permit, onRefresh }) {
       </Body>
       <ActionMenu visible={menuOpen} actions={actions} onClose={() => setMenuOpen(false)} />
       <SignatureSheet permit={permit} step={actions.signingStep} onClose={actions.stopSigning} />
-      {actions.testingGas && <GasTestSheet permit={permit} onClose={() => actions.setTestingGas(false)} />}
+      {actions.testingGas && (
+        <GasTestSheet permit={permit} place={permit.place} onClose={() => actions.setTestingGas(false)} />
+      )}
     </Screen>
   );
 }

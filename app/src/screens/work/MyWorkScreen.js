@@ -6,6 +6,7 @@ import RefusedItems from '../../components/queue/RefusedItems';
 import Screen from '../../components/Screen';
 import SectionHeading from '../../components/SectionHeading';
 import CurrentWork from '../../components/work/CurrentWork';
+import StrayVisits from '../../components/work/StrayVisits';
 import WorkCard from '../../components/work/WorkCard';
 import useConnection from '../../hooks/sync/useConnection';
 import useMyWork from '../../hooks/work/useMyWork';
@@ -23,7 +24,7 @@ function WorkList({ title, permits, onOpen }) {
 }
 
 export default function MyWorkScreen({ navigation }) {
-  const { current, today, upcoming, synced, missing } = useMyWork();
+  const { current, today, upcoming, strayVisits, synced, missing } = useMyWork();
   const { online, retry } = useConnection();
   const isComplete = synced && missing === 0;
   const open = (id) => navigation.navigate('Permit', { id });
@@ -31,7 +32,8 @@ export default function MyWorkScreen({ navigation }) {
   return (
     <Screen title="My work">
       <Body onRefresh={retry}>
-        <RefusedItems except={current?.id} />
+        <StrayVisits visits={strayVisits} />
+        {!current && <RefusedItems />}
         {!isComplete && !online && (
           <Callout tone="warning" icon="cloud-offline" action={{ label: 'Try again', onPress: retry }}>
             Not all of your permits are on this device yet. They will arrive when the connection is back.
@@ -39,7 +41,7 @@ export default function MyWorkScreen({ navigation }) {
         )}
         {current && <CurrentWork key={current.id} permitId={current.id} onOpen={() => open(current.id)} />}
         {!current && !isComplete && online && <LoadingState />}
-        {!current && isComplete && (
+        {!current && isComplete && strayVisits.length === 0 && (
           <EmptyState
             icon="hammer"
             title="No work for you today"

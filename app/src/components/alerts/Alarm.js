@@ -1,0 +1,43 @@
+import { useContext } from 'react';
+import useTheme from '../../assets/theme/useTheme';
+import mostPressing from '../../helpers/mostPressing';
+import { joinParts } from '../../helpers/text';
+import Banner from './Banner';
+import { PushContext } from './PushProvider';
+
+/** Alerts share a banner, and so do the orders that a stop of the plant gives for each area. */
+function goTogether(push, other) {
+  if (!push.urgent) return !other.urgent;
+  return (
+    other === push ||
+    (push.kind === 'muster' && other.kind === 'muster' && other.createdAt === push.createdAt)
+  );
+}
+
+export const othersIn = (pushes) => pushes.length > 1 && `${pushes.length - 1} more`;
+
+/** The most pressing of the alarms. `onOpen(push)` leads to it, where there is a way. */
+export default function Alarm({ onOpen }) {
+  const { colours, tones } = useTheme();
+  const { alarms, dismiss } = useContext(PushContext);
+  const push = mostPressing(alarms);
+  const putAway = () => dismiss(alarms.filter((other) => goTogether(push, other)));
+  const paint = push.severity === 'warning' ? tones.warning : { bg: colours.dangerFill, fg: colours.onFill };
+
+  function open() {
+    putAway();
+    onOpen(push);
+  }
+  return (
+    <Banner
+      role="alert"
+      label="New alert"
+      look={{ ...paint, icon: 'warning' }}
+      title={joinParts(push.urgent ? 'Urgent' : push.title, push.locationName, othersIn(alarms))}
+      message={push.message}
+      lines={push.urgent ? 6 : 3}
+      onOpen={onOpen && open}
+      onDismiss={putAway}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export default function emergencyInWords({ emergencyInstructions, musterPoint }) {
+  return musterPoint ? `${emergencyInstructions}\nMuster point: ${musterPoint}` : emergencyInstructions;
+}
