@@ -10,6 +10,7 @@ import Dialog from './Dialog';
 export default function ReasonDialog({
   label = 'Reason',
   placeholder,
+  notice,
   keptText = '',
   onSubmit,
   onConfirm,
@@ -40,6 +41,7 @@ export default function ReasonDialog({
   };
   return (
     <Dialog {...dialog} busy={action.busy} holdsText={Boolean(reason)} onConfirm={send}>
+      {notice}
       <TextField
         multiline
         autoFocus

@@ -4,11 +4,11 @@ import { useState } from 'react';
 import permits from '../../api/permits';
 import actionOffers from '../../helpers/actionOffers';
 import { toastSuccess } from '../../helpers/toast';
-import useStartQuestion from '../presence/useStartQuestion';
 import useServerAction from '../server/useServerAction';
 import useCurrentUser from '../session/useCurrentUser';
 import usePlant from '../session/usePlant';
 import useDialogs from '../ui/useDialogs';
+import useStopWork from './useStopWork';
 import useUnsavedQuestion from './useUnsavedQuestion';
 
 const RESUME = {
@@ -24,7 +24,7 @@ export default function usePermitActions({ permit, presence, now }) {
   const user = useCurrentUser();
   const plant = usePlant();
   const { confirm, askReason } = useDialogs();
-  const afterQuestion = useStartQuestion(permit);
+  const stop = useStopWork(permit);
   const unlessUnsaved = useUnsavedQuestion(permit);
   const [testingGas, setTestingGas] = useState(false);
   const { id, number } = permit;
@@ -56,12 +56,12 @@ export default function usePermitActions({ permit, presence, now }) {
     edit: openEditor,
     take: () => take.run(permit),
     submit: unlessUnsaved(() => submit.run(permit)),
-    resume: afterQuestion(async () => (await confirm(RESUME)) && resume.run(permit)),
+    resume: async () => (await confirm(RESUME)) && resume.run(permit),
     check_in: presence.checkIn,
     check_out: presence.checkOut,
     gas_test: () => setTestingGas(true),
     new_version: withReason(permits.newVersion, openEditor),
-    suspend: withReason(permits.suspend, () => toastSuccess('Work suspended')),
+    suspend: ({ label, question }) => stop({ ...question, confirmLabel: label, done: 'Work suspended' }),
     reject: withReason(permits.reject, () => toastSuccess(`${number} is back with its issuer`)),
     decline: withReason(permits.decline, () => toastSuccess('Request declined')),
     cancel: withReason(permits.cancel, () => toastSuccess(`${number} is cancelled`)),

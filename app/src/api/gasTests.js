@@ -1,0 +1,9 @@
+import { post, preview } from './client';
+
+const pathOf = ({ permitId, locationId }) =>
+  permitId ? `/permits/${permitId}/gas-tests` : `/locations/${locationId}/gas-tests`;
+
+export default {
+  record: (subject, readings) => post(pathOf(subject), readings),
+  preview: (subject, readings) => preview(`${pathOf(subject)}/preview`, readings),
+};
