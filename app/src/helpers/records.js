@@ -1,4 +1,5 @@
 import { readNumber } from '@work-permit/rules';
+import { UNREADABLE } from '../constants/dates';
 import { isSame } from './merge';
 
 const COORDINATES = ['lat', 'lng'];
@@ -16,10 +17,13 @@ export const withNumbers =
     ...Object.fromEntries(names.map((name) => [name, typedNumber(name, values[name])])),
   });
 
-/** The sentence for each field of an input that `withNumbers` could not read. */
-export const numberProblems = (input) =>
+const problemOf = (value) =>
+  value === UNREADABLE ? 'That date or time is incomplete, or does not exist.' : value?.problem;
+
+/** The sentence for each number, date or time of an input that could not be read. */
+export const readingProblems = (input) =>
   Object.fromEntries(
-    Object.entries(input).flatMap(([name, value]) => (value?.problem ? [[name, value.problem]] : [])),
+    Object.entries(input).flatMap(([name, value]) => (problemOf(value) ? [[name, problemOf(value)]] : [])),
   );
 
 /** The fields of `blank`, as the record has them. */

@@ -9,6 +9,7 @@ import { matchingRows } from '../../helpers/board';
 import { statusOf } from '../../helpers/locationStatus';
 import { boundsOf, dotsPath, projection, roundLength } from '../../helpers/plot';
 import { formatDistance } from '../../helpers/text';
+import admitTap from '../../libs/admitTap';
 import AppText from '../AppText';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -48,7 +49,7 @@ function Pin({ row, status, at, named }) {
       <Pressable
         role="link"
         aria-label={`${label}: ${row.name}`}
-        onPress={() => navigation.navigate('Location', { id: row.id })}
+        onPress={(event) => admitTap(event) && navigation.navigate('Location', { id: row.id })}
         onHoverIn={() => setPointedAt(true)}
         onHoverOut={() => setPointedAt(false)}
         onFocus={() => setPointedAt(true)}

@@ -68,12 +68,14 @@ export default function EditorFooter({ form, facts, isIssuer, permit }) {
             kind="outlined"
             label="Save draft"
             busy={form.sending === 'save'}
+            disabled={form.sending === 'submit'}
             onPress={() => form.save('Draft saved')}
           />
           <Button
             icon="send"
             label="Submit"
             busy={form.sending === 'submit'}
+            disabled={form.sending === 'save'}
             onPress={form.submit}
             style={main}
           />

@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useDispatch } from 'react-redux';
 import { attempt } from '../../api/attempts';
 import { toastError, toastSuccess } from '../../helpers/toast';
-import { storePermit } from '../../redux/permitCache';
+import { freshenPermit, storePermit } from '../../redux/permitCache';
 import { poll } from '../../redux/sync';
 
 const NO_FIELD_ERRORS = {};
@@ -37,6 +37,7 @@ export default function useServerAction(call, { onSuccess, success, quiet = fals
     running.current = true;
     const isRetry = Date.now() - lastFailure.current.at < RETRY_WITHIN_MS;
     const keys = unanswered ?? (isRetry ? lastFailure.current.keys : new Map());
+    const mayBeReplayed = keys.size > 0;
     let answer;
     try {
       answer = await mutateAsync({ keys, args });
@@ -50,6 +51,8 @@ export default function useServerAction(call, { onSuccess, success, quiet = fals
       dispatch(poll());
     }
     refresh(answer);
+    // A replayed answer shows the permit as it was at the first attempt.
+    if (mayBeReplayed && isPermit(answer)) dispatch(freshenPermit(answer.id));
     if (success) toastSuccess(success);
     onSuccess?.(answer, ...args);
     return answer || {};

@@ -1,7 +1,7 @@
 import { fieldErrors, Refusal } from '@work-permit/rules';
 import { useRef, useState } from 'react';
 import { clashNotice, isSame, merge } from '../../helpers/merge';
-import { editedFields, numberProblems } from '../../helpers/records';
+import { editedFields, readingProblems } from '../../helpers/records';
 import { toastError } from '../../helpers/toast';
 import useServerAction from '../server/useServerAction';
 import useLeaveGuard from './useLeaveGuard';
@@ -98,7 +98,7 @@ export default function useForm(
     async () => {
       if (action.busy || uploads.awaited || !(await uploads.finish())) return undefined;
       const input = toInput(latest.current.values);
-      const found = { ...fieldErrors(schema, input), ...numberProblems(input) };
+      const found = { ...fieldErrors(schema, input), ...readingProblems(input) };
       setErrors(found);
       // The field at fault may be scrolled out of sight, so its sentence is toasted as well.
       const [firstProblem] = Object.values(found);

@@ -1,4 +1,4 @@
-import { field as rule, fieldErrors, PERMIT_STATES, record } from '@work-permit/rules';
+import { PERMIT_STATES } from '@work-permit/rules';
 import { useState } from 'react';
 import permits from '../../api/permits';
 import FieldPair from '../../components/admin/FieldPair';
@@ -12,18 +12,10 @@ import MenuGroup from '../../components/MenuGroup';
 import Screen from '../../components/Screen';
 import { PERMIT_STATE_LOOK } from '../../constants/permits';
 import registers from '../../constants/registers';
+import { readingProblems } from '../../helpers/records';
 
 const EVERYTHING = { from: null, to: null, areaId: null, typeId: null, companyId: null, state: [] };
 const STATE_OPTIONS = PERMIT_STATES.map((value) => ({ value, label: PERMIT_STATE_LOOK[value].label }));
-
-const periodSchema = record({
-  from: rule.optional(rule.date('from')),
-  to: rule.optional(rule.date('to')),
-}).refine(({ from, to }) => !from || !to || from <= to, {
-  path: ['to'],
-  error: 'The period ends before it starts.',
-  when: ({ issues }) => issues.length === 0,
-});
 
 export default function RegisterScreen() {
   const [filters, setFilters] = useState(EVERYTHING);
@@ -37,8 +29,9 @@ export default function RegisterScreen() {
     placeholder: 'Any',
     filter: { archived: 'any' },
   });
-  const errors = fieldErrors(periodSchema, filters);
-  const [problem] = Object.values(errors);
+  const unreadable = readingProblems(filters);
+  const [problem] = Object.values(unreadable);
+  const endsTooSoon = !problem && filters.from && filters.to && filters.to < filters.from;
 
   async function download(format) {
     if (problem) throw new Error(problem);
@@ -53,8 +46,13 @@ export default function RegisterScreen() {
           subtitle="A permit counts if it was planned for the period, or was under way in it."
         >
           <FieldPair>
-            <DateField clearable label="From" {...field('from')} error={errors.from} />
-            <DateField clearable label="To" {...field('to')} error={errors.to} />
+            <DateField clearable label="From" {...field('from')} error={unreadable.from} />
+            <DateField
+              clearable
+              label="To"
+              {...field('to')}
+              error={endsTooSoon ? 'The period ends before it starts.' : unreadable.to}
+            />
           </FieldPair>
           <RecordChoice label="Area" register={registers.areas} {...choice('areaId')} />
           <RecordChoice label="Permit type" register={registers.permitTypes} {...choice('typeId')} />
