@@ -4,6 +4,8 @@ import { FAR_AWAY, SITE } from './support/office';
 import { phone } from './support/phone';
 import plantForTests from './support/plant';
 
+const CLEAN_AIR = { oxygen: 20.9, lel: 0, h2s: 0, co: 0, instrument: 'Meter 7' };
+
 const plant = plantForTests();
 const realNow = Date.now;
 
@@ -121,10 +123,40 @@ test('putting the clock back while offline does not turn time back', async () =>
   expect(app.now()).toBeGreaterThanOrEqual(before);
 });
 
-test('putting the clock forward while offline starts no work early', async () => {
+test('a clock that is moved while the app is in view and offline changes no time, also after a restart', async () => {
+  const { app, permit } = await accepted();
+  await goOffline(app, plant.network);
+  setPhoneClock(HOUR);
+  await app.checkIn(permit);
+  await app.sync();
+
+  const restarted = await launchApp();
+  expect(Math.abs(restarted.now() - realNow())).toBeLessThan(MINUTE);
+  await reconnect(restarted, plant.network);
+
+  const [{ inAt, unauthorised }] = (await plant.office.read(permit)).checkIns;
+  expect(unauthorised).toBe(false);
+  expect(Math.abs(Date.parse(inAt) - realNow())).toBeLessThan(MINUTE);
+});
+
+test('an hour for which the phone was locked counts, although its uptime stood still', async () => {
+  const { app } = await startShift(plant);
+  await goOffline(app, plant.network);
+
+  app.become('background');
+  setPhoneClock(HOUR);
+  app.become('active');
+  setPhoneClock(5 * HOUR);
+
+  expect(Math.abs(app.now() - realNow() - HOUR)).toBeLessThan(MINUTE);
+});
+
+test('putting the clock forward with the app out of view starts no work early', async () => {
   const { app, permit } = await accepted({ startsIn: HOUR });
   await goOffline(app, plant.network);
+  app.become('background');
   setPhoneClock(2 * HOUR);
+  app.become('active');
   expect(await app.checkIn(permit)).toBe('queued');
 
   await reconnect(app, plant.network);
@@ -134,4 +166,16 @@ test('putting the clock forward while offline starts no work early', async () =>
     state: 'approved',
     checkIns: [{ unauthorised: true }],
   });
+});
+
+test('a check-in that the server may have admitted unheard is not called refused', async () => {
+  const { app, permit } = await accepted({ gasTestRequired: true });
+  await plant.office.authority.post(`/permits/${permit.id}/gas-tests`, CLEAN_AIR);
+  plant.network.posts = 'losesReplies';
+
+  await expect(app.checkIn(permit)).rejects.toThrow(/may or may not count/);
+
+  plant.network.posts = null;
+  await app.sync();
+  expect(app.shown(permit).checkIns).toMatchObject([{ outAt: null }]);
 });

@@ -52,3 +52,14 @@ test('a lead’s permit with crew still inside comes before other work, though i
   const permits = [permit('night', '06T22:00', '07T06:00'), permit('led', '06T08:00', '06T12:00', led)];
   expect(arranged(permits).current).toBe('led');
 });
+
+test('the permit that one has just checked out of stays at hand, but not until the next shift', () => {
+  const leftAt = (time) => ({
+    state: 'suspended',
+    checkIns: [{ userId: user.id, outAt: `2027-01-${time}+01:00` }],
+  });
+  const other = permit('other', '06T20:00', '07T06:00');
+
+  expect(arranged([other, permit('left', '06T22:00', '07T06:00', leftAt('07T00:59'))]).current).toBe('left');
+  expect(arranged([other, permit('left', '06T12:00', '07T06:00', leftAt('06T18:00'))]).current).toBe('other');
+});

@@ -1,3 +1,4 @@
+import { isStuck } from '../src/redux/queueSlice';
 import { goOffline, launchApp, reconnect, startShift } from './support/app';
 import { phone } from './support/phone';
 import plantForTests from './support/plant';
@@ -194,4 +195,78 @@ test('what cannot be stored is not called queued', async () => {
   phone.storageFull = true;
   await expect(app.sign(permit, 'accept')).rejects.toMatchObject({ code: 'storage_full' });
   expect(app.waiting()).toEqual([]);
+});
+
+test('an item that always gets a 500 is stuck, and check-outs pass it at once', async () => {
+  const { app, permit } = await startShift(plant);
+  await app.sign(permit, 'accept');
+  await app.checkIn(permit);
+  await goOffline(app, plant.network);
+  await app.stopWork(permit, 'A smell of gas.');
+  await app.checkOut(permit);
+  Object.assign(plant.network, {
+    failingPath: `/permits/${permit.id}/stop-work`,
+    plantId: app.state().session.plant.id,
+  });
+
+  await reconnect(app, plant.network);
+  expect((await plant.office.read(permit)).checkIns).toMatchObject([{ outAt: expect.any(String) }]);
+  await app.sync();
+  await app.sync();
+  expect((await launchApp()).waiting().map(isStuck)).toEqual([true]);
+
+  plant.network.failingPath = null;
+  await app.sync();
+  expect(app.waiting()).toEqual([]);
+  expect((await plant.office.read(permit)).state).toBe('suspended');
+});
+
+test('a check-out that overtakes its stuck check-in still ends it', async () => {
+  const { app, permit } = await threeItemsQueued();
+  Object.assign(plant.network, { failingPath: '/checkins', plantId: app.state().session.plant.id });
+  await reconnect(app, plant.network);
+  expect(kinds(app.waiting())).toEqual(['check_in']);
+
+  plant.network.failingPath = null;
+  await app.sync();
+
+  expect(app.state().queue).toEqual([]);
+  expect((await plant.office.read(permit)).checkIns).toMatchObject([
+    { unauthorised: false, outAt: expect.any(String) },
+  ]);
+});
+
+test('a stop that is made offline does not void the sign-off behind it', async () => {
+  const { app, permit } = await startShift(plant);
+  await app.sign(permit, 'accept');
+  await goOffline(app, plant.network);
+  await app.checkIn(permit);
+  expect(await app.stopWork(permit, 'The scaffold sways.')).toBe('queued');
+  await app.sign(permit, 'close', { declared: { note: 'Left as found.' } });
+
+  await reconnect(app, plant.network);
+
+  expect(app.state().queue).toEqual([]);
+  expect((await plant.office.read(permit)).state).toBe('handback');
+});
+
+test('the refusal of a check-in goes once its person has checked in properly', async () => {
+  const { app, permit, worker } = await startShift(plant);
+  await app.sign(permit, 'accept');
+  await goOffline(app, plant.network);
+  await app.checkIn(permit);
+  await worker.post(`/permits/${permit.id}/stop-work`, { reason: 'Wait for the crane.' });
+  await reconnect(app, plant.network);
+  expect(app.refused()).toMatchObject([{ mayBeInside: true }]);
+
+  await plant.office.issuer.post(`/permits/${permit.id}/resume`);
+  await app.sync();
+  await app.checkIn(permit);
+  await app.sync();
+
+  expect(app.state().queue).toEqual([]);
+  expect((await plant.office.read(permit)).checkIns.map(({ unauthorised }) => unauthorised)).toEqual([
+    true,
+    false,
+  ]);
 });

@@ -103,10 +103,13 @@ const drain = (owner) => async (dispatch, getState) => {
   }
 };
 
-const outcomeUnknown = ({ message }) =>
-  new NoAnswer(
-    `The server did not answer, so this check-in may or may not count. Stay out until it shows here. By the last news on this device: ${message}`,
-  );
+/** The server may have newer news of a permit than this device, but it has none of the position. */
+const withoutAnswer = (refusal) =>
+  ['too_far', 'no_position'].includes(refusal.code)
+    ? refusal
+    : new NoAnswer(
+        `The server did not answer, so this check-in may or may not count. Stay out until it shows here. By the last news on this device: ${refusal.message}`,
+      );
 
 /** Runs a thunk that may end in a `submit`, so that signing out meanwhile can be warned of. */
 export const whileSending = (thunk) => async (dispatch) => {
@@ -169,7 +172,7 @@ export const submit =
       }
 
       if (isSameOwner()) dispatch(itemQueued(fallback));
-      if (offlineRefusal) throw isUnanswered ? outcomeUnknown(offlineRefusal) : offlineRefusal;
+      if (offlineRefusal) throw isUnanswered ? withoutAnswer(offlineRefusal) : offlineRefusal;
       return 'queued';
     });
   };

@@ -7,12 +7,14 @@ function loadAfresh() {
   let code;
   jest.isolateModules(() => {
     code = {
+      appState: require('react-native').AppState,
       createStore: require('../../src/redux/store').default,
       ...require('../../src/libs/clock'),
       ...require('../../src/redux/outbox'),
       ...require('../../src/redux/permitsSlice'),
       ...require('../../src/redux/presence'),
       ...require('../../src/redux/queueSlice'),
+      ...require('../../src/redux/refusals'),
       ...require('../../src/redux/sessionSlice'),
       ...require('../../src/redux/signIn'),
       ...require('../../src/redux/signing'),
@@ -35,9 +37,11 @@ export async function launchApp() {
     state: getState,
     now: code.serverNow,
     shown,
+    /** `background` as the phone is locked, and `active` as it is unlocked. */
+    become: (state) => code.appState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)),
     stage: () => code.selectStage(getState()),
     waiting: () => code.selectWaiting(getState()),
-    refused: () => code.selectRefused(getState()),
+    refused: () => code.selectRefusals(getState()),
     dismiss: (item) => dispatch(code.dismissItem(item.id)),
     sync: () => dispatch(code.sync()),
     tick: (checkInId, at = code.serverNow()) => dispatch(code.ticked({ checkInId, counted: true, at })),
@@ -53,6 +57,7 @@ export async function launchApp() {
       dispatch(code.signStep({ permit: shown(permit), step, strokes: SCRAWL, ...details })),
     checkIn: (permit) => dispatch(code.checkIn(permit.id)),
     checkInCrew: (permit, people) => dispatch(code.checkInCrew(permit.id, people)),
+    stopWork: (permit, reason) => dispatch(code.stopWork(shown(permit), reason)),
     checkOut(permit, person = getState().session.user) {
       return dispatch(code.checkOut(shown(permit), openCheckInOf(shown(permit), person.id)));
     },
