@@ -1,7 +1,18 @@
 import { pressingShortfalls } from '../eligibility.js';
+import { openCheckIns } from '../permit.js';
 import { isOfQualification, shortfallInWords } from '../shortfallWords.js';
 import { inWords } from '../text.js';
 import { about, finding } from './finding.js';
+
+/** Stopping the work ends this for everyone but a person who is not cleared and is still inside. */
+function shortfallsAtWork(permit, context) {
+  if (permit.state === 'active') return pressingShortfalls(permit, context);
+  const isInside = ({ userId }) =>
+    openCheckIns(permit).some((visit) => visit.userId === userId && !visit.unauthorised);
+  return ['suspended', 'handback'].includes(permit.state)
+    ? pressingShortfalls(permit, context).filter(isInside)
+    : [];
+}
 
 export const ineligible = {
   name: 'ineligible',
@@ -10,7 +21,7 @@ export const ineligible = {
     shortfalls.every(isOfQualification) ? 'Expired qualification' : 'Not cleared to work',
   isHeardByCrew: ({ shortfalls }) => shortfalls.some(({ userId }) => !userId),
   find(permit, context) {
-    const shortfalls = permit.state === 'active' ? pressingShortfalls(permit, context) : [];
+    const shortfalls = shortfallsAtWork(permit, context);
     if (shortfalls.length === 0) return [];
     return finding(ineligible, 'critical', {
       ...about(permit),
@@ -22,8 +33,8 @@ export const ineligible = {
     });
   },
   holds: ({ shortfalls, permitNumber }) =>
-    `${shortfalls.map(shortfallInWords).join(' ')} Work is under way on ${permitNumber}.`,
+    `${shortfalls.map(shortfallInWords).join(' ')} This affects work under ${permitNumber}.`,
   ended: ({ shortfalls, permitNumber }) =>
     `Work under ${permitNumber} went on without clearance: ${inWords(shortfalls.map(({ name, item }) => `${name} (${item})`))}.`,
-  remedy: 'Renew what is missing, or suspend the permit.',
+  remedy: 'Renew what is missing, or suspend the permit and check those people out.',
 };
