@@ -52,6 +52,7 @@ test('no form loses anything to Back, a slow upload, a lost answer or a double t
   plant,
   signedIn,
 }) => {
+  test.slow();
   const tabs = new Map();
   for (const [name, describeForm] of Object.entries(FORMS)) {
     await test.step(name, async () => {

@@ -162,7 +162,7 @@ test.describe('a lost answer', () => {
     await expect(issuer.toast('needs a connection')).toBeVisible();
     const other = await issuer.device.newTab();
     await other.signIn(plant.issuer.email);
-    await other.press('Skip for now');
+    await expect(other.role('tab', /^Board/)).toBeVisible();
     for (const tab of [issuer, other]) {
       await tab.visit('permit-editor');
       await expect(tab.text(/may be under Permits already/)).toBeVisible();
