@@ -1,5 +1,5 @@
 import { fieldErrors, Refusal } from '@work-permit/rules';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { clashNotice, isSame, merge } from '../../helpers/merge';
 import { editedFields, readingProblems } from '../../helpers/records';
 import { toastError } from '../../helpers/toast';
@@ -47,6 +47,12 @@ export default function useForm(
   const edited = !isSame(state.values, state.saved);
   const leave = useLeaveGuard(isUploading || (edited && !isKept));
 
+  // Discarding comes after a question, during which a newer record may have arrived.
+  const given = useRef(null);
+  useEffect(() => {
+    given.current = { saved: initialValues, record };
+  });
+
   function update(changes) {
     latest.current = { ...latest.current, ...changes };
     setState(latest.current);
@@ -63,8 +69,8 @@ export default function useForm(
 
   /** Starts afresh from the record that was just saved, or else drops what was typed. */
   const reset = (stored) => {
-    const saved = stored ? valuesOf(stored) : initialValues;
-    update({ values: saved, saved, record: stored ?? record });
+    const start = stored ? { saved: valuesOf(stored), record: stored } : given.current;
+    update({ ...start, values: start.saved });
     setErrors({});
     if (!stored) unanswered.clear();
   };
