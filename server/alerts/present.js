@@ -1,6 +1,7 @@
 import { acknowledgeRefusal, resolveRefusal } from '#rules';
 import { alertWordsFor, seesAlert, seesCompany } from '../access/visibility.js';
 import { columnOf } from '../db/rows.js';
+import { withNamesOfTheDay } from '../evidence/names.js';
 import { loadPlaces } from '../locations/places.js';
 import { notesOf } from './load.js';
 
@@ -29,10 +30,16 @@ export function alertOf(context, row, place) {
   };
 }
 
+const NAMES = {
+  acknowledgedByName: ['acknowledgedBy', 'alert.acknowledged'],
+  resolvedByName: ['resolvedBy', 'alert.resolved'],
+};
+
 /** Those of these rows that the user may see. */
 export async function presentAlerts(scope, rows) {
   const seen = rows.filter((row) => seesAlert(scope.user, row));
   const live = seen.filter(({ state }) => state !== 'resolved');
   const places = await loadPlaces(scope.db, columnOf(live, 'locationId'));
-  return seen.map((row) => alertOf(scope, row, places.get(row.locationId)));
+  const named = await withNamesOfTheDay(scope.db, seen, NAMES);
+  return named.map((row) => alertOf(scope, row, places.get(row.locationId)));
 }

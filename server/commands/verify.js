@@ -8,12 +8,16 @@ async function checkFile(file) {
   const bytes = await readFile(file).catch((error) => {
     throw new OperatorError(`${file} could not be read (${error.code}).`);
   });
-  const { permit, signatures, events } = await verifyEvidence(new TextDecoder().decode(bytes)).catch(
-    (error) => {
-      throw new OperatorError(`Not intact. ${error.message}`);
-    },
-  );
-  return `Intact: ${permit.number} (${permit.state}), ${signatures.length} signatures and ${events.length} events.\nIts last event: ${events.at(-1).hash}`;
+  const { permit, signatures, events, exportEvent } = await verifyEvidence(
+    new TextDecoder().decode(bytes),
+  ).catch((error) => {
+    throw new OperatorError(`Not intact. ${error.message}`);
+  });
+  return [
+    `Intact: ${permit.number} (${permit.state}), ${signatures.length} signatures and ${events.length} events.`,
+    ...(exportEvent ? [] : ['It is in format 1, which does not cover the names under "plant" and "people".']),
+    `Its last event: ${(exportEvent ?? events.at(-1)).hash}`,
+  ].join('\n');
 }
 
 export async function verify(file, { head }, command) {

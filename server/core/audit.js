@@ -1,6 +1,5 @@
 import { toIso } from '#rules';
-import { chunksOf, columnOf, insertRows, rowsWhereIn } from '../db/rows.js';
-import { kindOf, SEALED_RECORDS, sealedRows, sealOf } from '../evidence/seals.js';
+import { chunksOf, columnOf, insertRows } from '../db/rows.js';
 import { hashOf } from './hashes.js';
 import { eachInTurn } from './turns.js';
 
@@ -10,21 +9,6 @@ export const CHAIN_START = { seq: 0, hash: '0'.repeat(64) };
 
 export const eventHash = ({ seq, at, type, actorId, subjectId, permitId, data, previousHash }) =>
   hashOf({ seq, at, type, actorId, subjectId, permitId, data, previousHash });
-
-/** Gives the seal of an event's record as it is now, if it is of a sealed kind. */
-async function sealsFor(db, events) {
-  const seals = new Map();
-  for (const kind of Object.keys(SEALED_RECORDS)) {
-    const ids = columnOf(
-      events.filter((event) => kindOf(event) === kind),
-      'subjectId',
-    );
-    if (ids.length === 0) continue;
-    for (const row of await rowsWhereIn(sealedRows(db, kind), 'id', ids))
-      seals.set(`${kind} ${row.id}`, sealOf(kind, row));
-  }
-  return (event) => seals.get(`${kindOf(event)} ${event.subjectId}`);
-}
 
 async function lastHashesOfPermits(db, events) {
   const hashes = new Map();
@@ -37,17 +21,12 @@ async function lastHashesOfPermits(db, events) {
 
 /** Stores events after `head`, and returns the last of them. */
 async function appendBatch({ db, now, user }, head, events) {
-  const sealFor = await sealsFor(db, events);
   const lastOfPermit = await lastHashesOfPermits(db, events);
   let previous = head;
 
   const rows = events.map(
     ({ type, subjectId = null, permitId = null, actorId = user?.id ?? null, ...details }) => {
-      const data = {
-        ...details,
-        ...sealFor({ type, subjectId }),
-        previousOfPermit: lastOfPermit.get(permitId),
-      };
+      const data = { ...details, previousOfPermit: lastOfPermit.get(permitId) };
       const event = {
         seq: previous.seq + 1,
         at: toIso(now),

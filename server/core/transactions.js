@@ -1,8 +1,11 @@
 import { reviewSites } from '../board/review.js';
 import { snapshotOf } from '../db/connect.js';
+import { watchRows } from '../db/formerRows.js';
 import { chunksOf, insertRows } from '../db/rows.js';
+import { indexRenames } from '../permits/search.js';
 import { describePlant } from '../plant/describe.js';
 import { appendEvents, headOf } from './audit.js';
+import { sealEvents } from './sealing.js';
 
 const LOCATIONS_PER_UPDATE = 5000;
 
@@ -52,6 +55,7 @@ export function createTransactions({ db: database, clock, sendsMail, onCommit })
     const answer = await inTransaction(async (db) => {
       // This puts writers in single file on either engine, so revisions commit in order and can be a cursor.
       const [plantRow] = await db('plant').increment('revision', 1).returning('*');
+      const formerRows = await watchRows(db);
       const events = [];
       const touched = new Set();
       const inserts = [];
@@ -81,7 +85,8 @@ export function createTransactions({ db: database, clock, sendsMail, onCommit })
       sites = await reviewSites(tx, reviewedIds);
       await markChanged(tx, [...touched].slice(reviewedIds.length));
       await insertByTable(db, inserts);
-      await appendEvents(tx, headOf(plantRow), events);
+      await indexRenames(db, events);
+      await appendEvents(tx, headOf(plantRow), await sealEvents(db, events, await formerRows()));
       return present(tx, result);
     });
     onCommit(sites);

@@ -55,7 +55,8 @@ function decodeRow(row) {
   for (const column in row) {
     if (row[column] === null) continue;
     if (JSON_COLUMNS.has(column)) row[column] = JSON.parse(row[column]);
-    else if (FLAG_COLUMNS.has(column)) row[column] = Boolean(row[column]);
+    // SQL takes no other value for true or false, so a seal must not either.
+    else if (FLAG_COLUMNS.has(column) && [0, 1].includes(row[column])) row[column] = Boolean(row[column]);
   }
   if (row.validUntil === NEVER) row.validUntil = null;
   return row;

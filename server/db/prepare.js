@@ -2,7 +2,9 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { basename } from 'node:path';
 import { toIso } from '#rules';
+import { appendEvents, CHAIN_START } from '../core/audit.js';
 import { OperatorError } from '../core/operatorError.js';
+import { sealOf } from '../evidence/seals.js';
 import { IN_MEMORY, isPostgres } from './connect.js';
 import { copyDatabase } from './copy.js';
 import { insertRecord, updateRecord } from './rows.js';
@@ -46,7 +48,12 @@ async function claimPlant(db, { standIn, now }) {
       settings: {},
       createdAt: toIso(now),
     };
-    return insertRecord(db, 'plant', { ...founding, generation, standIn });
+    return db.transaction(async (trx) => {
+      const row = await insertRecord(trx, 'plant', { ...founding, generation, standIn });
+      const event = { type: 'plant.created', subjectId: row.id, ...sealOf('plant', row) };
+      await appendEvents({ db: trx, now }, CHAIN_START, [event]);
+      return row;
+    });
   }
   if (plant.standIn === standIn) return updateRecord(db, 'plant', plant.id, { generation });
   throw new OperatorError(

@@ -8,6 +8,10 @@ const FEW_MATCHES = 1000;
 /** Lists are also sorted by it. Two spaces put "Block 1" with its tag before "Block 1 roof". */
 export const searchTextOf = (...parts) => searchKey(parts.filter(Boolean).join('  '));
 
+/** Lets the rows of `query` be found by `text` as well. */
+export const addSearchText = (db, query, text) =>
+  query.update({ searchText: db.raw('?? || ?', ['searchText', `  ${searchKey(text)}`]) });
+
 /** Keeps the rows whose search text holds every word of `words`. */
 export function matching(query, column, words) {
   for (const word of searchWords(words)) {

@@ -2,7 +2,7 @@ import { CHAIN_START, eventHash } from '../core/audit.js';
 import { hashOf } from '../core/hashes.js';
 import { groupBy, indexById } from '../db/rows.js';
 import { proofHolds } from '../signatures/proof.js';
-import { fitsSeal } from './seals.js';
+import { fitsSeal, kindOf } from './seals.js';
 
 // The checks that a whole plant and a single evidence file share. Each throws at the first record that fails.
 
@@ -14,10 +14,11 @@ export function expectThat(holds, complaint) {
 
 export const eventName = ({ seq, type }) => `Event ${seq} (${type})`;
 
-export const recordName = (kind, record) =>
-  kind === 'permit' && record.number
-    ? `Permit ${record.number} (${record.id})`
-    : `The ${kind.replace('_', ' ')} ${record.id}`;
+export function recordName(kind, { id, number, name }) {
+  if (kind === 'permit' && number) return `Permit ${number} (${id})`;
+  // A signature's name is its signer's.
+  return `The ${kind.replace('_', ' ')} ${id}${name && kind !== 'signature' ? ` (${name})` : ''}`;
+}
 
 export const checkEventHash = (event) =>
   expectThat(
@@ -40,13 +41,24 @@ export const checkFollowsInPermit = (event, previous = CHAIN_START) =>
     `${eventName(event)} does not follow the permit's event before it: one is missing or out of order.`,
   );
 
-/** `lastEvent` is the latest event about the record. */
-export function checkSeal(kind, record, lastEvent) {
+/** `lastEvent` is the latest event that sealed the record. */
+export function checkSeal(kind, record, lastEvent, fits = fitsSeal) {
   expectThat(lastEvent, `${recordName(kind, record)} has no event in the audit trail.`);
   expectThat(
-    fitsSeal(kind, record, lastEvent.data),
+    fits(kind, record, lastEvent.data),
     `${recordName(kind, record)} was changed after event ${lastEvent.seq}, or a later event is missing.`,
   );
+}
+
+export const foundChangedIn = (events) => events.filter(({ data }) => data.foundChanged);
+
+/** These stay in the chain for good, so they are checked last and all named, and hide nothing that came later. */
+export function checkNoneWasFoundChanged(events) {
+  const lines = events.map(
+    (event) =>
+      `${recordName(kindOf(event), { id: event.subjectId })} was changed outside Work Permit before event ${event.seq}.`,
+  );
+  expectThat(lines.length === 0, [...lines, 'Everything else fits.'].join('\n'));
 }
 
 /** `events` are those of one permit. Its frozen versions and its trail must name exactly the same contents. */

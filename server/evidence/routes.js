@@ -1,6 +1,6 @@
 import { REGISTRAR_ROLES } from '#rules';
 import { sendDownload } from '../http/download.js';
-import { evidenceOf } from './file.js';
+import { exportEvidence } from './file.js';
 
 export default function evidenceRoutes(route, core) {
   route.get(
@@ -10,7 +10,7 @@ export default function evidenceRoutes(route, core) {
       roles: REGISTRAR_ROLES,
     },
     async ({ user, params }, reply) => {
-      const evidence = await core.read(user, (scope) => evidenceOf(scope, params.id));
+      const evidence = await exportEvidence(core, user, params.id);
       return sendDownload(reply, {
         name: `${evidence.permit.number}-evidence.json`,
         mediaType: 'application/json',

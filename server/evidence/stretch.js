@@ -1,9 +1,9 @@
 import { CHAIN_START } from '../core/audit.js';
 import { connectToRead, snapshotOf } from '../db/connect.js';
 import { pagesOf } from '../db/paging.js';
-import { checkFollows, expectThat } from './checks.js';
-import { checkRecordsOf } from './plantRecords.js';
-import { SEALED_RECORDS } from './seals.js';
+import { checkFollows, expectThat, foundChangedIn } from './checks.js';
+import { checkRecordsOf, isWhollySealed } from './plantRecords.js';
+import { fitsOwnVersion, fitsSeal, SEALED_RECORDS } from './seals.js';
 
 /**
  * Follows the chain from just `after` one event `upTo` another, or to its end, and checks each record on reaching
@@ -17,6 +17,8 @@ export async function checkStretch(db, { after, upTo, earlierHead }) {
   expectThat(head, `Event ${after} is missing.`);
 
   const newRecords = Object.fromEntries(Object.keys(SEALED_RECORDS).map((kind) => [kind, 0]));
+  const fits = (await isWhollySealed(db)) ? fitsSeal : fitsOwnVersion;
+  const foundChanged = [];
   let earlierEvent;
   for await (const events of pagesOf(query, 'seq')) {
     for (const event of events) {
@@ -24,9 +26,11 @@ export async function checkStretch(db, { after, upTo, earlierHead }) {
       if (event.hash === earlierHead) earlierEvent = event;
       head = event;
     }
-    for (const kind of Object.keys(newRecords)) newRecords[kind] += await checkRecordsOf(db, kind, events);
+    for (const kind of Object.keys(newRecords))
+      newRecords[kind] += await checkRecordsOf(db, kind, events, fits);
+    foundChanged.push(...foundChangedIn(events));
   }
-  return { newRecords, earlierEvent };
+  return { newRecords, foundChanged, earlierEvent };
 }
 
 /** The same for a thread, which needs a connection of its own. */

@@ -5,10 +5,12 @@ import { sha256 } from '../core/hashes.js';
 import { snapshotOf } from '../db/connect.js';
 import { pagesOf } from '../db/paging.js';
 import { columnOf } from '../db/rows.js';
-import { checkEventHash, expectThat, recordName } from './checks.js';
-import { checkNoneIsUnsealed } from './plantRecords.js';
-import { SEALED_RECORDS } from './seals.js';
+import { checkEventHash, checkNoneWasFoundChanged, expectThat, recordName } from './checks.js';
+import { EXPORTED } from './file.js';
+import { checkNoneIsOrphaned, checkNoneIsUnsealed, isWhollySealed } from './plantRecords.js';
+import { FIRST_SEALED_KINDS, SEALED_RECORDS } from './seals.js';
 import { checkStretch } from './stretch.js';
+import { checkTriggers } from './triggers.js';
 
 const EVENTS_PER_STRETCH = 5000;
 const MOST_THREADS = 4;
@@ -20,16 +22,25 @@ async function checkedHeadOf(db) {
   const last = await db('events').orderBy('seq', 'desc').first();
   if (last) checkEventHash(last);
   const { seq, hash } = last ?? CHAIN_START;
+  const [plant, other] = await db('plant');
+  expectThat(plant && !other, 'The table plant must hold exactly one row.');
+  const head = headOf(plant);
   expectThat(
-    hash === headOf(await db('plant').first()).hash,
-    `Event ${seq + 1} is missing: the chain ends too soon.`,
+    head.seq === seq && head.hash === hash,
+    `Event ${seq + 1} is missing: the chain ends too soon, or the head in the table plant was changed.`,
   );
-  return { seq, hash };
+  return head;
+}
+
+/** Gas tests are ordered by the plant's revision, so after it is set back a failure would count as an old one. */
+async function checkRevision(db) {
+  const ahead = await db('gasTests').where('revision', '>', db('plant').select('revision')).first('id');
+  expectThat(!ahead, `The revision in the table plant was set back behind the gas test ${ahead?.id}.`);
 }
 
 async function checkFiles(db) {
   for await (const [file] of pagesOf(db('files'), 'id', 1)) {
-    expectThat(sha256(file.bytes) === file.sha256, `${recordName('file', file)} (${file.name}) was changed.`);
+    expectThat(sha256(file.bytes) === file.sha256, `${recordName('file', file)} was changed.`);
   }
 }
 
@@ -37,6 +48,7 @@ async function checkFiles(db) {
 async function checkReadable(db) {
   const keys = { events: 'seq', permitVersions: 'permitId' };
   for (const table of [...Object.keys(keys), ...columnOf(Object.values(SEALED_RECORDS), 'table')]) {
+    if (!(await db.schema.hasTable(table))) continue;
     const key = keys[table] ?? 'id';
     for await (const page of pagesOf(db(table).select(key), key)) {
       for (const row of page) {
@@ -80,7 +92,9 @@ async function checkStretches(db, stretches) {
 }
 
 /** An evidence file can't show that it reaches the end of its permit's story. The plant can. */
-async function sequelOf(db, { permitId, seq }) {
+async function sequelOf(db, { type, subjectId, seq, ...event }) {
+  const permitId = type === EXPORTED ? subjectId : event.permitId;
+  if (!permitId) return null;
   const { number } = await db('permits').where({ id: permitId }).first('number');
   return {
     number,
@@ -98,13 +112,19 @@ async function checkRest(db, { after, earlierHead, outcomes }) {
     `The chain does not pass through ${earlierHead}: it was rewritten or cut short since then.`,
   );
   const countOf = (kind) => all.reduce((sum, { newRecords }) => sum + newRecords[kind], 0);
-  for (const kind of Object.keys(SEALED_RECORDS)) await checkNoneIsUnsealed(db, kind, countOf(kind));
+  const isUpgraded = await isWhollySealed(db);
+  for (const kind of isUpgraded ? Object.keys(SEALED_RECORDS) : FIRST_SEALED_KINDS)
+    await checkNoneIsUnsealed(db, kind, countOf(kind));
+  await checkNoneIsOrphaned(db);
+  await checkRevision(db);
   await checkFiles(db);
+  await checkTriggers(db, { isUpgraded });
+  checkNoneWasFoundChanged(columnOf(all, 'foundChanged').flat());
   return {
     permits: countOf('permit'),
     signatures: countOf('signature'),
     head,
-    sequel: earlierEvent?.permitId && (await sequelOf(db, earlierEvent)),
+    sequel: earlierEvent && (await sequelOf(db, earlierEvent)),
   };
 }
 

@@ -5,13 +5,15 @@ import { cutOff, endAccess } from '../auth/cutOff.js';
 import { endSessions } from '../auth/sessions.js';
 import { differences } from '../core/audit.js';
 import { referenced, requireUnique } from '../core/references.js';
-import { insertRows, updateRecord } from '../db/rows.js';
+import { columnOf, insertRows, updateRecord } from '../db/rows.js';
 import { searchTextOf } from '../db/search.js';
 import { reviewAgain } from '../documents/documents.js';
+import { renamesOf } from '../evidence/names.js';
 import { touchPermitsOfPeople, unfinishedPermitsOf } from '../permits/load.js';
 import { activeHoldersOf } from './load.js';
 
-const userSearchText = ({ name, email, badge }) => searchTextOf(name, email, badge);
+const userSearchText = ({ name, email, badge }, formerNames = []) =>
+  searchTextOf(name, email, badge, ...formerNames.filter((former) => former !== name));
 
 export const ROSTER_KEEPERS = ['administrator', 'contractor_supervisor'];
 
@@ -100,7 +102,8 @@ export async function storeUserChanges(tx, before, changes) {
   const after = { ...before, ...changes };
   if (nameKey(after.name) !== nameKey(before.name) && !hasRole(tx.user, 'administrator'))
     await guardRename(tx, before);
-  const searchText = userSearchText(after);
+  const renames = (await renamesOf(tx.db, [before.id]))(before.id);
+  const searchText = userSearchText(after, [...columnOf(renames, 'from'), before.name]);
   await updateRecord(tx.db, 'users', before.id, { ...changes, searchText, revision: tx.revision });
   if (!after.active || after.email !== before.email)
     await tx.db('signInCodes').where({ userId: before.id }).delete();

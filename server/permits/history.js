@@ -1,5 +1,6 @@
 import { alertInWords } from '#rules';
-import { indexById } from '../db/rows.js';
+import { columnOf, indexById } from '../db/rows.js';
+import { nameAt, renamesOf } from '../evidence/names.js';
 import { kindOf } from '../evidence/seals.js';
 
 /**
@@ -13,13 +14,15 @@ export async function historyOf(scope, permitId, { signatures, checkIns, alerts 
     .leftJoin('users', 'users.id', 'events.actorId')
     .where({ permitId })
     .orderBy('seq')
-    .select('seq', 'type', 'at', 'subjectId', 'data', 'users.name as byName');
-  return events.map(({ data, ...event }) => {
+    .select('seq', 'type', 'at', 'subjectId', 'data', 'actorId', 'users.name as byName');
+  const renames = await renamesOf(scope.db, columnOf(events, 'actorId'));
+  return events.map(({ data, actorId, ...event }) => {
     const { version, companyId, reason = null, step, unauthorised, facts, note } = data;
     const alert = alertsById.get(event.subjectId);
     const words = alert && alertInWords({ ...alert, facts: facts ?? alert.facts, endedAt: null }, scope);
     return {
       ...event,
+      byName: nameAt(event.seq, renames(actorId), event.byName),
       ...{ version, companyId, reason, step, unauthorised, note },
       doneAt: signaturesById.get(event.subjectId)?.at ?? data.doneAt ?? data.inAt ?? data.outAt ?? event.at,
       kind: kindOf(event),

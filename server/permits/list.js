@@ -1,7 +1,7 @@
-import { isLapsed, UNFINISHED_STATES } from '#rules';
+import { isFinished, isLapsed, UNFINISHED_STATES } from '#rules';
 import { visibleRows } from '../access/visibility.js';
 import { pageOf, whereGiven } from '../db/paging.js';
-import { columnOf, indexById } from '../db/rows.js';
+import { columnOf, indexById, rowsWhereIn } from '../db/rows.js';
 import { loadPlaces } from '../locations/places.js';
 import { searchPermits } from './search.js';
 
@@ -31,6 +31,26 @@ const summaryOf = (
   company: { id: permit.companyId, name: companyName },
 });
 
+/** Gives the type, location and company of each finished permit as its last version names them. */
+async function namesOfFinished(db, rows) {
+  const lastVersions = db('permits')
+    .join('permitVersions', (on) =>
+      on.on('permitId', 'permits.id').on('permitVersions.version', 'permits.version'),
+    )
+    .select('id', 'content');
+  const contents = indexById(await rowsWhereIn(lastVersions, 'id', columnOf(rows.filter(isFinished), 'id')));
+  return (permitId) => {
+    if (!contents.has(permitId)) return {};
+    const { type, location, company } = contents.get(permitId).content;
+    const { id, name, tag, area, within } = location;
+    return {
+      type: { id: type.id, name: type.name, icon: type.icon },
+      location: { id, name, tag, area, within: tag ? [] : within },
+      company: { id: company.id, name: company.name },
+    };
+  };
+}
+
 /** `awaited` maps the id of each permit that waits for this user to the action that it waits for. */
 export async function listPermits({ db, user, now }, filters, awaited) {
   const query = db('permits')
@@ -58,11 +78,13 @@ export async function listPermits({ db, user, now }, filters, awaited) {
   const rows = indexById(await summariesQuery(db).whereIn('permits.id', columnOf(items, 'id')));
   const untagged = [...rows.values()].filter(({ locationTag }) => !locationTag);
   const places = await loadPlaces(db, columnOf(untagged, 'locationId'));
+  const namesOf = await namesOfFinished(db, [...rows.values()]);
   return {
     items: items
       .map(({ id }) => rows.get(id))
       .map((row) => ({
         ...summaryOf(row, places.get(row.locationId)?.within),
+        ...namesOf(row.id),
         lapsed: isLapsed(row, now),
         waitingFor: awaited.get(row.id) ?? null,
       })),

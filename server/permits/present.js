@@ -13,9 +13,10 @@ import { permitFor } from '../access/visibility.js';
 import { alertsQuery } from '../alerts/load.js';
 import { presentAlerts } from '../alerts/present.js';
 import { groupBy, indexById } from '../db/rows.js';
+import { withNamesOfTheDay } from '../evidence/names.js';
 import { gasTestIdsIn, gasTestsQuery } from '../gas/load.js';
 import { allowingForRename } from '../locations/places.js';
-import { checkInsQuery } from '../presence/load.js';
+import { CHECK_IN_NAMES, checkInsQuery } from '../presence/load.js';
 import { signatureOf } from '../signatures/present.js';
 import { historyOf } from './history.js';
 import { loadPermit } from './load.js';
@@ -46,9 +47,10 @@ async function gasTestsOf(db, permit, history) {
   const ids = [...gasTestIdsIn(history), permit.failedGasTest?.id].filter(Boolean);
   const tests = await gasTestsQuery(db).whereIn('gasTests.id', ids);
   // What was measured for it at another location doesn't count here.
-  return tests.filter(
+  const counted = tests.filter(
     ({ permitId, locationId }) => permitId !== permit.id || locationId === permit.locationId,
   );
+  return isFinished(permit) ? withNamesOfTheDay(db, counted, { locationName: ['locationId'] }) : counted;
 }
 
 /** A permit as this user may see it, with what they may do. It holds all that the rules need offline. */
@@ -58,7 +60,8 @@ export async function presentPermit(scope, id) {
   const signatures = await db('signatures').where({ permitId: id }).orderBy(['receivedAt', 'at']);
   const signaturesOn = groupBy(signatures.map(signatureOf), 'version');
   const open = indexById(permit.checkIns);
-  const checkIns = await checkInsQuery(db).where('checkIns.permitId', id);
+  const visits = await checkInsQuery(db).where('checkIns.permitId', id);
+  const checkIns = await withNamesOfTheDay(db, visits, CHECK_IN_NAMES);
   const alerts = await alertsQuery(db).where('alerts.permitId', id).orderBy('alerts.createdAt', 'desc');
   const history = await historyOf(scope, id, { signatures, checkIns, alerts });
   const approved = permit.proposed && permit.inForce;

@@ -1,6 +1,7 @@
 import { searchKey, searchWords } from '#rules';
+import { eachInTurn } from '../core/turns.js';
 import { columnOf } from '../db/rows.js';
-import { matching, narrowBySearch } from '../db/search.js';
+import { addSearchText, matching, narrowBySearch } from '../db/search.js';
 import { withRole } from '../people/load.js';
 
 const AUTHORITY_STEPS = ['area', 'handback'];
@@ -43,4 +44,24 @@ export async function searchPermits(db, query, text) {
       );
   }
   await narrowBySearch(db, query, 'permits', ofTextAlone.join(' '));
+}
+
+const PERMIT_COLUMNS = {
+  'location.changed': 'locationId',
+  'company.changed': 'companyId',
+  'permit_type.changed': 'typeId',
+};
+
+/** A permit's own text has the names of its day, and issuers and authorities are found by their present ones. */
+export async function indexRenames(db, events) {
+  const renames = events.filter(({ changes }) => changes?.name);
+  await eachInTurn(renames, async ({ type, subjectId, changes: { name } }) => {
+    const add = (text, ...where) => addSearchText(db, db('permits').where(...where), text);
+    if (PERMIT_COLUMNS[type]) await add(name.to, PERMIT_COLUMNS[type], subjectId);
+    if (type !== 'user.changed') return;
+    await add(name.to, 'id', 'in', db('permitPerformers').where({ userId: subjectId }).select('permitId'));
+    await add(name.from, (any) =>
+      any.where({ issuerId: subjectId }).orWhereExists(signedByAuthority(db, [subjectId])),
+    );
+  });
 }

@@ -18,8 +18,9 @@ export const auditPermit = (tx, type, permit, details) =>
 /** Fixes what the current version says, for good. */
 export async function freezeVersion(tx, permit, details) {
   if (permit.versions.some(({ version }) => version === permit.version)) return;
-  const { id: permitId, version, content, contentHash } = permit;
-  await insertRows(tx.db, 'permitVersions', [{ permitId, version, content, contentHash, ...details }]);
+  const { id: permitId, version, content, contentHash, place } = permit;
+  const frozen = { permitId, version, content, contentHash, areaId: place.areaId };
+  await insertRows(tx.db, 'permitVersions', [{ ...frozen, ...details }]);
 }
 
 /** The one way in which a permit changes state. The caller has checked that it may. */

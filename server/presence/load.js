@@ -16,6 +16,14 @@ export const checkInsQuery = (db) =>
     )
     .orderBy(['checkIns.inAt', 'checkIns.receivedAt', 'checkIns.serial']);
 
+/** The names in a row of `checkInsQuery`, for `withNamesOfTheDay`. */
+export const CHECK_IN_NAMES = {
+  name: ['userId'],
+  byName: ['byId'],
+  companyName: ['companyId'],
+  outByName: ['outById', 'check_in.ended'],
+};
+
 export const openCheckInsQuery = (db) => checkInsQuery(db).whereNull('checkIns.outAt');
 
 /** The visit that a check-in began or joined. */

@@ -3,6 +3,7 @@ import { addDays, hazardsOf, startOfDay, STATE_LABELS, toIso, toPlantTime } from
 import { visibleRows } from '../access/visibility.js';
 import { pageOf, whereGiven } from '../db/paging.js';
 import { columnOf, groupBy } from '../db/rows.js';
+import { withNamesOfTheDay } from '../evidence/names.js';
 import { completePermits } from '../permits/load.js';
 
 const PAGE = 100;
@@ -54,15 +55,30 @@ function inPeriod(query, { from, to }, { plant: { utcOffsets }, now }) {
   );
 }
 
+/** The area in which it was submitted, as in its Area column. A draft is where its location is. */
+const areaOfPermit = (db) =>
+  db.raw('coalesce(?, ?)', [
+    db('permitVersions')
+      .where({ permitId: db.ref('permits.id'), 'permitVersions.version': db.ref('permits.version') })
+      .select('areaId'),
+    db('locations').where('locations.id', db.ref('permits.locationId')).select('areaId'),
+  ]);
+
 function filtered({ db, user, plant, now }, { areaId, typeId, companyId, state, ...period }) {
   const query = db('permits')
     .modify(visibleRows, user, 'companyId')
     .modify(whereGiven, { typeId, companyId })
     .modify(inPeriod, period, { plant, now });
   if (state) query.whereIn('state', state);
-  if (areaId) query.whereExists(db('locations').where({ areaId, id: db.ref('permits.locationId') }));
+  if (areaId) query.where(areaOfPermit(db), areaId);
   return query;
 }
+
+/** Each person once, under the name of their last visit. */
+const entrantsOf = (visits) =>
+  [...new Map(visits.map((visit) => [visit.userId, visit])).values()].sort((a, b) =>
+    a.name.localeCompare(b.name),
+  );
 
 async function entriesOf(scope, permits) {
   const ofPage = (table) => scope.db(table).whereIn('permitId', columnOf(permits, 'id'));
@@ -71,14 +87,12 @@ async function entriesOf(scope, permits) {
     await ofPage('signatures').whereIn('step', SIGNER_STEPS).select('permitId', 'version', 'step', 'name'),
     'permitId',
   );
-  const entrantsOf = groupBy(
-    await ofPage('checkIns')
-      .join('users', 'users.id', 'checkIns.userId')
-      .modify(visibleRows, scope.user, 'checkIns.companyId')
-      .distinct('permitId', 'userId', 'name')
-      .orderBy('name'),
-    'permitId',
-  );
+  const visits = await ofPage('checkIns')
+    .join('users', 'users.id', 'checkIns.userId')
+    .modify(visibleRows, scope.user, 'checkIns.companyId')
+    .select('checkIns.id', 'permitId', 'userId', 'name')
+    .orderBy('inAt');
+  const visitsOf = groupBy(await withNamesOfTheDay(scope.db, visits, { name: ['userId'] }), 'permitId');
   const drafts = await completePermits(
     scope,
     permits.filter(({ state }) => state === 'draft'),
@@ -93,7 +107,7 @@ async function entriesOf(scope, permits) {
       content,
       contentHash,
       signatures: signaturesOf(permit.id).filter(isCurrent),
-      entrants: entrantsOf(permit.id),
+      entrants: entrantsOf(visitsOf(permit.id)),
     };
     return COLUMNS.map(([, , valueOf]) => valueOf(entry, scope.plant) ?? null);
   });
