@@ -31,6 +31,7 @@ export function alertOf(context, row, place) {
 }
 
 const NAMES = {
+  locationName: ['locationId'],
   acknowledgedByName: ['acknowledgedBy', 'alert.acknowledged'],
   resolvedByName: ['resolvedBy', 'alert.resolved'],
 };
@@ -41,5 +42,9 @@ export async function presentAlerts(scope, rows) {
   const live = seen.filter(({ state }) => state !== 'resolved');
   const places = await loadPlaces(scope.db, columnOf(live, 'locationId'));
   const named = await withNamesOfTheDay(scope.db, seen, NAMES);
-  return named.map((row) => alertOf(scope, row, places.get(row.locationId)));
+  return named.map((row) => {
+    // Whoever must answer an alert looks for the place under its present name.
+    const place = row.state === 'resolved' ? undefined : places.get(row.locationId);
+    return alertOf(scope, { ...row, locationName: place?.name ?? row.locationName }, place);
+  });
 }

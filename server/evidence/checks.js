@@ -88,12 +88,12 @@ async function checkSignature(signature, { key, permit, versions }) {
   const name = `The ${signature.step} signature ${signature.id} by ${signature.name} on ${permit?.number ?? signature.permitId}`;
   expectThat(
     key && key.userId === signature.signed?.userId,
-    `${name} was not made with a key of its signer.`,
+    `${name} was not made with a key of its signer: see the signing key ${signature.keyId}.`,
   );
   // A key or a proof can be spoiled so badly that it cannot even be tried.
   expectThat(
     await proofHolds(key, signature).catch(() => false),
-    `${name} was altered: its proof does not fit.`,
+    `${name} was altered: its proof does not fit the signing key ${key.id}.`,
   );
   expectThat(
     versions.some(({ contentHash }) => contentHash === signature.signed.contentHash),

@@ -60,6 +60,7 @@ export async function indexRenames(db, events) {
     if (PERMIT_COLUMNS[type]) await add(name.to, PERMIT_COLUMNS[type], subjectId);
     if (type !== 'user.changed') return;
     await add(name.to, 'id', 'in', db('permitPerformers').where({ userId: subjectId }).select('permitId'));
+    if (!(await issuersAndAuthorities(db).where({ id: subjectId }).first())) return;
     await add(name.from, (any) =>
       any.where({ issuerId: subjectId }).orWhereExists(signedByAuthority(db, [subjectId])),
     );

@@ -152,6 +152,23 @@ test('verify names the record that was tampered with in a database', async (t) =
     assert.ok(people.some(({ name }) => name === plant.safety.name));
   });
 
+  await t.test('an evidence file that the plant did not export as it is', async () => {
+    const file = join(folderFor(t), 'evidence.json');
+    async function checkAgainstPlant(evidence, run, saying) {
+      writeFileSync(file, JSON.stringify(evidence));
+      const [, hash] = /Its last event: (\w{64})/.exec(await succeeds(['verify', file]));
+      return run(['verify', '--data', plant.data, '--head', hash], saying);
+    }
+    const evidence = await plant.safety.get(`/permits/${id}/evidence`);
+    assert.match(await checkAgainstPlant(evidence, succeeds), new RegExp(`is the last of ${number}`));
+
+    evidence.people[0].name = 'Someone Else';
+    const { hash: _true, ...event } = evidence.export;
+    event.data.parts.people = hashOf(evidence.people);
+    evidence.export = { ...event, hash: hashOf(event) };
+    await checkAgainstPlant(evidence, fails, /does not pass through/);
+  });
+
   await t.test('a rewritten chain, given an earlier head', async () => {
     await plant.submitted();
     assert.doesNotMatch(await succeeds(['verify', '--data', plant.data, '--head', head]), new RegExp(head));
@@ -241,6 +258,15 @@ test('verify names the record that was tampered with in an evidence file', async
     'reordered events': [
       ({ events }) => events.push(...events.splice(middle, 1)),
       'permit.approved.* out of order',
+    ],
+    "a person's name": [({ people }) => (people[0].name = 'Someone Else'), '"people" was changed'],
+    'a removed person': [({ people }) => people.pop(), '"people" was changed'],
+    "the plant's name": [(file) => (file.plant.name = 'Another plant'), '"plant" was changed'],
+    'an added part': [(file) => (file.remark = 'Approved.'), '"remark" was changed'],
+    'a changed export event': [(file) => (file.export.data.parts.people = ''), 'exported.* was changed'],
+    'passing for the first format': [
+      (file) => Object.assign(file, { formatVersion: 1, export: undefined }),
+      'export is missing',
     ],
     'a missing part': [(file) => delete file.events, 'a part of it is missing'],
   };

@@ -32,6 +32,7 @@ class LocalPlant extends Plant {
   constructor(options) {
     super(inProcess(() => this.app));
     this.#options = options;
+    this.database = options.database;
   }
 
   now = () => this.#time;
