@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
+import { checkDatabase, inspect } from '../commands/inspect.js';
 import { HOUR, iso, MINUTE, openPlant, refusalOf } from './support/index.js';
 
 const SEED = 20270614;
@@ -63,7 +64,7 @@ const move = fc.record({
 });
 
 test('random actions leave no permit active without its signatures, and none closed with people inside', async (t) => {
-  const plant = await openPlant(t);
+  const plant = await openPlant(t, { lasting: true });
   const twoHats = await plant.addPerson('Two Hats', ['area_authority', 'safety_officer', 'performer']);
   const people = [plant.issuer, plant.authority, plant.safety, plant.performer, twoHats];
   const types = [plant.type, await plant.addType('High risk', { requiredSignerRoles: ['safety_officer'] })];
@@ -106,4 +107,5 @@ test('random actions leave no permit active without its signatures, and none clo
     { seed: SEED, numRuns: Number(process.env.PROPERTY_RUNS ?? 15), unbiased: true },
   );
   assert.equal(statesReached.size, 8, `Only these states were reached: ${[...statesReached]}`);
+  assert.match(await inspect(plant.database, checkDatabase), /^Intact/);
 });

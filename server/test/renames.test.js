@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
+import { dirname } from 'node:path';
 import { test } from 'node:test';
+import { connect } from '../db/connect.js';
+import { appendEvents, headOf } from '../core/audit.js';
 import { verifyEvidence } from '../evidence/file.js';
-import { openPlant, refusalOf } from './support/index.js';
+import { openPlant, refusalOf, SET_UP } from './support/index.js';
+import { releasedDatabase } from './support/released.js';
+import { ServedPlant } from './support/servedPlant.js';
 
 /** A closed permit with a visit that someone else ended, a gas test, and an alert that was dealt with. */
 async function closedPermit(plant) {
@@ -111,4 +116,43 @@ test('the register keeps a permit in its area when the location moves to another
     String(await admin.get('/register.csv', { areaId })).match(/PTW-[\d-]+|Process|Utilities/g);
   assert.deepEqual(await entriesIn(location), [closed.number, 'Process']);
   assert.deepEqual(await entriesIn(moved), [draft.number, 'Utilities']);
+});
+
+/** Renames a record as the first release did. */
+async function renameInRelease(db, [table, kind], { id, name }, to) {
+  const keys = { searchText: to.toLowerCase(), ...(kind === 'area' && { nameKey: to.toLowerCase() }) };
+  await db(table)
+    .where({ id })
+    .update({ name: to, ...keys });
+  const event = { type: `${kind}.changed`, subjectId: id, changes: { name: { from: name, to } } };
+  await appendEvents({ db, now: Date.now() }, headOf(await db('plant').first()), [event]);
+}
+
+test('an upgrade gives records back the names and the area that the first release had rewritten', async (t) => {
+  const file = releasedDatabase(t);
+  const db = connect({ file });
+  const permit = await db('permits').where({ state: 'closed' }).first();
+  const person = await db('users').where({ id: permit.performerIds[0] }).first();
+  const area = await db('areas').first();
+  await renameInRelease(db, ['users', 'user'], person, 'Zebulon');
+  await renameInRelease(db, ['areas', 'area'], area, 'Quarter');
+  const other = { id: 'other', name: 'Other', nameKey: 'other', searchText: 'other' };
+  await db('areas').insert({ ...other, hazards: '[]', areaAuthorityIds: '[]' });
+  await db('locations').update({ areaId: other.id });
+  await db.destroy();
+
+  const plant = new ServedPlant(t, { data: dirname(file) });
+  await plant.start();
+  const admin = await plant.signIn(SET_UP.email, { password: SET_UP.password });
+
+  const finds = async (path, q, { id }) => (await admin.list(path, { q })).some((found) => found.id === id);
+  const isInRegisterOf = async ({ id }) =>
+    String(await admin.get('/register.csv', { areaId: id })).includes(permit.number);
+  assert.equal((await admin.read(permit)).checkIns[0].name, person.name);
+  for (const name of [person.name, 'Zebulon'])
+    assert.deepEqual(
+      [await finds('/permits', name, permit), await finds('/users', name, person)],
+      [true, true],
+    );
+  assert.deepEqual([await isInRegisterOf(area), await isInRegisterOf(other)], [true, false]);
 });
