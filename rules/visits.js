@@ -33,8 +33,9 @@ function inOrder(checkIns, checkOuts) {
   );
 }
 
-const ends = (checkOut, visit) =>
-  checkOut.checkInId === visit.id || (isTimed(checkOut) && checkOut.permitId === visit.permitId);
+/** `namedId` is the visit that the check-in which it names began or joined. */
+const ends = (checkOut, visit, namedId) =>
+  namedId === visit.id || (isTimed(checkOut) && checkOut.permitId === visit.permitId);
 
 /** Checking in again adds nothing, unless it puts right a stay that was unauthorised or under another version. */
 const continues = (visit, checkIn) =>
@@ -57,7 +58,8 @@ function follow(checkIns, checkOuts) {
   let last = null;
   for (const { checkIn, checkOut } of inOrder(checkIns, checkOuts)) {
     if (checkOut) {
-      if (!current || !ends(checkOut, current)) continue;
+      const namedId = visits.get(checkOut.checkInId)?.joinedId ?? checkOut.checkInId;
+      if (!current || !ends(checkOut, current, namedId)) continue;
       Object.assign(last, endedBy(checkOut, timeOut(checkOut)));
       current = null;
     } else if (current && continues(current, checkIn)) {

@@ -1,0 +1,31 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY, HOUR, iso, MINUTE, openPlant, START } from './support/index.js';
+
+const queued = true;
+const wrongClock = { queued, at: iso(START, -400 * DAY) };
+
+/** Sends a check-in from a queue. It counts whether it is admitted or not. */
+async function sendCheckIn(person, request) {
+  await person.send('POST', '/checkins', request);
+  return request;
+}
+
+async function openWithLead(t) {
+  const plant = await openPlant(t);
+  const lead = await plant.addPerformer('Lena Lead');
+  const permit = await plant.accepted({ crew: [lead, plant.performer], crewLeadId: lead.id });
+  return Object.assign(plant, { lead, permit });
+}
+
+test('a check-out with a wrong clock ends the visit that its check-in joined', async (t) => {
+  const plant = await openWithLead(t);
+  const { lead, performer, permit } = plant;
+  await lead.checkIn(permit, { forUserId: performer.id });
+  await plant.wait(HOUR);
+  const own = await sendCheckIn(performer, await performer.checkInRequest(permit, { queued }));
+
+  await performer.checkOut(own, wrongClock);
+
+  assert.deepEqual(await plant.inside(permit), []);
+});
