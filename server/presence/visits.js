@@ -25,7 +25,11 @@ async function factsSince(db, userId, from) {
   const checkOuts = await db('checkOuts')
     .leftJoin('checkIns', 'checkIns.id', 'checkOuts.checkInId')
     .where('checkOuts.userId', userId)
-    .where('checkOuts.receivedAt', '>=', columnOf(visits, 'inAt').sort()[0])
+    .where((bearing) =>
+      bearing
+        .where('checkOuts.receivedAt', '>=', columnOf(visits, 'inAt').sort()[0])
+        .orWhereIn('checkOuts.checkInId', columnOf(checkIns, 'id')),
+    )
     .select('checkOuts.*', 'checkIns.inAt as checkedInAt');
   return { checkIns, checkOuts };
 }

@@ -29,3 +29,16 @@ test('a check-out with a wrong clock ends the visit that its check-in joined', a
 
   assert.deepEqual(await plant.inside(permit), []);
 });
+
+test('a check-out with a wrong clock ends its check-in, though it arrived first', async (t) => {
+  const plant = await openPlant(t);
+  const { performer } = plant;
+  const permit = await plant.accepted();
+  const request = await performer.checkInRequest(permit, wrongClock);
+  await performer.checkOut(request, wrongClock);
+  await plant.wait(HOUR);
+
+  await sendCheckIn(performer, request);
+
+  assert.deepEqual(await plant.inside(permit), []);
+});
