@@ -39,6 +39,7 @@ function storeCheckIn(tx, { attempt, permit, person }, { at, ...fields }) {
     ...{ id, lat, lng, accuracy, queued, ...fields },
     permitId: permit.id,
     version: permit.version,
+    crewLeadId: permit.crewLeadId,
     userId: person.id,
     companyId: person.companyId,
     inAt: toIso(at),

@@ -93,7 +93,8 @@ async function settle(tx, userId, from, newId) {
     await storeVisit(tx, before, after, before.id === newId);
 }
 
-export async function addCheckIn(tx, fact) {
+/** A check-out that got here first counts now, if it came from the person, whoever checked them in, or their lead. */
+export async function addCheckIn(tx, { crewLeadId, ...fact }) {
   const { db, user, revision: serial } = tx;
   const { id, userId, permitId, inAt } = fact;
   await insertRecord(db, 'checkIns', {
@@ -105,7 +106,7 @@ export async function addCheckIn(tx, fact) {
   });
   await db('checkOuts')
     .where({ checkInId: id })
-    .whereIn('byId', [userId, user.id])
+    .whereIn('byId', [userId, user.id, crewLeadId].filter(Boolean))
     .update({ userId, permitId });
   await settle(tx, userId, inAt, id);
 }

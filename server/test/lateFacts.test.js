@@ -42,3 +42,15 @@ test('a check-out with a wrong clock ends its check-in, though it arrived first'
 
   assert.deepEqual(await plant.inside(permit), []);
 });
+
+test("a lead's check-out ends a check-in from a shared phone that arrives after it", async (t) => {
+  const plant = await openWithLead(t);
+  const { lead, performer, permit } = plant;
+  const request = await performer.checkInRequest(permit, { queued });
+  await plant.wait(HOUR);
+  await lead.checkOut(request, { queued });
+
+  await sendCheckIn(performer, request);
+
+  assert.deepEqual(await plant.inside(permit), []);
+});
