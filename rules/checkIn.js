@@ -136,7 +136,9 @@ export const conductRefusal = (context) =>
 
 /** Leaving is never held up. Checking someone else out takes the right role, and a reason unless it is one's crew. */
 export function checkOutRefusal({ permit, user, checkIn, reason }) {
-  if (checkIn.byId === user.id || !proxyRefusal({ permit, user }, checkIn.userId)) return null;
+  const wentInUnder = permit.versions?.find(({ version }) => version === checkIn.version)?.content;
+  if ([checkIn.userId, checkIn.byId, permit.crewLeadId, wentInUnder?.crewLeadId].includes(user.id))
+    return null;
   if (!hasRole(user, ...OVERSEER_ROLES)) {
     return onlyFor('the person, their crew lead, an issuer, an area authority or a safety officer');
   }

@@ -23,7 +23,8 @@ async function storeCheckOut(tx, request) {
 
   if (![checkIn.userId, checkIn.byId].includes(user.id)) visible(user, checkIn, 'check-in');
   const permit = await db('permits').where({ id: checkIn.permitId }).first();
-  enforce(checkOutRefusal({ permit, user, checkIn, reason }));
+  const versions = await db('permitVersions').where({ permitId: permit.id, version: checkIn.version });
+  enforce(checkOutRefusal({ permit: { ...permit, versions }, user, checkIn, reason }));
   if (at < now && isTimed({ at, checkedInAt: checkIn.inAt, receivedAt: now }))
     tx.noteLate({ at, userId: checkIn.userId });
   await addCheckOut(tx, { id, checkIn, at, reason });

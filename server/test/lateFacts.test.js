@@ -54,3 +54,16 @@ test("a lead's check-out ends a check-in from a shared phone that arrives after 
 
   assert.deepEqual(await plant.inside(permit), []);
 });
+
+test('a lead checks out those who went in under them, though a new version has another lead', async (t) => {
+  const plant = await openWithLead(t);
+  const { issuer, lead, performer, permit } = plant;
+  const visit = await performer.checkIn(permit);
+  await issuer.act('suspend', permit);
+  await issuer.act('new-version', permit);
+  await issuer.edit(permit, { crewLeadId: performer.id });
+
+  await lead.checkOut(visit);
+
+  assert.deepEqual(await plant.inside(permit), []);
+});
