@@ -34,3 +34,14 @@ export async function withCheckOutsSinceStop(db, permits) {
     return checkedOut.length > 0 ? { ...permit, checkedOut } : permit;
   });
 }
+
+/** Visits that a check-in with an unconfirmed time has ended. Each opens again if that turns out to lie elsewhere in the day. */
+export const doubtfullyEnded = (db, permitId) =>
+  db('checkIns')
+    .where({ permitId, joinedId: null })
+    .whereExists(
+      db('checkIns as next')
+        .where({ 'next.timeUnconfirmed': true, 'next.userId': db.ref('checkIns.userId') })
+        .where('next.inAt', db.ref('checkIns.outAt'))
+        .whereNot('next.permitId', permitId),
+    );

@@ -24,6 +24,7 @@ import { insertRecord } from '../db/rows.js';
 import { approve, setVersionAside } from '../permits/lifecycle.js';
 import { loadPermit } from '../permits/load.js';
 import { auditPermit, movePermit } from '../permits/transition.js';
+import { doubtfullyEnded } from '../presence/load.js';
 import { addCheckOut } from '../presence/visits.js';
 import { keyFor } from './keys.js';
 import { signatureOf } from './present.js';
@@ -43,7 +44,7 @@ async function afterClose(tx, permit, signature) {
 }
 
 async function afterHandback(tx, permit) {
-  for (const checkIn of openCheckIns(permit)) {
+  for (const checkIn of [...openCheckIns(permit), ...(await doubtfullyEnded(tx.db, permit.id))]) {
     await addCheckOut(tx, { checkIn, at: tx.now, reason: 'Confirmed out at handback' });
   }
   await movePermit(tx, permit, {

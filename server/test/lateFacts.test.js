@@ -67,3 +67,19 @@ test('a lead checks out those who went in under them, though a new version has a
 
   assert.deepEqual(await plant.inside(permit), []);
 });
+
+test('a handback ends a visit that only a check-in with a wrong clock had ended', async (t) => {
+  const plant = await openPlant(t);
+  const { issuer, authority, performer } = plant;
+  const permit = await plant.active();
+  const elsewhere = await plant.accepted({ location: await plant.addLocation('Dock') });
+  await plant.wait(HOUR);
+  const undated = await sendCheckIn(performer, await performer.checkInRequest(elsewhere, wrongClock));
+  await plant.wait(MINUTE);
+  await issuer.sign(permit, 'close');
+  await authority.sign(permit, 'handback');
+
+  await performer.checkOut(undated, wrongClock);
+
+  assert.deepEqual(await plant.inside(permit), []);
+});
