@@ -1,13 +1,18 @@
-import { alertChangesAt } from '#rules';
+import { alertChangesAt, alertInWords } from '#rules';
 import { storeAlertChange } from '../alerts/store.js';
 import { eachInTurn } from '../core/turns.js';
 import { noteObstacles } from '../presence/obstacles.js';
 import { giveOrders, orderChangesAt } from '../presence/orders.js';
 import { alertsAt, loadSites } from './sites.js';
 
+/** After midnight, a time in an alert's sentence needs its date. */
+const readsDifferently = (alert, context) => alertInWords(alert, context).message !== alert.words.message;
+
 /** Whether the clock alone has changed what holds at a site. */
 export const needsReview = (site, context) =>
-  alertChangesAt(site, context).length > 0 || orderChangesAt(site, context).length > 0;
+  alertChangesAt(site, context).length > 0 ||
+  orderChangesAt(site, context).length > 0 ||
+  site.alerts.some((alert) => readsDifferently(alert, context));
 
 /** Makes the alerts, orders and obstacles at these locations follow what holds there, and returns their sites. */
 export async function reviewSites(tx, locationIds) {

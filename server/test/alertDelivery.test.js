@@ -1,0 +1,15 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY, HOUR, idsOf, openPlant, refused } from './support/index.js';
+
+test("after midnight the board gives the date of an alert's time", async (t) => {
+  const plant = await openPlant(t);
+  await plant.active();
+  await plant.wait(5 * HOUR);
+  await plant.safety.post(`/alerts/${(await plant.alerts())[0].id}/ack`, { note: 'Seen.' });
+
+  await plant.wait(DAY);
+
+  const [{ message }] = (await plant.safety.boardRow(plant.location)).alerts;
+  assert.match(message, /at 14:00 on 2027-06-14/);
+});
