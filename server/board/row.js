@@ -37,7 +37,8 @@ export function workOf(permit) {
 const mostUrgentFirst = (a, b) =>
   Boolean(a.endedAt) - Boolean(b.endedAt) ||
   a.severity.localeCompare(b.severity) ||
-  b.createdAt.localeCompare(a.createdAt);
+  b.createdAt.localeCompare(a.createdAt) ||
+  a.id.localeCompare(b.id);
 
 const plannedAmong = (permits) =>
   permits

@@ -13,3 +13,15 @@ test("after midnight the board gives the date of an alert's time", async (t) => 
   const [{ message }] = (await plant.safety.boardRow(plant.location)).alerts;
   assert.match(message, /at 14:00 on 2027-06-14/);
 });
+
+test('the board keeps alerts of one instant in one order', async (t) => {
+  const plant = await openPlant(t);
+  for (const name of ['Ann', 'Ben', 'Cyd', 'Dov', 'Eve', 'Fay'])
+    await plant.active({ crew: [await plant.addPerformer(name)] });
+  await plant.wait(5 * HOUR);
+
+  const ids = idsOf((await plant.safety.boardRow(plant.location)).alerts);
+
+  assert.equal(ids.length, 6);
+  assert.deepEqual(ids, ids.toSorted());
+});
