@@ -59,7 +59,9 @@ const isInCharge = (user, alert, place) =>
 /** The contractors that an alert concerns. Each hears of it, without the names of the others' people. */
 export const companyIdsOf = (alert) => [
   alert.companyId,
-  ...(isAttempt(alert) ? [] : peopleOf(alert).map(({ companyId }) => companyId)),
+  ...(isAttempt(alert)
+    ? []
+    : [alert.facts?.crewCompanyId, ...peopleOf(alert).map(({ companyId }) => companyId)]),
 ];
 
 /** The performers who hear of an alert. Whoever was refused a check-in has been told already. */

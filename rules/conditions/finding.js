@@ -19,6 +19,7 @@ export function about(permit) {
     companyId: permit.companyId,
     crewIds: [...new Set([...performers, ...openCheckIns(permit).map(personOf)].map(({ id }) => id))],
     crewLeadId,
+    crewCompanyId: permit.companyId,
     ...(permit.leftBehind && { formerVersion: permit.version }),
   };
 }

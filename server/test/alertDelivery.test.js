@@ -25,3 +25,23 @@ test('the board keeps alerts of one instant in one order', async (t) => {
   assert.equal(ids.length, 6);
   assert.deepEqual(ids, ids.toSorted());
 });
+
+test('a contractor hears of a failed gas test on a permit that was first issued to another company', async (t) => {
+  const plant = await openPlant(t);
+  const { issuer, authority } = plant;
+  const { id: companyId, worker, supervisor } = await plant.addContractor('Alpha');
+  const permit = await plant.approved();
+  await authority.testGas(permit, { lel: 60 });
+  await issuer.act('new-version', permit);
+  await issuer.edit(permit, { companyId, performerIds: [worker.id] });
+  await plant.approve(await issuer.act('submit', permit));
+  await authority.testGas(permit);
+  await worker.startWork(permit);
+
+  await authority.testGas(permit, { lel: 60 });
+
+  for (const person of [worker, supervisor]) {
+    const live = (await person.inbox()).alerts.filter(({ endedAt }) => !endedAt);
+    assert.match(live[0]?.message ?? 'Nothing', /gas test at Pump house failed/);
+  }
+});
