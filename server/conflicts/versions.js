@@ -86,7 +86,7 @@ export async function ownVersionsOf(db, permits) {
   const hasTwo = (permit) => ![null, permit.version].includes(versionInForce(permit));
   const frozenOf = await ofPermits(db('permitVersions'), permits.filter(hasTwo));
   return (permit) => [
-    permit,
+    { ...permit, enteredAt: permit.checkIns?.[0]?.inAt },
     ...frozenOf(permit.id)
       .filter(({ version }) => version === versionInForce(permit))
       .map((frozen) => rowUnder(permit, frozen)),

@@ -45,3 +45,16 @@ test('a contractor hears of a failed gas test on a permit that was first issued 
     assert.match(live[0]?.message ?? 'Nothing', /gas test at Pump house failed/);
   }
 });
+
+test('someone who went in on a lapsed permit hears of the blocked work that has begun beside them', async (t) => {
+  const plant = await openPlant(t);
+  const { safety, performer, type } = plant;
+  await safety.post('/conflict-rules', { typeIds: [type.id, type.id], level: 'block' });
+  const lapsed = await plant.accepted();
+  await plant.wait(5 * HOUR);
+  await plant.active({ crew: [await plant.addPerformer('Mina Mate')] });
+
+  await refused(performer.checkIn(lapsed, { queued: true }), 'lapsed');
+
+  assert.ok((await performer.inbox()).alerts.some(({ kind }) => kind === 'conflict'));
+});
