@@ -1,0 +1,64 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { playDay } from './support/days/day.js';
+
+// PROPERTY_RUNS and PROPERTY_SEED play other days. A failure tells its day's story, and PROPERTY_SHRINK=1 spends some
+// minutes on making that short.
+const { PROPERTY_RUNS = 6, PROPERTY_SEED, PROPERTY_SHRINK } = process.env;
+const SEED = 20270614;
+
+const HOW_OFTEN = {
+  ...{ checkIn: 22, checkOut: 10, loseSignal: 6, reconnect: 16, setClock: 3, signOff: 1, stopWork: 1 },
+  ...{ issue: 4, revise: 4, approve: 6, suspend: 1, resume: 5, cancel: 1, handBack: 3, override: 2 },
+  ...{ testGas: 3, testGasAtPlace: 2, stopArea: 1, suspendContractor: 1, bar: 1, lift: 6 },
+  ...{ checkOutAtDesk: 1, clearAlerts: 3, wait: 3 },
+};
+
+const CASES = [
+  ...['unauthorised', 'overstayed', 'overtime', 'pastHours', 'barred', 'overCapacity', 'conflict'],
+  ...['failedGasTest', 'foulAir', 'gasNearby', 'staleGasTest'],
+  'a check-in by a lead',
+  'a check-in on a shared phone',
+  'a check-in that is sent twice',
+  'a queued check-in that is admitted',
+  'a check-in that is days late',
+  'a check-in whose clock is not believed',
+  'a check-in that arrives after a later one',
+  'a check-out that arrives before its check-in',
+  'somebody inside after a change of type',
+  'somebody inside after a change of place',
+  'somebody inside after a change of crew',
+  'blocked work with people on both sides, alerted',
+  'blocked work with people on both sides, overridden',
+  'work that its crew stops',
+  'a stop with people inside',
+  'a suspended company with people inside',
+];
+
+const numbers = fc.noShrink(fc.array(fc.nat(9999), { minLength: 4, maxLength: 4 }));
+const stepOf = (move) => fc.record({ move, numbers });
+const anyMove = fc.constantFrom(
+  ...Object.entries(HOW_OFTEN).flatMap(([move, weight]) => Array(weight).fill(move)),
+);
+
+const morning = fc.array(stepOf(fc.constant('issue')), { minLength: 3, maxLength: 3 });
+const steps = fc.array(stepOf(fc.noShrink(anyMove)), { maxLength: 160, size: 'max' });
+
+test('through random days nobody inside is missing, no danger is silent and no alert lacks a cause', async (t) => {
+  const reached = new Set();
+
+  await fc.assert(
+    fc.asyncProperty(morning, steps, (first, rest) => playDay([...first, ...rest], reached)),
+    {
+      seed: Number(PROPERTY_SEED ?? SEED),
+      numRuns: Number(PROPERTY_RUNS),
+      unbiased: true,
+      endOnFailure: !PROPERTY_SHRINK,
+    },
+  );
+
+  const missed = CASES.filter((name) => !reached.has(name));
+  if (PROPERTY_SEED) t.diagnostic(`Cases that these days missed: ${missed.join('; ') || 'none'}.`);
+  else assert.deepEqual(missed, [], 'The days must meet every case. Choose another SEED that does.');
+});
