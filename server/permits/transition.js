@@ -22,6 +22,12 @@ export async function freezeVersion(tx, permit, details) {
   await insertRows(tx.db, 'permitVersions', [{ permitId, version, content, contentHash, ...details }]);
 }
 
+/** Somebody may be inside under an earlier version, at another location. */
+const locationIdsOfPeople = ({ versions, checkIns }) =>
+  versions
+    .filter(({ version }) => checkIns.some((checkIn) => checkIn.version === version))
+    .map(({ content }) => content.location.id);
+
 /** The one way in which a permit changes state. The caller has checked that it may. */
 export async function movePermit(tx, permit, { state, changes, ...move }) {
   const { event, reason = null, doneAt } = move;
@@ -42,6 +48,7 @@ export async function movePermit(tx, permit, { state, changes, ...move }) {
     contentHash: permit.contentHash,
   });
   touchWithConflicts(tx, permit);
+  tx.touch(...locationIdsOfPeople(permit));
   await endOrders(tx, [permit.id]);
   tellThoseConcerned(tx, permit, move);
   if (state === permit.state) return;

@@ -83,3 +83,18 @@ test('a handback ends a visit that only a check-in with a wrong clock had ended'
 
   assert.deepEqual(await plant.inside(permit), []);
 });
+
+test('the board follows a permit at the place where somebody went in before it was moved', async (t) => {
+  const plant = await openPlant(t);
+  const { issuer, performer } = plant;
+  const permit = await plant.accepted();
+  const request = await performer.checkInRequest(permit, { queued });
+  await issuer.act('new-version', permit);
+  await issuer.edit(permit, { locationId: (await plant.addLocation('Dock')).id });
+  await sendCheckIn(performer, request);
+
+  await issuer.act('cancel', permit);
+
+  const [{ state, headcount }] = (await issuer.boardRow(plant.location)).permits;
+  assert.deepEqual([state, headcount], ['cancelled', 1]);
+});
