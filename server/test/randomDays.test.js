@@ -3,10 +3,12 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { playDay } from './support/days/day.js';
 
-// PROPERTY_RUNS and PROPERTY_SEED play other days. A failure tells its day's story, and PROPERTY_SHRINK=1 spends some
-// minutes on making that short.
-const { PROPERTY_RUNS = 6, PROPERTY_SEED, PROPERTY_SHRINK } = process.env;
-const SEED = 20270614;
+// Each seed is a day. PROPERTY_RUNS adds that many, and PROPERTY_SEED plays only those from it onwards. A failure tells
+// its day's story, and PROPERTY_SHRINK=1 spends some minutes on making that short.
+const { PROPERTY_SEED, PROPERTY_RUNS = PROPERTY_SEED ? 1 : 0, PROPERTY_SHRINK } = process.env;
+
+/** Few days that between them meet all the CASES. A change to the moves calls for others. */
+const SEEDS = [1004, 2001, 2004, 3005, 3006, 3008];
 
 const HOW_OFTEN = {
   ...{ checkIn: 22, checkOut: 10, loseSignal: 6, reconnect: 16, setClock: 3, signOff: 1, stopWork: 1 },
@@ -46,19 +48,18 @@ const morning = fc.array(stepOf(fc.constant('issue')), { minLength: 3, maxLength
 const steps = fc.array(stepOf(fc.noShrink(anyMove)), { maxLength: 160, size: 'max' });
 
 test('through random days nobody inside is missing, no danger is silent and no alert lacks a cause', async (t) => {
-  const reached = new Set();
+  const more = Array.from({ length: PROPERTY_RUNS }, (_, index) => Number(PROPERTY_SEED ?? 1) + index);
+  const missed = new Set(CASES);
 
-  await fc.assert(
-    fc.asyncProperty(morning, steps, (first, rest) => playDay([...first, ...rest], reached)),
-    {
-      seed: Number(PROPERTY_SEED ?? SEED),
-      numRuns: Number(PROPERTY_RUNS),
-      unbiased: true,
-      endOnFailure: !PROPERTY_SHRINK,
-    },
-  );
+  for (const seed of PROPERTY_SEED ? more : [...SEEDS, ...more]) {
+    const reached = new Set();
+    await fc.assert(
+      fc.asyncProperty(morning, steps, (first, rest) => playDay([...first, ...rest], reached)),
+      { seed, numRuns: 1, unbiased: true, endOnFailure: !PROPERTY_SHRINK },
+    );
+    if (PROPERTY_SEED) t.diagnostic(`Day ${seed} met: ${[...reached].join('; ')}`);
+    for (const name of reached) missed.delete(name);
+  }
 
-  const missed = CASES.filter((name) => !reached.has(name));
-  if (PROPERTY_SEED) t.diagnostic(`Cases that these days missed: ${missed.join('; ') || 'none'}.`);
-  else assert.deepEqual(missed, [], 'The days must meet every case. Choose another SEED that does.');
+  if (!PROPERTY_SEED) assert.deepEqual([...missed], []);
 });
