@@ -8,7 +8,7 @@ import { playDay } from './support/days/day.js';
 const { PROPERTY_SEED, PROPERTY_RUNS = PROPERTY_SEED ? 1 : 0, PROPERTY_SHRINK } = process.env;
 
 /** Few days that between them meet all the CASES. A change to the moves calls for others. */
-const SEEDS = [1004, 2001, 2004, 3005, 3006, 3008];
+const SEEDS = [1006, 3006, 3008, 4015, 5009];
 
 const HOW_OFTEN = {
   ...{ checkIn: 22, checkOut: 10, loseSignal: 6, reconnect: 16, setClock: 3, signOff: 1, stopWork: 1 },
