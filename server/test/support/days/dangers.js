@@ -35,9 +35,11 @@ const TO_WORK = {
   pastHours: ({ version, stays }, { now }) =>
     isClosed(version.place, now()) && toPeople(stays, { kind: 'outside_hours' }),
 
-  barred({ version, isActive }, { barred }) {
-    const people = CREWS[version.crew].filter((person) => barred.has(person));
-    return isActive && people.length > 0 && { kind: 'expired_qualification', people, isCritical: true };
+  barred({ job, version, isCurrent, isActive, stays }, { barred }) {
+    const isStopped = isCurrent ? ['suspended', 'handback'].includes(job.state) : !isFinished(job);
+    const stillInside = peopleOn(stays.filter(({ isUnauthorised }) => isStopped && !isUnauthorised));
+    const people = (isActive ? CREWS[version.crew] : stillInside).filter((person) => barred.has(person));
+    return people.length > 0 && { kind: 'expired_qualification', people, isCritical: true };
   },
 
   foulAir(work, ground) {
