@@ -25,7 +25,11 @@ async function factsSince(db, userId, from) {
   const checkOuts = await db('checkOuts')
     .leftJoin('checkIns', 'checkIns.id', 'checkOuts.checkInId')
     .where('checkOuts.userId', userId)
-    .where('checkOuts.receivedAt', '>=', columnOf(visits, 'inAt').sort()[0])
+    .where((bearing) =>
+      bearing
+        .where('checkOuts.receivedAt', '>=', columnOf(visits, 'inAt').sort()[0])
+        .orWhereIn('checkOuts.checkInId', columnOf(checkIns, 'id')),
+    )
     .select('checkOuts.*', 'checkIns.inAt as checkedInAt');
   return { checkIns, checkOuts };
 }
@@ -89,7 +93,8 @@ async function settle(tx, userId, from, newId) {
     await storeVisit(tx, before, after, before.id === newId);
 }
 
-export async function addCheckIn(tx, fact) {
+/** A check-out that got here first counts now, if it came from the person, whoever checked them in, or their lead. */
+export async function addCheckIn(tx, { crewLeadId, ...fact }) {
   const { db, user, revision: serial } = tx;
   const { id, userId, permitId, inAt } = fact;
   await insertRecord(db, 'checkIns', {
@@ -101,7 +106,7 @@ export async function addCheckIn(tx, fact) {
   });
   await db('checkOuts')
     .where({ checkInId: id })
-    .whereIn('byId', [userId, user.id])
+    .whereIn('byId', [userId, user.id, crewLeadId].filter(Boolean))
     .update({ userId, permitId });
   await settle(tx, userId, inAt, id);
 }
