@@ -30,10 +30,11 @@ export async function haltAll(tx, where, reason, { safetyHold }) {
   return approved;
 }
 
-/** From now on only a safety officer resumes the suspended permits matching `where`. */
+/** From now on only a safety officer resumes the stopped permits matching `where`. */
 export async function holdForSafety(tx, where, reason) {
-  const suspended = tx.db('permits').where({ state: 'suspended', safetyHold: false }).modify(where);
-  for (const permit of await suspended.update({ safetyHold: true }).returning('*')) {
+  const isStopped = (either) => either.where({ state: 'suspended' }).orWhereNotNull('heldAt');
+  const stopped = tx.db('permits').where({ safetyHold: false }).where(isStopped).modify(where);
+  for (const permit of await stopped.update({ safetyHold: true }).returning('*')) {
     auditPermit(tx, 'permit.safety_hold', permit, { reason });
     tx.touch(permit.locationId);
   }
