@@ -11,8 +11,8 @@ const TOLD_BY_ALERT = ['unauthorised', 'conflict', 'overtime'];
 export const orderChangesAt = ({ permits }, context) =>
   permits.flatMap((permit) =>
     permit.checkIns.flatMap((checkIn) => {
-      const { cause = null, why } = reasonToLeave(permit, checkIn, context) ?? {};
-      return cause === checkIn.leaveCause ? [] : { permit, checkIn, cause, why };
+      const { cause = null, why = null } = reasonToLeave(permit, checkIn, context) ?? {};
+      return cause === checkIn.leaveCause && why === checkIn.leaveWhy ? [] : { permit, checkIn, cause, why };
     }),
   );
 
@@ -37,13 +37,14 @@ export async function giveOrders(tx, sites) {
   const changes = sites.flatMap((site) => orderChangesAt(site, tx));
   const idsOf = (some) => columnOf(columnOf(some, 'checkIn'), 'id');
   await endOrders(tx, idsOf(changes.filter(({ checkIn }) => checkIn.leaveCause)));
-  const withCause = groupBy(changes, 'cause');
-  for (const leaveCause of new Set(columnOf(changes, 'cause'))) {
-    for (const ids of chunksOf(idsOf(withCause(leaveCause)), VISITS_PER_UPDATE))
-      await tx.db('checkIns').whereIn('id', ids).update({ leaveCause });
+  const becauseOf = groupBy(changes, 'why');
+  for (const leaveWhy of new Set(columnOf(changes, 'why'))) {
+    const alike = becauseOf(leaveWhy);
+    for (const ids of chunksOf(idsOf(alike), VISITS_PER_UPDATE))
+      await tx.db('checkIns').whereIn('id', ids).update({ leaveCause: alike[0].cause, leaveWhy });
   }
   for (const change of changes) {
     giveOrder(tx, change);
-    change.checkIn.leaveCause = change.cause;
+    Object.assign(change.checkIn, { leaveCause: change.cause, leaveWhy: change.why });
   }
 }

@@ -57,7 +57,7 @@ function eventOf(before, after, isNew) {
 
 async function storeVisit(tx, before, after, isNew) {
   const { id, userId, countedAt, countedByName, tickedAt } = before;
-  await updateRecord(tx.db, 'checkIns', id, { ...after, leaveCause: null });
+  await updateRecord(tx.db, 'checkIns', id, { ...after, leaveCause: null, leaveWhy: null });
   if (after.joinedId && countedAt)
     await updateRecord(tx.db, 'checkIns', after.joinedId, { countedAt, countedByName, tickedAt });
   if (before.leaveCause) {

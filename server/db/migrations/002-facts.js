@@ -8,6 +8,7 @@ const NEW_COLUMNS = {
     timeUnconfirmed: 'boolean',
     unauthorisedFrom: 'text',
     leaveCause: 'text',
+    leaveWhy: 'text',
     tickedAt: 'text',
   },
   alerts: { facts: 'text', endedAt: 'text', notes: 'text', hadCause: 'boolean' },
