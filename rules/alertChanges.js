@@ -1,4 +1,4 @@
-import { findingsAt, isAttempt, peopleOf } from './alerts.js';
+import { everyoneOf, findingsAt, isAttempt, peopleOf } from './alerts.js';
 import { causeOf } from './conditions/index.js';
 import { canonicalJson } from './content.js';
 import { toIso, toMs } from './plantTime.js';
@@ -28,6 +28,16 @@ function repeated(alert, found, { now }) {
   const fields = { facts, severity, companyId: companyOf(alert, found), state: 'open', endedAt: null };
   const returned = alert.endedAt && { since: since ?? toIso(now), hadCause: true, count: alert.count + 1 };
   return { event: 'repeated', fields: { ...fields, ...returned } };
+}
+
+/** Adds those who have `left` while the cause lasts, for the record. A late fact may show that one had no part in it. */
+function withLeavers(alert, found, context) {
+  if (alert.endedAt || !causeOf(alert).restsOnPeople) return found;
+  const clearedId = precedesCause(alert, context) && context.late.userId;
+  const left = everyoneOf(alert).filter(
+    ({ id }) => id !== clearedId && !peopleOf(found).some((person) => person.id === id),
+  );
+  return left.length > 0 ? { ...found, facts: { ...found.facts, left } } : found;
 }
 
 function whileItHolds(alert, found, context) {
@@ -67,7 +77,9 @@ export function alertChangesAt(site, context) {
   const followed = site.alerts.flatMap((alert) => {
     if (isAttempt(alert)) return [];
     const found = findings.find(({ key }) => key === alert.key);
-    const change = found ? whileItHolds(alert, found, context) : onceItIsOver(alert, context);
+    const change = found
+      ? whileItHolds(alert, withLeavers(alert, found, context), context)
+      : onceItIsOver(alert, context);
     return change ? { ...change, alert } : [];
   });
   const unknown = findings.filter(({ key }) => !site.alerts.some((alert) => alert.key === key));

@@ -19,6 +19,9 @@ export const isAttempt = (alert) => Boolean(causeOf(alert).isAttempt);
 
 export const peopleOf = (alert) => alert.facts?.people ?? [];
 
+/** Those whom an alert concerns, after those who have left since it was raised. */
+export const everyoneOf = (alert) => [...(alert.facts?.left ?? []), ...peopleOf(alert)];
+
 /** A trait of a cause may depend on the alert's facts, which those of the first release lack. */
 const traitOf = (alert, name) => {
   const trait = causeOf(alert)[name];
@@ -43,7 +46,7 @@ export function alertInWords(alert, context, isKnown = () => true) {
     return { title, message };
   }
   const isOver = endedAt && !cause.isAttempt;
-  const people = peopleOf(alert);
+  const people = isOver ? everyoneOf(alert) : peopleOf(alert);
   const words = { who: namesOf(people, isKnown), are: people.length > 1 ? 'are' : 'is', when };
   const sentence = facts ? capitalised((isOver ? cause.ended : cause.holds)(facts, words)) : alert.message;
   return { title, message: isOver ? `${sentence} This ended at ${when(endedAt)}.` : sentence };
