@@ -48,7 +48,7 @@ function whileItHolds(alert, found, context) {
   if (canonicalJson(alert.facts) === canonicalJson(found.facts)) return null;
   const hasLostPeople = found.facts.people.length < peopleOf(alert).length;
   const hadCause = alert.hadCause || (hasLostPeople && !precedesCause(alert, context));
-  return { event: 'changed', fields: { facts: found.facts, hadCause } };
+  return { event: 'changed', fields: { facts: found.facts, companyId: companyOf(alert, found), hadCause } };
 }
 
 const groundless = (alert) => ({
@@ -56,7 +56,11 @@ const groundless = (alert) => ({
   fields: { endedAt: alert.since, facts: { ...alert.facts, isGroundless: true } },
 });
 
+const onceAcknowledged = ({ state, endedAt, acknowledgedAt }) =>
+  state === 'acknowledged' && !endedAt ? { event: 'ended', fields: { endedAt: acknowledgedAt } } : null;
+
 function onceItIsOver(alert, context) {
+  if (isAttempt(alert)) return onceAcknowledged(alert);
   const { late, now } = context;
   const isDisproved = precedesCause(alert, context) && alert.facts && !alert.hadCause;
   if (!alert.endedAt) {
@@ -75,7 +79,6 @@ function onceItIsOver(alert, context) {
 export function alertChangesAt(site, context) {
   const findings = findingsAt(site, context);
   const followed = site.alerts.flatMap((alert) => {
-    if (isAttempt(alert)) return [];
     const found = findings.find(({ key }) => key === alert.key);
     const change = found
       ? whileItHolds(alert, withLeavers(alert, found, context), context)

@@ -47,6 +47,11 @@ async function addCheckOuts(db) {
   );
 }
 
+const dateTicks = (db) =>
+  db('checkIns')
+    .whereNotNull('countedAt')
+    .update({ tickedAt: db.ref('countedAt') });
+
 const addObstacles = (db) =>
   db.schema.createTable('obstacles', (table) => {
     table.text('id').primary();
@@ -89,6 +94,7 @@ async function keyAlertsByCause(db) {
 export async function up(db) {
   await addColumns(db);
   await addCheckOuts(db);
+  await dateTicks(db);
   await addObstacles(db);
   await freeGasTestsOfPermits(db);
   await keyAlertsByCause(db);
