@@ -1,4 +1,5 @@
 import { enforce, placeChanges, stopEvasionRefusal } from '#rules';
+import { redirectMuster } from '../areas/muster.js';
 import { reviewConflicts } from '../conflicts/announce.js';
 import { busyNear } from '../conflicts/neighbours.js';
 import { columnOf, rowsWhereIn } from '../db/rows.js';
@@ -39,6 +40,10 @@ export async function reshapeLocations(tx, locationIds, change) {
       message: `${news.join(' ')} Check that ${number} is still safe.`,
     });
   }
+  const redirected = [...after.values()].filter(
+    ({ id, stop, musterPoint }) => stop && musterPoint !== before.get(id).musterPoint,
+  );
+  for (const areaId of new Set(columnOf(redirected, 'areaId'))) await redirectMuster(tx, areaId);
   for (const id of locationIds) tx.touch(id);
   await reviewConflicts(tx, (query) => query.whereIn('locationId', [...new Set(busyIds)]));
 }
