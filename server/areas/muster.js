@@ -3,6 +3,7 @@ import { columnOf, groupBy } from '../db/rows.js';
 import { loadPlaces } from '../locations/places.js';
 import { endOrders, notify } from '../notices/notify.js';
 import { activeHoldersOf } from '../people/load.js';
+import { crewsOf } from '../permits/crews.js';
 import { visitsAt } from '../permits/live.js';
 import { unfinishedPermits } from '../permits/load.js';
 
@@ -11,10 +12,8 @@ export const inArea = (db, area) => (permits) =>
 
 /** Everyone with a part in the area's work: who is inside, its crews with their places, and those in charge. */
 export async function peopleOf(db, area) {
-  const permits = await unfinishedPermits(db)
-    .modify(inArea(db, area))
-    .whereNotNull('approvedVersion')
-    .select('performerIds', 'issuerId', 'companyId', 'locationId');
+  const permits = await unfinishedPermits(db).modify(inArea(db, area)).whereNotNull('approvedVersion');
+  const crewOf = await crewsOf(db, permits);
   const contractors = db('companies')
     .where({ type: 'external' })
     .whereIn('id', [...new Set(columnOf(permits, 'companyId'))]);
@@ -26,8 +25,8 @@ export async function peopleOf(db, area) {
   const places = await loadPlaces(db, columnOf(permits, 'locationId'));
   return {
     visits: await visitsAt(db, columnOf(locations, 'id')),
-    crews: permits.flatMap(({ performerIds, locationId }) =>
-      performerIds.map((userId) => ({ userId, place: places.get(locationId) })),
+    crews: permits.flatMap((permit) =>
+      crewOf(permit).map((userId) => ({ userId, place: places.get(permit.locationId) })),
     ),
     inChargeIds: [
       ...columnOf(permits, 'issuerId'),

@@ -5,6 +5,7 @@ import { busyNear } from '../conflicts/neighbours.js';
 import { columnOf, rowsWhereIn } from '../db/rows.js';
 import { standingFailures } from '../gas/load.js';
 import { notify } from '../notices/notify.js';
+import { crewsOf } from '../permits/crews.js';
 import { unfinishedPermits } from '../permits/load.js';
 import { loadPlaces } from './places.js';
 
@@ -28,13 +29,15 @@ export async function reshapeLocations(tx, locationIds, change) {
   await change();
   const after = await loadAndTouchNear();
 
-  for (const { id, number, locationId, issuerId, approvedVersion, performerIds } of permits) {
+  const crewOf = await crewsOf(db, permits);
+  for (const permit of permits) {
+    const { id, number, locationId, issuerId } = permit;
     const place = after.get(locationId);
     const was = before.get(locationId);
     enforce(stopEvasionRefusal(was, place));
     const news = placeChanges(was.areaId === place.areaId ? { ...was, area: place.area } : was, place);
     if (news.length === 0) continue;
-    notify(tx, [issuerId, ...place.areaAuthorityIds, ...(approvedVersion ? performerIds : [])], {
+    notify(tx, [issuerId, ...place.areaAuthorityIds, ...crewOf(permit)], {
       permitId: id,
       urgent: true,
       message: `${news.join(' ')} Check that ${number} is still safe.`,

@@ -4,6 +4,7 @@ import { differences } from '../core/audit.js';
 import { updateRecord } from '../db/rows.js';
 import { kindsNamed } from '../documents/kinds.js';
 import { notify } from '../notices/notify.js';
+import { crewsOf } from '../permits/crews.js';
 import { unfinishedPermits } from '../permits/load.js';
 import { demoPeople } from '../standIn/demoPeople.js';
 import { VERSION } from '../version.js';
@@ -15,10 +16,9 @@ import { timeZoneNames } from './timeZones.js';
 const settingsOf = ({ name, timeZone, settings }) => ({ name, timeZone, ...settings });
 
 async function tellCrews(tx, message) {
-  const permits = await unfinishedPermits(tx.db)
-    .whereNotNull('approvedVersion')
-    .select('issuerId', 'performerIds');
-  const userIds = permits.flatMap(({ issuerId, performerIds }) => [issuerId, ...performerIds]);
+  const permits = await unfinishedPermits(tx.db).whereNotNull('approvedVersion');
+  const crewOf = await crewsOf(tx.db, permits);
+  const userIds = permits.flatMap((permit) => [permit.issuerId, ...crewOf(permit)]);
   notify(tx, userIds, { message, mailed: true });
 }
 
