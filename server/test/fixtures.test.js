@@ -10,7 +10,7 @@ import { SET_UP } from './support/index.js';
 import { folderFor, ServedPlant, succeeds } from './support/servedPlant.js';
 
 const FIXTURES = fileURLToPath(new URL('fixtures', import.meta.url));
-const names = readdirSync(FIXTURES);
+const names = readdirSync(FIXTURES).filter((name) => name.endsWith('.sqlite.gz'));
 
 function factsOf(file) {
   const db = new Database(file);

@@ -3,25 +3,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { test } from 'node:test';
 import { DAY, HOUR, iso, MINUTE, openPlant, refused, START } from './support/index.js';
-import { openPostOffice } from './support/postOffice.js';
-
-async function openMailingPlant(t, options) {
-  const office = await openPostOffice(t);
-  const plant = await openPlant(t, {
-    smtpUrl: office.url,
-    publicUrl: 'https://permits.example.com',
-    ...options,
-  });
-  /** All that has reached a person since they last looked, as one text. */
-  async function mailOf(person) {
-    await plant.core.sendMail();
-    return office
-      .take(person)
-      .map(({ subject, text }) => `${subject}\n${text}`)
-      .join('\n');
-  }
-  return { plant, office, mailOf };
-}
+import { openMailingPlant } from './support/postOffice.js';
 
 test('whoever a permit waits for is told, with a link, and nobody else is', async (t) => {
   const { plant, mailOf } = await openMailingPlant(t);

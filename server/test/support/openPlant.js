@@ -86,9 +86,10 @@ class LocalPlant extends Plant {
   }
 }
 
-/** A real plant that nobody has set up yet. It closes when the test `t` ends. */
-export async function openNewPlant(t, { lasting, ...options } = {}) {
+/** A real plant that nobody has set up yet. It closes when the test `t` ends. `fill(database)` comes before its start. */
+export async function openNewPlant(t, { lasting, fill, ...options } = {}) {
   const database = await freshDatabase({ lasting });
+  await fill?.(database);
   const plant = new LocalPlant({ ...options, database });
   t.after(() => plant.stop().finally(database.drop));
   await plant.start();

@@ -37,6 +37,10 @@ export class Person extends Client {
     return this.post(`/permits/${permit.id}/gas-tests`, { ...CLEAN_AIR, ...readings });
   }
 
+  testGasAt(location, readings) {
+    return this.post(`/locations/${location.id}/gas-tests`, { ...CLEAN_AIR, ...readings });
+  }
+
   async enrol(key = newDeviceKey()) {
     const enrolled = await this.post('/signing-keys', { deviceId: key.deviceId, publicKey: key.publicKey });
     this.key = key;
@@ -106,6 +110,28 @@ export class Person extends Client {
 
   async inbox() {
     return (await this.get('/board')).inbox;
+  }
+
+  /** The messages of the urgent notices that stand on this person's screen. */
+  async orders() {
+    return (await this.inbox()).notices.filter(({ urgent }) => urgent).map(({ message }) => message);
+  }
+
+  async printOf(permit) {
+    const { extractText } = await import('unpdf');
+    const bytes = new Uint8Array(await this.get(`/permits/${permit.id}/pdf`));
+    return (await extractText(bytes, { mergePages: true })).text;
+  }
+
+  /** All that this person can read of the plant's work, as one text. */
+  async everything() {
+    const permits = await this.list('/permits');
+    const answers = await Promise.all([
+      ...['/board', '/muster'].map((path) => this.get(path)),
+      ...['/alerts', '/notices'].map((path) => this.list(path)),
+      ...permits.flatMap((permit) => [this.read(permit), this.printOf(permit)]),
+    ]);
+    return JSON.stringify([permits, answers]);
   }
 
   /** The messages of all this person's notices, as one text. */

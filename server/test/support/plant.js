@@ -162,6 +162,26 @@ export class Plant {
     return this.issuer.read(permit);
   }
 
+  /** Opens the next version of a permit, and edits it. */
+  async revise(permit, changes) {
+    return this.issuer.edit(await this.issuer.act('new-version', permit), changes);
+  }
+
+  block(...types) {
+    return this.admin.post('/conflict-rules', { typeIds: idsOf(types), level: 'block' });
+  }
+
+  async rollCall() {
+    const { people } = await this.safety.get('/muster');
+    return people.map(({ name, locationName }) => `${name} at ${locationName}`);
+  }
+
+  /** The severity and kind of each alert whose cause still holds. */
+  async liveAlerts() {
+    const live = (await this.alerts()).filter(({ endedAt }) => !endedAt);
+    return live.map(({ severity, kind }) => `${severity} ${kind}`).sort();
+  }
+
   async stateOf(permit) {
     return (await this.issuer.read(permit)).state;
   }

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
+import { openPlant } from './openPlant.js';
 
 /**
  * An SMTP server on loopback that can go down and come back. `received` has its messages as a mail program
@@ -47,4 +48,24 @@ export async function openPostOffice(t) {
   await office.start();
   t.after(office.stop);
   return Object.assign(office, { url: `smtp://127.0.0.1:${port}` });
+}
+
+export async function openMailingPlant(t, options) {
+  // The post office closes first, and must not do so on a letter that is on its way.
+  t.after(() => plant.core.sendMail());
+  const office = await openPostOffice(t);
+  const plant = await openPlant(t, {
+    smtpUrl: office.url,
+    publicUrl: 'https://permits.example.com',
+    ...options,
+  });
+  /** All that has reached a person since they last looked, as one text. */
+  async function mailOf(person) {
+    await plant.core.sendMail();
+    return office
+      .take(person)
+      .map(({ subject, text }) => `${subject}\n${text}`)
+      .join('\n');
+  }
+  return { plant, office, mailOf };
 }
