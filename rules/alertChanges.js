@@ -56,6 +56,7 @@ const groundless = (alert) => ({
   fields: { endedAt: alert.since, facts: { ...alert.facts, isGroundless: true } },
 });
 
+/** Acknowledging ends an attempt's alert, which it didn't in the first release. */
 const onceAcknowledged = ({ state, endedAt, acknowledgedAt }) =>
   state === 'acknowledged' && !endedAt ? { event: 'ended', fields: { endedAt: acknowledgedAt } } : null;
 

@@ -3,6 +3,7 @@ import {
   ALERT_STATES,
   enforce,
   field,
+  isAttempt,
   LIMITS,
   noteSchema,
   record,
@@ -72,6 +73,7 @@ async function acknowledge(tx, id, note) {
     notes: [...notesOf(alert), { note, at, byName: user.name }],
     acknowledgedBy: user.id,
     acknowledgedAt: at,
+    ...(isAttempt(alert) && { endedAt: at }),
   });
   auditAlert(tx, 'alert.acknowledged', alert, { note });
   touchAlert(tx, alert);
