@@ -100,13 +100,14 @@ test("a supervisor's rename sends qualifications back to review, and waits for t
   await refused(plant.submitted({ crew: [worker] }), 'not_eligible', /not been verified/);
 });
 
-test('a rename by import is held to the same rule', async (t) => {
+test("a supervisor's import renames nobody, so no newcomer inherits what was verified", async (t) => {
   const plant = await openPlant(t);
   const { supervisor, worker } = await plant.addContractor('Alpha');
 
-  await store(supervisor, 'people', csv('name,email', `New Man,${worker.email}`));
+  const { errors } = await store(supervisor, 'people', csv('name,email', `New Man,${worker.email}`));
 
-  assert.equal((await supervisor.get(`/users/${worker.id}`)).qualifications[0].status, 'pending');
+  assert.match(errors[0].message, /belongs to Alpha Worker/);
+  assert.equal((await supervisor.get(`/users/${worker.id}`)).name, 'Alpha Worker');
 });
 
 test('an administrator is told where a person is the only authority, and which permits depend on them', async (t) => {
