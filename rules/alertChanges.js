@@ -1,4 +1,4 @@
-import { findingsAt, isAttempt, peopleOf } from './alerts.js';
+import { everyoneOf, findingsAt, isAttempt, peopleOf } from './alerts.js';
 import { causeOf } from './conditions/index.js';
 import { canonicalJson } from './content.js';
 import { toIso, toMs } from './plantTime.js';
@@ -30,6 +30,16 @@ function repeated(alert, found, { now }) {
   return { event: 'repeated', fields: { ...fields, ...returned } };
 }
 
+/** Adds those who have `left` while the cause lasts, for the record. A late fact may show that one had no part in it. */
+function withLeavers(alert, found, context) {
+  if (alert.endedAt || !causeOf(alert).restsOnPeople) return found;
+  const clearedId = precedesCause(alert, context) && context.late.userId;
+  const left = everyoneOf(alert).filter(
+    ({ id }) => id !== clearedId && !peopleOf(found).some((person) => person.id === id),
+  );
+  return left.length > 0 ? { ...found, facts: { ...found.facts, left } } : found;
+}
+
 function whileItHolds(alert, found, context) {
   const isWorse =
     (found.severity === 'critical' && alert.severity === 'warning') ||
@@ -38,7 +48,7 @@ function whileItHolds(alert, found, context) {
   if (canonicalJson(alert.facts) === canonicalJson(found.facts)) return null;
   const hasLostPeople = found.facts.people.length < peopleOf(alert).length;
   const hadCause = alert.hadCause || (hasLostPeople && !precedesCause(alert, context));
-  return { event: 'changed', fields: { facts: found.facts, hadCause } };
+  return { event: 'changed', fields: { facts: found.facts, companyId: companyOf(alert, found), hadCause } };
 }
 
 const groundless = (alert) => ({
@@ -46,7 +56,12 @@ const groundless = (alert) => ({
   fields: { endedAt: alert.since, facts: { ...alert.facts, isGroundless: true } },
 });
 
+/** Acknowledging ends an attempt's alert, which it didn't in the first release. */
+const onceAcknowledged = ({ state, endedAt, acknowledgedAt }) =>
+  state === 'acknowledged' && !endedAt ? { event: 'ended', fields: { endedAt: acknowledgedAt } } : null;
+
 function onceItIsOver(alert, context) {
+  if (isAttempt(alert)) return onceAcknowledged(alert);
   const { late, now } = context;
   const isDisproved = precedesCause(alert, context) && alert.facts && !alert.hadCause;
   if (!alert.endedAt) {
@@ -65,9 +80,10 @@ function onceItIsOver(alert, context) {
 export function alertChangesAt(site, context) {
   const findings = findingsAt(site, context);
   const followed = site.alerts.flatMap((alert) => {
-    if (isAttempt(alert)) return [];
     const found = findings.find(({ key }) => key === alert.key);
-    const change = found ? whileItHolds(alert, found, context) : onceItIsOver(alert, context);
+    const change = found
+      ? whileItHolds(alert, withLeavers(alert, found, context), context)
+      : onceItIsOver(alert, context);
     return change ? { ...change, alert } : [];
   });
   const unknown = findings.filter(({ key }) => !site.alerts.some((alert) => alert.key === key));
