@@ -1,6 +1,7 @@
 import { allClearRefusal, areaSchema, enforce, reasonSchema, stopRefusal } from '#rules';
 import { authoritiesFor } from '../access/colleagues.js';
 import { areaFor, found } from '../access/visibility.js';
+import { whereGiven } from '../db/paging.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
 import { updateArea } from './areas.js';
 import { dayPlanOf } from './dayPlan.js';
@@ -18,7 +19,7 @@ export default function areaRoutes(route, core) {
     keepers: ['administrator'],
     filters: archivedFilter,
     order: { table: 'areas', by: 'searchText' },
-    list: ({ db }, { archived = false }) => db('areas').where({ archived }),
+    list: ({ db }, { archived = false }) => db('areas').modify(whereGiven, { archived }),
     find,
     present,
     detail: async (scope, area) => ({ authorities: await authoritiesFor(scope, area) }),
