@@ -2,6 +2,7 @@ import { acknowledgeRefusal, resolveRefusal } from '#rules';
 import { alertWordsFor, seesAlert, seesCompany } from '../access/visibility.js';
 import { tagged } from '../core/tags.js';
 import { columnOf } from '../db/rows.js';
+import { withNamesOfTheDay } from '../evidence/names.js';
 import { loadPlaces } from '../locations/places.js';
 import { notesOf } from './load.js';
 
@@ -30,10 +31,21 @@ export function alertOf(context, row, place) {
   };
 }
 
+const NAMES = {
+  locationName: ['locationId'],
+  acknowledgedByName: ['acknowledgedBy', 'alert.acknowledged'],
+  resolvedByName: ['resolvedBy', 'alert.resolved'],
+};
+
 /** Those of these rows that the user may see. */
 export async function presentAlerts(scope, rows) {
   const seen = rows.filter((row) => seesAlert(scope.user, row));
   const live = seen.filter(({ state }) => state !== 'resolved');
   const places = await loadPlaces(scope.db, columnOf(live, 'locationId'));
-  return seen.map((row) => alertOf(scope, row, places.get(row.locationId)));
+  const named = await withNamesOfTheDay(scope.db, seen, NAMES);
+  return named.map((row) => {
+    // Whoever must answer an alert looks for the place under its present name.
+    const place = row.state === 'resolved' ? undefined : places.get(row.locationId);
+    return alertOf(scope, { ...row, locationName: place?.name ?? row.locationName }, place);
+  });
 }

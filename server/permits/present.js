@@ -14,9 +14,10 @@ import { alertsQuery } from '../alerts/load.js';
 import { presentAlerts } from '../alerts/present.js';
 import { tagged } from '../core/tags.js';
 import { groupBy, indexById } from '../db/rows.js';
+import { withNamesOfTheDay } from '../evidence/names.js';
 import { gasTestIdsIn, gasTestsQuery } from '../gas/load.js';
 import { allowingForRename } from '../locations/places.js';
-import { checkInsQuery } from '../presence/load.js';
+import { CHECK_IN_NAMES, checkInsQuery } from '../presence/load.js';
 import { signatureOf } from '../signatures/present.js';
 import { historyOf } from './history.js';
 import { loadPermit } from './load.js';
@@ -47,9 +48,10 @@ async function gasTestsOf(db, permit, history) {
   const ids = [...gasTestIdsIn(history), permit.failedGasTest?.id].filter(Boolean);
   const tests = await gasTestsQuery(db).whereIn('gasTests.id', ids);
   // What was measured for it at another location doesn't count here.
-  return tests.filter(
+  const counted = tests.filter(
     ({ permitId, locationId }) => permitId !== permit.id || locationId === permit.locationId,
   );
+  return isFinished(permit) ? withNamesOfTheDay(db, counted, { locationName: ['locationId'] }) : counted;
 }
 
 const REASONS_TO_STOP = ['permit.stopped_again', 'gas_test.failed', 'gas_test.stopped_work'];
@@ -68,7 +70,8 @@ export async function presentPermit(scope, id) {
   const signatures = await db('signatures').where({ permitId: id }).orderBy(['receivedAt', 'at']);
   const signaturesOn = groupBy(signatures.map(signatureOf), 'version');
   const open = indexById(permit.checkIns);
-  const checkIns = await checkInsQuery(db).where('checkIns.permitId', id);
+  const visits = await checkInsQuery(db).where('checkIns.permitId', id);
+  const checkIns = await withNamesOfTheDay(db, visits, CHECK_IN_NAMES);
   const alerts = await alertsQuery(db).where('alerts.permitId', id).orderBy('alerts.createdAt', 'desc');
   const history = await historyOf(scope, id, { signatures, checkIns, alerts });
   const approved = permit.proposed && permit.inForce;

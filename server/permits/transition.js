@@ -18,9 +18,16 @@ export const auditPermit = (tx, type, permit, details) =>
 /** Fixes what the current version says, for good. */
 export async function freezeVersion(tx, permit, details) {
   if (permit.versions.some(({ version }) => version === permit.version)) return;
-  const { id: permitId, version, content, contentHash } = permit;
-  await insertRows(tx.db, 'permitVersions', [{ permitId, version, content, contentHash, ...details }]);
+  const { id: permitId, version, content, contentHash, place } = permit;
+  const frozen = { permitId, version, content, contentHash, areaId: place.areaId };
+  await insertRows(tx.db, 'permitVersions', [{ ...frozen, ...details }]);
 }
+
+/** Somebody may be inside under an earlier version, at another location. */
+const locationIdsOfPeople = ({ versions, checkIns }) =>
+  versions
+    .filter(({ version }) => checkIns.some((checkIn) => checkIn.version === version))
+    .map(({ content }) => content.location.id);
 
 /** The one way in which a permit changes state. The caller has checked that it may. */
 export async function movePermit(tx, permit, { state, changes, ...move }) {
@@ -42,6 +49,7 @@ export async function movePermit(tx, permit, { state, changes, ...move }) {
     contentHash: permit.contentHash,
   });
   touchWithConflicts(tx, permit);
+  tx.touch(...locationIdsOfPeople(permit));
   await endOrders(tx, [permit.id]);
   tellThoseConcerned(tx, permit, move);
   if (state === permit.state) return;

@@ -16,6 +16,14 @@ export const checkInsQuery = (db) =>
     )
     .orderBy(['checkIns.inAt', 'checkIns.receivedAt', 'checkIns.serial']);
 
+/** The names in a row of `checkInsQuery`, for `withNamesOfTheDay`. */
+export const CHECK_IN_NAMES = {
+  name: ['userId'],
+  byName: ['byId'],
+  companyName: ['companyId'],
+  outByName: ['outById', 'check_in.ended'],
+};
+
 export const openCheckInsQuery = (db) => checkInsQuery(db).whereNull('checkIns.outAt');
 
 /** The visit that a check-in began or joined. */
@@ -34,3 +42,14 @@ export async function withCheckOutsSinceStop(db, permits) {
     return checkedOut.length > 0 ? { ...permit, checkedOut } : permit;
   });
 }
+
+/** Visits that a check-in with an unconfirmed time has ended. Each opens again if that turns out to lie elsewhere in the day. */
+export const doubtfullyEnded = (db, permitId) =>
+  db('checkIns')
+    .where({ permitId, joinedId: null })
+    .whereExists(
+      db('checkIns as next')
+        .where({ 'next.timeUnconfirmed': true, 'next.userId': db.ref('checkIns.userId') })
+        .where('next.inAt', db.ref('checkIns.outAt'))
+        .whereNot('next.permitId', permitId),
+    );

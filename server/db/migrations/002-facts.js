@@ -8,6 +8,7 @@ const NEW_COLUMNS = {
     timeUnconfirmed: 'boolean',
     unauthorisedFrom: 'text',
     leaveCause: 'text',
+    leaveWhy: 'text',
     tickedAt: 'text',
   },
   alerts: { facts: 'text', endedAt: 'text', notes: 'text', hadCause: 'boolean' },
@@ -45,6 +46,11 @@ async function addCheckOuts(db) {
      from "checkIns" where "outAt" is not null`,
   );
 }
+
+const dateTicks = (db) =>
+  db('checkIns')
+    .whereNotNull('countedAt')
+    .update({ tickedAt: db.ref('countedAt') });
 
 const addObstacles = (db) =>
   db.schema.createTable('obstacles', (table) => {
@@ -88,6 +94,7 @@ async function keyAlertsByCause(db) {
 export async function up(db) {
   await addColumns(db);
   await addCheckOuts(db);
+  await dateTicks(db);
   await addObstacles(db);
   await freeGasTestsOfPermits(db);
   await keyAlertsByCause(db);
