@@ -197,7 +197,7 @@ test('names in any script are signed intact, and found without their accents', a
   }
 });
 
-test('search follows a new name, and finds a qualification by its holder and its kind', async (t) => {
+test('search finds a person by both names, and a qualification by its holder and its kind', async (t) => {
   const plant = await openPlant(t);
   const { admin, performer, location } = plant;
   const found = async (path, q, field = 'name') =>
@@ -215,7 +215,7 @@ test('search follows a new name, and finds a qualification by its holder and its
 
   assert.deepEqual(
     [await found('/users', 'renamed'), await found('/users', 'performer')],
-    [['Pavel Renamed'], []],
+    [['Pavel Renamed'], ['Pavel Renamed']],
   );
   assert.deepEqual(
     [await found('/locations', 'oiler'), await found('/locations', 'pump')],

@@ -36,6 +36,7 @@ const DECIDES_NOTHING = {
   'sessions.passkeyChallenge': 'Only enrols a key, which is an event and is sealed.',
   'permits.endWarnedVersion': 'Whether the reminder of its end went out.',
   'checkIns.leaveCause': 'Which order to leave went out. The reason to leave is worked out anew.',
+  'checkIns.leaveWhy': 'The words of that order.',
   'permitVersions.areaId': "Only filters the register. The signed content has the area's name.",
 };
 
