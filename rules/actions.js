@@ -108,6 +108,7 @@ export function awaitedAction(context) {
   }
   if (isLapsed(permit, now))
     return permit.issuerId === user.id && fits('new_version', context) ? 'new_version' : null;
+  if (permit.heldAt && permit.issuerId === user.id && !permit.safetyHold) return 'resume';
   return REJECTABLE.find((action) => fits(action, context) && !holdUp(action, context)) ?? null;
 }
 

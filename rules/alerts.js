@@ -10,10 +10,16 @@ export const ALERT_STATES = ['open', 'acknowledged', 'resolved'];
 export const UNRESOLVED_STATES = ['open', 'acknowledged'];
 
 /** Every broken condition at a site: one location with its live permits, its occupants and its air. */
-export const findingsAt = (site, context) =>
-  CAUSES.flatMap(({ find, findAt }) =>
-    [findAt?.(site, context) ?? [], ...site.permits.map((permit) => find?.(permit, context) ?? [])].flat(),
-  );
+export function findingsAt(site, context) {
+  // The sweep asks this of every busy site each second, and nearly every answer is empty.
+  const findings = [];
+  const add = (found) => found.length !== 0 && findings.push(...[found].flat());
+  for (const { find, findAt } of CAUSES) {
+    if (findAt) add(findAt(site, context));
+    if (find) for (const permit of site.permits) add(find(permit, context));
+  }
+  return findings;
+}
 
 export const isAttempt = (alert) => Boolean(causeOf(alert).isAttempt);
 

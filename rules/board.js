@@ -2,9 +2,11 @@ import { isFinished, isWorkable, openCheckIns } from './permit.js';
 
 export const BOARD_STATUSES = ['alert', 'suspended', 'work_active', 'idle'];
 
-/** Started work stays on the board until it is handed back, and so does anyone who may be inside. */
+/** Started work stays on the board until it is handed back, and so does anyone inside or yet to be counted. */
 export const isOnBoard = (permit) =>
-  (Boolean(permit.startedAt) && !isFinished(permit)) || openCheckIns(permit).length > 0;
+  (Boolean(permit.startedAt) && !isFinished(permit)) ||
+  openCheckIns(permit).length > 0 ||
+  Boolean(permit.checkedOut);
 
 export function workStatus(permit) {
   if (!permit.startedAt || isFinished(permit)) return 'idle';

@@ -1,10 +1,11 @@
 import { clashesOf, clashInWords } from './conflicts.js';
 import { pressingShortfalls, shortfallsBarring } from './eligibility.js';
 import { failureInWords, gasRanOutAt, pressingFailure } from './gas.js';
-import { isLapsed, STATE_PHRASES } from './permit.js';
+import { isLapsed, STATE_PHRASES, UNAPPROVED_STATES } from './permit.js';
 import { isWithinHours, timeInWords } from './plantTime.js';
 
 export function whyStopped({ number, state, heldAt, stateReason }) {
+  if (UNAPPROVED_STATES.includes(state)) return `${number} has a new version, which is not approved yet.`;
   const stop = heldAt ? `Work under ${number} was stopped.` : `${number} is now ${STATE_PHRASES[state]}.`;
   return stateReason ? `${stop} Reason: ${stateReason}` : stop;
 }

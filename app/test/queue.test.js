@@ -1,3 +1,5 @@
+import { rollCallOf } from '@work-permit/rules';
+import { selectBusyRows } from '../src/redux/boardSlice';
 import { isStuck } from '../src/redux/queueSlice';
 import { goOffline, launchApp, reconnect, startShift } from './support/app';
 import { phone } from './support/phone';
@@ -269,4 +271,15 @@ test('the refusal of a check-in goes once its person has checked in properly', a
     true,
     false,
   ]);
+});
+
+test('a queued check-in shows on this device’s own board and roll call', async () => {
+  const { app, permit, worker } = await startShift(plant);
+  await app.sign(permit, 'accept');
+  await goOffline(app, plant.network);
+
+  await app.checkIn(permit);
+
+  const here = rollCallOf(selectBusyRows(app.state())).filter(({ permitId }) => permitId === permit.id);
+  expect(here).toMatchObject([{ userId: worker.id, locationId: permit.locationId }]);
 });

@@ -1,4 +1,4 @@
-import { alertInWords, isFinished, termsOf } from '#rules';
+import { alertInWords, isFinished, isOnBoard, termsOf } from '#rules';
 import { alertsQuery, unresolved } from '../alerts/load.js';
 import { withConflicts } from '../conflicts/load.js';
 import { eachInTurn } from '../core/turns.js';
@@ -49,15 +49,16 @@ async function formerVersionsOf(scope, rows, permits, failures) {
 
 async function permitsAmong(scope, knownPlaces, failures) {
   const { db } = scope;
-  const rows = await livePermitsAt(db, [...knownPlaces.keys()]);
+  const [stoppedSince] = [...knownPlaces.values()].flatMap(({ stop }) => stop?.at ?? []).sort();
+  const rows = await livePermitsAt(db, [...knownPlaces.keys()], stoppedSince);
   const elsewhere = columnOf(rows, 'locationId').filter((id) => !knownPlaces.has(id));
   const places = new Map([...knownPlaces, ...(await loadPlaces(db, elsewhere))]);
   const permits = await completePermits(scope, rows, { places, failures });
-  const present = permits
+  const present = (await withCheckOutsSinceStop(db, permits))
     .map((permit) => ({ ...permit, checkIns: permit.checkIns.filter(({ leftBehind }) => !leftBehind) }))
-    .filter((permit) => !isFinished(permit) || permit.checkIns.length > 0);
+    .filter((permit) => !isFinished(permit) || isOnBoard(permit));
   return [
-    ...(await withConflicts(scope, await withCheckOutsSinceStop(db, present), { level: 'block' })),
+    ...(await withConflicts(scope, present, { level: 'block' })),
     ...(await formerVersionsOf(scope, rows, permits, failures)),
   ].sort((a, b) => a.number.localeCompare(b.number));
 }

@@ -16,6 +16,7 @@ import { loadSites } from '../board/sites.js';
 import { busyNear } from '../conflicts/neighbours.js';
 import { insertRecord } from '../db/rows.js';
 import { loadPlace } from '../locations/places.js';
+import { endOrders, notify } from '../notices/notify.js';
 import { loadPermit } from '../permits/load.js';
 import { suspend } from '../permits/stopping.js';
 import { auditPermit } from '../permits/transition.js';
@@ -79,12 +80,21 @@ export async function recordGasTest(tx, subject, readings) {
   if (permit) auditPermit(tx, type, permit, details);
   else tx.audit(type, details);
   tx.touch(place.id, ...nearIds);
+  await endOrders(tx, [place.id]);
 
   for (const { permit: work, faults } of reached.filter(({ stops }) => stops)) {
     const reason = failureInWords({ locationName: place.name, faults });
     if (work.id !== permit?.id)
       auditPermit(tx, 'gas_test.stopped_work', work, { subjectId: record.id, reason });
     if (work.state === 'active') await suspend(tx, await loadPermit(tx, work.id), reason);
+    if (work.state === 'approved') {
+      const news = {
+        permitId: work.id,
+        orderAboutId: place.id,
+        message: `Do not start ${work.number}. ${reason}`,
+      };
+      notify(tx, [work.issuerId, ...work.performerIds], { ...news, urgent: true });
+    }
   }
   return record;
 }

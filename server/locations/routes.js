@@ -1,8 +1,9 @@
-import { locationSchema } from '#rules';
+import { liesIn, locationSchema } from '#rules';
 import { authoritiesFor } from '../access/colleagues.js';
 import { found, placeFor } from '../access/visibility.js';
 import { filter, whereGiven } from '../db/paging.js';
 import { rowsWhereIn } from '../db/rows.js';
+import { standingFailures } from '../gas/load.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
 import { createLocation, updateLocation } from './locations.js';
 import { loadPlace } from './places.js';
@@ -13,7 +14,13 @@ export const locationsQuery = (db) =>
 async function detail(scope, { id, connectedIds }) {
   const { db, user } = scope;
   const place = await loadPlace(db, id);
+  const failure = (await standingFailures(db)).find(({ locationId }) => liesIn(place, locationId));
   return {
+    failedGasTest: failure && {
+      locationId: failure.locationId,
+      locationName: failure.locationName,
+      faults: failure.faults,
+    },
     place: placeFor(user, place),
     authorities: await authoritiesFor(scope, place),
     connected: await rowsWhereIn(db('locations').select('id', 'name', 'tag'), 'id', connectedIds),

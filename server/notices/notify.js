@@ -7,7 +7,7 @@ const SUBJECTS_PER_QUERY = 5000;
 
 /**
  * Tells people something that isn't an alert. Nobody is told what they did themselves, unless it is urgent, and
- * what is urgent is also `mailed`. One that holds only for a time names its visit, permit, area or company in
+ * what is urgent is also `mailed`. One that holds only for a time names its visit, permit, location, area or company in
  * `orderAboutId`. Its `kind` may be `muster`, `leave` or `all_clear`, which an app shows above everything else.
  */
 export function notify(

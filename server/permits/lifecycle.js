@@ -88,14 +88,23 @@ export async function actOnPermit(tx, id, action, { reason, version } = {}) {
 
 export async function approve(tx, permit) {
   const approvedAt = toIso(tx.now);
+  // A hold that came after this version was submitted has had no safety signature to lift it.
+  const safetyHold = permit.safetyHold && !permit.content.requiredSteps.includes('safety');
   await tx
     .db('permitVersions')
     .where({ permitId: permit.id, version: permit.version })
     .update({ approvedAt });
   await movePermit(tx, permit, {
     event: 'approved',
+    isHeld: safetyHold,
     state: 'approved',
-    changes: { approvedAt, approvedVersion: permit.version, safetyHold: false, tightenedSerial: null },
+    changes: {
+      approvedAt,
+      approvedVersion: permit.version,
+      safetyHold,
+      heldAt: safetyHold ? approvedAt : null,
+      tightenedSerial: null,
+    },
   });
 }
 

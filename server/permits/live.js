@@ -24,11 +24,13 @@ const locate = ({ content, ...visit }) => ({
 export const locationIdOfVisit = async (db, id) =>
   locate(await visitsWithPermits(db).where('checkIns.id', id).first()).locationId;
 
-/** The open visits without authorisation at these locations, as { permitId, locationId }. */
-export async function unauthorisedAt(db, locationIds) {
-  const visits = await visitsWithPermits(db)
-    .where({ unauthorised: true, outAt: null })
-    .select('checkIns.permitId');
+/** The visits without authorisation at these locations, as { permitId, locationId }: open, or ended `since` then. */
+export async function unauthorisedAt(db, locationIds, since) {
+  const query = () => visitsWithPermits(db).where({ unauthorised: true }).select('checkIns.permitId');
+  const visits = [
+    ...(await query().whereNull('outAt')),
+    ...(since ? await query().where('outAt', '>=', since) : []),
+  ];
   return visits.map(locate).filter(({ locationId }) => locationIds.includes(locationId));
 }
 
@@ -38,11 +40,15 @@ export async function busyAmong(db, locationIds) {
   return [...new Set(columnOf([...permits, ...(await unauthorisedAt(db, locationIds))], 'locationId'))];
 }
 
-/** The rows of the permits that are unfinished at these locations, or under which someone is still there. */
-export const livePermitsAt = async (db, locationIds) => [
+/** The rows of the permits that are unfinished at these locations, or under which someone is there, or was `since` then. */
+export const livePermitsAt = async (db, locationIds, since) => [
   ...indexById([
     ...(await rowsWhereIn(unfinishedPermits(db), 'locationId', locationIds)),
-    ...(await rowsWhereIn(db('permits'), 'id', columnOf(await unauthorisedAt(db, locationIds), 'permitId'))),
+    ...(await rowsWhereIn(
+      db('permits'),
+      'id',
+      columnOf(await unauthorisedAt(db, locationIds, since), 'permitId'),
+    )),
   ]).values(),
 ];
 

@@ -17,15 +17,23 @@ const NEWS = {
   closed: 'is closed.',
 };
 
+function approvalNews({ stop, area }, isHeld) {
+  if (stop) return `is approved, but all work in ${area} is stopped. Wait for the all-clear.`;
+  return isHeld ? 'is approved, but may not start until a safety officer resumes it.' : NEWS.approved;
+}
+
 /** These change whether a crew may work, so they must also reach a phone that is locked. */
 const MAILED_TO_CREW = ['suspended', 'stopped', 'resumed', 'rejected', 'new_version', 'cancelled'];
 
 /** A stop that `isFromTheField` is news to those in charge of the work, who must look into it. */
-export function tellThoseConcerned(tx, permit, { event, reason, isFromTheField }) {
+export function tellThoseConcerned(tx, permit, { event, reason, isFromTheField, isHeld }) {
   if (!NEWS[event]) return;
   const { id, number, place, issuerId, requestedById } = permit;
   const why = reason ? ` ${isFromTheField ? `Reason given by ${tx.user.name}` : 'Reason'}: ${reason}` : '';
-  const news = { permitId: id, message: `${number} at ${place.name} ${NEWS[event]}${why}` };
+  const news = {
+    permitId: id,
+    message: `${number} at ${place.name} ${event === 'approved' ? approvalNews(place, isHeld) : NEWS[event]}${why}`,
+  };
   const crew = permit.approvedVersion || event === 'approved' ? permit.performerIds : [];
   const inCharge = [issuerId, requestedById, ...(isFromTheField ? place.areaAuthorityIds : [])];
   // Those who are inside when work stops are ordered out instead.

@@ -1,10 +1,12 @@
-import { actionRefusal, enforce, hasRole, LIFECYCLE, partyRefusal, toIso, toMs } from '#rules';
+import { actionRefusal, enforce, hasRole, isFinished, LIFECYCLE, partyRefusal, toIso, toMs } from '#rules';
 import { writeOnce } from '../core/receipts.js';
 import { eachInTurn } from '../core/turns.js';
 import { updateRecord } from '../db/rows.js';
 import { loadPermit, permitsOf } from './load.js';
 import { tellThoseConcerned } from './news.js';
 import { auditPermit, movePermit } from './transition.js';
+
+const INTERRUPTED_STATES = ['suspended', 'draft', 'pending_signatures'];
 
 export const suspend = (tx, permit, reason, { safetyHold = false, ...move } = {}) =>
   movePermit(tx, permit, {
@@ -32,7 +34,10 @@ export async function haltAll(tx, where, reason, { safetyHold }) {
 
 /** From now on only a safety officer resumes the stopped permits matching `where`. */
 export async function holdForSafety(tx, where, reason) {
-  const isStopped = (either) => either.where({ state: 'suspended' }).orWhereNotNull('heldAt');
+  const isStopped = (either) =>
+    either
+      .whereNotNull('heldAt')
+      .orWhere((started) => started.whereNotNull('startedAt').whereIn('state', INTERRUPTED_STATES));
   const stopped = tx.db('permits').where({ safetyHold: false }).where(isStopped).modify(where);
   for (const permit of await stopped.update({ safetyHold: true }).returning('*')) {
     auditPermit(tx, 'permit.safety_hold', permit, { reason });
@@ -59,14 +64,17 @@ async function stop(tx, id, { reason, at, queued }) {
     return movePermit(tx, permit, { ...move, event: 'stopped', state: permit.state, changes });
   }
 
-  const addsHold = canRun && bySafety && !permit.safetyHold;
-  if (addsHold) await updateRecord(tx.db, 'permits', id, { safetyHold: true });
-  auditPermit(tx, addsHold ? 'permit.safety_hold' : 'permit.stopped_again', permit, {
-    reason,
-    doneAt: move.doneAt,
+  const addsHold = bySafety && !permit.safetyHold && !isFinished(permit);
+  const event = addsHold ? 'safety_hold' : 'stopped_again';
+  // A new epoch turns down a resume that was decided on before this reason was known.
+  await updateRecord(tx.db, 'permits', id, {
+    safetyHold: permit.safetyHold || addsHold,
+    epoch: permit.epoch + Number(canRun),
   });
+  const { state, epoch } = permit;
+  auditPermit(tx, `permit.${event}`, permit, { reason, doneAt: move.doneAt, from: state, to: state, epoch });
   tx.touch(permit.locationId);
-  tellThoseConcerned(tx, permit, { ...move, event: addsHold ? 'safety_hold' : 'stopped_again' });
+  tellThoseConcerned(tx, permit, { ...move, event });
 }
 
 /** Anyone on the job can stop it. With an id the request is judged once, and may have waited in a queue. */

@@ -1,4 +1,4 @@
-import { raisesEpoch, toIso } from '#rules';
+import { raisesEpoch, toIso, toMs } from '#rules';
 import { announceConflicts } from '../conflicts/announce.js';
 import { touchWithConflicts } from '../conflicts/load.js';
 import { insertRows, updateRecord } from '../db/rows.js';
@@ -37,7 +37,7 @@ export async function movePermit(tx, permit, { state, changes, ...move }) {
     stateReason: reason,
     heldAt: null,
     epoch: permit.epoch + Number(raisesEpoch(permit.state, state)),
-    ...(permit.state === 'active' && { stoppedAt: toIso(tx.now) }),
+    ...(permit.state === 'active' && { stoppedAt: toIso(Math.min(toMs(doneAt ?? tx.now), tx.now)) }),
     ...changes,
   });
   auditPermit(tx, `permit.${event}`, permit, {

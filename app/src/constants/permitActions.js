@@ -88,6 +88,7 @@ export const AWAITED_TASKS = {
   take: 'Take or decline this request',
   submit: 'Finish and submit your draft',
   new_version: 'Give it new times, or end it',
+  resume: 'It was stopped. Look into it',
   sign_issue: 'Sign as issuer',
   sign_area: 'Sign as area authority',
   sign_safety: 'Sign as safety officer',

@@ -17,8 +17,8 @@ const HELD_LOOK = { label: 'Stopped', icon: 'hand-left', tone: 'warning' };
 export const MUST_LEAVE_LOOK = { label: 'Must leave', icon: 'exit', tone: 'danger' };
 const OUTRANK_LAPSED = ['active', 'suspended', 'handback', 'closed', 'cancelled'];
 
-export function permitLook({ state, lapsed, issuerId, heldAt }) {
-  if (heldAt) return HELD_LOOK;
+export function permitLook({ state, lapsed, issuerId, heldAt, failedGasTest }) {
+  if (heldAt || (state === 'approved' && failedGasTest)) return HELD_LOOK;
   if (lapsed && !OUTRANK_LAPSED.includes(state)) return LAPSED_LOOK;
   return state === 'draft' && issuerId === null ? REQUEST_LOOK : PERMIT_STATE_LOOK[state];
 }

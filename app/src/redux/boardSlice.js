@@ -1,6 +1,8 @@
 import { createSelector, createSlice, freeze, original } from '@reduxjs/toolkit';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { isQuiet, statusesInside } from '../helpers/locationStatus';
+import rowsWithArrivals from './boardOverlay';
+import { selectWaiting } from './queueSlice';
 import { boardPolled, sessionClosed, sessionOpened } from './sessionSlice';
 
 // Plain lists, because copying a map of 8,000 rows at every poll blocks the screen. The few busy rows are kept
@@ -44,14 +46,23 @@ const slice = createSlice({
       ),
 });
 
-export const selectBusyRows = (state) => state.board.busy;
-export const selectIdleRows = (state) => state.board.idle;
-export const selectOutline = (state) => state.board.outline;
-export const selectRows = createSelector([selectBusyRows, selectIdleRows], (busy, idle) => busy.concat(idle));
-
-export function selectRow({ board }, id) {
+function rowOn(board, id) {
   const isIt = (row) => row.id === id;
   return board.busy.find(isIt) ?? board.idle.find(isIt);
 }
+
+const selectBoard = createSelector(
+  [({ board }) => board, ({ permits }) => permits, selectWaiting],
+  (board, entries, waiting) => {
+    const locations = rowsWithArrivals((id) => rowOn(board, id), entries, waiting);
+    return locations.length > 0 ? withChanges(board, { locations }) : board;
+  },
+);
+
+export const selectBusyRows = (state) => selectBoard(state).busy;
+export const selectIdleRows = (state) => selectBoard(state).idle;
+export const selectOutline = (state) => selectBoard(state).outline;
+export const selectRows = createSelector([selectBusyRows, selectIdleRows], (busy, idle) => busy.concat(idle));
+export const selectRow = (state, id) => rowOn(selectBoard(state), id);
 
 export default slice.reducer;

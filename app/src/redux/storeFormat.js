@@ -21,7 +21,11 @@ function upgradePermit(permit) {
     demands: signedDemands(inForce?.content ?? content),
     typeChanges: [],
     changedSince: permit.versions.findLast((earlier) => earlier.version < version)?.version ?? null,
-    failedGasTest: permit.failedGasTest && { ...permit.failedGasTest, locationName: place.name },
+    failedGasTest: permit.failedGasTest && {
+      ...permit.failedGasTest,
+      locationId: place.id,
+      locationName: place.name,
+    },
     conflicts: permit.conflicts.map((conflict) => ({ ...conflict, ownVersion: version })),
     alerts: permit.alerts.map(titled),
     history: permit.history.map((event) => ({

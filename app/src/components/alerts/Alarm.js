@@ -1,17 +1,14 @@
 import { useContext } from 'react';
 import useTheme from '../../assets/theme/useTheme';
-import mostPressing from '../../helpers/mostPressing';
+import mostPressing, { isOrder } from '../../helpers/mostPressing';
 import { joinParts } from '../../helpers/text';
 import Banner from './Banner';
 import { PushContext } from './PushProvider';
 
-/** Alerts share a banner, and so do the orders that a stop of the plant gives for each area. */
+/** Alerts share a banner, and so do the orders that one stop gives for several areas or people. */
 function goTogether(push, other) {
   if (!push.urgent) return !other.urgent;
-  return (
-    other === push ||
-    (push.kind === 'muster' && other.kind === 'muster' && other.createdAt === push.createdAt)
-  );
+  return other === push || (isOrder(push) && isOrder(other) && other.createdAt === push.createdAt);
 }
 
 export const othersIn = (pushes) => pushes.length > 1 && `${pushes.length - 1} more`;

@@ -9,6 +9,7 @@ import usePlant from '../../hooks/session/usePlant';
 import useDialogs from '../../hooks/ui/useDialogs';
 import useForm from '../../hooks/ui/useForm';
 import Button from '../Button';
+import Callout from '../Callout';
 import Sheet from '../Sheet';
 import TextField from '../TextField';
 import GasOutlook, { useReachedWork } from './GasOutlook';
@@ -37,6 +38,7 @@ export default function GasTestSheet({ permit, place, onClose }) {
   const { settings } = usePlant();
   const { confirm } = useDialogs();
   const demands = permit?.demands ?? {};
+  const failedElsewhere = permit?.failedGasTest && permit.failedGasTest.locationId !== place.id;
   const subject = permit ? { permitId: permit.id } : { locationId: place.id };
   const blank = { ...NO_READINGS, instrument: permit?.gasTests[0]?.instrument ?? '' };
   const form = useForm(gasTestSchema, blank, { toInput });
@@ -72,6 +74,11 @@ export default function GasTestSheet({ permit, place, onClose }) {
         />
       }
     >
+      {failedElsewhere && (
+        <Callout tone="warning">
+          {`This test is for ${place.name}. It cannot lift the failure at ${permit.failedGasTest.locationName}, which needs a test of its own.`}
+        </Callout>
+      )}
       <View style={styles.grid}>
         {GAS_READINGS.map(({ name, label, unit }) => (
           <TextField

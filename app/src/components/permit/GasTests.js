@@ -70,7 +70,7 @@ export default function GasTests({ permit, now, onRecord }) {
       <SectionHeading action={mayRecord ? { label: 'Record', onPress: onRecord } : undefined}>
         Gas tests
       </SectionHeading>
-      {refusal && (
+      {refusal && !permit.failedGasTest && (
         <Callout tone="warning" icon="speedometer">
           {mayRecord && !permit.failedGasTest
             ? 'A new gas test must pass before anyone checks in.'

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isLapsed, safeguardsOf } from '@work-permit/rules';
+import { isFinished, isLapsed, safeguardsOf } from '@work-permit/rules';
 import { MUST_LEAVE_LOOK, permitLook } from '../../constants/permits';
 import { isLeading } from '../../helpers/crew';
 import useAwaitedSteps from '../../hooks/permits/useAwaitedSteps';
@@ -8,6 +8,7 @@ import usePlant from '../../hooks/session/usePlant';
 import useWide from '../../hooks/ui/useWide';
 import Columns from '../Columns';
 import CrewList from '../crew/CrewList';
+import GasFailure from '../location/GasFailure';
 import PresenceFlow from '../presence/PresenceFlow';
 import RefusedItems from '../queue/RefusedItems';
 import StopNotice from '../work/StopNotice';
@@ -56,6 +57,9 @@ export default function PermitSections({ permit, presence, now, onRecordGasTest 
       >
         {state === 'active' && <WorkProgress startedAt={permit.startedAt} plannedEnd={permit.plannedEnd} />}
       </Summary>
+      {permit.failedGasTest && !isFinished(permit) && (
+        <GasFailure test={permit.failedGasTest} atId={permit.locationId} />
+      )}
       <StateNotice permit={permit} awaited={awaited} lapsed={lapsed} />
       {!permit.actions.includes('suspend') && <StopWorkButton permit={permit} />}
       <Shortfalls shortfalls={permit.shortfalls} />

@@ -13,17 +13,22 @@ const MOVES = {
   'permit.declined': { verb: 'Declined', tone: 'neutral', icon: 'close-circle' },
 };
 
+const LATER_STOPS = ['permit.stopped_again', 'permit.safety_hold'];
+
 const lastEvent = (permit, test) => permit.history.findLast(({ type }) => test(type));
 
 function moveNotice(permit, time) {
   const move = permit.stateReason && !permit.stopUnconfirmed && lastEvent(permit, (type) => type in MOVES);
   if (!move) return null;
   const { verb, ...look } = MOVES[move.type];
+  const laterStops = permit.history
+    .filter(({ seq, type }) => seq > move.seq && LATER_STOPS.includes(type))
+    .map(({ byName, doneAt, reason }) => `Also stopped by ${byName}, ${time.recent(doneAt)}: ${reason}`);
   const held = permit.safetyHold && (permit.state === 'suspended' || permit.heldAt);
   return {
     ...look,
     title: joinParts(move.byName ? `${verb} by ${move.byName}` : verb, time.recent(move.doneAt)),
-    lines: [permit.stateReason, held && 'Only a safety officer can resume it.'],
+    lines: [permit.stateReason, ...laterStops, held && 'Only a safety officer can resume it.'],
   };
 }
 

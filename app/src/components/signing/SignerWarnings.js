@@ -1,5 +1,6 @@
-import { APPROVAL_STEPS, closesEarlierVersion, isDangerNow } from '@work-permit/rules';
+import { APPROVAL_STEPS, closesEarlierVersion, inWords, isDangerNow, openCheckIns } from '@work-permit/rules';
 import conflictFacts from '../../helpers/conflictFacts';
+import useCurrentUser from '../../hooks/session/useCurrentUser';
 import usePlantTime from '../../hooks/ui/usePlantTime';
 import Callout from '../Callout';
 import Changes from '../permit/Changes';
@@ -21,8 +22,15 @@ function Conflict({ conflict }) {
 }
 
 function Closing({ permit }) {
+  const user = useCurrentUser();
+  const others = openCheckIns(permit).filter(({ userId }) => userId !== user.id);
   return (
     <>
+      {others.length > 0 && (
+        <Callout tone="warning" icon="people" title="Still checked in">
+          {`${inWords(others.map(({ name }) => name))}. Signing checks nobody else out.`}
+        </Callout>
+      )}
       {closesEarlierVersion(permit) && (
         <Callout tone="warning">
           {`Version ${permit.version} was never approved and will be set aside. You are closing version ${permit.inForce.version}.`}

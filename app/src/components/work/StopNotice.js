@@ -1,4 +1,11 @@
-import { clashesOf, clashInWords, isWorkable, musterInWords, whyStopped } from '@work-permit/rules';
+import {
+  clashesOf,
+  clashInWords,
+  failureInWords,
+  isWorkable,
+  musterInWords,
+  whyStopped,
+} from '@work-permit/rules';
 import { USE_THE_RADIO } from '../../constants/signing';
 import { asExpected } from '../../redux/overlay';
 import Callout from '../Callout';
@@ -8,6 +15,7 @@ function whyNoWork(permit) {
   if (place.stop)
     return `All work in ${place.area} is stopped. If you are at ${place.name}, go to ${musterInWords(place)}.`;
   if (!isWorkable(permit)) return whyStopped(permit);
+  if (permit.failedGasTest) return failureInWords(permit.failedGasTest);
   const [clash] = clashesOf(permit);
   return clash && `This work must not go on while ${clashInWords(clash)}.`;
 }

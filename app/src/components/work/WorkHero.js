@@ -27,7 +27,7 @@ function standing({ permit, myCheckIn, order }) {
 /** Only work that may go on has the colour of work. */
 function groundOf({ permit, order }, colours) {
   if (order) return colours.heroDanger;
-  return isWorkable(asExpected(permit)) ? colours.hero : colours.heroIdle;
+  return isWorkable(asExpected(permit)) && !permit.failedGasTest ? colours.hero : colours.heroIdle;
 }
 
 function countdown({ plannedStart, plannedEnd }, now) {

@@ -7,6 +7,7 @@ import Button from '../../components/Button';
 import Callout from '../../components/Callout';
 import IconButton from '../../components/IconButton';
 import LoadingState from '../../components/LoadingState';
+import GasFailure from '../../components/location/GasFailure';
 import HistoryCard from '../../components/location/HistoryCard';
 import LocationGasTest from '../../components/location/LocationGasTest';
 import LocationSummary from '../../components/location/LocationSummary';
@@ -59,10 +60,13 @@ export default function LocationScreen({ navigation, route }) {
   }
 
   const refresh = () => Promise.all([location.refetch(), unresolved.refresh(), history.refresh()]);
+  // A failure at the location itself is among its alerts.
+  const gasAbove = location.data?.failedGasTest?.locationId !== id && location.data?.failedGasTest;
   const header = (
     <>
       <OpenInApp locationId={id} />
       <LocationSummary place={place} row={row} />
+      {gasAbove && <GasFailure test={gasAbove} atId={id} />}
       {unresolved.items.map((alert) => (
         <AlertCard key={alert.id} alert={alert} />
       ))}
