@@ -72,9 +72,7 @@ export default function GasTests({ permit, now, onRecord }) {
       </SectionHeading>
       {refusal && !permit.failedGasTest && (
         <Callout tone="warning" icon="speedometer">
-          {mayRecord && !permit.failedGasTest
-            ? 'A new gas test must pass before anyone checks in.'
-            : refusal.message}
+          {mayRecord ? 'A new gas test must pass before anyone checks in.' : refusal.message}
         </Callout>
       )}
       <ShortList items={gasTests} first={1} noun="gas tests">
