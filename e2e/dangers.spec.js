@@ -115,9 +115,9 @@ test('a drawing, a rejection and an override that were begun on one version neve
   await test.step('a rejection is refused', async () => {
     await authority.press('Reject');
     await revise({ description: 'Unbolt the shell.' });
-    authority.device.expectRefusal(409, '/reject');
+    authority.device.expectRefusal(412, '/reject');
     await authority.giveReason('Reject', 'No torch here.');
-    await expect(authority.dialog.text(/has changed/)).toBeVisible();
+    await expect(authority.toast('has changed')).toBeVisible();
     expect(await plant.stateOf(permit)).toBe('pending_signatures');
   });
 

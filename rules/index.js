@@ -51,7 +51,6 @@ export {
   noteSchema,
   permitSchema,
   reasonSchema,
-  rejectionSchema,
 } from './schemas/permit.js';
 export {
   COMPANY_STATUSES,

@@ -25,8 +25,6 @@ export const reasonSchema = record({ reason: field.text('reason', LIMITS.note) }
 /** The version that was on screen. If it is given, the request is refused once another has taken its place. */
 const seenVersion = field.integer('version', 1, 1e6).optional();
 
-export const rejectionSchema = reasonSchema.extend({ version: seenVersion });
-
 export const noteSchema = record({ note: field.text('note', LIMITS.note) });
 
 export const gasTestSchema = record({

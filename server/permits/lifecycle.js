@@ -4,7 +4,6 @@ import {
   enforce,
   hasRole,
   LIFECYCLE,
-  permitChanged,
   signersRefusal,
   termsOf,
   toIso,
@@ -78,10 +77,8 @@ const EFFECTS = {
     startNextVersion(tx, permit, { event: 'new_version', reason, changes: { issuerId: tx.user.id } }),
 };
 
-/** `version` is the one that the user had on screen, if the request says so. */
-export async function actOnPermit(tx, id, action, { reason, version } = {}) {
+export async function actOnPermit(tx, id, action, reason) {
   const permit = await loadPermit(tx, id);
-  if (version && version !== permit.version) throw permitChanged();
   enforce(actionRefusal(action, { ...tx, permit }));
   await EFFECTS[action](tx, permit, reason);
 }

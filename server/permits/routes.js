@@ -5,7 +5,6 @@ import {
   PERMIT_STATES,
   permitSchema,
   reasonSchema,
-  rejectionSchema,
   stopWorkSchema,
 } from '#rules';
 import { awaitedActions } from '../board/inbox.js';
@@ -27,7 +26,7 @@ const ACTIONS = {
   suspend: { summary: 'Suspend active work', body: reasonSchema, ...STOPS_WORK },
   resume: { summary: 'Let stopped work go on' },
   cancel: { summary: 'Cancel a permit under which no work has started', body: reasonSchema },
-  reject: { summary: 'Refuse to sign, which returns the permit to draft', body: rejectionSchema },
+  reject: { summary: 'Refuse to sign, which returns the permit to draft', body: reasonSchema },
   new_version: { summary: 'Reopen a permit as a draft with no signatures', body: reasonSchema },
 };
 
@@ -91,7 +90,9 @@ export default function permitRoutes(route, core) {
 
   for (const [action, description] of Object.entries(ACTIONS)) {
     route.post(`/permits/:id/${action.replace('_', '-')}`, description, (request) =>
-      change(request, (tx) => actOnPermit(tx, request.params.id, action, description.body && request.body)),
+      change(request, (tx) =>
+        actOnPermit(tx, request.params.id, action, description.body && request.body.reason),
+      ),
     );
   }
 

@@ -141,8 +141,8 @@ test('a signature or a rejection that was begun on version 1 does not land on ve
 
   await refused(authority.sign(seen, 'area', { seen }), 'permit_changed');
   await refused(
-    authority.post(`/permits/${seen.id}/reject`, { reason: 'No.', version: 1 }),
-    'permit_changed',
+    authority.post(`/permits/${seen.id}/reject`, { reason: 'No.' }, { headers: { 'if-match': seen.etag } }),
+    'stale',
   );
 
   assert.equal(await plant.stateOf(seen), 'pending_signatures');

@@ -13,7 +13,7 @@ export default {
   stopWork: (id, stop) => post(`/permits/${id}/stop-work`, stop),
   resume: act('resume'),
   cancel: act('cancel'),
-  reject: (permit, reason) => actOn('/permits', permit, 'reject', { reason, version: permit.version }),
+  reject: act('reject'),
   newVersion: act('new-version'),
   overrideConflict: (id, override) => post(`/permits/${id}/conflict-overrides`, override),
   printed: (id) => getBytes(`/permits/${id}/pdf`),

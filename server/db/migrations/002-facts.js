@@ -20,10 +20,9 @@ async function addColumns(db) {
     for (const [name, type] of Object.entries(columns))
       await db.raw(`alter table ?? add column ?? ${type}`, [table, name]);
   }
-  await db.schema.alterTable('checkIns', (table) => {
-    table.index(['userId', 'outAt']);
-    table.index('joinedId');
-  });
+  await db.schema.alterTable('checkIns', (table) => table.index(['userId', 'outAt']));
+  // With the nulls in it, SQLite would walk this index through the whole history to find a few visits.
+  await db.raw('create index joined_check_ins on "checkIns" ("joinedId") where "joinedId" is not null');
 }
 
 /** Each visit that has ended gets the check-out that ended it. */
