@@ -225,3 +225,26 @@ test('locations of one name are told apart by the tree, and a unit shows the peo
   await admin.press('Fold Unit 1');
   await expect(admin.card('Filter')).toHaveCount(1);
 });
+
+test('an import that would undo a colleague’s change since its preview shows that first', async ({
+  plant,
+  signedIn,
+}) => {
+  const tank = await plant.addLocation('Tank', { tag: 'T1' });
+  const at = `${tank.lat},${tank.lng}`;
+  const buffer = Buffer.from(`tag,name,lat,lng,hazards\nT1,Tank,${at},\nT2,Drum,${at},`);
+  const admin = await signedIn(plant.admin);
+  await admin.openFromMore('Locations');
+  await admin.press(/^Import/);
+  await admin.upload('Choose a file', { name: 'list.csv', mimeType: 'text/csv', buffer });
+  await expect(admin.button('Import 1 location')).toBeVisible();
+
+  await plant.admin.patch(`/locations/${tank.id}`, { hazards: ['H2S'] });
+  admin.device.expectRefusal(412, '/imports/locations');
+  await admin.press('Import 1 location');
+  await expect(admin.text(/Hazards: H2S → none/)).toBeVisible();
+  expect((await plant.admin.get(`/locations/${tank.id}`)).hazards).toEqual(['H2S']);
+
+  await admin.press('Import 2 locations');
+  await expect(admin.text('2 locations imported')).toBeVisible();
+});

@@ -21,7 +21,8 @@ const describe = ({ roles, isPublic }) =>
  * Every write takes an `Idempotency-Key`, unless it `answersSecret`. One that `holdsSecret` has a password in its body.
  *
  * `route.record(path, description, show)` is the GET of one record, which `show(scope, id)` gives with its `etag`. The
- * writes that are then added on that record take `If-Match`, but for those where `ignoresTag(body)`.
+ * writes that are then added on that record take `If-Match`, but for those where `ignoresTag(body)`. A write on no
+ * one record says `checksTag` if its handler settles that header.
  */
 export function routeTable(app, core, authenticate) {
   const records = new Map();
@@ -32,7 +33,7 @@ export function routeTable(app, core, authenticate) {
     const isWrite = method !== 'GET' && !isPublic;
     const takesKey = isWrite && !description.answersSecret;
     const show = isWrite ? recordUnder(url) : undefined;
-    const takesTag = Boolean(show) && description.ignoresTag !== always;
+    const takesTag = description.checksTag ?? (Boolean(show) && description.ignoresTag !== always);
 
     async function admit(request, reply) {
       if (!isPublic) Object.assign(request, await authenticate(request.headers.authorization));

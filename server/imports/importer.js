@@ -1,7 +1,9 @@
-import { inWords } from '#rules';
+import { enforce, inWords } from '#rules';
 import { sha256 } from '../core/hashes.js';
+import { staleRefusal, tagged } from '../core/tags.js';
 import { columnOf, groupBy } from '../db/rows.js';
 import { isSound } from './changes.js';
+import { mapInTurn } from './inTurn.js';
 import { readSheetOf } from './sheets/sheets.js';
 
 const CHANGES_LISTED = 100;
@@ -48,17 +50,31 @@ function reportOf({ rows, ignoredColumns, needs }, { items, totals }) {
   };
 }
 
+/** All that a plan would change, and the rows that it leaves out. New records' ids differ each time, so they don't count. */
+async function factsOf({ rows }, { items }) {
+  const changed = items.filter(({ outcome }) => outcome !== 'unchanged');
+  return [
+    await mapInTurn(changed, ({ row, before, describe }) => JSON.stringify([row, before?.id, describe()])),
+    columnOf(
+      rows.filter((row) => !isSound(row)),
+      'row',
+    ),
+  ];
+}
+
 const zeroed = (counts) => Object.fromEntries(Object.keys(counts).map((name) => [name, 0]));
 
 /**
  * Previews a file, or with `commit` stores it in one transaction: all of it, or with `skipInvalid` its good rows.
+ * A commit with `ifMatch` is refused unless it would do just what the preview with that `etag` showed.
  *
  * `prepare(scope)` gives what the file must be read with.
  * `plan(scope, rows, options)` adds to the rows' faults, and returns { items, totals? }, where an item is
- * { row, name, outcome, describe() }. `store(tx, plan)` carries that out.
+ * { row, name, outcome, before?, describe() }. `store(tx, plan)` carries that out.
  */
 export async function runImport(core, user, { subject, prepare, plan, store }, bytes, options) {
-  const { commit = false, skipInvalid } = options;
+  const { commit = false, skipInvalid, ifMatch } = options;
+  const fileHash = sha256(bytes);
   const sheet = await readSheetOf(subject, bytes, {
     ...options,
     ...(prepare && (await core.read(user, prepare))),
@@ -67,18 +83,23 @@ export async function runImport(core, user, { subject, prepare, plan, store }, b
   return (commit ? core.write : core.read)(user, async (scope) => {
     const planned = await plan(scope, sheet.rows, options);
     const { counts, ...report } = reportOf(sheet, planned);
-    const stored = commit && (report.errors.length === 0 || Boolean(skipInvalid));
+    const preview = tagged({ ...counts, ...report, preview: true, stored: false }, [
+      fileHash,
+      await factsOf(sheet, planned),
+    ]);
+    if (!commit) return preview;
+    if (ifMatch) enforce(staleRefusal(ifMatch, preview));
 
+    const stored = report.errors.length === 0 || Boolean(skipInvalid);
     if (stored && counts.created + counts.updated > 0) {
       await store(scope, planned);
-      scope.audit(`${subject}.imported`, { ...counts, skipped: report.skipped, sha256: sha256(bytes) });
+      scope.audit(`${subject}.imported`, { ...counts, skipped: report.skipped, sha256: fileHash });
     }
-    const isRefused = commit && !stored;
     return {
       ...counts,
       ...report,
-      ...(isRefused && { ...zeroed(counts), changes: [] }),
-      preview: !commit,
+      ...(!stored && { ...zeroed(counts), changes: [] }),
+      preview: false,
       stored,
     };
   });

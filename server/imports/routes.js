@@ -55,8 +55,10 @@ export default function importRoutes(route, core) {
         roles: kind.roles,
         query: z.object({ ...commonOptions, ...kind.options }),
         upload: Object.values(MEDIA_TYPES),
+        checksTag: true,
       },
-      ({ user, query, body }) => runImport(core, user, kind, body ?? Buffer.alloc(0), query),
+      ({ user, query, body, headers }) =>
+        runImport(core, user, kind, body ?? Buffer.alloc(0), { ...query, ifMatch: headers['if-match'] }),
     );
   }
 

@@ -27,6 +27,34 @@ test('a preview says what would happen, names the columns that it ignores and st
   assert.deepEqual(await admin.list('/areas'), []);
 });
 
+test('a commit under a preview’s tag does only what that preview showed', async (t) => {
+  const { admin } = await openEmptyPlant(t);
+  const tank = await admin.post('/locations', { tag: 'T1', name: 'Tank', area: 'Yard', lat: 50, lng: 20 });
+  const file = csv(
+    `${HEADINGS},hazards,max persons`,
+    'T1,Tank,Yard,,50,20,,',
+    'U,Unit,Yard,,50,20,,',
+    'V,Valve,,U,50,20,,',
+  );
+  const commit = ({ etag }) =>
+    admin.post('/imports/locations?commit=true', file, { type: 'text/csv', headers: { 'if-match': etag } });
+  const first = await preview(admin, 'locations', file);
+  await admin.patch(`/locations/${tank.id}`, { hazards: ['H2S'], maxPersons: 2 });
+
+  const { current } = (await refused(commit(first), 'stale')).details;
+  assert.deepEqual(current.changes[0].details, ['Hazards: H2S → none', 'Max persons: 2 → none']);
+  assert.deepEqual(
+    (await admin.list('/locations')).map(({ hazards }) => hazards),
+    [['H2S']],
+  );
+
+  await admin.patch(`/locations/${tank.id}`, { maxPersons: 1 });
+  await refused(commit(current), 'stale');
+  const last = await preview(admin, 'locations', file);
+  await admin.patch(`/locations/${tank.id}`, { musterPoint: 'North gate' });
+  assert.deepEqual(outcomeOf(await commit(last)), [2, 1, 0]);
+});
+
 test('parents come in any order, and a row with no area takes its parent’s or "Unassigned"', async (t) => {
   const plant = await openEmptyPlant(t);
   await store(plant.admin, 'locations', BOILER_HOUSE);

@@ -34,7 +34,8 @@ async function sweep(t, { method, path, headers: documented }, recordPath) {
     return { status: reply.status, body: reply.body };
   };
 
-  const takesTag = Boolean(recordPath) && !STOPS_WORK.includes(name);
+  const isImport = path.startsWith('/imports/');
+  const takesTag = isImport || (Boolean(recordPath) && !STOPS_WORK.includes(name));
   const takesKey = !ANSWERS_A_SECRET.includes(name);
   assert.deepEqual(documented, [takesKey && 'Idempotency-Key', takesTag && 'If-Match'].filter(Boolean));
 
@@ -43,9 +44,11 @@ async function sweep(t, { method, path, headers: documented }, recordPath) {
     const before = await countEvents(plant);
     const stale = await send(headers);
     assert.deepEqual([stale.status, stale.body.code, await countEvents(plant)], [412, 'stale', before]);
-    const shown = await by.send('GET', addressOf(recordPath));
-    assert.equal(shown.headers.etag, shown.body.etag);
-    headers['if-match'] = shown.headers.etag;
+    const shown = await (isImport
+      ? by.send(method, path, body, { type })
+      : by.send('GET', addressOf(recordPath)));
+    if (!isImport) assert.equal(shown.headers.etag, shown.body.etag);
+    headers['if-match'] = shown.body.etag;
   }
 
   const [first, twin] = await Promise.all([send(headers), send(headers)]);

@@ -74,12 +74,13 @@ const LONG_TIMEOUT_MS = 120_000;
 /** For a change that reaches all of a large plant's work, or that waits for the mail server. */
 export const postAndWait = (url, data) => write({ method: 'post', url, data, timeout: LONG_TIMEOUT_MS });
 
-export const postBytes = (url, params, { bytes, mediaType }, { isPreview, onProgress } = {}) =>
+export const postBytes = (url, params, { bytes, mediaType }, { isPreview, onProgress, seen } = {}) =>
   (isPreview ? request : write)({
     method: 'post',
     url,
     params,
     data: bytes,
+    seen,
     headers: { 'Content-Type': mediaType },
     onUploadProgress: onProgress && (({ progress = 0 }) => onProgress(progress)),
     timeout: LONG_TIMEOUT_MS,

@@ -10,7 +10,7 @@ import useServerAction from '../server/useServerAction';
 export default function useImport(subject, companyId) {
   const [result, setResult] = useState(null);
   const preview = useMutation({
-    mutationFn: ({ file, options }) => sheets.send(subject, file, { companyId, ...options }),
+    mutationFn: ({ file, options }) => sheets.preview(subject, file, { companyId, ...options }),
     gcTime: 0,
   });
   const { file, options } = preview.variables ?? {};
@@ -20,14 +20,12 @@ export default function useImport(subject, companyId) {
   };
 
   const storing = useServerAction(
-    (skipInvalid) => sheets.send(subject, file, { companyId, ...options, commit: true, skipInvalid }),
-    {
-      onSuccess(answer) {
-        if (answer.stored) return setResult(answer);
-        toastError('Something changed since the preview, so nothing was imported. Look at it again.');
-        check();
-      },
-    },
+    (seen) =>
+      sheets.store(subject, file, { companyId, ...options }, seen).catch((failure) => {
+        if (failure.code === 'stale') check();
+        throw failure;
+      }),
+    { onSuccess: (answer) => setResult(answer) },
   );
 
   async function choose() {
@@ -44,7 +42,7 @@ export default function useImport(subject, companyId) {
     checking: preview.isPending,
     failure: preview.error,
     report: result ?? preview.data,
-    store: () => storing.run(preview.data.errors.length > 0),
+    store: () => storing.run(preview.data),
     storing: storing.busy,
   };
 }
