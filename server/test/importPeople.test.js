@@ -161,11 +161,22 @@ test('a badge or a mailbox under a new name is refused, so nobody inherits a qua
   for (const person of [admin, riggers.supervisor]) {
     for (const row of ['New Man,,0072', 'New Man,new@example.com,0072'])
       assert.match((await imported(person, row))[3], /badge "0072" belongs to Nguyễn Mẫu/);
+    for (const row of ['New Man,olena@example.com,', 'Олена Зразок,olena@example.com,0071'])
+      assert.match((await imported(person, row))[3], /address belongs to Олена Приклад/);
   }
-  assert.match((await imported(riggers.supervisor, 'New Man,olena@example.com,0071'))[3], /belongs to Олена/);
   assert.equal(await personCalled('new man'), undefined);
-  assert.deepEqual(await imported(admin, 'Nguyen Mau,,0072'), [0, 1, 0]);
-  assert.deepEqual(await imported(admin, 'Олена Зразок,olena@example.com,0071'), [0, 1, 0]);
+});
+
+test('a name that differs only in accents or case stays as it is stored, also on a permit', async (t) => {
+  const { plant, admin, riggers, personCalled } = await plantWithRiggers(t);
+  await store(admin, 'people', CREW);
+  await plant.draft({ crew: [await personCalled('nguyen')] });
+  const file = csv('name,badge,phone', 'Nguyen Mau,0072,600100200', 'NGUYỄN MẪU,0072,');
+
+  assert.deepEqual(outcomeOf(await store(riggers.supervisor, 'people', file)), [0, 1, 0]);
+  assert.deepEqual(outcomeOf(await store(admin, 'people', file, { companyId: riggers.id })), [0, 0, 1]);
+  const stored = await personCalled('nguyen');
+  assert.deepEqual([stored.name, ...heldBy(stored)], ['Nguyễn Mẫu', 'rigging 2030-05-20 verified']);
 });
 
 test('a badge that regains its zeros stays the same person', async (t) => {

@@ -23,7 +23,7 @@ export function companyOf({ company: name, email }, { companies, only, roster })
 }
 
 /** The person that a row stands for, by e-mail or else by badge, or a new one. */
-export function personOf({ name, email, badge }, company, { roster, user }) {
+export function personOf({ name, email, badge }, company, { roster }) {
   if (!email && !badge) {
     throw new RowFault('Give an e-mail address or a badge, by which this person is recognised next time.');
   }
@@ -45,9 +45,9 @@ export function personOf({ name, email, badge }, company, { roster, user }) {
       `The badge ${quoted(badge)} belongs to ${knownAs(byBadge).name}. If it was handed on, take it off them in the app first. If the name has changed, change it there.`,
     );
   }
-  if (user.external && byEmail?.before && !isCalledSo(byEmail.before)) {
+  if (byEmail?.before && !isCalledSo(byEmail.before)) {
     throw new RowFault(
-      `This e-mail address belongs to ${byEmail.before.name}. If the name has changed, change it in the app.`,
+      `This e-mail address belongs to ${byEmail.before.name}. If it was handed on, take it off them in the app first. If the name has changed, change it there.`,
     );
   }
   const lookalike = badge && !byBadge && roster.withPaddedBadge(company.id, badge);

@@ -72,6 +72,8 @@ function takeRow({ row, values }, context) {
   const details = detailsIn(values);
   const company = companyOf(values, context);
   const person = personOf(details, company, context);
+  // The row's name can differ only in accents or case, which lists often lose.
+  if (person.before) details.name = person.before.name;
   checkAgreement(person, details);
   checkRoles(user, person, details, company);
   enforce(emailChangeRefusal(user, person.before, details));
