@@ -1,6 +1,8 @@
 import { nameKey } from '#rules';
 import { tidy } from './sheets/cells.js';
 
+export const keyOf = (text) => nameKey(tidy(text));
+
 /** Fields that are recognised whatever their letter case, so that another spelling is not a change. */
 const CASELESS = ['tag', 'area', 'badge', 'hazards'];
 
@@ -10,7 +12,7 @@ function comparable(name, value) {
     return entries.sort().join('\n') || null;
   }
   if (typeof value !== 'string') return value ?? null;
-  return CASELESS.includes(name) ? nameKey(tidy(value)) : tidy(value);
+  return CASELESS.includes(name) ? keyOf(value) : tidy(value);
 }
 
 /** Those of `values` that would make a difference to `before`. */

@@ -194,6 +194,17 @@ test('another area for a unit moves what is inside it, though those rows still n
   );
 });
 
+test('untagged locations inside a tagged one stay themselves when the file calls their area otherwise', async (t) => {
+  const { admin } = await openEmptyPlant(t);
+  const file = csv(HEADINGS, 'U,Unit,Yard,,50,20', ',Level,Yard,U,50,20', ',Stair,Yard,Level,50,20');
+  await store(admin, 'locations', file);
+  const [yard] = await admin.list('/areas');
+  await admin.patch(`/areas/${yard.id}`, { name: 'Dock' });
+
+  assert.deepEqual(outcomeOf(await store(admin, 'locations', file)), [0, 3, 0]);
+  assert.deepEqual(namesOf(await admin.list('/locations')).sort(), ['Level', 'Stair', 'Unit']);
+});
+
 test('one bad row stops the whole file, unless bad rows are skipped along with what lies inside them', async (t) => {
   const { admin } = await openEmptyPlant(t);
   const file = csv(HEADINGS, 'A,Good,Yard,,50,20', '', 'B,Lost,Yard,,95,20', 'C,Inside lost,Yard,B,50,20');

@@ -1,12 +1,10 @@
-import { nameKey } from '#rules';
 import { eachInTurn } from '../../core/turns.js';
 import { columnOf, groupBy } from '../../db/rows.js';
-import { changesFrom, isSound } from '../changes.js';
+import { changesFrom, isSound, keyOf } from '../changes.js';
 import { mapInTurn } from '../inTurn.js';
-import { lostZeros, tidy, withoutLeadingZeros } from '../sheets/cells.js';
+import { lostZeros, withoutLeadingZeros } from '../sheets/cells.js';
 import { quoted } from '../sheets/faults.js';
-
-export const keyOf = (text) => nameKey(tidy(text));
+import { ancestorsIn } from './tree.js';
 
 /** Six decimals are a tenth of a metre, and survive a spreadsheet's rounding. */
 const spotOf = ({ name, lat, lng }) => `${lat.toFixed(6)} ${lng.toFixed(6)} ${keyOf(name)}`;
@@ -50,6 +48,15 @@ async function parentTest(rows, known) {
   };
 }
 
+/** A test of whether a location is in an area now, or goes there with a location around it that the file has by tag. */
+function areaTest(rows, known) {
+  const givenAreas = new Map(rows.map(({ before, values }) => [before, values.area]));
+  return (location, area) =>
+    [location.area, ...ancestorsIn(known, location).map((above) => givenAreas.get(above))].some(
+      (name) => name && keyOf(name) === keyOf(area),
+    );
+}
+
 async function matchBySpot(rows, known) {
   const claimed = new Set(rows.map(({ before }) => before));
   const unclaimed = [...known.values()].filter((location) => !claimed.has(location));
@@ -59,6 +66,7 @@ async function matchBySpot(rows, known) {
   );
   const firstRows = new Map();
   const hasParent = await parentTest(rows, known);
+  const isInArea = areaTest(rows, known);
   // A row that gives a new tag, no area or another parent takes only what the more exact rows have left.
   const unmatched = await mapInTurn(
     rows.filter((row) => isSound(row) && !row.before),
@@ -86,7 +94,7 @@ async function matchBySpot(rows, known) {
     const fitting = candidates
       .filter((location) => !claimed.has(location))
       .filter((location) => !tag || !location.tag || location.tag === withoutLeadingZeros(tag))
-      .filter((location) => !area || keyOf(location.area) === keyOf(area));
+      .filter((location) => !area || isInArea(location, area));
     const inUse = fitting.filter(({ archived }) => !archived);
     const twins = inUse.length > 0 ? inUse : fitting;
     const isSame = (location) => Object.keys(changesFrom(location, values)).length === 0;

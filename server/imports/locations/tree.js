@@ -2,11 +2,10 @@ import { LIMITS } from '#rules';
 import { eachInTurn } from '../../core/turns.js';
 import { groupBy, indexById } from '../../db/rows.js';
 import { nestingRefusal } from '../../locations/locations.js';
-import { isSound } from '../changes.js';
+import { isSound, keyOf } from '../changes.js';
 import { mapInTurn } from '../inTurn.js';
 import { quoted } from '../sheets/faults.js';
 import { UNASSIGNED_AREA } from './columns.js';
-import { keyOf } from './match.js';
 
 /** Gives rows a fault that they have in common. The first with each `key` is the cause of the others. */
 function sharedFaults() {
