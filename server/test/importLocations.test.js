@@ -108,13 +108,32 @@ test('a new row with swapped coordinates is refused, also beside another such ro
   assert.deepEqual(await faultyRows(swapped[0], ...sites), [2]);
 });
 
+test('swapped new rows do not outvote a stored location, nor the right row beside them', async (t) => {
+  const { admin } = await openEmptyPlant(t);
+  await store(admin, 'locations', csv(HEADINGS, 'A,Pump,Yard,,52.59,19.68'));
+  const swapped = [1, 2, 3].map((n) => `X${n},Stray,Yard,,19.68${n},52.59`);
+
+  const { errors } = await preview(
+    admin,
+    'locations',
+    csv(HEADINGS, ...swapped, 'B,Tank,Yard,,52.59,19.681'),
+  );
+  assert.deepEqual(
+    errors.map(({ row }) => row),
+    [2, 3, 4],
+  );
+});
+
 test('the correction of swapped coordinates is accepted', async (t) => {
   const { admin } = await openEmptyPlant(t);
   await store(admin, 'locations', csv(HEADINGS, 'A,Pump,Yard,,52.58,19.67'));
-  await admin.post('/locations', { tag: 'X', name: 'Stray', area: 'Yard', lat: 19.672, lng: 52.582 });
 
-  const corrected = csv(HEADINGS, 'X,Stray,Yard,,52.582,19.672');
-  assert.deepEqual(outcomeOf(await store(admin, 'locations', corrected)), [0, 1, 0]);
+  for (const tags of [['X'], ['P', 'Q', 'R', 'S']]) {
+    for (const tag of tags)
+      await admin.post('/locations', { tag, name: 'Stray', area: 'Yard', lat: 19.672, lng: 52.582 });
+    const corrected = csv(HEADINGS, ...tags.map((tag) => `${tag},Stray,Yard,,52.582,19.672`));
+    assert.deepEqual(outcomeOf(await store(admin, 'locations', corrected)), [0, tags.length, 0]);
+  }
 });
 
 test('the form refuses 0, 0 too', async (t) => {
