@@ -123,6 +123,32 @@ test('a tiny workbook with a cell in the last corner of its sheet is refused for
   await refused(preview(admin, 'locations', file), 'too_large', /too many cells/);
 });
 
+test('a list splits between hazards only, and a spreadsheet error among them is an error', async (t) => {
+  const { admin } = await openEmptyPlant(t);
+  const fileOf = (...cells) =>
+    csv('name,lat,lng,hazards', ...cells.map((cell, n) => `Drum ${n},50,20,"${cell}"`));
+  const hazards = [
+    'N, N-Dimethylformamide',
+    'cis,trans-decalin',
+    'UV-C',
+    'X-ray',
+    '1, 2-Dichloroethane',
+    'H2S',
+  ];
+
+  assert.deepEqual(await storedFrom(admin, fileOf(`${hazards.join(', ')},n-hexane`), 'hazards'), [
+    [[...hazards, 'n-hexane']],
+  ]);
+  const { errors } = await preview(admin, 'locations', fileOf('Benzene, #N/A', '#REF!|Benzene'));
+  assert.deepEqual(
+    errors.map(({ message }) => message),
+    [
+      'Hazards holds the spreadsheet error #N/A, in cell D2.',
+      'Hazards holds the spreadsheet error #REF!, in cell D3.',
+    ],
+  );
+});
+
 test('a chemical keeps its commas, a dash is empty, and the whole day is any hour', async (t) => {
   const { admin } = await openEmptyPlant(t);
   const headings = ['name', 'hazards', 'max persons', 'allowed from', 'allowed to', 'lat', 'lng'];

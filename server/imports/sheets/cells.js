@@ -46,8 +46,16 @@ export const withoutLeadingZeros = (value) => value.replace(/^0+(?=\d+$)/, '');
 export const lostZeros = (label, value, known) =>
   `${label} ${quoted(value)} looks like ${quoted(known)} without its leading zeros. ${FORMAT_AS_TEXT}`;
 
-// The commas in 1,2-dichloroethane and N,N-dimethylformamide separate nothing.
-const LIST_SEPARATOR = /;|,(?!\d|(?<=(?<!\p{L})[\p{L}\d]['′’]{0,3},)\p{L}['′’]{0,3}[-,])/u;
+// The commas in 1,2-dichloroethane, cis,trans-decalin and N, N-dimethylformamide separate nothing. One with a space
+// after it must follow a prefix that stands alone, since "UV-C, X-ray" is two.
+const PREFIX = String.raw`(?:\d{1,2}|\p{L}|cis|trans)['′’]{0,3}`;
+const MORE_PREFIXES = `(?:${PREFIX}, ?){0,6}${PREFIX}-`;
+const WITHIN_NAME = [
+  String.raw`\d`,
+  String.raw`(?<=(?<![\p{L}\d])${PREFIX},)${MORE_PREFIXES}`,
+  `(?<=(?:^|[,;] ?)${PREFIX},) ${MORE_PREFIXES}`,
+];
+const LIST_SEPARATOR = new RegExp(`;|,(?!${WITHIN_NAME.join('|')})`, 'iu');
 
 /** Entries have | between them, or commas or semicolons if the cell has no |. */
 export function list(cell, label) {

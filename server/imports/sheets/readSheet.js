@@ -1,5 +1,5 @@
 import { cellRef } from 'hucre/xlsx';
-import { isBlank, NOTHING, tidy } from './cells.js';
+import { isBlank, list, NOTHING, tidy } from './cells.js';
 import { readCsv } from './csv.js';
 import { quoted, RowFault, unreadable } from './faults.js';
 import { checkHeadings, ignoredHeadings, repeatsHeadings } from './headings.js';
@@ -32,6 +32,11 @@ function tidyCell(cell, { isList }) {
 
 // A CSV file has them in the language of the spreadsheet that saved it: #DIV/0!, #DZIEL/0!, #NV.
 const SPREADSHEET_ERROR = /^(#[\p{Lu}/0]+[!?]|#(N\/[AD]|NV|Н\/Д|GETTING_DATA)|#{3,}|Err:\d{3})$/u;
+
+function spreadsheetErrorIn(cell, { isList, headings: [label] }) {
+  if (typeof cell !== 'string') return undefined;
+  return (isList ? list(cell, label) : [cell]).find((entry) => SPREADSHEET_ERROR.test(entry));
+}
 
 function readCell(cell, { headings: [label], required, rule }, read) {
   if (cell === null) {
@@ -72,9 +77,10 @@ export async function readSheet(bytes, columns, { encoding, dateOrder }) {
     const read = column.read ?? column.readerFor(cells, { dateOrder });
     rows.forEach(({ row, values, faults }, line) => {
       try {
-        if (typeof cells[line] === 'string' && SPREADSHEET_ERROR.test(cells[line])) {
+        const error = spreadsheetErrorIn(cells[line], column);
+        if (error) {
           throw new RowFault(
-            `${column.headings[0]} holds the spreadsheet error ${cells[line]}, in cell ${cellRef(row - 1, index)}.`,
+            `${column.headings[0]} holds the spreadsheet error ${error}, in cell ${cellRef(row - 1, index)}.`,
           );
         }
         values[column.field] = readCell(cells[line], column, read);
