@@ -179,6 +179,25 @@ test('a name that differs only in accents or case stays as it is stored, also on
   assert.deepEqual([stored.name, ...heldBy(stored)], ['Nguyễn Mẫu', 'rigging 2030-05-20 verified']);
 });
 
+test('a row cannot take the role from a location’s only authority, counting the rows before it', async (t) => {
+  const plant = await openPlant(t);
+  const { admin, authority, location } = plant;
+  const deputy = await plant.addPerson('Dana Deputy', ['area_authority']);
+  const demote = async (...people) =>
+    outcomeOf(
+      await preview(
+        admin,
+        'people',
+        csv('name,email,roles', ...people.map(({ name, email }) => `${name},${email},performer`)),
+      ),
+    );
+
+  assert.match((await demote(authority))[3], /^2: .*only area authority at Pump house\./);
+  await admin.patch(`/locations/${location.id}`, { areaAuthorityIds: [authority.id, deputy.id] });
+  assert.deepEqual(await demote(authority), [0, 1, 0]);
+  assert.match((await demote(authority, deputy))[3], /^3: .*only area authority/);
+});
+
 test('a badge that regains its zeros stays the same person', async (t) => {
   const { admin, riggers } = await plantWithRiggers(t);
   const add = (badge) =>

@@ -3,6 +3,7 @@ import { found, visibleRows } from '../../access/visibility.js';
 import { eachInTurn } from '../../core/turns.js';
 import { ownQualificationRefusal } from '../../documents/documents.js';
 import { emailChangeRefusal, rolesRefusal, ROSTER_KEEPERS } from '../../people/people.js';
+import { soleAuthorityOf } from '../../people/soleAuthority.js';
 import { changesFrom, describeChanges, isSound } from '../changes.js';
 import { mapInTurn } from '../inTurn.js';
 import { RowFault } from '../sheets/faults.js';
@@ -43,6 +44,21 @@ function checkRoles(user, person, { roles }, company) {
   }
 }
 
+const endsAuthority = ({ before }, { roles }) =>
+  before?.active && roles && hasRole(before, 'area_authority') && !hasRole({ roles }, 'area_authority');
+
+/** `leavingIds` are the authorities whose role earlier rows take. It gains this one, if the plant can spare them. */
+async function releaseAuthority({ before }, { db, leavingIds }) {
+  const [first, ...others] = (await soleAuthorityOf(db, before, leavingIds)).locations;
+  if (first) {
+    const places = others.length > 0 ? `${first.name} and ${others.length} more` : first.name;
+    throw new RowFault(
+      `This row takes the role from the only area authority at ${places}. Name another there first, or keep the role.`,
+    );
+  }
+  leavingIds.push(before.id);
+}
+
 function qualificationsIn({ kind, term, ...values }) {
   if (!kind !== !term)
     throw new RowFault(
@@ -67,7 +83,7 @@ function newQualificationsIn(values, person, user) {
   return added;
 }
 
-function takeRow({ row, values }, context) {
+async function takeRow({ row, values }, context) {
   const { user, roster } = context;
   const details = detailsIn(values);
   const company = companyOf(values, context);
@@ -78,6 +94,7 @@ function takeRow({ row, values }, context) {
   checkRoles(user, person, details, company);
   enforce(emailChangeRefusal(user, person.before, details));
   const qualifications = newQualificationsIn(values, person, user);
+  if (endsAuthority(person, details)) await releaseAuthority(person, context);
 
   for (const [field, value] of Object.entries(details)) {
     person.given[field] ??= value;
@@ -143,9 +160,10 @@ export async function planPeople(scope, rows, { companyId }) {
   );
 
   const people = new Set();
-  await eachInTurn(rows.filter(isSound), (entry) => {
+  const context = { db, user, companies, only, roster, leavingIds: [] };
+  await eachInTurn(rows.filter(isSound), async (entry) => {
     try {
-      people.add(takeRow(entry, { user, companies, only, roster }));
+      people.add(await takeRow(entry, context));
     } catch (fault) {
       if (!(fault instanceof RowFault || fault instanceof Refusal)) throw fault;
       entry.faults.push(fault.message);
