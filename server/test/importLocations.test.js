@@ -348,7 +348,7 @@ for (const format of ['csv', 'xlsx']) {
     await store(copy.admin, 'locations', await source.admin.get(`/locations.${format}`));
 
     const factsOf = async ({ admin }) =>
-      (await admin.list('/locations')).map(({ id, areaId, parentId, revision, name, ...facts }) => ({
+      (await admin.list('/locations')).map(({ id, areaId, parentId, revision, etag, name, ...facts }) => ({
         ...facts,
         name: name.replace(/\s+/g, ' '),
         isNested: Boolean(parentId),
