@@ -240,7 +240,7 @@ test('an import that would undo a colleague’s change since its preview shows t
   await expect(admin.button('Import 1 location')).toBeVisible();
 
   await plant.admin.patch(`/locations/${tank.id}`, { hazards: ['H2S'] });
-  admin.device.expectRefusal(412, '/imports/locations');
+  admin.device.expectRefusal(412, '/imports/locations?commit=true&skipInvalid=false');
   await admin.press('Import 1 location');
   await expect(admin.text(/Hazards: H2S → none/)).toBeVisible();
   expect((await plant.admin.get(`/locations/${tank.id}`)).hazards).toEqual(['H2S']);
