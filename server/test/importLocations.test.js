@@ -27,6 +27,34 @@ test('a preview says what would happen, names the columns that it ignores and st
   assert.deepEqual(await admin.list('/areas'), []);
 });
 
+test('a commit under a preview’s tag does only what that preview showed', async (t) => {
+  const { admin } = await openEmptyPlant(t);
+  const tank = await admin.post('/locations', { tag: 'T1', name: 'Tank', area: 'Yard', lat: 50, lng: 20 });
+  const file = csv(
+    `${HEADINGS},hazards,max persons`,
+    'T1,Tank,Yard,,50,20,,',
+    'U,Unit,Yard,,50,20,,',
+    'V,Valve,,U,50,20,,',
+  );
+  const commit = ({ etag }) =>
+    admin.post('/imports/locations?commit=true', file, { type: 'text/csv', headers: { 'if-match': etag } });
+  const first = await preview(admin, 'locations', file);
+  await admin.patch(`/locations/${tank.id}`, { hazards: ['H2S'], maxPersons: 2 });
+
+  const { current } = (await refused(commit(first), 'stale')).details;
+  assert.deepEqual(current.changes[0].details, ['Hazards: H2S → none', 'Max persons: 2 → none']);
+  assert.deepEqual(
+    (await admin.list('/locations')).map(({ hazards }) => hazards),
+    [['H2S']],
+  );
+
+  await admin.patch(`/locations/${tank.id}`, { maxPersons: 1 });
+  await refused(commit(current), 'stale');
+  const last = await preview(admin, 'locations', file);
+  await admin.patch(`/locations/${tank.id}`, { musterPoint: 'North gate' });
+  assert.deepEqual(outcomeOf(await commit(last)), [2, 1, 0]);
+});
+
 test('parents come in any order, and a row with no area takes its parent’s or "Unassigned"', async (t) => {
   const plant = await openEmptyPlant(t);
   await store(plant.admin, 'locations', BOILER_HOUSE);
@@ -80,13 +108,32 @@ test('a new row with swapped coordinates is refused, also beside another such ro
   assert.deepEqual(await faultyRows(swapped[0], ...sites), [2]);
 });
 
+test('swapped new rows do not outvote a stored location, nor the right row beside them', async (t) => {
+  const { admin } = await openEmptyPlant(t);
+  await store(admin, 'locations', csv(HEADINGS, 'A,Pump,Yard,,52.59,19.68'));
+  const swapped = [1, 2, 3].map((n) => `X${n},Stray,Yard,,19.68${n},52.59`);
+
+  const { errors } = await preview(
+    admin,
+    'locations',
+    csv(HEADINGS, ...swapped, 'B,Tank,Yard,,52.59,19.681'),
+  );
+  assert.deepEqual(
+    errors.map(({ row }) => row),
+    [2, 3, 4],
+  );
+});
+
 test('the correction of swapped coordinates is accepted', async (t) => {
   const { admin } = await openEmptyPlant(t);
   await store(admin, 'locations', csv(HEADINGS, 'A,Pump,Yard,,52.58,19.67'));
-  await admin.post('/locations', { tag: 'X', name: 'Stray', area: 'Yard', lat: 19.672, lng: 52.582 });
 
-  const corrected = csv(HEADINGS, 'X,Stray,Yard,,52.582,19.672');
-  assert.deepEqual(outcomeOf(await store(admin, 'locations', corrected)), [0, 1, 0]);
+  for (const tags of [['X'], ['P', 'Q', 'R', 'S']]) {
+    for (const tag of tags)
+      await admin.post('/locations', { tag, name: 'Stray', area: 'Yard', lat: 19.672, lng: 52.582 });
+    const corrected = csv(HEADINGS, ...tags.map((tag) => `${tag},Stray,Yard,,52.582,19.672`));
+    assert.deepEqual(outcomeOf(await store(admin, 'locations', corrected)), [0, tags.length, 0]);
+  }
 });
 
 test('the form refuses 0, 0 too', async (t) => {
@@ -164,6 +211,17 @@ test('another area for a unit moves what is inside it, though those rows still n
     (await admin.list('/locations')).map(({ area }) => area),
     ['Dock', 'Dock', 'Dock'],
   );
+});
+
+test('untagged locations inside a tagged one stay themselves when the file calls their area otherwise', async (t) => {
+  const { admin } = await openEmptyPlant(t);
+  const file = csv(HEADINGS, 'U,Unit,Yard,,50,20', ',Level,Yard,U,50,20', ',Stair,Yard,Level,50,20');
+  await store(admin, 'locations', file);
+  const [yard] = await admin.list('/areas');
+  await admin.patch(`/areas/${yard.id}`, { name: 'Dock' });
+
+  assert.deepEqual(outcomeOf(await store(admin, 'locations', file)), [0, 3, 0]);
+  assert.deepEqual(namesOf(await admin.list('/locations')).sort(), ['Level', 'Stair', 'Unit']);
 });
 
 test('one bad row stops the whole file, unless bad rows are skipped along with what lies inside them', async (t) => {
@@ -290,7 +348,7 @@ for (const format of ['csv', 'xlsx']) {
     await store(copy.admin, 'locations', await source.admin.get(`/locations.${format}`));
 
     const factsOf = async ({ admin }) =>
-      (await admin.list('/locations')).map(({ id, areaId, parentId, revision, name, ...facts }) => ({
+      (await admin.list('/locations')).map(({ id, areaId, parentId, revision, etag, name, ...facts }) => ({
         ...facts,
         name: name.replace(/\s+/g, ' '),
         isNested: Boolean(parentId),
