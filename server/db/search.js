@@ -12,24 +12,31 @@ export const searchTextOf = (...parts) => searchKey(parts.filter(Boolean).join('
 export const addSearchText = (db, query, text) =>
   query.update({ searchText: db.raw('?? || ?', ['searchText', `  ${searchKey(text)}`]) });
 
-/** Keeps the rows whose search text holds every word of `words`. */
-export function matching(query, column, words) {
-  for (const word of searchWords(words)) {
-    query.whereRaw("?? like ? escape '!'", [column, `%${word.replace(/[!%_]/g, '!$&')}%`]);
-  }
+const holding = (query, column, text) =>
+  query.orWhereRaw("?? like ? escape '!'", [column, `%${text.replace(/[!%_]/g, '!$&')}%`]);
+
+const spellingsOf = (text, alternatives) =>
+  searchWords(text).map((word) => [word, ...(alternatives?.get(word) ?? [])]);
+
+/** Keeps the rows whose search text holds every word of `text`, or in its place one of that word's `alternatives`. */
+export function matching(query, column, text, alternatives) {
+  for (const spellings of spellingsOf(text, alternatives))
+    query.where((any) => spellings.forEach((spelling) => holding(any, column, spelling)));
 }
 
 /**
  * Searches a table's `searchText`. Common words fill a page after a short walk down the list, and rare ones would
  * have it walk to the end. PostgreSQL sees that by itself and turns to its index. SQLite has to be led there.
  */
-export async function narrowBySearch(db, query, table, text) {
-  matching(query, `${table}.searchText`, text);
-  const words = searchWords(text).filter((word) => [...word].length >= SHORTEST_INDEXED);
+export async function narrowBySearch(db, query, table, text, alternatives) {
+  matching(query, `${table}.searchText`, text, alternatives);
+  const isIndexed = (spelling) => [...spelling].length >= SHORTEST_INDEXED;
+  const words = spellingsOf(text, alternatives).filter((spellings) => spellings.every(isIndexed));
   if (words.length === 0 || isPostgres(db) || !INDEXED_TABLES.includes(table)) return;
 
   const index = `${table}Search`;
-  const phrases = words.map((word) => `"${word.replaceAll('"', '""')}"`).join(' ');
+  const quoted = (spelling) => `"${spelling.replaceAll('"', '""')}"`;
+  const phrases = words.map((spellings) => `(${spellings.map(quoted).join(' OR ')})`).join(' AND ');
   const serials = await db(index).whereRaw('?? match ?', [index, phrases]).limit(FEW_MATCHES).pluck('rowid');
   if (serials.length === FEW_MATCHES) return;
   // A cross join keeps the order of its tables.

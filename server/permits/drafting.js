@@ -19,6 +19,7 @@ import { searchTextOf } from '../db/search.js';
 import { attachFiles } from '../files/files.js';
 import { loadPermit } from './load.js';
 import { mailThoseAwaited } from './mail.js';
+import { namesInCharge } from './search.js';
 import { auditPermit } from './transition.js';
 
 /** The records that a draft names. It throws if one is unknown or not the user's to see. */
@@ -74,7 +75,7 @@ export function draftRefusals(draft, { type, location, company, performers }, be
   ].filter(Boolean);
 }
 
-export const searchTextFor = (permit, { type, location, company, performers }) =>
+export const searchTextFor = (permit, { type, location, company, performers }, inCharge) =>
   searchTextOf(
     permit.number,
     type.name,
@@ -83,6 +84,7 @@ export const searchTextFor = (permit, { type, location, company, performers }) =
     company.name,
     ...columnOf(performers, 'name'),
     permit.description,
+    ...inCharge,
   );
 
 /** Rewrites a permit's editable fields, and what is derived from them. */
@@ -92,7 +94,7 @@ export async function storeFields(tx, permit, references) {
   await updateRecord(tx.db, 'permits', id, {
     ...{ typeId, locationId, companyId, issuerId, description, plannedStart, plannedEnd },
     ...{ performerIds, crewLeadId, hazards, precautions, gasTestRequired, attachmentIds },
-    searchText: searchTextFor(permit, references),
+    searchText: searchTextFor(permit, references, await namesInCharge(tx.db, permit)),
   });
   await tx.db('permitPerformers').where({ permitId: id }).delete();
   await insertRows(

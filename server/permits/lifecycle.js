@@ -13,6 +13,7 @@ import { notify } from '../notices/notify.js';
 import { activeHoldersOf } from '../people/load.js';
 import { loadReferences, storeFields } from './drafting.js';
 import { findPermit, loadPermit } from './load.js';
+import { indexUserOn } from './search.js';
 import { suspend } from './stopping.js';
 import { auditPermit, freezeVersion, movePermit } from './transition.js';
 
@@ -21,6 +22,7 @@ export const noSignerRefusal = async ({ db }, permit) =>
 
 async function take(tx, permit) {
   await updateRecord(tx.db, 'permits', permit.id, { issuerId: tx.user.id });
+  await indexUserOn(tx, permit);
   auditPermit(tx, 'permit.taken', permit);
   tx.touch(permit.locationId);
   notify(tx, [permit.issuerId ?? permit.requestedById], {
@@ -73,8 +75,10 @@ const EFFECTS = {
       changes: { safetyHold: false, tightenedSerial: null },
     }),
   reject: (tx, permit, reason) => startNextVersion(tx, permit, { event: 'rejected', reason }),
-  new_version: (tx, permit, reason) =>
-    startNextVersion(tx, permit, { event: 'new_version', reason, changes: { issuerId: tx.user.id } }),
+  async new_version(tx, permit, reason) {
+    await indexUserOn(tx, permit);
+    await startNextVersion(tx, permit, { event: 'new_version', reason, changes: { issuerId: tx.user.id } });
+  },
 };
 
 export async function actOnPermit(tx, id, action, reason) {

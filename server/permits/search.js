@@ -1,68 +1,59 @@
 import { searchKey, searchWords } from '#rules';
-import { eachInTurn } from '../core/turns.js';
-import { columnOf } from '../db/rows.js';
+import { chunksOf, columnOf } from '../db/rows.js';
 import { addSearchText, matching, narrowBySearch } from '../db/search.js';
-import { withRole } from '../people/load.js';
 
-const AUTHORITY_STEPS = ['area', 'handback'];
+// A permit's search text has the names of its day. A rename leaves the history alone, and a search for one name of a
+// record looks for its others too.
 
-/** Those who hold either role, or have issued a permit. */
-const issuersAndAuthorities = (db) =>
-  db('users')
-    .select('id', 'name')
-    .where((any) =>
-      any
-        .modify(withRole, 'issuer', 'area_authority')
-        .orWhereExists(db('permits').select('id').where('issuerId', db.ref('users.id'))),
-    );
+export const AUTHORITY_STEPS = ['area', 'handback'];
 
-const signedByAuthority = (db, userIds) =>
-  db('signatures')
-    .select('permitId')
-    .where('permitId', db.ref('permits.id'))
-    .whereIn('step', AUTHORITY_STEPS)
-    .whereIn('userId', userIds);
+const RENAMES = ['user.changed', 'location.changed', 'company.changed', 'permit_type.changed'];
+const NAMES_PER_INSERT = 400;
+const MOST_OTHER_NAMES = 100;
 
-/** Keeps the permits that have every word in their own text, or in the name of their issuer or signing authority. */
-export async function searchPermits(db, query, text) {
-  const ofTextAlone = [];
-  for (const word of searchWords(text)) {
-    const candidates = issuersAndAuthorities(db);
-    await narrowBySearch(db, candidates, 'users', word);
-    // A person's search text also holds their e-mail address and badge.
-    const ids = columnOf(
-      (await candidates).filter(({ name }) => searchKey(name).includes(word)),
-      'id',
-    );
-    if (ids.length === 0) ofTextAlone.push(word);
-    else
-      query.where((any) =>
-        any
-          .modify(matching, 'permits.searchText', word)
-          .orWhereIn('permits.issuerId', ids)
-          .orWhereExists(signedByAuthority(db, ids)),
-      );
-  }
-  await narrowBySearch(db, query, 'permits', ofTextAlone.join(' '));
-}
-
-const PERMIT_COLUMNS = {
-  'location.changed': 'locationId',
-  'company.changed': 'companyId',
-  'permit_type.changed': 'typeId',
-};
-
-/** A permit's own text has the names of its day, and issuers and authorities are found by their present ones. */
+/** Notes both names of each record that these events rename. */
 export async function indexRenames(db, events) {
-  const renames = events.filter(({ changes }) => changes?.name);
-  await eachInTurn(renames, async ({ type, subjectId, changes: { name } }) => {
-    const add = (text, ...where) => addSearchText(db, db('permits').where(...where), text);
-    if (PERMIT_COLUMNS[type]) await add(name.to, PERMIT_COLUMNS[type], subjectId);
-    if (type !== 'user.changed') return;
-    await add(name.to, 'id', 'in', db('permitPerformers').where({ userId: subjectId }).select('permitId'));
-    if (!(await issuersAndAuthorities(db).where({ id: subjectId }).first())) return;
-    await add(name.from, (any) =>
-      any.where({ issuerId: subjectId }).orWhereExists(signedByAuthority(db, [subjectId])),
+  const names = events
+    .filter(({ type, changes }) => RENAMES.includes(type) && changes?.name)
+    .flatMap(({ subjectId, changes: { name } }) =>
+      [name.from, name.to].map((borne) => ({ subjectId, searchText: searchKey(borne) })),
     );
-  });
+  for (const chunk of chunksOf(names, NAMES_PER_INSERT))
+    await db('namesBorne').insert(chunk).onConflict(['subjectId', 'searchText']).ignore();
 }
+
+async function otherNamesFor(db, word) {
+  const renamed = db('namesBorne').modify(matching, 'searchText', word).select('subjectId');
+  const names = await db('namesBorne')
+    .whereIn('subjectId', renamed)
+    .limit(MOST_OTHER_NAMES)
+    .pluck('searchText');
+  return names.filter((name) => !name.includes(word));
+}
+
+export async function searchPermits(db, query, text) {
+  const otherNames = new Map();
+  for (const word of searchWords(text)) otherNames.set(word, await otherNamesFor(db, word));
+  await narrowBySearch(db, query, 'permits', text, otherNames);
+}
+
+/** The names of a permit's issuer, and of the authorities who have signed it. */
+export async function namesInCharge(db, { id, issuerId }) {
+  const signers = await db('signatures')
+    .where({ permitId: id })
+    .whereIn('step', AUTHORITY_STEPS)
+    .select('name');
+  return columnOf(
+    [
+      ...(await db('users')
+        .where({ id: issuerId ?? '' })
+        .select('name')),
+      ...signers,
+    ],
+    'name',
+  );
+}
+
+/** Lets a permit be found by the user who has just taken it over or signed for its location. */
+export const indexUserOn = ({ db, user }, { id }) =>
+  addSearchText(db, db('permits').where({ id }), user.name);

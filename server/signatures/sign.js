@@ -23,6 +23,7 @@ import { writeOnce } from '../core/receipts.js';
 import { insertRecord } from '../db/rows.js';
 import { approve, setVersionAside } from '../permits/lifecycle.js';
 import { loadPermit } from '../permits/load.js';
+import { AUTHORITY_STEPS, indexUserOn } from '../permits/search.js';
 import { auditPermit, movePermit } from '../permits/transition.js';
 import { doubtfullyEnded } from '../presence/load.js';
 import { addCheckOut } from '../presence/visits.js';
@@ -60,6 +61,7 @@ async function afterHandback(tx, permit) {
 
 async function applyConsequences(tx, permit, signature) {
   const { step } = signature;
+  if (AUTHORITY_STEPS.includes(step)) await indexUserOn(tx, permit);
   if (APPROVAL_STEPS.includes(step) && missingSteps(permit).length === 1) await approve(tx, permit);
   if (step === 'close') await afterClose(tx, permit, signature);
   if (step === 'handback') await afterHandback(tx, permit);

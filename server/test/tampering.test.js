@@ -18,6 +18,7 @@ const DECIDES_NOTHING = {
   signInCodes: 'A code only opens a session, which is an event and is sealed.',
   tryCounts: 'Rate limits.',
   permitCounters: 'The next number. The database refuses one that is taken.',
+  namesBorne: 'Only finds a record by its other names.',
   '*.searchText': 'Only finds and sorts.',
   'plant.generation': "Voids boards' cursors.",
   'plant.revision': "The boards' cursor. Setting it back behind a gas test is found, and tested below.",

@@ -1,6 +1,6 @@
 import { nameKey } from '#rules';
 import { renamesOf } from '../../evidence/names.js';
-import { indexRenames } from '../../permits/search.js';
+import { indexRenames, namesInCharge } from '../../permits/search.js';
 import { isPostgres } from '../connect.js';
 import { addPostgresTrigger } from '../formerRows.js';
 import { noteUpgrade, upgradeSeals } from '../noteUpgrade.js';
@@ -57,7 +57,23 @@ async function addAreasOfVersions(db) {
   }
 }
 
+async function indexThoseInCharge(db) {
+  for await (const permits of pagesOf(db('permits').select('id', 'issuerId'), 'id')) {
+    for (const permit of permits)
+      await addSearchText(
+        db,
+        db('permits').where({ id: permit.id }),
+        (await namesInCharge(db, permit)).join('  '),
+      );
+  }
+}
+
 async function indexEarlierRenames(db) {
+  await db.schema.createTable('namesBorne', (table) => {
+    table.text('subjectId').notNullable();
+    table.text('searchText').notNullable();
+    table.primary(['subjectId', 'searchText']);
+  });
   for await (const events of pagesOf(db('events').where('type', 'like', '%.changed'), 'seq')) {
     const changes = events.map(({ data, ...event }) => ({ ...event, ...data }));
     await indexRenames(db, changes);
@@ -68,6 +84,7 @@ async function indexEarlierRenames(db) {
 
 export async function up(db) {
   await addAreasOfVersions(db);
+  await indexThoseInCharge(db);
   await indexEarlierRenames(db);
   if (isPostgres(db)) await addFormerRows(db);
   await noteUpgrade(db, { migration: MIGRATION, sealVersions: SEAL_VERSIONS });
