@@ -1,6 +1,17 @@
-import { allClearRefusal, areaSchema, enforce, reasonSchema, stopRefusal } from '#rules';
+import {
+  allClearRefusal,
+  areaSchema,
+  enforce,
+  field,
+  reasonSchema,
+  record,
+  Refusal,
+  stopRefusal,
+} from '#rules';
 import { authoritiesFor } from '../access/colleagues.js';
 import { areaFor, found } from '../access/visibility.js';
+import { staleRefusal } from '../core/tags.js';
+import { eachInTurn } from '../core/turns.js';
 import { whereGiven } from '../db/paging.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
 import { STOPS_WORK } from '../http/routeTable.js';
@@ -11,6 +22,14 @@ import { clearArea, clearPlant, stopArea, stopPlant } from './stop.js';
 const find = async ({ db }, id) => found(await db('areas').where({ id }).first(), 'area');
 
 const present = ({ user }, rows) => rows.map(({ nameKey, searchText, ...area }) => areaFor(user, area));
+
+const MOST_STOPS = 10_000;
+
+const plantAllClearSchema = reasonSchema.extend({
+  stops: field
+    .list('stops', record({ id: field.id('area'), etag: field.text('etag', 100) }), MOST_STOPS)
+    .optional(),
+});
 
 export default function areaRoutes(route, core) {
   const show = registryRoutes(route, core, {
@@ -59,10 +78,26 @@ export default function areaRoutes(route, core) {
     actOnArea(allClearRefusal, clearArea),
   );
 
+  /** An archived area is stopped with the plant, but no list shows it. */
+  async function enforceSeen(tx, stops) {
+    const seenTags = new Map(stops.map(({ id, etag }) => [id, etag]));
+    const stopped = await tx.db('areas').where({ archived: false }).whereNotNull('stop').pluck('id');
+    await eachInTurn([...new Set([...stopped, ...seenTags.keys()])], async (id) => {
+      const area = await show(tx, id);
+      if (!seenTags.has(id) || staleRefusal(seenTags.get(id), area))
+        throw new Refusal(
+          'stale',
+          `The stop in ${area.name} has changed, so nothing was lifted. Read it first.`,
+          { current: area },
+        );
+    });
+  }
+
   const actOnPlant =
     (command) =>
     ({ user, body }) =>
       core.write(user, async (tx) => {
+        if (body.stops) await enforceSeen(tx, body.stops);
         await command(tx, body.reason);
         return {
           items: present(tx, await tx.db('areas').where({ archived: false }).orderBy('searchText')),
@@ -75,7 +110,7 @@ export default function areaRoutes(route, core) {
 
   route.post(
     '/plant/all-clear',
-    { summary: "Lift every area's stop. It resumes nothing", ...bySafety },
+    { summary: "Lift every area's stop. It resumes nothing", ...bySafety, body: plantAllClearSchema },
     actOnPlant(clearPlant),
   );
 }

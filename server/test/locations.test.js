@@ -143,6 +143,25 @@ test("a safety officer hears once of the plant's stop, and can lift it everywher
   await refused(safety.post('/plant/all-clear', reason), 'wrong_state');
 });
 
+test("the plant's all-clear lifts only the stops that were seen", async (t) => {
+  const plant = await openPlant(t);
+  const { safety, location } = plant;
+  const jetty = await plant.addLocation('Jetty', { area: 'Harbour' });
+  const stopped = async () => (await safety.list('/areas')).filter(({ stop }) => stop);
+  const clear = (stops) => safety.post('/plant/all-clear', { ...reason, stops });
+  await safety.post(`/areas/${location.areaId}/stop`, reason);
+  const one = await stopped();
+
+  await safety.post(`/areas/${jetty.areaId}/stop`, reason);
+  await refused(clear(one), 'stale');
+
+  const both = await stopped();
+  await clear(both);
+  await safety.post('/plant/stop', { reason: 'A real leak.' });
+  await refused(clear(both), 'stale');
+  assert.equal((await stopped()).length, 2);
+});
+
 test('the roll call has everyone checked in with phone and muster point, and each stop starts it afresh', async (t) => {
   const plant = await openPlant(t);
   const { admin, safety, performer, location } = plant;

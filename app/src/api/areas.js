@@ -1,4 +1,5 @@
 import { get, post, postAndWait } from './client';
+import everyPage from './everyPage';
 import resource, { actOn } from './resource';
 
 export default {
@@ -6,6 +7,8 @@ export default {
   plan: (id) => get(`/areas/${id}/plan`),
   stop: (id, reason) => post(`/areas/${id}/stop`, { reason }),
   allClear: (area, reason) => actOn('/areas', area, 'all-clear', { reason }),
+  stopped: async () => (await everyPage((page) => get('/areas', page))).filter(({ stop }) => stop),
   stopAll: (reason) => postAndWait('/plant/stop', { reason }),
-  clearAll: (reason) => postAndWait('/plant/all-clear', { reason }),
+  clearAll: (stopped, reason) =>
+    postAndWait('/plant/all-clear', { reason, stops: stopped.map(({ id, etag }) => ({ id, etag })) }),
 };

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { inWords } from '@work-permit/rules';
 import areasApi from '../../api/areas';
+import { toastError } from '../../helpers/toast';
 import useAllClear from '../../hooks/areas/useAllClear';
+import useServerAction from '../../hooks/server/useServerAction';
 import useDialogs from '../../hooks/ui/useDialogs';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -12,9 +14,17 @@ export default function PlantActions({ areas }) {
   const navigation = useNavigation();
   const { askReason } = useDialogs();
   const giveAllClear = useAllClear();
-  const stoppedAreas = areas.filter(({ isStopped }) => isStopped);
-  const names = stoppedAreas.map(({ name }) => name);
-  const where = names.length > MOST_NAMED ? `${names.length} areas` : inWords(names);
+  const readStops = useServerAction(areasApi.stopped, { onSuccess: askAllClear });
+
+  function askAllClear(stopped) {
+    if (stopped.length === 0) return toastError('No area is stopped any longer.');
+    const names = stopped.map(({ name }) => name);
+    return giveAllClear(
+      names.length > MOST_NAMED ? `${names.length} areas` : inWords(names),
+      stopped.map(({ id }) => id),
+      (reason) => areasApi.clearAll(stopped, reason),
+    );
+  }
 
   async function stop() {
     const stopped = await askReason({
@@ -29,20 +39,15 @@ export default function PlantActions({ areas }) {
 
   return (
     <ButtonRow>
-      {names.length < areas.length && (
+      {areas.some(({ isStopped }) => !isStopped) && (
         <Button kind="dangerOutlined" icon="hand-left" label="Stop the plant" onPress={stop} />
       )}
-      {names.length > 0 && (
+      {areas.some(({ isStopped }) => isStopped) && (
         <Button
           icon="checkmark"
           label="All-clear everywhere"
-          onPress={() =>
-            giveAllClear(
-              where,
-              stoppedAreas.map(({ id }) => id),
-              areasApi.clearAll,
-            )
-          }
+          busy={readStops.busy}
+          onPress={() => readStops.run()}
         />
       )}
     </ButtonRow>
