@@ -1,6 +1,6 @@
 import { checkInOutlook } from './checkIn.js';
 import { LIFECYCLE } from './lifecycle.js';
-import { onlyFor } from './people.js';
+import { onlyFor, supervises } from './people.js';
 import {
   isCheckedInProperly,
   isLapsed,
@@ -62,7 +62,15 @@ function rejectRefusal(context) {
 export function partyRefusal(action, context) {
   const rule = LIFECYCLE[action];
   const phrases = rule.by.map(({ phrase }) => phrase);
-  return fitsUser(rule, context) ? null : onlyFor(inWords(phrases, 'or'));
+  if (fitsUser(rule, context)) return null;
+  const { user, permit } = context;
+  const wasTheirsUntilTaken =
+    permit.requestedById &&
+    supervises(user, permit.companyId) &&
+    fitsUser(rule, { ...context, permit: { ...permit, issuerId: null } });
+  return wasTheirsUntilTaken
+    ? new Refusal('forbidden', 'An issuer has taken this request. Ask them to make any change.')
+    : onlyFor(inWords(phrases, 'or'));
 }
 
 export function actionRefusal(action, context) {

@@ -22,7 +22,7 @@ const anIssuerOfARequest = party(
   (user, permit) => isRequest(permit) && hasRole(user, 'issuer'),
 );
 const itsRequester = party(
-  'the contractor, until an issuer takes the request',
+  'the contractor whose request is still waiting for an issuer',
   (user, permit) => !permit.issuerId && supervises(user, permit.companyId),
 );
 const itsAuthority = party("the location's area authority", (user, permit) =>

@@ -124,6 +124,7 @@ export async function reviewDocuments(tx, type, documents, returnReason = null) 
   const undecided = documents.filter((document) => document.status !== status);
 
   for (const document of undecided) {
+    if (document.archived) throw new Refusal('wrong_state', `${titleOf(document)} has been withdrawn.`);
     if (document.status !== 'pending')
       throw new Refusal('wrong_state', `${titleOf(document)} has been ${document.status} already.`);
     await updateRecord(tx.db, type.table, document.id, { ...reviewOf(tx), status, returnReason });

@@ -9,6 +9,7 @@ import {
   REGISTRAR_ROLES,
 } from '#rules';
 import { isOrganiser, visible, visibleRows } from '../access/visibility.js';
+import { staleRefusal } from '../core/tags.js';
 import { filter, listQuery, pageOf, whereGiven } from '../db/paging.js';
 import { archivedFilter, registryRoutes } from '../http/registry.js';
 import {
@@ -38,7 +39,7 @@ const documentFilters = {
 const tickedSchema = record({
   documents: field.list(
     'documents',
-    record({ id: field.id('document'), revision: field.integer('revision', 0, Number.MAX_SAFE_INTEGER) }),
+    record({ id: field.id('document'), etag: field.text('etag', 100) }),
     LIMITS.page,
   ),
 });
@@ -92,13 +93,12 @@ function routesFor(route, core, type, { schema, filters, create, onlyIds }) {
 
   async function verifyTicked(tx, ticked) {
     const documents = new Map();
-    for (const { id, revision } of ticked) {
-      const document = await find(tx, id);
-      if (document.revision !== revision && document.status !== 'verified')
-        throw new Refusal(
-          'wrong_state',
-          `${titleOf(document)} has changed. Read it again before you verify it.`,
-        );
+    for (const { id, etag } of ticked) {
+      const document = await show(tx, id);
+      if (staleRefusal(etag, document) && document.status !== 'verified')
+        throw new Refusal('stale', `${titleOf(document)} has changed. Read it again before you verify it.`, {
+          current: document,
+        });
       documents.set(id, document);
     }
     await reviewDocuments(tx, type, [...documents.values()]);

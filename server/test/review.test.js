@@ -67,9 +67,38 @@ test('a set is refused whole if one of it changed after it was read', async (t) 
   const { plant, company, documents } = await openWithSubmissions(t, 2);
   await company.supervisor.patch(`/qualifications/${documents[1].id}`, { kind: 'rigging' });
 
-  await refused(plant.safety.post('/qualifications/verify', { documents }), 'wrong_state');
+  await refused(plant.safety.post('/qualifications/verify', { documents }), 'stale');
 
   assert.equal((await plant.safety.inbox()).toReview, 2);
+});
+
+test('a tick does not pass to a worker who was renamed since', async (t) => {
+  const { plant, company, documents } = await openWithSubmissions(t, 2);
+  await company.supervisor.patch(`/users/${documents[1].userId}`, { name: 'Another Man' });
+
+  await refused(plant.safety.post('/qualifications/verify', { documents }), 'stale');
+
+  assert.equal((await plant.safety.inbox()).toReview, 2);
+});
+
+test('a withdrawn document is not verified, alone or in a set', async (t) => {
+  const { plant, company, documents } = await openWithSubmissions(t, 1);
+  const path = `/qualifications/${documents[0].id}`;
+  const withdrawn = await company.supervisor.patch(path, { archived: true });
+
+  await refused(plant.safety.post(`${path}/verify`), 'wrong_state');
+  await refused(plant.safety.post('/qualifications/verify', { documents: [withdrawn] }), 'wrong_state');
+});
+
+test('a supervisor is told that an issuer has taken their request', async (t) => {
+  const plant = await openPlant(t);
+  const { supervisor, worker } = await plant.addContractor('Alpha');
+  const request = await supervisor.post('/permits', await plant.permitFields({ crew: [worker] }));
+  await plant.issuer.post(`/permits/${request.id}/take`);
+
+  const { message } = await refused(supervisor.edit(request, { description: 'Weld it too.' }), 'forbidden');
+
+  assert.equal(message, 'An issuer has taken this request. Ask them to make any change.');
 });
 
 test('what a deactivated person holds does not wait for review', async (t) => {

@@ -37,7 +37,7 @@ function usePending(register, label, filters) {
 }
 
 /** A tick is for a document as it was read, so it drops when the document changes. */
-const tickOf = ({ id, revision }) => `${id} ${revision}`;
+const tickOf = ({ id, etag }) => `${id} ${etag}`;
 
 export default function ReviewScreen() {
   const [typed, setTyped] = useState('');
@@ -54,15 +54,12 @@ export default function ReviewScreen() {
   const [ticks, setTicks] = useState([]);
   const tickable = list.items.slice(0, LIMITS.page);
   const ticked = list.items.filter((document) => ticks.includes(tickOf(document)));
-  const verify = useServerAction(
-    () => register.api.verifyAll(ticked.map(({ id, revision }) => ({ id, revision }))),
-    {
-      onSuccess({ verified }) {
-        setTicks([]);
-        toastSuccess(`${plural(verified, register.noun)} verified`);
-      },
+  const verify = useServerAction(() => register.api.verifyAll(ticked.map(({ id, etag }) => ({ id, etag }))), {
+    onSuccess({ verified }) {
+      setTicks([]);
+      toastSuccess(`${plural(verified, register.noun)} verified`);
     },
-  );
+  });
 
   const header = (
     <>
