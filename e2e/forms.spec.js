@@ -1,5 +1,5 @@
 import { FIRST_FORMS, formModules, FORMS, PARTS_OF_FORMS, PDF } from './support/forms.js';
-import { doubleTap, holdUploads, loseFirstAnswer } from './support/link.js';
+import { doubleTap, holdUploads, holdWrites, loseFirstAnswer } from './support/link.js';
 import { expect, test } from './support/test.js';
 
 test('the sweep leaves out no form of the app', () => {
@@ -19,6 +19,7 @@ async function sweep(tab, { open, fields, button = 'Save', ...form }) {
   });
 
   const answers = await loseFirstAnswer(tab);
+  const releaseWrites = await holdWrites(tab);
   const takesFile = await tab.button('Attach a file').isVisible();
   if (takesFile) {
     await test.step('a slow upload', async () => {
@@ -32,8 +33,14 @@ async function sweep(tab, { open, fields, button = 'Save', ...form }) {
     });
   }
 
-  await test.step('a lost answer and a double tap', async () => {
+  await test.step('a slow save', async () => {
     if (!takesFile) expect(await doubleTap(tab, send)).toBe(1);
+    for (const label of Object.keys(fields)) await expect(tab.field(label)).not.toBeEditable();
+    await expect(tab.button(/^(Attach a file|Remove )/).and(tab.page.locator(':enabled'))).toHaveCount(0);
+    releaseWrites();
+  });
+
+  await test.step('a lost answer and a double tap', async () => {
     if (!form.isQueued) {
       await expect(tab.text(/needs a connection/).first()).toBeVisible();
       expect(await doubleTap(tab, send)).toBe(1);
@@ -48,7 +55,7 @@ async function sweep(tab, { open, fields, button = 'Save', ...form }) {
   expect(JSON.stringify(first).includes(PDF.name)).toBe(takesFile);
 }
 
-test('no form loses anything to Back, a slow upload, a lost answer or a double tap', async ({
+test('no form loses anything to Back, a slow upload or save, a lost answer or a double tap', async ({
   plant,
   signedIn,
 }) => {

@@ -1,4 +1,4 @@
-import { openFromPermits, PDF } from './support/forms.js';
+import { FORMS, openFromPermits, PDF } from './support/forms.js';
 import { doubleTap, holdUploads, loseFirstAnswer } from './support/link.js';
 import { expect, test } from './support/test.js';
 
@@ -83,6 +83,40 @@ test.describe('a stale screen', () => {
     expect(content).toMatchObject({ description: 'Grind it first.', attachments: BOTH.attachments });
   });
 
+  test('a clash over a paper that never expires is shown, either way', async ({ plant, signedIn }) => {
+    const { id, supervisor } = await plant.addContractor('Alpha');
+    const paper = await supervisor.post(`/companies/${id}/papers`, { kind: 'ISO', validUntil: '2030-01-01' });
+    const admin = await signedIn(plant.admin);
+    admin.device.expectRefusal(412);
+    await admin.visit(`admin/paper/${paper.id}`);
+    await admin.role('switch', /^Never expires/).click();
+    await supervisor.patch(`/papers/${paper.id}`, { validUntil: '2028-01-01' });
+    await admin.press('Save');
+    await expect(admin.text(/saved as “1 Jan 2028”/)).toBeVisible();
+
+    await admin.role('switch', /^Never expires/).click();
+    await admin.fill({ 'Valid until': '2031-01-01' });
+    await supervisor.patch(`/papers/${paper.id}`, { validUntil: null });
+    await admin.press('Save');
+    await expect(admin.text(/saved as “Never expires”/)).toBeVisible();
+  });
+
+  test('the all-clear everywhere lifts no stop that it did not name', async ({ plant, signedIn }) => {
+    const tank = await plant.addLocation('Tank', { area: 'Farm' });
+    await plant.safety.post(`/areas/${plant.location.areaId}/stop`, { reason: 'A drill.' });
+    const safety = await signedIn(plant.safety);
+    safety.device.expectRefusal(412);
+    await safety.visit('areas');
+    await safety.press('All-clear everywhere');
+    await expect(safety.dialog.root).toContainText('in Process?');
+    await plant.safety.post(`/areas/${tank.areaId}/stop`, { reason: 'A leak.' });
+
+    await safety.giveReason('Give all-clear', 'The drill is over.');
+
+    await expect(safety.toast('The stop in Farm has changed')).toBeVisible();
+    expect((await plant.safety.list('/areas')).filter(({ stop }) => stop)).toHaveLength(2);
+  });
+
   test('a paper that has changed is neither verified nor sent back, and the reason is kept', async ({
     plant,
     signedIn,
@@ -136,6 +170,69 @@ test.describe('a lost answer', () => {
     expect(await plant.admin.list('/users', { q: 'Nora' })).toMatchObject([{ name: 'Nora Newcomer' }]);
   });
 
+  test('a role that is unticked again is not given, and Back says that it may have been', async ({
+    plant,
+    signedIn,
+  }) => {
+    const admin = await signedIn(plant.admin);
+    for (const status of [409, 412]) admin.device.expectRefusal(status, plant.performer.id);
+    await admin.visit(`admin/person/${plant.performer.id}`);
+    await admin.tick(/^Safety officer/);
+    await loseFirstAnswer(admin);
+    await admin.press('Save');
+    await expect(admin.toast('needs a connection')).toBeVisible();
+
+    await admin.tick(/^Safety officer/);
+    await admin.press('Back');
+    await expect(admin.dialog.root).toContainText('may have been saved');
+    await admin.dialog.press('Keep editing');
+    await admin.press('Save');
+
+    await expect(admin.toast('Person saved')).toBeVisible();
+    expect((await plant.admin.get(`/users/${plant.performer.id}`)).roles).toEqual(['performer']);
+  });
+
+  for (const reloads of [false, true]) {
+    test(`a draft's change that is undone ${reloads ? 'before a reload ' : ''}is not stored`, async ({
+      plant,
+      signedIn,
+    }) => {
+      const draft = await plant.draft({ gasTestRequired: true });
+      const issuer = await signedIn(plant.issuer);
+      for (const status of [409, 412]) issuer.device.expectRefusal(status, draft.id);
+      await issuer.visit(`permit-editor/${draft.id}`);
+      const gasTest = issuer.role('switch', /^Gas test required/);
+      await gasTest.click();
+      await loseFirstAnswer(issuer);
+      await issuer.press('Save draft');
+      await expect(issuer.toast('needs a connection')).toBeVisible();
+
+      await gasTest.click();
+      if (reloads) await issuer.page.reload();
+      await issuer.press('Save draft');
+
+      await issuer.expectState('Draft');
+      expect((await plant.issuer.read(draft)).content.gasTestRequired).toBe(true);
+    });
+  }
+
+  test('a gas test is said to be perhaps recorded, also once it is corrected', async ({
+    plant,
+    signedIn,
+  }) => {
+    const { by, open, fields, button } = await FORMS.GasTestSheet(plant);
+    const tester = await signedIn(by);
+    await open(tester);
+    await tester.fill(fields);
+    await loseFirstAnswer(tester);
+    await tester.press(button);
+    await expect(tester.toast('needs a connection')).toBeVisible();
+
+    await tester.fill({ Instrument: 'Meter 12' });
+
+    await expect(tester.text('This test may have been recorded')).toBeVisible();
+  });
+
   test('the editor never calls a submitted permit not submitted', async ({ plant, signedIn }) => {
     const issuer = await signedIn(plant.issuer);
     await newPermit(issuer, 'Change the seal.');
@@ -176,6 +273,25 @@ test.describe('a lost answer', () => {
 
     expect(await descriptions(plant)).toEqual(['Paint the rail.', 'Change the seal.']);
   });
+});
+
+test('two tabs each keep their own text', async ({ plant, signedIn }) => {
+  const first = await signedIn(plant.issuer);
+  const second = await first.device.newTab();
+  await second.signIn(plant.issuer.email);
+  await expect(second.role('tab', /^Board/)).toBeVisible();
+  await first.visit('permit-editor');
+  await expect(first.field('Description')).toBeVisible();
+  await newPermit(second, 'Paint the rail.');
+  await first.fill({ Description: 'Change the seal.' });
+
+  await second.page.reload();
+  await expect(second.field('Description')).toHaveValue('Paint the rail.');
+  await second.press('Save draft');
+  await second.expectState('Draft');
+
+  await first.page.reload();
+  await expect(first.field('Description')).toHaveValue('Change the seal.');
 });
 
 test.describe('a double tap', () => {

@@ -1,4 +1,4 @@
-import { merge } from '../src/helpers/merge';
+import { baseAfter, merge } from '../src/helpers/merge';
 import { resumedCopy } from '../src/helpers/permitDraft';
 import { setClock } from '../src/libs/clock';
 import keptDrafts, { MOST_KEPT_DRAFTS } from '../src/libs/keptDrafts';
@@ -54,6 +54,34 @@ test('text that the first release kept names no permit, and overwrites nothing u
     values: { ...mine, attachments },
     clashes: ['description'],
   });
+});
+
+test('what is undone after a save that got no answer stays undone, whether or not that arrived', () => {
+  const base = { name: 'Dock', limit: 4, hazards: ['noise'] };
+  const sent = { name: 'Quay ', limit: '5', hazards: ['ice', 'dust'] };
+  const mine = { ...base, hazards: ['noise', 'dust'] };
+  const mergedWith = (theirs) => merge(baseAfter([sent], base, mine, theirs), mine, theirs);
+  const joined = { name: 'Dock', limit: 4, hazards: expect.arrayContaining(['noise', 'dust', 'acid']) };
+
+  for (const theirs of [
+    { name: 'Quay', limit: 5, hazards: ['ice', 'dust', 'acid'] },
+    { ...base, hazards: ['noise', 'acid'] },
+  ]) {
+    expect(mergedWith(theirs)).toEqual({ values: joined, clashes: [] });
+    expect(mergedWith(theirs).values.hazards).toHaveLength(3);
+  }
+  expect(mergedWith({ ...base, name: 'Pier' }).clashes).toEqual(['name']);
+});
+
+test('text that is taken up from another tab leaves it, unless more was typed there', async () => {
+  const name = 'shared#other';
+  await storage.write(`drafts/${name}`, { ...typed('Theirs'), name, typedAt: 1 });
+  const kept = await keptDrafts.read('shared');
+
+  await keptDrafts.takeOver({ ...kept, typedAt: 0 });
+  expect(await keptDrafts.read('shared')).toMatchObject(typed('Theirs'));
+  await keptDrafts.takeOver(kept);
+  expect(await keptDrafts.read('shared')).toBeNull();
 });
 
 test('changes to different fields, and to one list, are both kept', () => {

@@ -24,6 +24,17 @@ export async function holdUploads({ page }) {
   return release;
 }
 
+/** Holds up writes, until the function that it gives is called. */
+export async function holdWrites({ page }) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route('**', async (route) => {
+    if (isWrite(route.request())) await released;
+    return route.fallback();
+  });
+  return release;
+}
+
 /** Two taps on one spot, as far apart as a slow double click. It gives how many of them reached the app. */
 export async function doubleTap({ page }, control) {
   await control.hover();

@@ -2,9 +2,19 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { layout, space } from '../assets/theme/metrics';
 import useBottomInset from '../hooks/ui/useBottomInset';
 import usePullToRefresh from '../hooks/ui/usePullToRefresh';
+import Locked from './Locked';
 import StickyFooter from './StickyFooter';
 
-export default function Body({ footer, onRefresh, narrow, fluid, centred, children, ...props }) {
+export default function Body({
+  footer,
+  onRefresh,
+  narrow,
+  fluid,
+  centred,
+  locked = false,
+  children,
+  ...props
+}) {
   const inset = useBottomInset();
   return (
     <>
@@ -21,7 +31,7 @@ export default function Body({ footer, onRefresh, narrow, fluid, centred, childr
         ]}
         {...props}
       >
-        {children}
+        <Locked value={locked}>{children}</Locked>
       </ScrollView>
       {footer ? (
         <StickyFooter narrow={narrow} fluid={fluid}>

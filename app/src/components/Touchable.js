@@ -1,7 +1,10 @@
+import { useContext } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import admitTap from '../libs/admitTap';
+import Locked from './Locked';
 
-export default function Touchable({ role = 'button', style, onPress, disabled, ...props }) {
+export default function Touchable({ role = 'button', style, onPress, disabled: isOff, ...props }) {
+  const disabled = useContext(Locked) || isOff;
   // react-native-web answers the space bar on buttons only, but checkboxes, radios and tabs expect it too.
   const pressOnSpace = (event) => {
     if (event.key !== ' ' || role === 'button' || disabled) return;

@@ -26,10 +26,36 @@ export function merge(base, mine, theirs) {
   return { values, clashes };
 }
 
+// The server trims text, and stores as a number what was typed as one.
+const readsAlike = (a, b) => isSame(a, b) || (typeof a !== 'object' && String(a).trim() === String(b));
+
+/** The list with those changes of `sent` that `theirs` shows. */
+const arrivedIn = (base, sent, theirs) => [
+  ...base.filter((entry) => holds(sent, entry) || holds(theirs, entry)),
+  ...sent.filter((entry) => !holds(base, entry) && holds(theirs, entry)),
+];
+
+/**
+ * The base for a merge after saves that got no answer, whose values `unconfirmed` lists. What arrived of them is no
+ * colleague's change, so undoing it is a change of mine.
+ */
+export function baseAfter(unconfirmed, base, mine, theirs) {
+  function baseOf(name) {
+    const [was, their] = [base[name], theirs[name]];
+    const sent = unconfirmed.map((values) => values[name]).filter((value) => !isSame(value, was));
+    if (sent.length === 0 || isSame(their, was)) return was;
+    if (Array.isArray(their)) return sent.reduce((list, entries) => arrivedIn(list, entries, their), was);
+    if (sent.some((value) => readsAlike(value, their))) return their;
+    // It can't be told whose value this is, so an undo must clash with it.
+    return isSame(mine[name], was) ? sent[0] : was;
+  }
+  return Object.fromEntries(Object.keys(theirs).map((name) => [name, baseOf(name)]));
+}
+
 /** The sentence beside a field that clashes. An id means nothing to a reader, so it needs `words`. */
 export function clashNotice(name, value, words) {
   const shown = words ?? (name.endsWith('Id') ? null : value);
-  const change =
-    value === null || value === '' ? 'cleared' : shown === null ? 'changed' : `saved as “${shown}”`;
+  const isCleared = !words && (value === null || value === '');
+  const change = isCleared ? 'cleared' : shown === null ? 'changed' : `saved as “${shown}”`;
   return `This was ${change} while you were editing. Save again to replace that with what you entered.`;
 }

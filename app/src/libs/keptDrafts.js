@@ -1,3 +1,4 @@
+import browserTab from './browserTab';
 import { serverNow } from './clock';
 import storage from './storage';
 
@@ -18,19 +19,33 @@ const fromFirstRelease = ({ draftId, ...values }) => ({
   etag: '"unknown"',
 });
 
-/** Editor text that the server doesn't have yet. It lies outside the cache, to outlast the end of a session. */
+const ownSlot = (name) => `${name}#${browserTab.id}`;
+const latestFirst = (a, b) => b.typedAt - a.typedAt;
+
+/**
+ * Editor text that the server doesn't have yet. It lies outside the cache, to outlast the end of a session. Each tab
+ * writes to a slot of its own, and reads another's only when it has none.
+ */
 export default {
   async read(name) {
-    const kept = await storage.read(FOLDER + name);
+    const slots = (await storage.readUnder(FOLDER + name)).filter((slot) => slot.name.split('#')[0] === name);
+    const kept = slots.find((slot) => slot.name === ownSlot(name)) ?? slots.sort(latestFirst)[0];
     return kept ? { ...kept, ...(!kept.saved && fromFirstRelease(kept.values)) } : null;
   },
-  write: (name, snapshot) => storage.write(FOLDER + name, { ...snapshot, name, typedAt: serverNow() }),
-  remove: (name) => storage.remove(FOLDER + name),
+  write: (name, snapshot) =>
+    storage.write(FOLDER + ownSlot(name), { ...snapshot, name: ownSlot(name), typedAt: serverNow() }),
+  remove: (name) => storage.remove(FOLDER + ownSlot(name)),
+
+  /** Empties the slot of another tab whose text this one has taken up, unless more was typed there since. */
+  async takeOver({ name, typedAt }) {
+    if (name.endsWith(ownSlot(''))) return;
+    if ((await storage.read(FOLDER + name))?.typedAt === typedAt) await storage.remove(FOLDER + name);
+  },
 
   /** Text is left behind when a permit moves on without it, so only the latest is kept. */
   async prune() {
     const drafts = await storage.readUnder(FOLDER);
-    const latest = drafts.sort((a, b) => b.typedAt - a.typedAt).slice(0, MOST_KEPT_DRAFTS);
+    const latest = drafts.sort(latestFirst).slice(0, MOST_KEPT_DRAFTS);
     await storage.removeUnder(FOLDER, (key) => latest.some(({ name }) => key === FOLDER + name));
   },
 };

@@ -11,6 +11,7 @@ export default function EditForm({
   record,
   valuesOf,
   toInput,
+  wordsFor,
   save,
   saveLabel = 'Save',
   needsEdit,
@@ -20,7 +21,7 @@ export default function EditForm({
   children,
 }) {
   const navigation = useNavigation();
-  const form = useForm(schema, valuesOf(record), { toInput, record, valuesOf });
+  const form = useForm(schema, valuesOf(record), { toInput, record, valuesOf, wordsFor });
 
   async function saveAndClose(input, changes) {
     const saved = await save(input, changes);
@@ -30,6 +31,7 @@ export default function EditForm({
 
   return (
     <Body
+      locked={form.locked}
       footer={
         <>
           <UploadProgress uploads={form.uploads} />

@@ -8,6 +8,7 @@ import { setUpPlant } from '../../redux/signIn';
 import Button from '../Button';
 import Card from '../Card';
 import ChoiceField from '../ChoiceField';
+import Locked from '../Locked';
 import SwitchRow from '../SwitchRow';
 import TextField from '../TextField';
 import EmailField from './EmailField';
@@ -31,7 +32,7 @@ export default function SetupForm({ token }) {
   });
 
   return (
-    <>
+    <Locked value={form.locked}>
       <Card title="The plant">
         <TextField label="Plant name" {...form.field('plantName')} />
         <ChoiceField
@@ -61,6 +62,6 @@ export default function SetupForm({ token }) {
         busy={form.busy}
         onPress={form.submit((input) => dispatch(setUpPlant(input)))}
       />
-    </>
+    </Locked>
   );
 }

@@ -1,15 +1,17 @@
-import { useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { font, space, TARGET } from '../../assets/theme/metrics';
 import useTheme from '../../assets/theme/useTheme';
 import { UNREADABLE } from '../../constants/dates';
 import useFieldBox from '../../hooks/ui/useFieldBox';
 import IconButton from '../IconButton';
+import Locked from '../Locked';
 
 export default function WallClockInput({ mode, label, value, onChange, error, clearable }) {
   const { colours, dark } = useTheme();
   const [focused, setFocused] = useState(false);
   const input = useRef(null);
+  const locked = useContext(Locked);
 
   // A browser gives the 31st of February as '', and reports no change from an empty box to that.
   function read() {
@@ -25,6 +27,7 @@ export default function WallClockInput({ mode, label, value, onChange, error, cl
       <input
         ref={input}
         type={mode}
+        readOnly={locked}
         aria-label={label}
         aria-invalid={Boolean(error)}
         max={mode === 'date' ? '9999-12-31' : undefined}

@@ -45,6 +45,7 @@ export default function ReasonDialog({
       <TextField
         multiline
         autoFocus
+        editable={!action.busy}
         maxLength={LIMITS.note}
         label={label}
         placeholder={placeholder}

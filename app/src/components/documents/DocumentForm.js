@@ -1,4 +1,5 @@
 import { useRoute } from '@react-navigation/native';
+import { formatDate } from '../../helpers/time';
 import useCurrentUser from '../../hooks/session/useCurrentUser';
 import FormSection from '../FormSection';
 import RecordForm from '../admin/RecordForm';
@@ -12,6 +13,9 @@ const SUBMITTING = { needsEdit: true, saveLabel: 'Submit for review', success: '
 // The plant's own change verifies the whole document.
 const VERIFYING = { judges: true };
 
+const wordsFor = (name, { validUntil }) =>
+  name === 'validUntil' ? (validUntil ? formatDate(validUntil) : 'Never expires') : undefined;
+
 /** The form of a qualification or a company's paper. The route's params may name its holder and its kind. */
 export default function DocumentForm({ register, schema, kinds, renderHolder }) {
   const { holder } = register;
@@ -21,6 +25,7 @@ export default function DocumentForm({ register, schema, kinds, renderHolder }) 
     <RecordForm
       register={register}
       schema={schema}
+      wordsFor={wordsFor}
       blank={{ [holder]: holderId, kind, validUntil: id ? null : '', fileId: null }}
       {...(external ? SUBMITTING : VERIFYING)}
     >

@@ -1,4 +1,5 @@
 import DateField from '../DateField';
+import Field from '../Field';
 import SwitchRow from '../SwitchRow';
 
 /** A document's last day. Null is the choice that it never expires, so a date that is empty stays ''. */
@@ -15,11 +16,13 @@ export default function ExpiryField({ value, onChange, error }) {
           error={error}
         />
       )}
-      <SwitchRow
-        label="Never expires"
-        value={neverExpires}
-        onChange={(never) => onChange(never ? null : '')}
-      />
+      <Field error={neverExpires ? error : undefined}>
+        <SwitchRow
+          label="Never expires"
+          value={neverExpires}
+          onChange={(never) => onChange(never ? null : '')}
+        />
+      </Field>
     </>
   );
 }

@@ -10,6 +10,7 @@ import useDialogs from '../../hooks/ui/useDialogs';
 import useForm from '../../hooks/ui/useForm';
 import Button from '../Button';
 import Callout from '../Callout';
+import Locked from '../Locked';
 import Sheet from '../Sheet';
 import TextField from '../TextField';
 import GasOutlook, { useReachedWork } from './GasOutlook';
@@ -21,6 +22,7 @@ const DISCARD = {
   cancelLabel: 'Keep editing',
   danger: true,
 };
+const MAY_BE_RECORDED = 'No answer came, so they may have been recorded. Check the gas tests afterwards.';
 
 const NO_READINGS = Object.fromEntries(GAS_READINGS.map(({ name }) => [name, '']));
 
@@ -57,7 +59,8 @@ export default function GasTestSheet({ permit, place, onClose }) {
     else toastError(`The gas test failed. All work at ${place.name} is stopped.`);
     onClose();
   });
-  const askToClose = async () => (!form.dirty || (await confirm(DISCARD))) && onClose();
+  const question = form.mayBeSaved ? { ...DISCARD, message: MAY_BE_RECORDED } : DISCARD;
+  const askToClose = async () => (!form.dirty || (await confirm(question))) && onClose();
 
   return (
     <Sheet
@@ -79,25 +82,33 @@ export default function GasTestSheet({ permit, place, onClose }) {
           {`This test is for ${place.name}. It cannot lift the failure at ${permit.failedGasTest.locationName}, which needs a test of its own.`}
         </Callout>
       )}
-      <View style={styles.grid}>
-        {GAS_READINGS.map(({ name, label, unit }) => (
-          <TextField
-            key={name}
-            label={`${label} (${unit})`}
-            hint={limits[name]}
-            inputMode="decimal"
-            maxLength={8}
-            style={styles.reading}
-            {...form.field(name)}
-          />
-        ))}
-      </View>
-      <TextField
-        label="Instrument"
-        placeholder="Model and serial"
-        maxLength={LIMITS.name}
-        {...form.field('instrument')}
-      />
+      {form.mayBeSaved && (
+        <Callout tone="warning" title="This test may have been recorded">
+          No answer came. Sent again unchanged, it is recorded once. A recorded test cannot be altered, so a
+          corrected one is added after it.
+        </Callout>
+      )}
+      <Locked value={form.locked}>
+        <View style={styles.grid}>
+          {GAS_READINGS.map(({ name, label, unit }) => (
+            <TextField
+              key={name}
+              label={`${label} (${unit})`}
+              hint={limits[name]}
+              inputMode="decimal"
+              maxLength={8}
+              style={styles.reading}
+              {...form.field(name)}
+            />
+          ))}
+        </View>
+        <TextField
+          label="Instrument"
+          placeholder="Model and serial"
+          maxLength={LIMITS.name}
+          {...form.field('instrument')}
+        />
+      </Locked>
       <GasOutlook faults={faults} work={work} placeName={place.name} />
     </Sheet>
   );

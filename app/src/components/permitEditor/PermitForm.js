@@ -81,6 +81,7 @@ export default function PermitForm({ permit, original, saved, keptDraft }) {
   return (
     <Body
       fluid={wide}
+      locked={form.locked}
       footer={<EditorFooter form={form} facts={facts} isIssuer={isIssuer} permit={permit} />}
     >
       {form.restored && (

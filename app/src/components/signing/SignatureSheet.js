@@ -10,6 +10,7 @@ import useLeaveGuard from '../../hooks/ui/useLeaveGuard';
 import AppText from '../AppText';
 import Callout from '../Callout';
 import DemoControls from '../demo/DemoControls';
+import Locked from '../Locked';
 import Sheet from '../Sheet';
 import Declarations from './Declarations';
 import SignatureActions from './SignatureActions';
@@ -96,13 +97,15 @@ function OpenSheet({ permit, step, witnessFor, onClose, onSigned }) {
       >
         <AppText variant="strong">{permit.statements[step]}</AppText>
       </View>
-      <Declarations
-        permit={permit}
-        step={step}
-        entries={signature.entries}
-        onEnter={signature.enter}
-        noteError={signature.noteError}
-      />
+      <Locked value={signature.busy}>
+        <Declarations
+          permit={permit}
+          step={step}
+          entries={signature.entries}
+          onEnter={signature.enter}
+          noteError={signature.noteError}
+        />
+      </Locked>
       <SignaturePad
         hint={witnessFor ? `${witnessFor.name} signs here` : 'Draw your signature here'}
         drawing={signature.drawing}

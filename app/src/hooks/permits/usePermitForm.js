@@ -6,6 +6,8 @@ import { createOrCorrect } from '../../api/attempts';
 import permits from '../../api/permits';
 import { requestSchema, toInput, valuesOf } from '../../helpers/permitDraft';
 import { toastError, toastSuccess } from '../../helpers/toast';
+import browserTab from '../../libs/browserTab';
+import keptDrafts from '../../libs/keptDrafts';
 import { storePermit } from '../../redux/permitCache';
 import useDialogs from '../ui/useDialogs';
 import useForm from '../ui/useForm';
@@ -38,12 +40,19 @@ export default function usePermitForm({ permit, saved, isIssuer, keptDraft: { ke
   const [restored, setRestored] = useState(Boolean(kept));
   const [sending, setSending] = useState(null);
   const [openedOnPermit] = useState(Boolean(permit));
+  const [takenUp] = useState(kept);
   const { values } = form;
   const snapshot = form.snapshot && JSON.stringify(form.snapshot);
 
   useEffect(() => {
-    (snapshot ? keep(JSON.parse(snapshot)) : forget()).catch(() => toastError(NOT_KEPT));
-  }, [forget, keep, snapshot]);
+    const write = () =>
+      (snapshot ? keep(JSON.parse(snapshot)) : forget())
+        .then(() => takenUp && keptDrafts.takeOver(takenUp))
+        .catch(() => toastError(NOT_KEPT));
+    write();
+    // Another tab may have taken this text over meanwhile.
+    return browserTab.onReturn(write);
+  }, [forget, keep, snapshot, takenUp]);
 
   // Kept text that was saved in an earlier editor, and has been changed in this one, is another permit.
   const isOurs = (_earlier, key) => !kept?.unanswered?.some(([, keptKey]) => keptKey === key);
@@ -94,7 +103,7 @@ export default function usePermitForm({ permit, saved, isIssuer, keptDraft: { ke
       form.patch({ ...changes, names: { ...values.names, [value]: label } }),
     known: Object.entries(values.names).map(([value, label]) => ({ value, label })),
     restored,
-    mayBeSaved: kept?.unanswered?.length > 0,
+    mayBeSaved: form.mayBeSaved || kept?.unanswered?.length > 0,
     discard() {
       form.reset();
       setRestored(false);

@@ -1,6 +1,7 @@
 import { fieldErrors, Refusal } from '@work-permit/rules';
 import { useEffect, useRef, useState } from 'react';
-import { clashNotice, isSame, merge } from '../../helpers/merge';
+import { isNoAnswer } from '../../api/errors';
+import { baseAfter, clashNotice, isSame, merge } from '../../helpers/merge';
 import { editedFields, readingProblems } from '../../helpers/records';
 import { toastError } from '../../helpers/toast';
 import useServerAction from '../server/useServerAction';
@@ -15,17 +16,18 @@ const unchanged = (values) => values;
 
 /** Kept text takes in what was saved since. If the two clash it stays as it was, and saving it shows the clash. */
 function opening(saved, record, kept) {
-  if (!kept) return { values: saved, saved, record };
-  if (!record) return { values: kept.values, saved };
-  const { values, clashes } = merge(kept.saved, kept.values, saved);
+  if (!kept) return { values: saved, saved, record, unconfirmed: [] };
+  const { values: mine, etag, unconfirmed = [] } = kept;
+  if (!record) return { values: mine, saved, unconfirmed };
+  const { values, clashes } = merge(baseAfter(unconfirmed, kept.saved, mine, saved), mine, saved);
   return clashes.length === 0
-    ? { values, saved, record }
-    : { values: kept.values, saved: kept.saved, record: { id: record.id, etag: kept.etag } };
+    ? { values, saved, record, unconfirmed: record.etag === etag ? unconfirmed : [] }
+    : { values: mine, saved: kept.saved, record: { id: record.id, etag }, unconfirmed };
 }
 
 /**
  * A form's values and errors. It asks before it is left unsaved, waits for its uploads, and does nothing twice after a
- * lost answer. `toInput` turns what was typed into the request that `schema` describes.
+ * lost answer. It is `locked` while it is sent. `toInput` turns what was typed into the request that `schema` describes.
  *
  * A form that edits a `record` gives `valuesOf(record)`, with which it takes in what others save meanwhile, and may give
  * `wordsFor(name, values)` to show their value. One that `isKept` on the device is left without a question, and opens
@@ -44,8 +46,9 @@ export default function useForm(
   const action = useServerAction((task) => task(), { unanswered });
   const uploads = useUploads();
   const isUploading = Boolean(uploads.progress);
-  const edited = !isSame(state.values, state.saved);
-  const leave = useLeaveGuard(isUploading || (edited && !isKept));
+  const mayBeSaved = state.unconfirmed.length > 0;
+  const edited = mayBeSaved || !isSame(state.values, state.saved);
+  const leave = useLeaveGuard(isUploading || (edited && !isKept), { mayBeSaved: mayBeSaved || action.busy });
 
   // Discarding comes after a question, during which a newer record may have arrived.
   const given = useRef(null);
@@ -59,6 +62,7 @@ export default function useForm(
   }
 
   const patch = (changes) => {
+    if (action.busy) return;
     if (action.error) action.reset();
     update({ values: { ...latest.current.values, ...changes } });
     setErrors((current) =>
@@ -70,20 +74,26 @@ export default function useForm(
   /** Starts afresh from the record that was just saved, or else drops what was typed. */
   const reset = (stored) => {
     const start = stored ? { saved: valuesOf(stored), record: stored } : given.current;
-    update({ ...start, values: start.saved });
+    update({ ...start, values: start.saved, unconfirmed: [] });
     setErrors({});
     if (!stored) unanswered.clear();
   };
 
   /** Takes in what was saved meanwhile, and throws if the user must look at the result before it is sent. */
   function catchUp(current, { judges }) {
-    const { saved, values: mine } = latest.current;
+    const { saved, values: mine, unconfirmed } = latest.current;
     const theirs = valuesOf(current);
-    const { values, clashes } = merge(saved, mine, theirs);
-    update({ values, saved: theirs, record: current });
+    const { values, clashes } = merge(baseAfter(unconfirmed, saved, mine, theirs), mine, theirs);
+    update({ values, saved: theirs, record: current, unconfirmed: [] });
     const notices = clashes.map((name) => [name, clashNotice(name, theirs[name], wordsFor?.(name, theirs))]);
     if (clashes.length > 0) throw new Refusal('stale', CLASH, { fields: Object.fromEntries(notices) });
     if (judges && !isSame(toInput(values), toInput(mine))) throw new Refusal('stale', UNSEEN);
+  }
+
+  function noteUnconfirmed() {
+    const { values, saved, unconfirmed } = latest.current;
+    if (![saved, ...unconfirmed].some((known) => isSame(known, values)))
+      update({ unconfirmed: [...unconfirmed, values] });
   }
 
   async function deliver(send, options) {
@@ -92,6 +102,7 @@ export default function useForm(
     try {
       return await send(input, { record: seen, edits: editedFields(toInput(saved), input) });
     } catch (failure) {
+      if (isNoAnswer(failure)) noteUnconfirmed();
       if (failure.code !== 'stale') throw failure;
       catchUp(failure.details.current, options);
       return deliver(send, options);
@@ -118,16 +129,20 @@ export default function useForm(
       );
     };
 
-  const { values, saved } = state;
+  const { values, saved, unconfirmed } = state;
   return {
     values,
     record: state.record,
     errors,
     dirty: edited || isUploading,
     busy: action.busy || uploads.awaited,
+    locked: action.busy,
+    mayBeSaved,
     failure: action.error,
     uploads,
-    snapshot: edited ? { values, saved, etag: state.record?.etag, unanswered: [...unanswered] } : null,
+    snapshot: edited
+      ? { values, saved, etag: state.record?.etag, unconfirmed, unanswered: [...unanswered] }
+      : null,
     field: (name) => ({ value: values[name], onChange: (value) => set(name, value), error: errors[name] }),
     set,
     patch,

@@ -35,6 +35,7 @@ function PhoneForm({ stored }) {
         label="Phone number"
         hint="So that colleagues can reach you about a permit."
         inputMode="tel"
+        editable={!form.locked}
         autoComplete="tel"
         onSubmitEditing={save}
         {...form.field('phone')}

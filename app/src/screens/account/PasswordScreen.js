@@ -13,7 +13,7 @@ export default function PasswordScreen({ navigation }) {
 
   return (
     <Screen title="Password">
-      <Body footer={<Button label="Save password" busy={form.busy} onPress={save} />}>
+      <Body locked={form.locked} footer={<Button label="Save password" busy={form.busy} onPress={save} />}>
         <Card>
           {hasPassword && (
             <PasswordField
