@@ -38,7 +38,8 @@ export default function PermitForm({ permit, original, saved, keptDraft }) {
   const started = Boolean(permit?.startedAt);
   const noSigner = isIssuer && facts.problems.find(({ code }) => code === 'no_signer');
 
-  const askToDiscard = async () => (await confirm(DISCARD)) && form.discard();
+  const question = form.mayBeSaved ? { ...DISCARD, message: MAY_BE_SAVED } : DISCARD;
+  const askToDiscard = async () => (await confirm(question)) && form.discard();
 
   const work = (
     <>

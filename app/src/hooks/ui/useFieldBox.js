@@ -1,8 +1,11 @@
+import { useContext } from 'react';
 import { FIELD_HEIGHT, radius } from '../../assets/theme/metrics';
 import useTheme from '../../assets/theme/useTheme';
+import Locked from '../../components/Locked';
 
 /** The outline that every kind of form control shares. */
-export default function useFieldBox({ error, focused, disabled, pill }) {
+export default function useFieldBox({ error, focused, disabled: isOff, pill }) {
+  const disabled = useContext(Locked) || isOff;
   const { colours, tones } = useTheme();
   const resting = disabled ? colours.border : colours.outline;
   const edge = error ? tones.danger.fg : focused ? colours.brand : resting;
