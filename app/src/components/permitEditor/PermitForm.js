@@ -38,7 +38,8 @@ export default function PermitForm({ permit, original, saved, keptDraft }) {
   const started = Boolean(permit?.startedAt);
   const noSigner = isIssuer && facts.problems.find(({ code }) => code === 'no_signer');
 
-  const askToDiscard = async () => (await confirm(DISCARD)) && form.discard();
+  const question = form.mayBeSaved ? { ...DISCARD, message: MAY_BE_SAVED } : DISCARD;
+  const askToDiscard = async () => (await confirm(question)) && form.discard();
 
   const work = (
     <>
@@ -81,6 +82,7 @@ export default function PermitForm({ permit, original, saved, keptDraft }) {
   return (
     <Body
       fluid={wide}
+      locked={form.locked}
       footer={<EditorFooter form={form} facts={facts} isIssuer={isIssuer} permit={permit} />}
     >
       {form.restored && (
