@@ -5,7 +5,9 @@ import { isLapsed, STATE_PHRASES, UNAPPROVED_STATES } from './permit.js';
 import { isWithinHours, timeInWords } from './plantTime.js';
 
 export function whyStopped({ number, state, heldAt, stateReason }) {
-  if (UNAPPROVED_STATES.includes(state)) return `${number} has a new version, which is not approved yet.`;
+  if (UNAPPROVED_STATES.includes(state) && !stateReason) {
+    return `${number} has a new version, which is not approved yet.`;
+  }
   const stop = heldAt ? `Work under ${number} was stopped.` : `${number} is now ${STATE_PHRASES[state]}.`;
   return stateReason ? `${stop} Reason: ${stateReason}` : stop;
 }
